@@ -1,0 +1,35 @@
+import type { ParsedScript } from 'unbash';
+
+import type { Script, Token } from './nodes';
+import type { ParseError } from './parse-error';
+import type { Span } from './span';
+
+export interface UnbashRange {
+  pos: number;
+  end: number;
+}
+
+/** The state shared by the functions that convert an unbash tree to the nodes of `nodes.ts`. */
+export interface ConversionContext {
+  /** The text that unbash positions index. */
+  text: string;
+  /** Maps an offset in `text` to an offset in the outermost source. */
+  mapOffset(offset: number): number;
+  convertSubstitution(script: ParsedScript | undefined, range: UnbashRange, context: ConversionContext): Script;
+  nestingDepth: number;
+  errors: ParseError[];
+  /** The first token of each compound command that is not closed, innermost first. */
+  unclosedKeywords: Token[];
+}
+
+export function convertSpan({ pos, end }: UnbashRange, context: ConversionContext): Span {
+  return { start: context.mapOffset(pos), end: context.mapOffset(Math.min(end, context.text.length)) };
+}
+
+export function sliceText({ pos, end }: UnbashRange, context: ConversionContext): string {
+  return context.text.slice(pos, end);
+}
+
+export function createToken<Text extends string>(text: Text, pos: number, context: ConversionContext): Token<Text> {
+  return { text, span: convertSpan({ pos, end: pos + text.length }, context) };
+}

@@ -1,0 +1,80 @@
+import { parse, type ParsedScript } from 'unbash';
+
+import { type ConversionContext, convertSpan, sliceText, type UnbashRange } from './conversion-context';
+import { convertError } from './convert-error';
+import { convertNestedScript, convertScript } from './convert-script';
+import { findExcessiveNesting } from './nesting-limit';
+import type { Script } from './nodes';
+import type { ParseError } from './parse-error';
+import { maskSpans, type Span } from './span';
+
+export interface ParseResult {
+  /** If `error` is set, this holds only what could be recovered and must not be executed. */
+  script: Script;
+  error: ParseError | undefined;
+}
+
+interface ParseOptions {
+  /** Sorted ranges to read as plain word characters, such as the placeholder `<your name>`. */
+  literalSpans?: readonly Span[];
+  /** Maps an offset in `source` to the offset that spans and errors report. */
+  mapOffset?: (offset: number) => number;
+}
+
+function reportFirstError({ errors = [] }: ParsedScript, context: ConversionContext): void {
+  if (errors[0]) {
+    context.errors.push(convertError(errors[0], context));
+  }
+}
+
+/** The positions in a backtick substitution with escapes index `decodedText`, in which the backslashes are gone. */
+function createBacktickContext(decodedText: string, range: UnbashRange, context: ConversionContext): ConversionContext {
+  const body = { pos: range.pos + 1, end: range.end - 1 };
+  const offsets = Array.from(sliceText(body, context).matchAll(/\\[$`\\]|[^]/g), ({ index }) => body.pos + index);
+  return { ...context, text: decodedText, mapOffset: (offset) => context.mapOffset(offsets[offset] ?? body.end) };
+}
+
+function convertSubstitution(node: ParsedScript | undefined, range: UnbashRange, context: ConversionContext): Script {
+  if (!node) {
+    return { span: convertSpan(range, context), statements: [] };
+  }
+  const innerContext = node.source === undefined ? context : createBacktickContext(node.source, range, context);
+  const script = convertNestedScript(node, innerContext);
+  reportFirstError(node, innerContext);
+  return script;
+}
+
+function endsWithContinuation(source: string, node: ParsedScript): boolean {
+  let backslashCount = 0;
+  while (source[source.length - 1 - backslashCount] === '\\') {
+    backslashCount += 1;
+  }
+  const trailingText = source.slice(Math.max(node.commands.at(-1)?.end ?? 0, source.lastIndexOf('\n')));
+  return backslashCount % 2 === 1 && !trailingText.includes('#');
+}
+
+export function parseScript(source: string, options: ParseOptions = {}): ParseResult {
+  const { literalSpans = [], mapOffset = (offset: number): number => offset } = options;
+  const context: ConversionContext = {
+    text: source,
+    mapOffset: (offset) => mapOffset(Math.max(0, Math.min(offset, source.length))),
+    convertSubstitution,
+    nestingDepth: 0,
+    errors: [],
+    unclosedKeywords: [],
+  };
+
+  const nestingOffset = findExcessiveNesting(source);
+  if (nestingOffset !== undefined) {
+    const script = { span: convertSpan({ pos: 0, end: source.length }, context), statements: [] };
+    return { script, error: { kind: 'nesting-limit', position: mapOffset(nestingOffset) } };
+  }
+
+  const node = parse(`${maskSpans(source, literalSpans, '%')}\n`);
+  const script = convertScript(node, context);
+  reportFirstError(node, context);
+  if (endsWithContinuation(source, node)) {
+    context.errors.push({ kind: 'trailing-operator', operator: '\\', position: mapOffset(source.length - 1) });
+  }
+  return { script, error: context.errors.sort((left, right) => left.position - right.position)[0] };
+}

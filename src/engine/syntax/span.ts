@@ -1,0 +1,26 @@
+/** A half-open range of UTF-16 offsets into the source text. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export function containsSpan(outer: Span, inner: Span): boolean {
+  return outer.start <= inner.start && inner.end <= outer.end;
+}
+
+export function mergeSpans(first: Span, second: Span): Span {
+  return { start: Math.min(first.start, second.start), end: Math.max(first.end, second.end) };
+}
+
+export function compareBySpanStart(left: { span: Span }, right: { span: Span }): number {
+  return left.span.start - right.span.start;
+}
+
+/** Replaces every character in the sorted, disjoint `spans` with `maskCharacter`, which preserves all offsets. */
+export function maskSpans(source: string, spans: readonly Span[], maskCharacter: string): string {
+  let maskedSource = '';
+  for (const { start, end } of spans) {
+    maskedSource += source.slice(maskedSource.length, start) + maskCharacter.repeat(end - start);
+  }
+  return maskedSource + source.slice(maskedSource.length);
+}

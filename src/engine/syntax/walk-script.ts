@@ -1,0 +1,159 @@
+import type {
+  ArithmeticExpression,
+  Assignment,
+  Command,
+  ConditionalExpression,
+  Pipeline,
+  Script,
+  Statement,
+  Word,
+  WordPart,
+} from './nodes';
+
+/** `depth` is the number of substitutions around the visited node. */
+export interface ScriptVisitor {
+  visitScript?(script: Script, depth: number): void;
+  visitStatement?(statement: Statement, depth: number): void;
+  visitPipeline?(pipeline: Pipeline, depth: number): void;
+  visitCommand?(command: Command, depth: number): void;
+  /** Receives the words that `listCommandWords` returns. */
+  visitWord?(word: Word, depth: number): void;
+}
+
+export function listArithmeticWords(expression: ArithmeticExpression | undefined): Word[] {
+  const words: Word[] = [];
+  const pendingExpressions = [expression];
+  for (let current = pendingExpressions.pop(); current; current = pendingExpressions.pop()) {
+    if (current.kind === 'operand') {
+      words.push(current.word);
+    } else if (current.kind === 'unary') {
+      pendingExpressions.push(current.operand);
+    } else if (current.kind === 'binary') {
+      pendingExpressions.push(current.right, current.left);
+    } else {
+      pendingExpressions.push(current.alternate, current.consequent, current.condition);
+    }
+  }
+  return words;
+}
+
+function listConditionalWords(expression: ConditionalExpression): Word[] {
+  switch (expression.kind) {
+    case 'unary':
+      return [expression.operand];
+    case 'binary':
+      return [expression.left, expression.right];
+    case 'logical':
+      return expression.operands.flatMap(listConditionalWords);
+    case 'not':
+      return listConditionalWords(expression.operand);
+  }
+}
+
+export function listAssignmentWords({ index, value }: Assignment): Word[] {
+  return [index ?? [], value].flat();
+}
+
+/** Returns the words of `command` itself, without those of its redirections and nested scripts. */
+export function listOwnWords(command: Command): Word[] {
+  switch (command.kind) {
+    case 'simple':
+      return [
+        ...command.assignments.flatMap(listAssignmentWords),
+        ...command.words.flatMap((word) => (word.assignment ? listAssignmentWords(word.assignment) : word)),
+      ];
+    case 'for':
+    case 'select':
+      return command.words ?? [];
+    case 'case':
+      return [command.subject, ...command.items.flatMap(({ patterns }) => patterns)];
+    case 'conditional':
+      return listConditionalWords(command.expression);
+    case 'arithmetic':
+      return listArithmeticWords(command.expression);
+    case 'arithmetic-for':
+      return [command.initializer, command.condition, command.update].flatMap(listArithmeticWords);
+    default:
+      return [];
+  }
+}
+
+function listCommandWords(command: Command): Word[] {
+  const redirectionWords = command.redirections.flatMap(({ target, hereDocument }) =>
+    hereDocument ? [target, hereDocument.body] : target,
+  );
+  return [...listOwnWords(command), ...redirectionWords];
+}
+
+export function listNestedScripts(command: Command): Script[] {
+  switch (command.kind) {
+    case 'if':
+      return [...command.branches.flatMap(({ condition, body }) => [condition, body]), command.elseBody ?? []].flat();
+    case 'while':
+    case 'until':
+      return [command.condition, command.body];
+    case 'case':
+      return command.items.map(({ body }) => body);
+    case 'simple':
+    case 'function':
+    case 'conditional':
+    case 'arithmetic':
+      return [];
+    default:
+      return [command.body];
+  }
+}
+
+/** Returns the parts directly inside `part`. The script of a substitution is not included. */
+export function listNestedParts(part: WordPart): WordPart[] {
+  switch (part.kind) {
+    case 'double-quoted':
+    case 'brace':
+    case 'glob':
+      return part.parts;
+    case 'parameter':
+      return [part.index ?? [], part.operation?.operands ?? []].flat().flatMap(({ parts }) => parts);
+    case 'arithmetic':
+      return listArithmeticWords(part.expression).flatMap(({ parts }) => parts);
+    default:
+      return [];
+  }
+}
+
+function walkParts(parts: WordPart[], visitor: ScriptVisitor, depth: number): void {
+  for (const part of parts) {
+    if ('script' in part) {
+      walkScript(part.script, visitor, depth + 1);
+    } else {
+      walkParts(listNestedParts(part), visitor, depth);
+    }
+  }
+}
+
+export function walkCommand(command: Command, visitor: ScriptVisitor, depth = 0): void {
+  visitor.visitCommand?.(command, depth);
+  for (const word of listCommandWords(command)) {
+    visitor.visitWord?.(word, depth);
+    walkParts(word.parts, visitor, depth);
+  }
+  for (const script of listNestedScripts(command)) {
+    walkScript(script, visitor, depth);
+  }
+  if (command.kind === 'function') {
+    walkCommand(command.body, visitor, depth);
+  }
+}
+
+/** Visits `script` in pre-order, including compound commands, function bodies and substitutions. */
+export function walkScript(script: Script, visitor: ScriptVisitor, depth = 0): void {
+  visitor.visitScript?.(script, depth);
+  for (const statement of script.statements) {
+    visitor.visitStatement?.(statement, depth);
+    for (const pipeline of statement.pipelines) {
+      visitor.visitPipeline?.(pipeline, depth);
+      for (const command of pipeline.commands) {
+        walkCommand(command, visitor, depth);
+      }
+    }
+  }
+}
