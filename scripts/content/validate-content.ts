@@ -1,0 +1,16 @@
+import { validateManual } from './validate-manual';
+
+const VALIDATORS: Record<string, () => string[]> = {
+  manual: validateManual,
+};
+
+const selectedNames = process.argv.slice(2);
+for (const [name, validate] of Object.entries(VALIDATORS)) {
+  if (selectedNames.length === 0 || selectedNames.includes(name)) {
+    const errors = validate();
+    console.log([...errors, `${name}: ${errors.length} errors`].join('\n'));
+    if (errors.length > 0) {
+      process.exitCode = 1;
+    }
+  }
+}

@@ -1,0 +1,118 @@
+import { readFileSync } from 'node:fs';
+import * as v from 'valibot';
+
+import { manual } from '@/content/manual';
+import { listPlaceholders } from '@/engine/invocation/template';
+import { type Condition, type ManualEntry, ManualEntrySchema, type OptionSpec } from '@/engine/schema/manual-entry';
+import { parseProse } from '@/engine/text/prose';
+
+import { listCommandFiles, readManualFile } from './manual-files';
+import { createManualIndexSource, MANUAL_INDEX_PATH } from './manual-index-source';
+
+function findDuplicates(names: string[]): string[] {
+  return names.filter((name, index) => names.indexOf(name) !== index);
+}
+
+function validateSchema(path: string): string[] {
+  const { issues = [] } = v.safeParse(ManualEntrySchema, readManualFile(path));
+  return issues.map((issue) => `${path}: ${v.getDotPath(issue)}: ${issue.message}`);
+}
+
+function validateNames({ options = [], subcommands = [] }: ManualEntry): string[] {
+  return [options, subcommands].flatMap((specs) => {
+    const names = specs.flatMap((spec) => spec.names);
+    return [
+      ...findDuplicates(names).map((name) => `duplicate name "${name}"`),
+      ...names.filter((name) => /\s|.[<[]|^-.*=/.test(name)).map((name) => `malformed name "${name}"`),
+    ];
+  });
+}
+
+function validateSentences({
+  summary,
+  macNote,
+  options = [],
+  operands = [],
+  effects = [],
+  risks = [],
+}: ManualEntry): string[] {
+  const sentences = [
+    summary,
+    macNote,
+    ...options.flatMap((option) => [option.meaning, option.macNote]),
+    ...operands.map((operand) => operand.meaning),
+    ...effects.map((effect) => effect.text),
+    ...risks.flatMap((risk) => [risk.reason, risk.saferWay]),
+  ].filter((sentence) => sentence !== undefined);
+  const hasUnpairedBacktick = (sentence: string): boolean =>
+    parseProse(sentence).some(({ text, isCode }) => !isCode && text.includes('`'));
+  return [
+    ...sentences.filter((sentence) => !/[.?]”?$/.test(sentence)).map((sentence) => `no full stop in "${sentence}"`),
+    ...sentences.filter(hasUnpairedBacktick).map((sentence) => `unpaired backtick in "${sentence}"`),
+  ];
+}
+
+function validatePattern(pattern: string | undefined): string[] {
+  try {
+    new RegExp(pattern ?? '');
+    return [];
+  } catch {
+    return [`invalid regular expression "${pattern}"`];
+  }
+}
+
+function validateCondition(condition: Condition, optionNames: string[]): string[] {
+  const { withAnyOption = [], withAllOptions = [], withoutOptions = [] } = condition;
+  return [
+    ...[...withAnyOption, ...withAllOptions, ...withoutOptions]
+      .filter((name) => !optionNames.includes(name))
+      .map((name) => `condition references undefined option "${name}"`),
+    ...validatePattern(condition.valuePattern),
+    ...validatePattern(condition.operandPattern),
+  ];
+}
+
+function validateTemplates({ operands = [], effects = [], risks = [] }: ManualEntry, optionNames: string[]): string[] {
+  const definedNames = [...operands.map(({ name }) => name), ...optionNames];
+  const riskPlaceholders = risks.flatMap(({ reason, saferWay = '' }) => listPlaceholders(reason + saferWay));
+  return [
+    ...[...effects.flatMap(({ text }) => listPlaceholders(text)), ...riskPlaceholders]
+      .filter(({ name }) => !definedNames.includes(name))
+      .map(({ name }) => `placeholder {${name}} is neither an operand nor an option`),
+    ...riskPlaceholders
+      .filter(({ fallback }) => fallback === undefined)
+      .map(({ name }) => `risk placeholder {${name}} has no fallback`),
+  ];
+}
+
+function validateEntry(entry: ManualEntry, ancestorOptions: OptionSpec[]): string[] {
+  const { operands = [], effects = [], risks = [], subcommands = [], parsing } = entry;
+  const options = [...ancestorOptions, ...(entry.options ?? [])];
+  const optionNames = options.flatMap(({ names }) => names);
+  const errors = [
+    ...validateNames(entry),
+    ...validateSentences(entry),
+    ...validateTemplates(entry, optionNames),
+    ...validatePattern(parsing?.dashOperandPattern),
+    ...[...operands, ...effects, ...risks].flatMap((condition) => validateCondition(condition, optionNames)),
+    ...subcommands.flatMap((subcommand) => validateEntry(subcommand, options)),
+  ];
+  return errors.map((error) => `${entry.names[0]}: ${error}`);
+}
+
+/** Returns one message for each defect in `content/manual`. */
+export function validateManual(): string[] {
+  const commandFiles = listCommandFiles();
+  const commandNames = commandFiles.flatMap(({ entryPath }) => readManualFile(entryPath).names);
+  const isIndexCurrent = readFileSync(MANUAL_INDEX_PATH, 'utf8') === createManualIndexSource();
+  const entryErrors = commandFiles.flatMap(({ entryPath, subcommandPaths }) => {
+    const schemaErrors = [entryPath, ...subcommandPaths].flatMap(validateSchema);
+    const entry = schemaErrors.length === 0 ? manual.getEntry(readManualFile(entryPath).names[0] ?? '') : undefined;
+    return entry ? validateEntry(entry, []).map((error) => `${entryPath}: ${error}`) : schemaErrors;
+  });
+  return [
+    ...(isIndexCurrent ? [] : [`${MANUAL_INDEX_PATH} is stale; run "npm run content:index"`]),
+    ...findDuplicates(commandNames).map((name) => `content/manual: duplicate command name "${name}"`),
+    ...entryErrors,
+  ];
+}

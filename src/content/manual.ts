@@ -1,0 +1,43 @@
+import type { Manual, ManualEntry } from '@/engine/schema/manual-entry';
+
+import { loadManualFiles } from './manual-index.generated';
+
+const resolvedEntries = new Map<string, ManualEntry>();
+
+function loadEntry(key: string): ManualEntry | undefined {
+  const [entry, ...subcommands] = loadManualFiles(key);
+  return entry && subcommands.length > 0 ? { ...entry, subcommands } : entry;
+}
+
+/** `entryPath` is a command name followed by subcommand names, such as `docker compose up`. */
+function loadEntryAtPath(entryPath: string): ManualEntry {
+  const [commandName = '', ...subcommandNames] = entryPath.split(' ');
+  let entry = loadEntry(commandName);
+  for (const subcommandName of subcommandNames) {
+    entry = entry?.subcommands?.find(({ names }) => names.includes(subcommandName));
+  }
+  if (!entry) {
+    throw new Error(`sameAs="${entryPath}" does not reference a manual entry`);
+  }
+  return entry;
+}
+
+function resolveReferences(entry: ManualEntry): ManualEntry {
+  const baseEntry = entry.sameAs === undefined ? undefined : resolveReferences(loadEntryAtPath(entry.sameAs));
+  const subcommands = entry.subcommands?.map(resolveReferences) ?? baseEntry?.subcommands;
+  return { ...baseEntry, ...entry, subcommands };
+}
+
+function getEntry(key: string): ManualEntry | undefined {
+  const unresolvedEntry = resolvedEntries.has(key) ? undefined : loadEntry(key);
+  if (unresolvedEntry) {
+    resolvedEntries.set(key, resolveReferences(unresolvedEntry));
+  }
+  return resolvedEntries.get(key);
+}
+
+/** The bundled manual. An entry's JSON is evaluated on first use. */
+export const manual: Manual = {
+  getEntry: (commandName) => (commandName.includes(' ') ? undefined : getEntry(commandName)),
+  getPythonModuleEntry: (moduleName) => getEntry(`python -m ${moduleName}`),
+};

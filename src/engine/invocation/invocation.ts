@@ -1,0 +1,71 @@
+import type { ManualEntry, OperandSpec, OptionSpec } from '../schema/manual-entry';
+
+export interface ParsedOption {
+  /** The spelling that was used: `-r` for the second letter of `-fr`, `--rec` for an abbreviation, `-20`. */
+  name: string;
+  /** Undefined if the manual does not list the option. */
+  spec: OptionSpec | undefined;
+  /** Undefined if the option takes no value or its value is missing. */
+  value: string | undefined;
+  /** Index into `Invocation.args` of the word that holds the option. */
+  argumentIndex: number;
+  /** True if `value` starts inside the option's own word, as in `-n5` or `--lines=5`. */
+  isValueAttached: boolean;
+  /** Index into `Invocation.args` of the last word that the option consumes. */
+  lastArgumentIndex: number;
+}
+
+export interface OperandBinding {
+  value: string;
+  /** Undefined if the manual has no role for the operand. */
+  spec: OperandSpec | undefined;
+  argumentIndex: number;
+}
+
+export interface ParsedSubcommand {
+  name: string;
+  /** Undefined if the manual does not list the subcommand. */
+  entry: ManualEntry | undefined;
+  argumentIndex: number;
+}
+
+/** The arguments of one command, classified by its manual entry. All lists are in source order. */
+export interface Invocation {
+  /** The canonical name of `entry` (`pip` for `/usr/bin/pip3`), or the name as written if `entry` is undefined. */
+  commandName: string;
+  /** Undefined for a command that is not in the manual. Only `args` is filled then. */
+  entry: ManualEntry | undefined;
+  /** The words after the command name, with quotes removed. */
+  args: readonly string[];
+  subcommands: ParsedSubcommand[];
+  options: ParsedOption[];
+  operands: string[];
+  operandBindings: OperandBinding[];
+}
+
+/** Returns true if `name` is any spelling of `option`. */
+export function isOptionNamed(option: ParsedOption, name: string): boolean {
+  return option.spec?.names.includes(name) ?? false;
+}
+
+/** `name` is any spelling of the option in the manual, such as `--recursive` or `-r`. */
+export function hasOption(invocation: Pick<Invocation, 'options'>, name: string): boolean {
+  return invocation.options.some((option) => isOptionNamed(option, name));
+}
+
+export function getOptionValues(invocation: Pick<Invocation, 'options'>, name: string): string[] {
+  return invocation.options.flatMap((option) =>
+    isOptionNamed(option, name) && option.value !== undefined ? [option.value] : [],
+  );
+}
+
+/** Returns the value of the last occurrence of the option `name`. */
+export function getOptionValue(invocation: Invocation, name: string): string | undefined {
+  return getOptionValues(invocation, name).at(-1);
+}
+
+/** Returns the entry of the innermost subcommand, or of the command if it has no subcommand. */
+export function getActiveEntry(invocation: Pick<Invocation, 'entry' | 'subcommands'>): ManualEntry | undefined {
+  const subcommand = invocation.subcommands.at(-1);
+  return subcommand ? subcommand.entry : invocation.entry;
+}

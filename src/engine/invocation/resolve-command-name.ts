@@ -1,0 +1,32 @@
+import type { Manual, ManualEntry } from '../schema/manual-entry';
+import type { Word } from '../syntax/nodes';
+import { flattenWordParts, getUnquotedText, isTextPart } from '../syntax/word-value';
+import type { NameResolution } from './script-analysis';
+
+/** A program in one of these directories is the installed one that the manual describes. */
+const SYSTEM_PATH_PATTERN =
+  /^(?:\/usr(?:\/local)?|\/opt\/(?:homebrew|local)|\/snap|\/home\/linuxbrew\/\.linuxbrew)?\/(?:s?bin|libexec)\/([^/]+)$/;
+const VERSIONED_NAME_PATTERN = /^(python|pip|php|ruby|perl|lua|gcc|g\+\+|clang)-?\d+(?:\.\d+)*$/;
+
+export interface ResolvedName {
+  name: string;
+  resolution: NameResolution;
+  entry: ManualEntry | undefined;
+}
+
+export function resolveCommandName(nameWord: Word, manual: Manual, functionNames: ReadonlySet<string>): ResolvedName {
+  const name = getUnquotedText(nameWord);
+  if (!flattenWordParts(nameWord).every((part) => isTextPart(part) || part.kind === 'tilde')) {
+    return { name, resolution: 'dynamic', entry: undefined };
+  }
+  const programName = name.includes('/') ? SYSTEM_PATH_PATTERN.exec(name)?.[1] : name;
+  if (programName === undefined) {
+    return { name, resolution: 'local-file', entry: undefined };
+  }
+  const entry = manual.getEntry(programName) ?? manual.getEntry(programName.replace(VERSIONED_NAME_PATTERN, '$1'));
+  // The manual takes precedence, so that a function definition that never runs cannot hide a risky command.
+  if (entry) {
+    return { name, resolution: 'manual', entry };
+  }
+  return { name: programName, resolution: functionNames.has(name) ? 'function' : 'unknown', entry: undefined };
+}

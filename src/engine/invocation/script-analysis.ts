@@ -1,0 +1,43 @@
+import type { Script, SimpleCommand, Word } from '../syntax/nodes';
+import type { Span } from '../syntax/span';
+import type { Invocation } from './invocation';
+
+/**
+ * What a command name refers to: a manual entry, nothing known, a file such as `./rm`, a function that the script
+ * defines, or a name that is computed at run time (`$EDITOR`).
+ */
+export type NameResolution = 'manual' | 'unknown' | 'local-file' | 'function' | 'dynamic';
+
+/** An invocation in source text that is not run. Expansions stay in `args` as written: `"$HOME"/a` is `$HOME/a`. */
+export interface LocatedInvocation extends Invocation {
+  resolution: NameResolution;
+  nameWord: Word;
+  /** `argumentWords[index]` is the source of `args[index]`. */
+  argumentWords: Word[];
+  /** From `nameWord` to the last argument. */
+  span: Span;
+  /** Holds the assignments and redirections. A wrapper and the command that it wraps share one node. */
+  node: SimpleCommand;
+  /** The invocation that runs this one: `sudo` in `sudo rm x`, and `sh` in `sh -c 'rm x'`. */
+  wrapper: LocatedInvocation | undefined;
+  /** The number of enclosing substitutions and shell-code arguments. */
+  depth: number;
+}
+
+/** Shell code that was parsed on its own: the whole source, or an argument such as that of `sh -c`. */
+export interface AnalyzedScript {
+  script: Script;
+  /** The invocation whose argument holds the code; undefined for the whole source. */
+  wrapper: LocatedInvocation | undefined;
+  depth: number;
+}
+
+export interface ScriptAnalysis {
+  source: string;
+  /** The whole source comes first. Substitutions are inside these trees; `walkScript` visits them. */
+  scripts: AnalyzedScript[];
+  /** Every command at every depth, wrapped commands included, in source order. */
+  invocations: LocatedInvocation[];
+  /** Invocations with a shell-code argument that has a syntax error or exceeds the nesting limit. */
+  unparsedCodeWrappers: LocatedInvocation[];
+}
