@@ -1,0 +1,26 @@
+import { findMatchingOption, matchesCondition } from '../../invocation/condition';
+import type { LocatedInvocation } from '../../invocation/script-analysis';
+import { fillTemplate } from '../../invocation/template';
+import type { RiskSpec } from '../../schema/manual-entry';
+import type { Risk } from '../risk';
+import { getCommandSpan, getOptionSpan } from '../trigger-span';
+
+function createRisk(spec: RiskSpec, invocation: LocatedInvocation): Risk {
+  const option = findMatchingOption(invocation, { withAnyOption: spec.withAllOptions, ...spec });
+  return {
+    severity: spec.severity,
+    title: spec.title,
+    reason: fillTemplate(spec.reason, invocation),
+    saferWay: spec.saferWay && fillTemplate(spec.saferWay, invocation),
+    span: option ? getOptionSpan(invocation, option) : getCommandSpan(invocation),
+  };
+}
+
+/** Reports the risks of the command's entry and of each subcommand. Specs that share a title are alternatives. */
+export function checkManualRisks(invocation: LocatedInvocation): Risk[] {
+  return [invocation, ...invocation.subcommands]
+    .flatMap(({ entry }) => entry?.risks ?? [])
+    .filter((spec) => matchesCondition(invocation, spec))
+    .filter((spec, index, specs) => specs.findIndex(({ title }) => title === spec.title) === index)
+    .map((spec) => createRisk(spec, invocation));
+}
