@@ -1,0 +1,101 @@
+import type { FsNode, FsRecord } from '../schema/fs-node';
+import type { Inode } from './inode';
+import { getBaseName, getDirectoryName } from './path';
+import { convertSnapshotToInode, serializeAttributes } from './snapshot';
+
+/** The difference between two home trees. Paths are relative to the home directory. */
+export interface FsChanges {
+  changedRecords: FsRecord[];
+  /** Includes every descendant of a removed directory. */
+  removedPaths: string[];
+}
+
+const ROOT_PATH = '.';
+const DISPLACED_FILE_SUFFIX = '.file';
+const NO_CHILDREN: ReadonlyMap<string, Inode> = new Map();
+
+function hasEqualAttributes(left: Inode, right: Inode): boolean {
+  const hasEqualContent = left.kind !== 'file' || right.kind !== 'file' || left.content === right.content;
+  const hasEqualOwnership = left.owner === right.owner && left.group === right.group;
+  return (
+    left.kind === right.kind &&
+    left.mode === right.mode &&
+    left.mtime === right.mtime &&
+    hasEqualOwnership &&
+    hasEqualContent
+  );
+}
+
+function collectChanges(path: string, before: Inode | undefined, after: Inode | undefined, changes: FsChanges): void {
+  if (!after) {
+    changes.removedPaths.push(path);
+  } else if (!before || !hasEqualAttributes(before, after)) {
+    changes.changedRecords.push({ path, ...serializeAttributes(after) });
+  }
+  const childrenBefore = before?.kind === 'dir' ? before.children : NO_CHILDREN;
+  const childrenAfter = after?.kind === 'dir' ? after.children : NO_CHILDREN;
+  if (childrenBefore === childrenAfter) {
+    return;
+  }
+  const pathPrefix = path === ROOT_PATH ? '' : `${path}/`;
+  childrenAfter.forEach((child, name) => {
+    if (child !== childrenBefore.get(name)) {
+      collectChanges(pathPrefix + name, childrenBefore.get(name), child, changes);
+    }
+  });
+  childrenBefore.forEach((child, name) => {
+    if (!childrenAfter.has(name)) {
+      collectChanges(pathPrefix + name, child, undefined, changes);
+    }
+  });
+}
+
+/** Skips the subtrees that `before` and `after` share. */
+export function diffInodes(before: Inode | undefined, after: Inode): FsChanges {
+  const changes: FsChanges = { changedRecords: [], removedPaths: [] };
+  collectChanges(ROOT_PATH, before, after, changes);
+  return changes;
+}
+
+/** Returns one record for each node, parents first. Nodes without an owner get `userName`. */
+export function convertTreeToRecords(homeTree: FsNode, userName: string): FsRecord[] {
+  return diffInodes(undefined, convertSnapshotToInode(homeTree, userName)).changedRecords;
+}
+
+/**
+ * Accepts any set of records that a merge can produce, in any order. A missing parent becomes a directory with default
+ * attributes. A file whose path is also the parent of other records is kept beside that directory as `NAME.file`.
+ */
+export function convertRecordsToTree(records: readonly FsRecord[], userName: string): FsNode {
+  const recordsByPath = new Map(records.map((record) => [record.path, record]));
+  const directoriesByPath = new Map<string, FsNode & { children: FsNode[] }>();
+
+  function ensureDirectory(path: string): FsNode & { children: FsNode[] } {
+    let directory = directoriesByPath.get(path);
+    if (!directory) {
+      const record = recordsByPath.get(path);
+      const { path: _path, ...attributes } = record?.kind === 'dir' ? record : { path, kind: 'dir' as const };
+      directory = { name: path === ROOT_PATH ? userName : getBaseName(path), ...attributes, children: [] };
+      directoriesByPath.set(path, directory);
+      if (path !== ROOT_PATH) {
+        ensureDirectory(getDirectoryName(path)).children.push(directory);
+      }
+    }
+    return directory;
+  }
+
+  recordsByPath.forEach(({ path, kind }) => ensureDirectory(kind === 'dir' ? path : getDirectoryName(path)));
+  const usedPaths = new Set([...recordsByPath.keys(), ...directoriesByPath.keys()]);
+  recordsByPath.forEach(({ path, ...attributes }) => {
+    if (attributes.kind === 'file') {
+      let filePath = path;
+      while (directoriesByPath.has(path) && usedPaths.has(filePath)) {
+        filePath += DISPLACED_FILE_SUFFIX;
+      }
+      usedPaths.add(filePath);
+      ensureDirectory(getDirectoryName(path)).children.push({ name: getBaseName(filePath), ...attributes });
+    }
+  });
+  directoriesByPath.forEach(({ children }) => children.sort((left, right) => (left.name < right.name ? -1 : 1)));
+  return ensureDirectory(ROOT_PATH);
+}

@@ -1,0 +1,19 @@
+import type { DirectoryInode } from './inode';
+
+export interface VolumeLimits {
+  maxNodeCount: number;
+  maxFileBytes: number;
+}
+
+/** The mutable state that a shell and its subshells share. */
+export interface Volume {
+  root: DirectoryInode;
+  /** The number of nodes that count towards `limits.maxNodeCount`. It may start above the limit. */
+  nodeCount: number;
+  /** The absolute paths of the files whose content has been read. */
+  readPaths: Set<string>;
+  readonly limits: VolumeLimits;
+  readonly userName: string;
+  /** Returns milliseconds since the epoch. */
+  readonly getCurrentTime: () => number;
+}
