@@ -1,0 +1,34 @@
+import { FakeAppSwitcherCover } from '@test/fakes/fake-app-switcher-cover';
+import { FakeDeviceIdentity } from '@test/fakes/fake-device-identity';
+import { createFakeTimePicker } from '@test/fakes/fake-time-picker';
+
+import { systemAppLifecycle } from '@/platform/system-app-lifecycle';
+import { systemClipboard } from '@/platform/system-clipboard';
+import type { Services } from '@/services/services';
+
+import { PreviewClock } from './preview-clock';
+import { PreviewDatabase } from './preview-database';
+import { PreviewDialogs } from './preview-dialogs';
+import { PreviewSyncStore } from './preview-sync-store';
+
+export interface PreviewServices extends Services {
+  clock: PreviewClock;
+  database: PreviewDatabase;
+  dialogs: PreviewDialogs;
+  syncStore: PreviewSyncStore;
+}
+
+export function createPreviewServices(): PreviewServices {
+  const dialogs = new PreviewDialogs();
+  return {
+    appLifecycle: systemAppLifecycle,
+    appSwitcherCover: new FakeAppSwitcherCover(),
+    clipboard: systemClipboard,
+    clock: new PreviewClock(),
+    database: new PreviewDatabase(),
+    deviceIdentity: new FakeDeviceIdentity('preview'),
+    dialogs,
+    syncStore: new PreviewSyncStore(),
+    TimePicker: createFakeTimePicker((initialTime) => dialogs.pickTime(initialTime)),
+  };
+}

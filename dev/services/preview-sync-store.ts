@@ -1,0 +1,11 @@
+import { FakeSyncStore } from '@test/fakes/fake-sync-store';
+
+import type { PullRequest, PullResult } from '@/services/sync-store';
+
+/** A page reload empties the in-memory account. Reporting the caller as known keeps that from being an account change. */
+export class PreviewSyncStore extends FakeSyncStore {
+  override async pullRecords(request: PullRequest): Promise<PullResult> {
+    const result = await super.pullRecords(request);
+    return { ...result, ownRevisions: result.ownRevisions ?? [] };
+  }
+}
