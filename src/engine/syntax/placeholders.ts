@@ -1,6 +1,8 @@
 import type { Span } from './span';
 
-const PLACEHOLDER_PATTERN = /(?<![<\\])<[\p{L}\d_.][\p{L}\d_ .,:/@=#*+|-]{0,78}(?<![ |])>/gu;
+/** Text that is followed by a device, system or home path, as in `cat <a.iso>/dev/sdb`, is a real redirection. */
+const PLACEHOLDER_PATTERN =
+  /(?<![<\\])<[\p{L}\d_.][\p{L}\d_ .,:/@=#*+|-]{0,78}(?<![ |])>(?!\/dev\/|\/etc\/|~|\$HOME)/gu;
 /** In `sort <in.txt 2>errors.txt`, the `>` belongs to a descriptor. */
 const DESCRIPTOR_SUFFIX_PATTERN = / [12]>$/;
 /** In `<a|b>`, the bar separates alternatives. Next to a space it may be a pipe, which must stay visible. */

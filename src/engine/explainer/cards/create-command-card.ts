@@ -1,0 +1,89 @@
+import { matchesCondition } from '../../invocation/condition';
+import { getActiveEntry, hasOption, type ParsedOption } from '../../invocation/invocation';
+import type { LocatedInvocation, NameResolution } from '../../invocation/script-analysis';
+import { canFillTemplate, fillTemplate } from '../../invocation/template';
+import type { Manual } from '../../schema/manual-entry';
+import { getUnquotedText } from '../../syntax/word-value';
+import { formatCode } from '../../text/prose';
+import type { CommandCard } from '../explanation';
+import { getHighestSeverity, type SeverityMap } from '../severity-map';
+import { listArgumentRows } from './list-argument-rows';
+
+const UNKNOWN_COMMAND_SUMMARY = 'Not in the manual — no explanation given';
+
+const SUMMARIES_BY_RESOLUTION: Partial<Record<NameResolution, string>> = {
+  'local-file': 'Runs the file at this path. The app cannot see what is in it.',
+  function: 'Runs the function of this name that the pasted text defines.',
+  dynamic: 'The shell works out this command’s name when the line runs, so the app cannot tell what it is.',
+};
+
+/** Finds an unlisted option that may take the next word as its value, which would shift every operand's role. */
+function findAmbiguousOption({ options, operandBindings }: LocatedInvocation): ParsedOption | undefined {
+  const operandIndexes = new Set(operandBindings.map(({ argumentIndex }) => argumentIndex));
+  return options.find(
+    ({ spec, isValueAttached, argumentIndex }) => !spec && !isValueAttached && operandIndexes.has(argumentIndex + 1),
+  );
+}
+
+/** An unlisted option may change what the command does, so the effect is stated only if every option is known. */
+function describeEffect(invocation: LocatedInvocation): string | undefined {
+  if (invocation.options.some(({ spec }) => !spec) || hasOption(invocation, '--help')) {
+    return undefined;
+  }
+  const effect = getActiveEntry(invocation)?.effects?.find(
+    (candidate) => matchesCondition(invocation, candidate) && canFillTemplate(candidate.text, invocation),
+  );
+  return effect && fillTemplate(effect.text, invocation);
+}
+
+/** `xargs` appends operands that are not in the text, unless it substitutes them for a placeholder. */
+function hasAppendedOperands({ wrapper, node }: LocatedInvocation): boolean {
+  return (
+    wrapper?.commandName === 'xargs' && wrapper.node === node && !hasOption(wrapper, '-I') && !hasOption(wrapper, '-i')
+  );
+}
+
+function listRemarks(
+  invocation: LocatedInvocation,
+  ambiguousOption: ParsedOption | undefined,
+  manual: Manual,
+): string[] {
+  const { commandName, resolution, wrapper, args } = invocation;
+  const remarks: string[] = [];
+  const lowercaseName = commandName.toLowerCase();
+  if (resolution === 'unknown' && lowercaseName !== commandName && manual.getEntry(lowercaseName)) {
+    remarks.push(`Capital letters count. The manual has ${formatCode(lowercaseName)}, and a Mac may run that instead.`);
+  }
+  if (hasAppendedOperands(invocation)) {
+    remarks.push('`xargs` adds the items that it reads to the end of this command.');
+  } else if ((wrapper?.commandName === 'find' || wrapper?.commandName === 'xargs') && args.includes('{}')) {
+    remarks.push(`${formatCode(wrapper.commandName)} puts each item’s name in place of \`{}\`.`);
+  }
+  if (ambiguousOption) {
+    remarks.push(
+      `The app cannot tell whether the word after ${formatCode(ambiguousOption.name)} belongs to that flag.`,
+    );
+  }
+  return remarks;
+}
+
+export function createCommandCard(
+  invocation: LocatedInvocation,
+  manual: Manual,
+  severityMap: SeverityMap,
+): CommandCard {
+  const { entry, resolution, nameWord } = invocation;
+  const ambiguousOption = findAmbiguousOption(invocation);
+  const rows = listArgumentRows(invocation, ambiguousOption === undefined);
+  const ownSpans = [nameWord, ...rows.filter(({ kind }) => kind !== 'wrapped-command')].map(({ span }) => span);
+  return {
+    invocation,
+    name: getUnquotedText(nameWord),
+    summary: entry?.summary ?? SUMMARIES_BY_RESOLUTION[resolution] ?? UNKNOWN_COMMAND_SUMMARY,
+    effect: hasAppendedOperands(invocation) ? undefined : describeEffect(invocation),
+    remarks: listRemarks(invocation, ambiguousOption, manual),
+    macNote: entry?.macNote,
+    rows,
+    severity: getHighestSeverity(severityMap, ownSpans),
+  };
+}

@@ -1,0 +1,43 @@
+import { analyzeScript } from '../invocation/analyze-script';
+import { findRisks } from '../risk/find-risks';
+import type { Manual } from '../schema/manual-entry';
+import { annotateSource } from './annotate-source';
+import { createCommandCard } from './cards/create-command-card';
+import { describeParseError } from './describe-parse-error';
+import type { ExplainResult } from './explanation';
+import { countCharacters, MAX_CHARACTER_COUNT, MAX_EXPLAINED_DEPTH, normalizeLineEndings } from './limits';
+import { listPasteNotes } from './paste/list-paste-notes';
+import { parsePaste } from './paste/parse-paste';
+import { createSeverityMap } from './severity-map';
+import { listStepGroups } from './steps/list-step-groups';
+import { listUncheckedItems } from './unchecked-items';
+
+/** Explains `text` as bash would read it, without running anything. */
+export function explainSource(text: string, manual: Manual): ExplainResult {
+  const characterCount = countCharacters(text);
+  if (characterCount > MAX_CHARACTER_COUNT) {
+    return { kind: 'too-long', characterCount };
+  }
+
+  const source = normalizeLineEndings(text);
+  const paste = parsePaste(source);
+  const analysis = analyzeScript(source, paste.script, manual);
+  const risks = findRisks(analysis);
+  const severityMap = createSeverityMap(source.length, risks);
+  const tokens = annotateSource(paste, analysis, severityMap);
+  const annotatedSource = { source, tokens, notes: listPasteNotes(paste, analysis), risks };
+  if (paste.error) {
+    const { position } = paste.error;
+    return { kind: 'parse-failure', ...annotatedSource, position, ...describeParseError(paste.error, source) };
+  }
+
+  return {
+    kind: 'explanation',
+    ...annotatedSource,
+    stepGroups: listStepGroups(analysis),
+    cards: analysis.invocations
+      .filter(({ depth }) => depth <= MAX_EXPLAINED_DEPTH)
+      .map((invocation) => createCommandCard(invocation, manual, severityMap)),
+    uncheckedItems: listUncheckedItems(analysis),
+  };
+}

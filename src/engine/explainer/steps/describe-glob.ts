@@ -1,0 +1,51 @@
+import type { Word, WordPart } from '../../syntax/nodes';
+import { getUnquotedText } from '../../syntax/word-value';
+import { formatCode, formatList } from '../../text/prose';
+import type { SyntaxStep } from '../explanation';
+import { createStep } from './syntax-step';
+
+/** URLs, Python extras and `key=value` words contain wildcard characters by accident. */
+const UNINTENDED_GLOB_PATTERN = /:\/\/|^[\w.-]*\[[a-z][a-z_,-]{2,}\]$|^[\w-]+=/;
+const CHARACTER_RANGE_PATTERN = /\[.-.\]/;
+const MAX_DESCRIBED_WILDCARD_COUNT = 3;
+
+function describeWildcard({ text }: WordPart): string {
+  if (text === '*') {
+    return '`*` stands for any text';
+  }
+  if (text === '?') {
+    return '`?` stands for any one character';
+  }
+  if (!text.startsWith('[')) {
+    return `${formatCode(text)} is an extended pattern, which needs the \`extglob\` setting`;
+  }
+  const isNegated = /^\[[!^]/.test(text);
+  return `${formatCode(text)} stands for ${isNegated ? 'any one character but those' : 'one of those characters'}`;
+}
+
+function describeSearchedDirectory({ parts }: Word): string {
+  const prefix = getUnquotedText({
+    parts: parts.slice(
+      0,
+      parts.findIndex(({ kind }) => kind === 'glob'),
+    ),
+  });
+  const directory = prefix.slice(0, prefix.lastIndexOf('/') + 1);
+  return directory === '' || directory === './' ? 'your current folder' : formatCode(directory);
+}
+
+export function describeGlob(word: Word): SyntaxStep[] {
+  const wildcards = word.parts.filter(({ kind }) => kind === 'glob');
+  if (!wildcards[0]) {
+    return [];
+  }
+  if (UNINTENDED_GLOB_PATTERN.test(word.text) && !CHARACTER_RANGE_PATTERN.test(word.text)) {
+    const description =
+      'Without quotes this is a wildcard, so the shell looks for matching files. If there are none, bash keeps the word as it is, but a Mac’s zsh stops with “no matches found”. Quoting the word avoids that.';
+    return [createStep(wildcards[0], 'expansion', description)];
+  }
+  const matchedKind = word.text.endsWith('/') ? 'folders' : 'files';
+  const meanings = [...new Set(wildcards.map(describeWildcard))].slice(0, MAX_DESCRIBED_WILDCARD_COUNT);
+  const expansion = `Expands to a list of matching ${matchedKind} in ${describeSearchedDirectory(word)}.`;
+  return [createStep(word, 'expansion', expansion, `${formatList(meanings)}.`)];
+}

@@ -1,0 +1,51 @@
+import type { Command, Pipeline, Script, Statement } from '../../syntax/nodes';
+import type { SyntaxStep } from '../explanation';
+import type { CommandLabeler } from './command-labels';
+import { createStep } from './syntax-step';
+
+const PREFIX_DESCRIPTIONS = {
+  '!': 'Swaps the result of what follows: failing counts as working, and working as failing.',
+  time: 'Measures how long what follows takes, and prints the time afterwards.',
+};
+
+function getLastCommand({ pipelines }: Statement): Command | undefined {
+  return pipelines.at(-1)?.commands.at(-1);
+}
+
+export function describePipeline({ commands, operators, prefixes }: Pipeline, getLabel: CommandLabeler): SyntaxStep[] {
+  const pipeSteps = operators.map((operator, index) => {
+    const streams = operator.text === '|&' ? 'output and error messages' : 'output';
+    const description = `A pipe. Sends the ${streams} of ${getLabel(commands[index])} to ${getLabel(commands[index + 1])} instead of the screen.`;
+    return createStep(operator, 'operator', description);
+  });
+  return [...prefixes.map((prefix) => createStep(prefix, 'operator', PREFIX_DESCRIPTIONS[prefix.text])), ...pipeSteps];
+}
+
+export function describeLogicalOperators({ pipelines, operators }: Statement, getLabel: CommandLabeler): SyntaxStep[] {
+  // From the first change of operator on, as in `a && b || c`, the result may be that of any earlier command.
+  const mixedIndex = operators.findIndex(({ text }) => text !== operators[0]?.text);
+  return operators.map((operator, index) => {
+    const previous = pipelines[index];
+    const isResultAmbiguous = (mixedIndex !== -1 && index >= mixedIndex) || previous?.prefixes.length !== 0;
+    const subject = isResultAmbiguous ? 'what came before' : getLabel(previous.commands.at(-1));
+    const outcome = operator.text === '&&' ? 'worked' : 'failed';
+    const next = getLabel(pipelines[index + 1]?.commands[0]);
+    return createStep(operator, 'operator', `Runs ${next} only if ${subject} ${outcome}.`);
+  });
+}
+
+export function describeTerminators({ statements }: Script, getLabel: CommandLabeler): SyntaxStep[] {
+  return statements.flatMap((statement, index) => {
+    const { terminator } = statement;
+    const nextCommand = statements[index + 1]?.pipelines[0]?.commands[0];
+    if (terminator?.text === '&') {
+      const description = `Runs ${getLabel(getLastCommand(statement))} in the background. The shell carries on without waiting for it.`;
+      return createStep(terminator, 'operator', description);
+    }
+    if (terminator && nextCommand) {
+      const description = `Runs ${getLabel(nextCommand)} next, whether or not ${getLabel(getLastCommand(statement))} worked.`;
+      return createStep(terminator, 'operator', description);
+    }
+    return [];
+  });
+}

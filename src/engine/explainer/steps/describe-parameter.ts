@@ -1,0 +1,113 @@
+import type { ParameterPart } from '../../syntax/nodes';
+import { getUnquotedText } from '../../syntax/word-value';
+import { formatCode } from '../../text/prose';
+
+const SPECIAL_PARAMETERS = new Map(
+  Object.entries({
+    '?': 'the exit code of the last command, which is 0 if it worked',
+    $: 'the process number of this shell',
+    '!': 'the process number of the last background command',
+    '#': 'the number of arguments given to the script or function',
+    '@': 'all the arguments given to the script or function',
+    '*': 'all the arguments given to the script or function',
+    '-': 'the letters of the shell settings that are on',
+    _: 'the last word of the previous command',
+    0: 'the name of the shell or script, or the first word after code given with `-c`',
+  }),
+);
+
+const STANDARD_VARIABLES = new Map(
+  Object.entries({
+    HOME: 'your home folder',
+    PATH: 'the list of folders that are searched for commands',
+    PWD: 'your current folder',
+    OLDPWD: 'the folder you were in before',
+    USER: 'your user name',
+    UID: 'your user number',
+    SHELL: 'the path of your usual shell',
+    EDITOR: 'your preferred text editor',
+    HOSTNAME: 'this computer’s name',
+    TMPDIR: 'the folder for temporary files',
+    RANDOM: 'a random number',
+    IFS: 'the characters at which the shell splits words',
+  }),
+);
+
+/** Returns the variable's name as code, with its purpose if it is a standard one. */
+export function describeVariable(name: string): string {
+  const purpose = STANDARD_VARIABLES.get(name);
+  return purpose === undefined ? formatCode(name) : `${formatCode(name)} (${purpose})`;
+}
+
+function describeValue({ name, prefix, index }: ParameterPart): string {
+  const variable = describeVariable(name);
+  if (index?.text === '@' || index?.text === '*') {
+    const selection = { '#': 'the number of items', '!': 'the position of every item', none: 'every item' }[
+      prefix ?? 'none'
+    ];
+    return `${selection} in the list ${variable}`;
+  }
+  const value = index
+    ? `item ${formatCode(index.text)} of the list ${variable}`
+    : (SPECIAL_PARAMETERS.get(name) ?? describeNamedValue(name));
+  if (prefix === '!') {
+    return `the value of the variable whose name is stored in ${variable}`;
+  }
+  return prefix === '#' ? `the number of characters in ${value}` : value;
+}
+
+function describeNamedValue(name: string): string {
+  return /^\d+$/.test(name) ? `argument ${name} of the script or function` : `the value of ${describeVariable(name)}`;
+}
+
+function describeOperation(value: string, operator: string, [first, second]: (string | undefined)[]): string {
+  const operand = first ? formatCode(first) : 'nothing';
+  const replacement = second ? `replaced by ${formatCode(second)}` : 'removed';
+  const condition = operator.startsWith(':') ? 'empty or not set' : 'not set';
+  switch (operator) {
+    case ':-':
+    case '-':
+      return `${value}, or to ${operand} if that is ${condition}`;
+    case ':=':
+    case '=':
+      return `${value}, which first becomes ${operand} if it is ${condition}`;
+    case ':+':
+    case '+':
+      return `nothing if ${value} is ${condition}, and otherwise to ${operand}`;
+    case ':?':
+    case '?':
+      return `${value}. If that is ${condition}, the command stops with an error instead`;
+    case '#':
+    case '##':
+      return `${value}, with the ${operator === '#' ? 'shortest' : 'longest'} match of ${operand} cut from its start`;
+    case '%':
+    case '%%':
+      return `${value}, with the ${operator === '%' ? 'shortest' : 'longest'} match of ${operand} cut from its end`;
+    case '/':
+    case '//':
+      return `${value}, with ${operator === '/' ? 'the first' : 'every'} ${operand} ${replacement}`;
+    case '/#':
+    case '/%':
+      return `${value}, with ${operand} at its ${operator === '/#' ? 'start' : 'end'} ${replacement}`;
+    case ':':
+      return `part of ${value}: from position ${operand}${second ? `, with length ${formatCode(second)}` : ' on'}`;
+    case '^':
+    case ',':
+      return `${value}, starting with a ${operator === '^' ? 'capital' : 'small'} letter`;
+    case '^^':
+    case ',,':
+      return `${value}, in ${operator === '^^' ? 'capital' : 'small'} letters`;
+    default:
+      return `something derived from ${value}, in a way that the app cannot explain`;
+  }
+}
+
+/** Returns a sentence that starts with "Expands to". */
+export function describeParameter(part: ParameterPart): string {
+  const value = describeValue(part);
+  const { operation } = part;
+  const result = operation
+    ? describeOperation(value, operation.operator, operation.operands.map(getUnquotedText))
+    : value;
+  return `Expands to ${result}.`;
+}

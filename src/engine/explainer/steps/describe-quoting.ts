@@ -1,0 +1,47 @@
+import type { DoubleQuotedPart, TextPart } from '../../syntax/nodes';
+import { isTextPart } from '../../syntax/word-value';
+import { formatCode, formatCodeList } from '../../text/prose';
+
+const EXPANDING_TEXT_PATTERN = /[*?]|\$\(|\$\{?\w+\}?|^~/g;
+const OPERATOR_PATTERN = /&&|\|\||[|;&<>]/g;
+
+/** Says what the shell would have done to `text` without the quotes around it. */
+function describeProtection(text: string, hasExpansion: boolean): string {
+  const expandingTexts = [...new Set(text.match(EXPANDING_TEXT_PATTERN))];
+  const operators = [...new Set(text.match(OPERATOR_PATTERN))];
+  const keepsOneWord = hasExpansion || /\s/.test(text);
+  const sentences = [keepsOneWord ? 'The quotes are removed and keep it one word.' : 'The quotes are removed.'];
+  if (expandingTexts.length > 0) {
+    sentences.push(`The shell does not expand the quoted ${formatCodeList(expandingTexts)}.`);
+  }
+  if (operators.length > 0) {
+    sentences.push(
+      `Inside them, ${formatCodeList(operators)} ${operators.length === 1 ? 'is' : 'are'} passed on as plain text.`,
+    );
+  }
+  return sentences.join(' ');
+}
+
+export function describeQuotes(part: TextPart | DoubleQuotedPart): string {
+  const parts = part.kind === 'double-quoted' ? part.parts : [part];
+  const text = parts.map((child) => (isTextPart(child) ? child.value : '.')).join('');
+  if (text === '') {
+    return 'The quotes are removed, which leaves empty text.';
+  }
+  if (part.kind === 'ansi-c-quoted') {
+    return `The quotes are removed and backslash codes become the characters they stand for, which gives ${formatCode(text)}.`;
+  }
+  return describeProtection(text, !parts.every(isTextPart));
+}
+
+export function describeEscapes(escapes: TextPart[]): string {
+  const characters = [...new Set(escapes.map(({ value }) => value))];
+  if (characters.every((character) => character === ' ')) {
+    return 'The backslash is removed and keeps the space inside one word.';
+  }
+  if (characters.every((character) => /\w/.test(character))) {
+    return 'The backslash is removed. In a command’s name, it also skips any alias with that name.';
+  }
+  const names = formatCodeList(characters.filter((character) => character !== ' '));
+  return `The backslash is removed, and the shell passes ${names} on as plain text.`;
+}

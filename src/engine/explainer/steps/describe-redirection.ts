@@ -1,0 +1,92 @@
+import type { HereDocument, Redirection } from '../../syntax/nodes';
+import { getUnquotedText, isTextPart } from '../../syntax/word-value';
+import { formatCode } from '../../text/prose';
+
+const STANDARD_ERROR = 2;
+const DESTINATIONS_BY_DESCRIPTOR = new Map([
+  ['1', 'wherever its normal output is going at this point'],
+  ['/dev/stdout', 'wherever its normal output is going at this point'],
+  ['2', 'wherever its error messages go'],
+  ['/dev/stderr', 'wherever its error messages go'],
+  ['/dev/tty', 'the terminal'],
+]);
+
+function describeStream({ operator, descriptor = 1, target }: Redirection, commandLabel: string): string {
+  const isBothStreams = operator.startsWith('&') || (operator === '>&' && !/^(\d+|-|\$.*)$/.test(target.text));
+  if (isBothStreams) {
+    return `the output and error messages of ${commandLabel}`;
+  }
+  if (descriptor === STANDARD_ERROR) {
+    return `the error messages of ${commandLabel}`;
+  }
+  return descriptor === 1 ? `the output of ${commandLabel}` : `what ${commandLabel} writes to channel ${descriptor}`;
+}
+
+function describeOutput(redirection: Redirection, path: string, commandLabel: string): string {
+  const { operator, target } = redirection;
+  const stream = describeStream(redirection, commandLabel);
+  const file = formatCode(path);
+  if (path === '/dev/null') {
+    return `Throws away ${stream}.`;
+  }
+  if (operator === '>&' && path === '-') {
+    return `Closes the channel for ${stream}.`;
+  }
+  const isDescriptor = operator === '>&' && /^\d+$/.test(path);
+  if (isDescriptor || path.startsWith('/dev/')) {
+    const fallback = isDescriptor ? `channel ${path}` : `the device ${file}`;
+    return `Sends ${stream} to ${DESTINATIONS_BY_DESCRIPTOR.get(path) ?? fallback}.`;
+  }
+  if (target.parts[0]?.kind === 'process-substitution') {
+    return `Sends ${stream} to the inner command.`;
+  }
+  return operator.endsWith('>>')
+    ? `Adds ${stream} to the end of the file ${file}, which is created if it is missing.`
+    : `Empties or creates the file ${file}, then writes ${stream} into it.`;
+}
+
+function describeHereDocument(
+  { body, isQuoted, isTerminated }: HereDocument,
+  delimiter: string,
+  commandLabel: string,
+): string {
+  const sentences = [`Feeds the lines that follow, up to ${delimiter}, to ${commandLabel} as its input.`];
+  if (isQuoted) {
+    sentences.push(`Nothing in them is expanded, because ${delimiter} is quoted.`);
+  } else if (!body.parts.every(isTextPart)) {
+    sentences.push('Variables and inner commands in them are expanded first.');
+  }
+  if (!isTerminated) {
+    sentences.push(`No line holds ${delimiter} alone, so a terminal would keep waiting for it.`);
+  }
+  return sentences.join(' ');
+}
+
+/** `commandLabel` is prose that names the redirected command; undefined if there is none, as in `> app.log`. */
+export function describeRedirection(redirection: Redirection, commandLabel: string | undefined): string {
+  const { operator, target, hereDocument, descriptor } = redirection;
+  const path = getUnquotedText(target);
+  const file = formatCode(path);
+  if (commandLabel === undefined && (operator === '>' || operator === '>|')) {
+    return `Empties or creates the file ${file}. There is no command, so nothing is written into it.`;
+  }
+  const command = commandLabel ?? 'the shell';
+  if (hereDocument) {
+    return describeHereDocument(hereDocument, file, command);
+  }
+  const input = descriptor ? `on channel ${descriptor}` : 'as its input';
+  switch (operator) {
+    case '<':
+      return target.parts[0]?.kind === 'process-substitution'
+        ? `Feeds what the inner command prints to ${command} ${input}.`
+        : `Feeds the contents of ${file} to ${command} ${input}.`;
+    case '<<<':
+      return `Feeds the text ${file} to ${command} ${input}.`;
+    case '<&':
+      return path === '-' ? `Closes an input channel of ${command}.` : `Feeds channel ${file} to ${command} ${input}.`;
+    case '<>':
+      return `Opens ${file} so that ${command} can both read and write it.`;
+    default:
+      return describeOutput(redirection, path, command);
+  }
+}

@@ -1,0 +1,98 @@
+import type { DoubleQuotedPart, Word, WordPart } from '../../syntax/nodes';
+import { listNestedParts } from '../../syntax/walk-script';
+import { isTextPart } from '../../syntax/word-value';
+import { formatCode } from '../../text/prose';
+import type { SyntaxStep } from '../explanation';
+import { describeGlob } from './describe-glob';
+import { describeParameter } from './describe-parameter';
+import { describeEscapes, describeQuotes } from './describe-quoting';
+import { createStep } from './syntax-step';
+
+const BRACE_SEQUENCE_PATTERN = /^\{(-?\w+)\.\.(-?\w+)(?:\.\.(-?\d+))?\}$/;
+const NUMERIC_PARAMETER_PATTERN = /^\$(?:[?$!#]$|\{#|RANDOM|UID)/;
+
+const TILDE_DIRECTORIES = new Map([
+  ['', 'your home folder'],
+  ['+', 'your current folder'],
+  ['-', 'the folder you were in before'],
+]);
+
+function describeBraces(text: string): string {
+  const [, first, last, increment] = BRACE_SEQUENCE_PATTERN.exec(text) ?? [];
+  if (first !== undefined && last !== undefined) {
+    const steps = increment === undefined ? '' : `, in steps of ${increment}`;
+    return `Expands to one copy of the word for each value from ${formatCode(first)} to ${formatCode(last)}${steps}.`;
+  }
+  return text.includes(',')
+    ? 'Expands to one copy of the word for each choice between the commas.'
+    : 'Bash leaves these braces as they are, because it only counts between plain numbers or letters.';
+}
+
+function describeExpansion(part: WordPart): string | undefined {
+  switch (part.kind) {
+    case 'parameter':
+      return describeParameter(part);
+    case 'tilde':
+      return `Expands to ${TILDE_DIRECTORIES.get(part.suffix) ?? `the home folder of the user ${formatCode(part.suffix)}`}.`;
+    case 'brace':
+      return describeBraces(part.text);
+    case 'arithmetic':
+      return 'Expands to the result of this calculation, in whole numbers.';
+    case 'command-substitution':
+      return 'Runs the inner command first, and expands to what it prints.';
+    case 'process-substitution':
+      return part.operator === '<'
+        ? 'Runs the inner command, and expands to the name of a temporary file that holds what it prints.'
+        : 'Runs the inner command, and expands to the name of a temporary file that feeds it.';
+    default:
+      return undefined;
+  }
+}
+
+function isSubjectToSplitting({ kind, text }: WordPart): boolean {
+  return kind === 'command-substitution' || (kind === 'parameter' && !NUMERIC_PARAMETER_PATTERN.test(text));
+}
+
+function describeDoubleQuoted(part: DoubleQuotedPart): SyntaxStep[] {
+  const [firstChild, ...otherChildren] = part.parts;
+  const expansion = firstChild && otherChildren.length === 0 ? describeExpansion(firstChild) : undefined;
+  if (!firstChild || expansion === undefined) {
+    return [createStep(part, 'string', describeQuotes(part)), ...describeParts(part.parts, false)];
+  }
+  const isList = /^\$(?:@|\{@\}|\{\w+\[@\]\})$/.test(firstChild.text);
+  const quoting = isList ? 'The quotes are removed and keep each one whole.' : describeQuotes(part);
+  return [createStep(part, 'expansion', expansion, quoting), ...describeParts(listNestedParts(firstChild), false)];
+}
+
+function describeParts(parts: WordPart[], isSplit: boolean): SyntaxStep[] {
+  return parts.flatMap((part) => {
+    if (part.kind === 'double-quoted') {
+      return describeDoubleQuoted(part);
+    }
+    if (part.kind === 'single-quoted' || part.kind === 'ansi-c-quoted') {
+      return createStep(part, 'string', describeQuotes(part));
+    }
+    const expansion = describeExpansion(part);
+    if (expansion === undefined) {
+      return [];
+    }
+    const splitting = isSplit && isSubjectToSplitting(part) && 'Without quotes, bash splits the result at any spaces.';
+    return [createStep(part, 'expansion', expansion, splitting), ...describeParts(listNestedParts(part), false)];
+  });
+}
+
+/**
+ * Returns a step for each quote and expansion in `word`. `isArgument` is false where the shell does no word splitting
+ * or pathname expansion, as in an assignment or `[[ ]]`.
+ */
+export function describeWord(word: Word, isArgument: boolean): SyntaxStep[] {
+  if (word.parts.every(({ kind }) => kind === 'literal')) {
+    return [];
+  }
+  const escapes = word.parts.filter(isTextPart).filter(({ kind }) => kind === 'escape');
+  return [
+    ...(escapes.length > 0 ? [createStep(word, 'string', describeEscapes(escapes))] : []),
+    ...describeParts(isArgument ? word.parts : word.parts.filter(({ kind }) => kind !== 'brace'), isArgument),
+    ...(isArgument ? describeGlob(word) : []),
+  ];
+}

@@ -1,0 +1,92 @@
+import type { ScriptAnalysis } from '../../invocation/script-analysis';
+import type { Command, Word } from '../../syntax/nodes';
+import { listOwnWords, walkScript } from '../../syntax/walk-script';
+import type { ShellStep, StepGroup } from '../explanation';
+import { MAX_EXPLAINED_DEPTH } from '../limits';
+import { type CommandLabeler, createCommandLabeler } from './command-labels';
+import { describeCompoundCommand } from './describe-compound-command';
+import { describeLogicalOperators, describePipeline, describeTerminators } from './describe-operators';
+import { describeRedirection } from './describe-redirection';
+import { describeSimpleCommand } from './describe-simple-command';
+import { describeWord } from './describe-word';
+import { createStep } from './syntax-step';
+
+interface StepContext {
+  source: string;
+  getLabel: CommandLabeler;
+  nameWords: ReadonlySet<Word>;
+}
+
+function describeRedirections(command: Command, { source, getLabel }: StepContext): ShellStep[] {
+  return command.redirections.flatMap((redirection) => {
+    const { span, target, hereDocument } = redirection;
+    const label = command.kind === 'simple' && command.words.length === 0 ? undefined : getLabel(command);
+    const token = { text: source.slice(span.start, span.end), span };
+    return [
+      createStep(token, 'operator', describeRedirection(redirection, label)),
+      ...describeWord(hereDocument?.body ?? target, false),
+    ];
+  });
+}
+
+function describeCommand(command: Command, context: StepContext): ShellStep[] {
+  if (command.kind === 'simple') {
+    return describeSimpleCommand(command, context.getLabel(command), context.nameWords);
+  }
+  const hasArgumentWords = command.kind === 'for' || command.kind === 'select';
+  const wordSteps = listOwnWords(command).flatMap((word) => describeWord(word, hasArgumentWords));
+  return [describeCompoundCommand(command, context.getLabel), ...wordSteps];
+}
+
+/** Returns the steps in source order. */
+function listSteps({ source, scripts, invocations }: ScriptAnalysis): ShellStep[] {
+  const getLabel = createCommandLabeler(invocations);
+  const context = { source, getLabel, nameWords: new Set(invocations.map(({ nameWord }) => nameWord)) };
+  // In `sh -c "a $b"`, `$b` is in two trees. The outer shell expands it, so the first step for a span is kept.
+  const stepsByKey = new Map<string, ShellStep>();
+  const addSteps = (steps: ShellStep[], depth: number): void => {
+    for (const step of depth <= MAX_EXPLAINED_DEPTH ? steps : []) {
+      const key = `${step.span.start} ${step.span.end} ${step.kind === 'syntax' ? step.role : step.kind}`;
+      stepsByKey.set(key, stepsByKey.get(key) ?? step);
+    }
+  };
+  for (const { script, depth: scriptDepth } of scripts) {
+    walkScript(
+      script,
+      {
+        visitScript: (node, depth) => addSteps(describeTerminators(node, getLabel), depth),
+        visitStatement: (node, depth) => addSteps(describeLogicalOperators(node, getLabel), depth),
+        visitPipeline: (node, depth) => addSteps(describePipeline(node, getLabel), depth),
+        visitCommand: (node, depth) =>
+          addSteps([...describeCommand(node, context), ...describeRedirections(node, context)], depth),
+      },
+      scriptDepth,
+    );
+  }
+  return [...stepsByKey.values()].sort((left, right) => left.span.start - right.span.start);
+}
+
+/** Groups the steps by the line on which their top-level statement starts. */
+export function listStepGroups(analysis: ScriptAnalysis): StepGroup[] {
+  const statementOffsets = analysis.scripts[0]?.script.statements.map(({ span }) => span.start) ?? [];
+  const groups: StepGroup[] = [];
+  let statementIndex = 0;
+  let lineNumber = 1;
+  for (const step of listSteps(analysis)) {
+    while (step.span.start >= (statementOffsets[statementIndex] ?? Infinity)) {
+      const skippedText = analysis.source.slice(
+        statementOffsets[statementIndex - 1] ?? 0,
+        statementOffsets[statementIndex],
+      );
+      lineNumber += skippedText.split('\n').length - 1;
+      statementIndex += 1;
+    }
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.lineNumber === lineNumber) {
+      lastGroup.steps.push(step);
+    } else {
+      groups.push({ lineNumber, steps: [step] });
+    }
+  }
+  return groups;
+}

@@ -1,0 +1,45 @@
+import type { LocatedInvocation, NameResolution, ScriptAnalysis } from '../invocation/script-analysis';
+import { listTypedValues } from '../invocation/typed-values';
+import type { ValueKind } from '../schema/manual-entry';
+import type { UncheckedItem, UncheckedKind } from './explanation';
+import { MAX_EXPLAINED_DEPTH } from './limits';
+
+const KINDS_BY_RESOLUTION: Partial<Record<NameResolution, UncheckedKind>> = {
+  unknown: 'unknown-command',
+  'local-file': 'script-file',
+  dynamic: 'dynamic-name',
+};
+
+const KINDS_BY_VALUE_KIND: Partial<Record<ValueKind, UncheckedKind>> = {
+  'script-path': 'script-file',
+  'foreign-code': 'inline-code',
+};
+
+function listInvocationItems(invocation: LocatedInvocation): UncheckedItem[] {
+  const { commandName, resolution, depth, subcommands, options } = invocation;
+  const nameKind = depth > MAX_EXPLAINED_DEPTH ? 'deep-nesting' : KINDS_BY_RESOLUTION[resolution];
+  if (nameKind) {
+    return [{ kind: nameKind, code: commandName }];
+  }
+  if (subcommands.some(({ entry }) => !entry)) {
+    return [{ kind: 'unknown-subcommand', code: [commandName, ...subcommands.map(({ name }) => name)].join(' ') }];
+  }
+  const optionItems = options
+    .filter(({ spec }) => !spec)
+    .map(({ name }): UncheckedItem => ({ kind: 'unknown-option', code: `${commandName} ${name}` }));
+  const valueItems = listTypedValues(invocation).flatMap(({ kind: valueKind, value }) => {
+    const kind = KINDS_BY_VALUE_KIND[valueKind];
+    return kind && value !== '-' ? [{ kind, code: value }] : [];
+  });
+  return [...optionItems, ...valueItems];
+}
+
+/** Lists, without duplicates, everything in `analysis` whose effect cannot be read from the text. */
+export function listUncheckedItems({ source, invocations, unparsedCodeWrappers }: ScriptAnalysis): UncheckedItem[] {
+  const codeItems = unparsedCodeWrappers.map(({ span }): UncheckedItem => ({
+    kind: 'inline-code',
+    code: source.slice(span.start, span.end),
+  }));
+  const items = [...invocations.flatMap(listInvocationItems), ...codeItems];
+  return [...new Map(items.map((item) => [`${item.kind} ${item.code}`, item])).values()];
+}
