@@ -17,3 +17,7 @@ export class Emitter<Event = void> {
     }
   }
 }
+
+export function combineSubscriptions(subscriptions: Unsubscribe[]): Unsubscribe {
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

@@ -4,12 +4,12 @@ import type { SyncDocument, SyncManifest } from '@/services/sync-store';
 
 const MANIFEST_KEY_PATTERN = /^writer\.([a-z0-9-]+)$/;
 
-const revisionSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
-const manifestSchema = v.pipe(v.string(), v.parseJson(), v.object({ revisions: v.array(revisionSchema) }));
-const documentSchema = v.pipe(
+const RevisionSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
+const ManifestSchema = v.pipe(v.string(), v.parseJson(), v.object({ revisions: v.array(RevisionSchema) }));
+const DocumentSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.object({ revision: revisionSchema, records: v.array(v.unknown()) }),
+  v.object({ revision: RevisionSchema, records: v.array(v.unknown()) }),
 );
 
 type DocumentContent = Pick<SyncDocument, 'revision' | 'records'>;
@@ -38,12 +38,12 @@ export function serializeDocument({ revision, records }: DocumentContent): strin
 export function parseManifests(items: Record<string, string>): SyncManifest[] {
   return Object.entries(items).flatMap(([key, value]) => {
     const writerId = MANIFEST_KEY_PATTERN.exec(key)?.[1];
-    const result = v.safeParse(manifestSchema, value);
+    const result = v.safeParse(ManifestSchema, value);
     return writerId !== undefined && result.success ? [{ writerId, revisions: result.output.revisions }] : [];
   });
 }
 
 export function parseDocument(text: string): DocumentContent | null {
-  const result = v.safeParse(documentSchema, text);
+  const result = v.safeParse(DocumentSchema, text);
   return result.success ? result.output : null;
 }

@@ -1,0 +1,44 @@
+import { atom } from 'jotai';
+
+import { DEFAULT_DAILY_GOAL } from '@/engine/progress/goal';
+import type { DailyGoal } from '@/engine/schema/user-data';
+import type { DeviceSettings } from '@/storage/device-values';
+
+import { createGoalMetChanges } from './activity-changes';
+import { repositoryAtom, servicesAtom } from './dependencies';
+import { PROFILE_ID } from './progress';
+import { deviceValuesAtom } from './stored-data';
+
+interface OnboardingChoices {
+  /** Null if the user did not touch the picker, so that a goal chosen on another device stays. */
+  dailyGoal: DailyGoal | null;
+  /** `HH:mm`, or null for no reminder. */
+  reminderTime: string | null;
+}
+
+export const deviceSettingsAtom = atom((get) => get(deviceValuesAtom).settings);
+
+export const updateDeviceSettingsAtom = atom(null, (get, _set, changes: Partial<DeviceSettings>) => {
+  get(repositoryAtom).saveChanges([], { settings: { ...get(deviceSettingsAtom), ...changes } });
+});
+
+export const setDailyGoalAtom = atom(null, (get, _set, dailyGoal: DailyGoal) => {
+  const repository = get(repositoryAtom);
+  const time = get(servicesAtom).clock.getTime();
+  const createdAt = repository.records.getBody('profile', PROFILE_ID)?.createdAt ?? time;
+  repository.saveChanges([
+    { entity: 'profile', id: PROFILE_ID, body: { dailyGoal, createdAt } },
+    ...createGoalMetChanges(get, time, dailyGoal),
+  ]);
+});
+
+export const completeOnboardingAtom = atom(null, (get, set, { dailyGoal, reminderTime }: OnboardingChoices) => {
+  if (dailyGoal === null) {
+    const body = { dailyGoal: DEFAULT_DAILY_GOAL, createdAt: get(servicesAtom).clock.getTime() };
+    get(repositoryAtom).saveDefault({ entity: 'profile', id: PROFILE_ID, body });
+  } else {
+    set(setDailyGoalAtom, dailyGoal);
+  }
+  const reminderSettings = reminderTime === null ? {} : { isReminderEnabled: true, reminderTime };
+  set(updateDeviceSettingsAtom, { isOnboardingDone: true, ...reminderSettings });
+});

@@ -1,0 +1,38 @@
+import type { Database, SqlStatement } from '@/services/database';
+import { Emitter } from '@/services/emitter';
+
+/** Commits batches in order. A batch that fails stays at the head, and the next flush tries it again. */
+export class WriteQueue {
+  private readonly pendingBatches: SqlStatement[][] = [];
+  private readonly results = new Emitter<boolean>();
+  private latestFlush = Promise.resolve(true);
+
+  /** The listener receives the result of each flush. */
+  readonly subscribeToResults = this.results.subscribe;
+
+  constructor(private readonly database: Database) {}
+
+  enqueueBatch(statements: SqlStatement[]): void {
+    this.pendingBatches.push(statements);
+    void this.flushBatches();
+  }
+
+  /** Resolves to true once every batch enqueued so far is committed, or to false if one fails. */
+  flushBatches(): Promise<boolean> {
+    this.latestFlush = this.latestFlush.then(() => this.commitPendingBatches());
+    void this.latestFlush.then((isSaved) => this.results.emit(isSaved));
+    return this.latestFlush;
+  }
+
+  private async commitPendingBatches(): Promise<boolean> {
+    try {
+      while (this.pendingBatches[0]) {
+        await this.database.executeBatch(this.pendingBatches[0]);
+        this.pendingBatches.shift();
+      }
+      return true;
+    } catch {
+      return false;
+    }
+  }
+}
