@@ -1,0 +1,64 @@
+import {
+  completeLesson,
+  launchDevice,
+  listCompletedLessons,
+  relaunchDevice,
+  syncDevices,
+} from '@test/sync/test-device';
+import { setImmediate as waitForPendingWrites } from 'node:timers/promises';
+
+import { dailyGoalAtom } from './progress';
+import { hasSaveFailureAtom, retrySaveAtom } from './save-status';
+import { setDailyGoalAtom } from './settings';
+
+describe('after a failed write', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await launchDevice();
+    device.database.shouldFailWrites = true;
+    completeLesson(device, 'pwd');
+    await waitForPendingWrites();
+  });
+
+  it('reports the failure', () => {
+    expect(device.store.get(hasSaveFailureAtom)).toBe(true);
+  });
+
+  it('keeps the change in memory', () => {
+    expect(listCompletedLessons(device)).toEqual(['pwd']);
+  });
+
+  it('pushes no unsaved record', async () => {
+    await syncDevices(device);
+
+    expect(device.syncStore.pushes.flat()).toEqual([]);
+  });
+
+  it('clears the failure when a retry succeeds', async () => {
+    device.database.shouldFailWrites = false;
+
+    await device.store.set(retrySaveAtom);
+
+    expect(device.store.get(hasSaveFailureAtom)).toBe(false);
+  });
+
+  it('saves the change with the next write', async () => {
+    device.database.shouldFailWrites = false;
+
+    completeLesson(device, 'ls');
+    await waitForPendingWrites();
+
+    expect(listCompletedLessons(await launchDevice({ database: device.database }))).toEqual(['ls', 'pwd']);
+  });
+
+  it('saves later changes in their original order', async () => {
+    device.store.set(setDailyGoalAtom, 5);
+    await waitForPendingWrites();
+    device.database.shouldFailWrites = false;
+
+    device.store.set(setDailyGoalAtom, 1);
+
+    expect((await relaunchDevice(device)).store.get(dailyGoalAtom)).toBe(1);
+  });
+});

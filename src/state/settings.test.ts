@@ -1,0 +1,51 @@
+import { completeLesson, getSummary, launchDevice, relaunchDevice } from '@test/sync/test-device';
+
+import { dailyGoalAtom } from './progress';
+import { completeOnboardingAtom, deviceSettingsAtom, setDailyGoalAtom } from './settings';
+
+let device;
+
+beforeEach(async () => {
+  device = await launchDevice();
+});
+
+it('saves the device settings of onboarding', async () => {
+  device.store.set(completeOnboardingAtom, { dailyGoal: null, reminderTime: '08:30' });
+
+  const { store } = await relaunchDevice(device);
+
+  expect(store.get(deviceSettingsAtom)).toEqual({
+    isOnboardingDone: true,
+    isReminderEnabled: true,
+    reminderTime: '08:30',
+  });
+});
+
+it.each([
+  [5, 5],
+  [null, 3],
+])('saves the onboarding choice %s as the goal %d', async (dailyGoal, expectedGoal) => {
+  device.store.set(completeOnboardingAtom, { dailyGoal, reminderTime: null });
+
+  const { store } = await relaunchDevice(device);
+
+  expect(store.get(dailyGoalAtom)).toBe(expectedGoal);
+});
+
+it('starts the streak when a lowered goal is already reached', () => {
+  completeLesson(device, 'pwd');
+
+  device.store.set(setDailyGoalAtom, 1);
+
+  expect(getSummary(device).streak.current).toBe(1);
+});
+
+it('keeps the day met through more activity under a raised goal', () => {
+  device.store.set(setDailyGoalAtom, 1);
+  completeLesson(device, 'pwd');
+
+  device.store.set(setDailyGoalAtom, 5);
+  completeLesson(device, 'ls');
+
+  expect(getSummary(device).habitStatus).toBe('goalMet');
+});
