@@ -4,11 +4,12 @@ import type { Script, Word } from '../syntax/nodes';
 import { compareBySpanStart, mergeSpans } from '../syntax/span';
 import { walkScript } from '../syntax/walk-script';
 import { flattenWordParts, getUnquotedText, isTextPart } from '../syntax/word-value';
-import { getActiveEntry } from './invocation';
+import { type AssignedValues, expandLiteralVariable, findAssignedValue, recordAssignedValues } from './assigned-values';
 import { createUnparsedInvocation, isCommandTerminator, parseInvocation } from './parse-invocation';
 import { parseShellCode } from './parse-shell-code';
 import { type ResolvedName, resolveCommandName } from './resolve-command-name';
 import type { AnalyzedScript, LocatedInvocation, ScriptAnalysis } from './script-analysis';
+import { listInputTexts, type PipeSources, readsShellCodeFromInput, recordPipeSources } from './standard-input';
 import { listTypedValues, type TypedValue } from './typed-values';
 
 /** Bounds the total length of nested code and wrapped commands, which `eval eval …` makes quadratic. */
@@ -16,8 +17,9 @@ const MAX_NESTED_CHARACTER_COUNT = 20_000;
 
 interface AnalysisContext {
   analysis: ScriptAnalysis;
-  manual: Manual;
   functionNames: Set<string>;
+  assignedValues: AssignedValues;
+  pipeSources: PipeSources;
   /** A substitution in `sh -c "a $(b)"` is in both the outer and the inner tree, and is collected once. */
   visitedCommandOffsets: Set<number>;
   nestedCharacterCount: number;
@@ -42,11 +44,12 @@ function reserveNestedWords(words: Word[], wrapper: LocatedInvocation, context: 
 }
 
 function collectShellCode(
-  words: Word[],
+  codeWords: Word[],
   prefixLength: number,
   wrapper: LocatedInvocation,
   context: AnalysisContext,
 ): void {
+  const words = codeWords.map((word) => findAssignedValue(word, context.assignedValues) ?? word);
   if (!reserveNestedWords(words, wrapper, context)) {
     return;
   }
@@ -70,7 +73,7 @@ function collectTypedValue(typedValue: TypedValue, wrapper: LocatedInvocation, c
   if (kind === 'shell-code' || kind === 'joined-shell-code') {
     collectShellCode(words, isAttached ? args.join(' ').length - value.length : 0, wrapper, context);
   } else if (kind === 'python-module') {
-    const entry = context.manual.getPythonModuleEntry(value);
+    const entry = context.analysis.manual.getPythonModuleEntry(value);
     collectInvocation(words, origin, context, { name: value, entry, resolution: entry ? 'manual' : 'unknown' });
   } else if (kind === 'command' || kind === 'terminated-command') {
     const nameIndex = args.findIndex((argument) => !isEnvironmentAssignment(argument));
@@ -80,19 +83,20 @@ function collectTypedValue(typedValue: TypedValue, wrapper: LocatedInvocation, c
   }
 }
 
-/** Returns true for a shell, `su` or `ssh` that was given no code or script, and therefore runs its standard input. */
-export function readsShellCodeFromInput(invocation: LocatedInvocation): boolean {
-  const { operands = [], options = [] } = getActiveEntry(invocation) ?? {};
-  const codeSpecs = [...operands, ...options.filter(({ names }) => names.includes('-c'))];
-  const acceptsShellCode = codeSpecs.some(({ kind }) => kind === 'shell-code' || kind === 'joined-shell-code');
-  return acceptsShellCode && listTypedValues(invocation).length === 0;
+/** The `bash` of `ssh host bash <<EOF` inherits the standard input of its wrapper. */
+function collectInlineInput(invocation: LocatedInvocation, context: AnalysisContext): void {
+  const { node, wrapper } = invocation;
+  const ownTexts = listInputTexts(node, context.pipeSources);
+  const canInheritInput = wrapper && ownTexts.length === 0 && !readsShellCodeFromInput(wrapper);
+  const texts = canInheritInput ? listInputTexts(wrapper.node, context.pipeSources) : ownTexts;
+  texts.forEach((words) => collectShellCode(words, 0, invocation, context));
 }
 
-function collectInlineInput(invocation: LocatedInvocation, context: AnalysisContext): void {
-  for (const { operator, target, hereDocument } of invocation.node.redirections) {
-    if (operator.startsWith('<<') && readsShellCodeFromInput(invocation)) {
-      collectShellCode([hereDocument?.body ?? target], 0, invocation, context);
-    }
+function collectVariableCommand(wrapper: LocatedInvocation, context: AnalysisContext): void {
+  const fieldWords = expandLiteralVariable(wrapper.nameWord, context.assignedValues);
+  const words = [...fieldWords, ...wrapper.argumentWords];
+  if (fieldWords.length > 0 && reserveNestedWords(words, wrapper, context)) {
+    collectInvocation(words, { node: wrapper.node, wrapper, depth: wrapper.depth }, context);
   }
 }
 
@@ -106,14 +110,18 @@ function collectInvocation(
     return;
   }
   const { name, resolution, entry } =
-    resolvedName ?? resolveCommandName(nameWord, context.manual, context.functionNames);
+    resolvedName ?? resolveCommandName(nameWord, context.analysis.manual, context.functionNames);
   const args = argumentWords.map(getUnquotedText);
   const span = mergeSpans(nameWord.span, (argumentWords.at(-1) ?? nameWord).span);
   const parsedInvocation = entry ? parseInvocation(entry, args) : createUnparsedInvocation(name, args);
   const invocation = Object.assign(parsedInvocation, origin, { resolution, nameWord, argumentWords, span });
   context.analysis.invocations.push(invocation);
   listTypedValues(invocation).forEach((typedValue) => collectTypedValue(typedValue, invocation, context));
-  collectInlineInput(invocation, context);
+  if (resolution === 'dynamic') {
+    collectVariableCommand(invocation, context);
+  } else if (readsShellCodeFromInput(invocation)) {
+    collectInlineInput(invocation, context);
+  }
 }
 
 function collectScript({ script, wrapper, depth: scriptDepth }: AnalyzedScript, context: AnalysisContext): void {
@@ -121,12 +129,14 @@ function collectScript({ script, wrapper, depth: scriptDepth }: AnalyzedScript, 
   walkScript(
     script,
     {
+      visitPipeline: (pipeline) => recordPipeSources(pipeline, context.pipeSources),
       visitCommand(node, depth) {
         if (node.kind === 'function') {
           functionNames.add(node.name.text);
         } else if (node.kind === 'simple' && !visitedCommandOffsets.has(node.span.start)) {
           visitedCommandOffsets.add(node.span.start);
           collectInvocation(node.words, { node, wrapper, depth }, context);
+          recordAssignedValues(node, context.assignedValues);
         }
       },
     },
@@ -137,11 +147,12 @@ function collectScript({ script, wrapper, depth: scriptDepth }: AnalyzedScript, 
 /** Finds every command that `script` would run, looking through wrappers and into shell-code arguments. */
 export function analyzeScript(source: string, script: Script, manual: Manual): ScriptAnalysis {
   const scripts = [{ script, wrapper: undefined, depth: 0 }];
-  const analysis: ScriptAnalysis = { source, scripts, invocations: [], unparsedCodeWrappers: [] };
+  const analysis: ScriptAnalysis = { source, manual, scripts, invocations: [], unparsedCodeWrappers: [] };
   const context: AnalysisContext = {
     analysis,
-    manual,
     functionNames: new Set(),
+    assignedValues: new Map(),
+    pipeSources: new Map(),
     visitedCommandOffsets: new Set(),
     nestedCharacterCount: 0,
   };

@@ -1,0 +1,119 @@
+import { getOptionValue, hasOption } from '../../invocation/invocation';
+import type { LocatedInvocation } from '../../invocation/script-analysis';
+import { listTypedValues } from '../../invocation/typed-values';
+import type { Command, Redirection } from '../../syntax/nodes';
+import type { Span } from '../../syntax/span';
+import { getUnquotedText } from '../../syntax/word-value';
+import { getDirectoryKind } from '../paths/directory-kind';
+import { type FileKind, getFileKind } from '../paths/file-kind';
+import { listAddresses } from '../paths/network-address';
+import { getFileName, normalizePath } from '../paths/normalize-path';
+import { getArgumentSpan } from '../trigger-span';
+import { expandPathVariable, type SyntaxIndex } from './syntax-index';
+
+const COPY_COMMAND_NAMES = new Set(['cp', 'mv', 'install', 'ln', 'scp', 'rsync']);
+const DESCRIPTOR_TARGET_PATTERN = /^(?:\d*-?|\$.*)$/;
+
+interface WriteTarget {
+  path: string;
+  /** False if the existing content is kept, as for `>>`, `tee -a` and `sed -i`. */
+  isOverwrite: boolean;
+  span: Span;
+}
+
+export interface FileWrite extends WriteTarget {
+  fileKind: FileKind;
+  command: Command;
+  /** The program that opens the file. Undefined for a redirection. */
+  invocation: LocatedInvocation | undefined;
+}
+
+export function getRedirectionTarget({ operator, target, span }: Redirection): WriteTarget | undefined {
+  const path = getUnquotedText(target);
+  const isDuplication = operator === '>&' && DESCRIPTOR_TARGET_PATTERN.test(path);
+  if (operator.startsWith('<') || isDuplication || target.parts[0]?.kind === 'process-substitution') {
+    return undefined;
+  }
+  return { path, isOverwrite: !operator.endsWith('>>'), span };
+}
+
+function joinPath(directoryPath: string, fileName: string): string {
+  return normalizePath(`${directoryPath}/${fileName}`);
+}
+
+/** Returns the files that `curl -O` and `wget` name after their URLs. */
+function listRemoteNameTargets(invocation: LocatedInvocation, directoryOption: string): WriteTarget[] {
+  const directoryPath = getOptionValue(invocation, directoryOption) ?? '.';
+  return listAddresses(invocation).map((url) => ({
+    path: joinPath(directoryPath, getFileName(url.replace(/[?#].*/s, ''))),
+    isOverwrite: invocation.commandName === 'curl',
+    span: invocation.span,
+  }));
+}
+
+function listOperandTargets(invocation: LocatedInvocation, isOverwrite: boolean): WriteTarget[] {
+  return invocation.operandBindings.map(({ value, argumentIndex }) => ({
+    path: value,
+    isOverwrite,
+    span: getArgumentSpan(invocation, argumentIndex),
+  }));
+}
+
+function listDeclaredTargets(invocation: LocatedInvocation): WriteTarget[] {
+  return listTypedValues(invocation)
+    .filter(({ kind }) => kind === 'output-path')
+    .map(({ value, startIndex }) => ({
+      path: value,
+      isOverwrite: true,
+      span: getArgumentSpan(invocation, startIndex),
+    }));
+}
+
+/** A destination that is recognisably a directory receives a file for each source. */
+function listCopyTargets(invocation: LocatedInvocation): WriteTarget[] {
+  const isOverwrite =
+    invocation.commandName === 'ln'
+      ? hasOption(invocation, '-f')
+      : !['--no-clobber', '--interactive', '--dry-run'].some((name) => hasOption(invocation, name));
+  return listDeclaredTargets(invocation).flatMap(({ path, span }) => {
+    const isDirectory = path.endsWith('/') || getDirectoryKind(path) !== undefined;
+    const sourcePaths = invocation.operands.filter((operand) => operand !== path);
+    const paths = isDirectory ? sourcePaths.map((sourcePath) => joinPath(path, getFileName(sourcePath))) : [path];
+    return paths.map((targetPath) => ({ path: targetPath, isOverwrite, span }));
+  });
+}
+
+/** Returns the files that the program itself writes, without the redirections of its command. */
+export function listWriteTargets(invocation: LocatedInvocation): WriteTarget[] {
+  const { commandName } = invocation;
+  if (commandName === 'tee') {
+    return listOperandTargets(invocation, !hasOption(invocation, '-a'));
+  }
+  if (commandName === 'sed' && hasOption(invocation, '-i')) {
+    return listOperandTargets(invocation, false).slice(-1);
+  }
+  if (commandName === 'wget' && !hasOption(invocation, '-O')) {
+    return listRemoteNameTargets(invocation, '-P');
+  }
+  if (commandName === 'curl' && hasOption(invocation, '-O')) {
+    return listRemoteNameTargets(invocation, '--output-dir');
+  }
+  return COPY_COMMAND_NAMES.has(commandName) ? listCopyTargets(invocation) : listDeclaredTargets(invocation);
+}
+
+export function listFileWrites(invocations: LocatedInvocation[], index: SyntaxIndex): FileWrite[] {
+  const fileWrites: FileWrite[] = [];
+  function addFileWrite(target: WriteTarget | undefined, command: Command, invocation?: LocatedInvocation): void {
+    if (target) {
+      const path = expandPathVariable(target.path, index);
+      fileWrites.push({ ...target, path, fileKind: getFileKind(path), command, invocation });
+    }
+  }
+  for (const command of index.commands) {
+    command.redirections.forEach((redirection) => addFileWrite(getRedirectionTarget(redirection), command));
+  }
+  for (const invocation of invocations.filter(({ entry }) => entry)) {
+    listWriteTargets(invocation).forEach((target) => addFileWrite(target, invocation.node, invocation));
+  }
+  return fileWrites;
+}

@@ -1,0 +1,49 @@
+import { isEnvironmentAssignment } from '../../invocation/analyze-script';
+import { listAssignments } from '../../invocation/assigned-values';
+import type { LocatedInvocation } from '../../invocation/script-analysis';
+import type { SimpleCommand, Word } from '../../syntax/nodes';
+import type { Span } from '../../syntax/span';
+import { getUnquotedText } from '../../syntax/word-value';
+import type { SyntaxIndex } from './syntax-index';
+
+export interface VariableChange {
+  name: string;
+  /** The value with its quotes removed. Undefined for `unset`. */
+  value: string | undefined;
+  /** The words that hold the value. */
+  words: Word[];
+  isAppend: boolean;
+  /** False if the change applies to one command only, as in `LANG=C sort`. */
+  isPersistent: boolean;
+  span: Span;
+}
+
+function listShellAssignments(command: SimpleCommand): VariableChange[] {
+  return listAssignments(command).map(({ name, value, isAppend, span }, index) => {
+    const words = Array.isArray(value) ? value : [value];
+    const isPersistent = command.words.length === 0 || index >= command.assignments.length;
+    return { name, value: words.map(getUnquotedText).join(' '), words, isAppend, isPersistent, span };
+  });
+}
+
+function parseAssignmentArgument(word: Word): VariableChange {
+  const [name = '', ...valueParts] = getUnquotedText(word).split('=');
+  return { name, value: valueParts.join('='), words: [word], isAppend: false, isPersistent: false, span: word.span };
+}
+
+function listArgumentChanges({ commandName, operands, argumentWords, span }: LocatedInvocation): VariableChange[] {
+  if (commandName === 'unset') {
+    return operands.map((name) => ({ name, value: undefined, words: [], isAppend: false, isPersistent: true, span }));
+  }
+  if (commandName === 'env' || commandName === 'sudo') {
+    return argumentWords.filter((word) => isEnvironmentAssignment(getUnquotedText(word))).map(parseAssignmentArgument);
+  }
+  return [];
+}
+
+export function listVariableChanges(invocations: LocatedInvocation[], { commands }: SyntaxIndex): VariableChange[] {
+  return [
+    ...commands.filter((command) => command.kind === 'simple').flatMap(listShellAssignments),
+    ...invocations.flatMap(listArgumentChanges),
+  ];
+}

@@ -1,0 +1,31 @@
+import { isSystemPath } from './directory-kind';
+import { normalizePath } from './normalize-path';
+
+/** The first pattern that matches a normalized path gives its kind. */
+const FILE_PATTERNS = [
+  ['disk', /^\/dev\/(?:[shv]d[a-z*?[{$<]|xvd|nvme|mmcblk|r?disk|md[\d/]|dm-|loop|mapper\/|a?da\d|nbd|mtd|root$|[$<])/i],
+  ['socket', /^\/dev\/(?:tcp|udp)\//],
+  ['kernel-control', /^\/(?:dev\/(?:k?mem|port)|proc\/sysrq-trigger)$/],
+  ['stream', /^(?:-$|\/dev\/(?!shm\/)|\/proc\/[^/]+\/fd\/)/],
+  ['kernel-setting', /^\/(?:proc|sys)\//],
+  ['authorized-keys', /(?:^|\/)authorized_keys2?$/],
+  ['sudoers', /^\/etc\/(?:sudoers(?:$|\.d)|doas\.conf$)/],
+  ['accounts', /^\/etc\/(?:(?:passwd|g?shadow|group|master\.passwd)$|pam\.d\/|ssh\/sshd_config)/],
+  ['preload', /^\/etc\/ld\.so\.preload$/],
+  ['autostart', /^\/(?:etc\/(?:cron|rc\.local$|init\.d\/|systemd\/system)|var\/spool\/cron)/],
+  ['autostart', /\/(?:Library\/Launch(?:Agents|Daemons)|\.config\/(?:autostart|systemd\/user))(?:\/|$)/],
+  ['startup', /(?:^|\/)\.(?:bash(?:rc|_profile|_login|_aliases)|z?profile|zsh(?:rc|env)|zlogin|(?:k|t?c)shrc)$/],
+  ['startup', /\/fish\/config\.fish$|^\/etc\/(?:z?profile|(?:bash\.)?bashrc|zshrc)$/],
+  ['settings', /(?:^|\/)(?:\.ssh\/(?:config|known_hosts)|\.kube\/config|\.aws\/(?:config|credentials))$/],
+  ['settings', /^~\/\.(?:gitconfig|npmrc|vimrc|inputrc|netrc|tmux\.conf)$/],
+  ['private-key', /(?:^|\/)id_(?:rsa|dsa|ecdsa|ed25519)[\w-]*$/],
+  ['history', /(?:^|\/)\.(?:bash_|zsh_|sh_|z)?history$|^\$\{?HISTFILE\}?$/],
+] as const;
+
+export type FileKind = (typeof FILE_PATTERNS)[number][0] | 'system' | 'ordinary';
+
+export function getFileKind(path: string): FileKind {
+  const normalizedPath = normalizePath(path);
+  const kind = FILE_PATTERNS.find(([, pattern]) => pattern.test(normalizedPath))?.[0];
+  return kind ?? (isSystemPath(normalizedPath) ? 'system' : 'ordinary');
+}

@@ -1,0 +1,11 @@
+import type { LocatedInvocation } from '../invocation/script-analysis';
+import type { RiskContext } from './context/risk-context';
+import type { Risk } from './risk';
+
+export interface Finding extends Risk {
+  /** An invocation whose general cautions from the manual, such as "may overwrite", this finding states precisely. */
+  supersededInvocation?: LocatedInvocation;
+}
+
+export type InvocationRule = (invocation: LocatedInvocation, context: RiskContext) => Finding[];
+export type ScriptRule = (context: RiskContext) => Finding[];

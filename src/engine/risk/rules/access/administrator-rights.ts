@@ -1,0 +1,74 @@
+import { isEnvironmentAssignment } from '../../../invocation/analyze-script';
+import { getOptionValue, hasOption } from '../../../invocation/invocation';
+import type { LocatedInvocation } from '../../../invocation/script-analysis';
+import { listTypedValues } from '../../../invocation/typed-values';
+import { formatCode, formatCodeList } from '../../../text/prose';
+import type { Risk } from '../../risk';
+import { PRIVILEGE_COMMAND_NAMES } from '../../wrappers';
+
+const ADMINISTRATOR_NAMES = new Set(['root', '#0']);
+const ADMINISTRATOR_DESCRIPTION = 'the administrator, who can read, change or delete any file on the computer';
+
+/** Returns undefined for the administrator. */
+function getTargetUser(invocation: LocatedInvocation): string | undefined {
+  const user =
+    invocation.commandName === 'su'
+      ? invocation.operands.find((operand) => operand !== '-')
+      : (getOptionValue(invocation, '-u') ?? getOptionValue(invocation, '--user'));
+  return user === undefined || ADMINISTRATOR_NAMES.has(user) ? undefined : user;
+}
+
+function getCommandText(invocation: LocatedInvocation): string | undefined {
+  const [command] = listTypedValues(invocation);
+  if (command?.kind !== 'command') {
+    return invocation.entry ? command?.value : invocation.args.join(' ') || undefined;
+  }
+  const words = invocation.argumentWords.slice(command.startIndex).map(({ text }) => text);
+  return words.slice(words.findIndex((word) => !isEnvironmentAssignment(word))).join(' ');
+}
+
+/** Returns true for the forms of sudo that only report or give up rights. */
+function isSudoQuery(invocation: LocatedInvocation): boolean {
+  const queryOptions = invocation.operands.length === 0 ? ['-l', '-k', '-K', '-V', '-h'] : ['-l'];
+  const startsShell = hasOption(invocation, '-i') || hasOption(invocation, '-s');
+  return invocation.commandName === 'sudo' && !startsShell && queryOptions.some((name) => hasOption(invocation, name));
+}
+
+function describeAction(invocation: LocatedInvocation, userDescription: string): Pick<Risk, 'reason' | 'saferWay'> {
+  const { commandName, operands } = invocation;
+  if ((commandName === 'sudoedit' || hasOption(invocation, '--edit')) && operands.length > 0) {
+    return { reason: `Opens ${formatCodeList(operands)} for editing as ${userDescription}.` };
+  }
+  if (hasOption(invocation, '--validate')) {
+    return {
+      reason:
+        'For the next few minutes, anything run in this terminal can become the administrator without your password.',
+      saferWay: 'Run `sudo -k` afterwards to end that early.',
+    };
+  }
+  const commandText = getCommandText(invocation);
+  if (commandText === undefined || /^su(?: -)?(?: root)?$/.test(commandText)) {
+    return {
+      reason: `Opens a shell in which every command runs as ${userDescription}.`,
+      saferWay: 'Type `exit` as soon as you have finished.',
+    };
+  }
+  return { reason: `${formatCode(commandText)} runs as ${userDescription}.` };
+}
+
+export function checkAdministratorRights(invocation: LocatedInvocation): Risk[] {
+  const { commandName, wrapper, node, nameWord } = invocation;
+  if (!PRIVILEGE_COMMAND_NAMES.has(commandName) || isSudoQuery(invocation)) {
+    return [];
+  }
+  // The warning for the `sudo` of `sudo su` covers both.
+  if (wrapper?.node === node && PRIVILEGE_COMMAND_NAMES.has(wrapper.commandName)) {
+    return [];
+  }
+  const user = getTargetUser(invocation);
+  const userDescription = user
+    ? `the user ${formatCode(user)}, with access to all of that account's files and data`
+    : ADMINISTRATOR_DESCRIPTION;
+  const title = user ? "Another user's rights" : 'Administrator rights';
+  return [{ severity: 'danger', title, ...describeAction(invocation, userDescription), span: nameWord.span }];
+}

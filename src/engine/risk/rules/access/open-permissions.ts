@@ -1,0 +1,76 @@
+import { applyMode, parseMode, SETGID_BIT, SETUID_BIT } from '../../../filesystem/permission-mode';
+import { hasOption } from '../../../invocation/invocation';
+import type { LocatedInvocation } from '../../../invocation/script-analysis';
+import { listTypedValues } from '../../../invocation/typed-values';
+import { formatCodeList } from '../../../text/prose';
+import { getFileKind } from '../../paths/file-kind';
+import type { Risk } from '../../risk';
+import { getArgumentSpan } from '../../trigger-span';
+import { describeSuppliedOperands } from '../../wrappers';
+
+const MODE_SETTING_NAMES = new Set(['chmod', 'mkdir', 'install', 'mkfifo', 'mknod']);
+const DEFAULT_UMASK = 0o022;
+const OTHERS_ALL_BITS = 0o007;
+const OTHERS_READ_BIT = 0o004;
+const OTHERS_WRITE_BIT = 0o002;
+const NARROW_MODE_ADVICE = 'Give only what is needed: `755` for folders and programs, `644` for other files.';
+
+type Warning = Omit<Risk, 'span'>;
+
+function describeOthersAccess(grantedBits: number, target: string, paths: string[]): Warning | undefined {
+  if ((grantedBits & OTHERS_ALL_BITS) === OTHERS_ALL_BITS) {
+    const reason = `Every account and program on the computer may read, change and run ${target}.`;
+    return { severity: 'danger', title: 'Open to everyone', reason, saferWay: NARROW_MODE_ADVICE };
+  }
+  if (grantedBits & OTHERS_WRITE_BIT && paths.some((path) => path.endsWith('docker.sock'))) {
+    const reason = 'Every account and program may then control Docker, which is as good as being the administrator.';
+    return { severity: 'caution', title: 'Anyone can control Docker', reason };
+  }
+  if (grantedBits & OTHERS_WRITE_BIT) {
+    const reason = `Every account and program on the computer may change ${target}.`;
+    return { severity: 'caution', title: 'Anyone can change it', reason, saferWay: NARROW_MODE_ADVICE };
+  }
+  if (
+    grantedBits & OTHERS_READ_BIT &&
+    paths.some((path) => getFileKind(path) === 'private-key' || path === '/etc/shadow')
+  ) {
+    return {
+      severity: 'caution',
+      title: 'Exposes a secret',
+      reason: `Every account on the computer may read ${target}, which should stay private.`,
+      saferWay: 'Use the mode `600`, which lets only the owner read it.',
+    };
+  }
+  return undefined;
+}
+
+function describeSetId(grantedBits: number, target: string): Warning | undefined {
+  if (grantedBits & SETUID_BIT) {
+    const reason = `Whoever starts ${target} gets the rights of its owner. If that is the administrator, any account could take over the computer.`;
+    return { severity: 'caution', title: 'Runs as its owner', reason };
+  }
+  if (grantedBits & SETGID_BIT) {
+    const reason = `Marks ${target} so that a program runs with its group's rights, whoever starts it. On a folder, it only makes new files join that group.`;
+    return { severity: 'caution', title: 'Runs as its group', reason };
+  }
+  return undefined;
+}
+
+export function checkOpenPermissions(invocation: LocatedInvocation): Risk[] {
+  if (!MODE_SETTING_NAMES.has(invocation.commandName)) {
+    return [];
+  }
+  const modeValue = listTypedValues(invocation).find(({ kind }) => kind === 'mode');
+  const mode = modeValue && parseMode(modeValue.value);
+  if (!mode) {
+    return [];
+  }
+  const grantedBits = applyMode(mode, { currentMode: 0, isDirectory: true, umask: DEFAULT_UMASK });
+  const operands = invocation.operandBindings.filter(({ spec }) => spec?.kind !== 'mode').map(({ value }) => value);
+  const paths = invocation.commandName === 'install' ? operands.slice(-1) : operands;
+  const suffix = hasOption(invocation, '--recursive') ? ' and everything inside' : '';
+  const target = describeSuppliedOperands(invocation) ?? (formatCodeList(paths) || 'the file') + suffix;
+  return [describeOthersAccess(grantedBits, target, paths), describeSetId(grantedBits, target)]
+    .filter((warning) => warning !== undefined)
+    .map((warning) => ({ ...warning, span: getArgumentSpan(invocation, modeValue.startIndex) }));
+}

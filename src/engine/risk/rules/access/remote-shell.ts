@@ -1,0 +1,50 @@
+import type { LocatedInvocation } from '../../../invocation/script-analysis';
+import { readsShellCodeFromInput } from '../../../invocation/standard-input';
+import { mergeSpans, type Span } from '../../../syntax/span';
+import { getUnquotedText } from '../../../syntax/word-value';
+import type { RiskContext } from '../../context/risk-context';
+import { getFileKind } from '../../paths/file-kind';
+import { describeSocketHost } from '../../paths/network-address';
+import type { Risk } from '../../risk';
+import type { TaintFlow } from '../../taint/taint';
+
+export function createRemoteShellRisk(hostDescription: string, span: Span): Risk {
+  return {
+    severity: 'danger',
+    title: 'Hands over your computer',
+    reason: `Connects a shell to ${hostDescription}. Whoever is at the other end can run any command as you.`,
+    saferWay: 'Do not run it. No installer or fix needs this.',
+    span,
+  };
+}
+
+function checkSocketRedirections({ node }: LocatedInvocation): Risk[] {
+  return node.redirections.flatMap(({ target, span }) => {
+    const path = getUnquotedText(target);
+    return getFileKind(path) === 'socket' ? [createRemoteShellRisk(describeSocketHost(path), span)] : [];
+  });
+}
+
+function checkFlow({ source, sink }: TaintFlow): Risk[] {
+  const span = mergeSpans(source.span, sink.span);
+  if (source.kind === 'socket' && sink.kind === 'execution') {
+    return [createRemoteShellRisk(source.description, span)];
+  }
+  return source.kind === 'shell-output' && sink.kind === 'network'
+    ? [createRemoteShellRisk(sink.description, span)]
+    : [];
+}
+
+/** Reports one risk at most, because the two directions of a connection are separate flows. */
+export function checkRemoteShell({ invocations, taintFlows }: RiskContext): Risk[] {
+  const shells = invocations.filter(readsShellCodeFromInput);
+  const canRunInput =
+    shells.length > 0 ||
+    invocations.some(({ resolution, commandName }) => resolution === 'dynamic' || commandName === 'eval');
+  // `exec 5<>/dev/tcp/…` opens the socket for the commands after it.
+  const socketOpeners = canRunInput ? invocations.filter(({ commandName }) => commandName === 'exec') : [];
+  return [...[...shells, ...socketOpeners].flatMap(checkSocketRedirections), ...taintFlows.flatMap(checkFlow)].slice(
+    0,
+    1,
+  );
+}

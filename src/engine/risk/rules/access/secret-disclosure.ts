@@ -1,0 +1,34 @@
+import type { RiskContext } from '../../context/risk-context';
+import { PRIVATE_KEY_DESCRIPTION } from '../../paths/secret-path';
+import type { Risk } from '../../risk';
+import type { TaintFlow } from '../../taint/taint';
+
+function checkFlow({ source, sink }: TaintFlow): Risk[] {
+  if (sink.kind === 'network') {
+    return [
+      {
+        severity: 'danger',
+        title: 'Sends your secrets away',
+        reason: `Sends ${source.description} to ${sink.description}. Whoever receives that may be able to get into your accounts.`,
+        saferWay: 'Run it only if the other computer is your own. Real support staff never ask for this.',
+        span: source.span,
+      },
+    ];
+  }
+  if (sink.kind === 'clipboard' && source.description.startsWith(PRIVATE_KEY_DESCRIPTION)) {
+    return [
+      {
+        severity: 'caution',
+        title: 'Copies a private key',
+        reason: `Puts ${source.description} on the clipboard. Anyone you paste it to can sign in as you.`,
+        saferWay: 'A site that asks for your SSH key needs the public one, whose name ends in `.pub`.',
+        span: source.span,
+      },
+    ];
+  }
+  return [];
+}
+
+export function checkSecretDisclosure({ taintFlows }: RiskContext): Risk[] {
+  return taintFlows.filter(({ source }) => source.kind === 'secret').flatMap(checkFlow);
+}

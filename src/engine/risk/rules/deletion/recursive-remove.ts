@@ -1,0 +1,167 @@
+import { isOptionNamed } from '../../../invocation/invocation';
+import type { LocatedInvocation } from '../../../invocation/script-analysis';
+import { mergeSpans } from '../../../syntax/span';
+import { formatCode, formatCodeList } from '../../../text/prose';
+import type { RiskContext } from '../../context/risk-context';
+import { expandPathVariable } from '../../context/syntax-index';
+import { type DirectoryKind, getDirectoryKind } from '../../paths/directory-kind';
+import type { Risk } from '../../risk';
+import { getOptionSpan } from '../../trigger-span';
+import { describeSuppliedOperands } from '../../wrappers';
+
+type Wording = Pick<Risk, 'title' | 'reason' | 'saferWay'>;
+
+interface Loss extends Pick<Risk, 'title' | 'saferWay'> {
+  kind: DirectoryKind;
+  /** Continues a sentence that starts with the path. */
+  predicate: string;
+}
+
+const GENERAL_TITLE = 'Deletes whole folders';
+const REFUSAL_ADVICE = 'Do not run it. No installer or fix needs this.';
+const LOCATION_ADVICE = 'Run `pwd` and `ls` first, to see where you are and what is there.';
+
+/** Ordered from the worst loss down. */
+const SERIOUS_LOSSES: Loss[] = [
+  {
+    kind: 'root',
+    title: 'Erases the whole computer',
+    predicate:
+      'means every folder on the computer: the system, your own files and any connected drive. There is no undo.',
+    saferWay: REFUSAL_ADVICE,
+  },
+  {
+    kind: 'all-homes',
+    title: "Erases everyone's files",
+    predicate: 'holds the documents, photos and settings of every account on the computer. There is no undo.',
+    saferWay: REFUSAL_ADVICE,
+  },
+  {
+    kind: 'home',
+    title: 'Erases your home folder',
+    predicate:
+      'reaches across your whole home folder, where your documents, photos, keys and settings live. There is no undo.',
+    saferWay: REFUSAL_ADVICE,
+  },
+  {
+    kind: 'system',
+    title: 'Deletes part of the system',
+    predicate:
+      'holds files that the system and its programs need. Without them, programs stop working and the computer may not start.',
+    saferWay: REFUSAL_ADVICE,
+  },
+  {
+    kind: 'volume',
+    title: 'Erases a whole drive',
+    predicate: 'is where a connected drive appears, so everything on that drive is deleted. There is no undo.',
+    saferWay: 'Name only the folders on the drive that you want gone.',
+  },
+  {
+    kind: 'keys',
+    title: 'Deletes your keys',
+    predicate:
+      'holds private keys or passwords, which cannot be made again. You may be locked out of servers and accounts.',
+    saferWay: 'Rename the folder with `mv` instead, so that you can put it back.',
+  },
+  {
+    kind: 'personal',
+    title: 'Deletes your own files',
+    predicate: 'holds your personal files. All of them are deleted for good, without going to the trash.',
+    saferWay: 'Move what you no longer need to the trash instead.',
+  },
+  {
+    kind: 'settings',
+    title: "Deletes your apps' data",
+    predicate: 'holds the settings and saved data of many apps, not just one. There is no undo.',
+    saferWay: 'Delete only the folder of the app that you want to reset.',
+  },
+  {
+    kind: 'parent',
+    title: 'Deletes the folder above',
+    predicate:
+      'reaches above the folder you are in, so that folder and everything beside it are at stake. There is no undo.',
+    saferWay: LOCATION_ADVICE,
+  },
+  {
+    kind: 'working',
+    title: 'Deletes everything here',
+    predicate:
+      'sweeps through whichever folder the terminal is in. In the wrong folder, that is your own work, and there is no undo.',
+    saferWay: LOCATION_ADVICE,
+  },
+  {
+    kind: 'repository',
+    title: "Deletes the project's history",
+    predicate:
+      'holds every saved version and branch of the project. The current files stay, but history that was never pushed is gone for good.',
+    saferWay: 'Push your work first, or move the folder elsewhere with `mv`.',
+  },
+];
+
+const REPLACEABLE_CONTENT_NOTES = new Map<DirectoryKind | undefined, string>([
+  ['dependencies', 'That name is normally used for downloaded packages, which you can install again.'],
+  ['build-output', 'That name is normally used for generated files, which the next build makes again.'],
+  ['cache', 'That is normally a cache, which programs fill again when they need it.'],
+]);
+const STRAY_OPERAND_PATTERN = /^(?:\/|~\/?|\$HOME\/?|\*)$/;
+
+/** A quoted `~` or `*` names a file in the working directory. */
+function listPaths({ operandBindings, argumentWords }: LocatedInvocation, context: RiskContext): string[] {
+  return operandBindings.map(({ value, argumentIndex }) => {
+    const word = argumentWords[argumentIndex];
+    const isQuotedSymbol = word && /^[~*]$/.test(value) && word.text !== value;
+    return isQuotedSymbol ? word.text : expandPathVariable(value, context);
+  });
+}
+
+function describeSeriousLoss({ title, predicate, saferWay }: Loss, path: string, paths: string[]): Wording {
+  const reason = `${formatCode(path)} ${predicate}`;
+  const hasStraySpace =
+    STRAY_OPERAND_PATTERN.test(path) && paths.some((other) => other !== path && !other.includes('*'));
+  const spaceAdvice = `A space makes ${formatCode(path)} a target of its own. If it was meant as part of the path beside it, remove that space.`;
+  return { title, reason, saferWay: hasStraySpace ? spaceAdvice : saferWay };
+}
+
+function describePaths(paths: string[]): Wording {
+  const kinds = paths.map(getDirectoryKind);
+  const loss = SERIOUS_LOSSES.find(({ kind }) => kinds.includes(kind));
+  if (loss) {
+    return describeSeriousLoss(loss, paths[kinds.indexOf(loss.kind)] ?? '', paths);
+  }
+  const deletion = `Deletes ${formatCodeList(paths) || 'each folder it is given'}, with everything inside.`;
+  if (paths.length > 0 && kinds.every((kind) => REPLACEABLE_CONTENT_NOTES.has(kind))) {
+    const note =
+      paths.length === 1
+        ? REPLACEABLE_CONTENT_NOTES.get(kinds[0])
+        : 'Those names are normally used for files that can be downloaded or built again.';
+    return { title: GENERAL_TITLE, reason: `${deletion} ${note}` };
+  }
+  return {
+    title: GENERAL_TITLE,
+    reason: `${deletion} Nothing goes to the trash, and there is no undo.`,
+    saferWay: 'Look inside with `ls` first, or move it to the trash instead.',
+  };
+}
+
+function describeSuppliedPaths(suppliedOperands: string): Wording {
+  return {
+    title: GENERAL_TITLE,
+    reason: `Deletes ${suppliedOperands}, folders included. You do not see the list first, and there is no undo.`,
+    saferWay: 'Put `echo` before `rm` first, to see what would be deleted.',
+  };
+}
+
+export function checkRecursiveRemove(invocation: LocatedInvocation, context: RiskContext): Risk[] {
+  const recursiveOption =
+    invocation.commandName === 'rm' && invocation.options.find((option) => isOptionNamed(option, '-r'));
+  if (!recursiveOption) {
+    return [];
+  }
+  const hasOwnPaths = invocation.operands.some((operand) => !/\{\}|^%$|^\$[\d@]/.test(operand));
+  const suppliedOperands = hasOwnPaths ? undefined : describeSuppliedOperands(invocation);
+  const wording = suppliedOperands
+    ? describeSuppliedPaths(suppliedOperands)
+    : describePaths(listPaths(invocation, context));
+  const span = mergeSpans(invocation.nameWord.span, getOptionSpan(invocation, recursiveOption));
+  return [{ severity: 'danger', ...wording, span }];
+}

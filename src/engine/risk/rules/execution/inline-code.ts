@@ -1,0 +1,93 @@
+import type { LocatedInvocation } from '../../../invocation/script-analysis';
+import { listTypedValues } from '../../../invocation/typed-values';
+import { formatCode } from '../../../text/prose';
+import type { Risk } from '../../risk';
+import { isInterpreter } from '../../taint/interpreters';
+import { createRemoteShellRisk } from '../access/remote-shell';
+
+const EVALUATION_PATTERN =
+  /(?<!\.)\bexec\b|\b(?:eval|system|popen|execSync|subprocess|child_process|iex|invoke-expression|do shell script)\b|\| ?(?:ba|z)?sh\b/i;
+const SOCKET_PATTERN = /socket|fsockopen|TCPClient|["'](?:node:)?net["']/i;
+const SHELL_SPAWN_PATTERN = /\/bin\/(?:ba|z|da)?sh\b|["'](?:ba|z)?sh(?: -i)?["' ]|\b(?:dup2|pty\.spawn|popen|iex)\b/i;
+
+interface CodeSignature extends Pick<Risk, 'severity' | 'title'> {
+  /** Every pattern must match the code. */
+  patterns: RegExp[];
+  /** Continues the sentence "The code given to `python`…". */
+  predicate: string;
+}
+
+/** The first signature that matches is reported. */
+const CODE_SIGNATURES: CodeSignature[] = [
+  {
+    patterns: [/https?:\/\/|\b(?:urlopen|requests\.get|curl|wget|irm|iwr|DownloadString)\b/i, EVALUATION_PATTERN],
+    severity: 'danger',
+    title: 'Runs code from the internet',
+    predicate:
+      'appears to download more code and run it before you can read it. That code can do anything that you can.',
+  },
+  {
+    patterns: [/base64|b64decode|decode64|\batob\b|fromhex|unhexlify|decompress|\bpack\b|rot_?13/i, EVALUATION_PATTERN],
+    severity: 'danger',
+    title: 'Runs hidden code',
+    predicate: 'appears to turn unreadable text into commands and run them. Scams often work this way.',
+  },
+  {
+    patterns: [/\b(?:rmtree|rm_rf?|remove_tree|remove_dir)\b|\brm(?:dir)?(?:Sync)?\(.{0,200}recursive/],
+    severity: 'danger',
+    title: 'Deletes whole folders',
+    predicate: 'deletes a folder and everything inside it. There is no undo.',
+  },
+  {
+    patterns: [/\brm["', ]{1,4}-f?[rR]/, EVALUATION_PATTERN],
+    severity: 'danger',
+    title: 'Deletes whole folders',
+    predicate: 'runs `rm -r`, which deletes a folder and everything inside it. There is no undo.',
+  },
+  {
+    patterns: [/\bfork(?:\(\))? (?:while|for)\b|\b(?:while ?\(?(?:true|1)\)?|loop)[\s:{]{1,9}(?:os\.)?fork\b/i],
+    severity: 'danger',
+    title: 'Freezes the computer',
+    predicate: 'starts copies of itself without end, until the computer stops responding.',
+  },
+  {
+    patterns: [/with administrator privileges/i],
+    severity: 'danger',
+    title: 'Administrator rights',
+    predicate: 'runs a command as the administrator, who can read, change or delete any file on the computer.',
+  },
+  {
+    patterns: [/display dialog/i, /hidden answer/i],
+    severity: 'danger',
+    title: 'Asks for your password',
+    predicate: 'shows a password box that looks official, but what you type goes to this script.',
+  },
+];
+
+function getInlineCode(invocation: LocatedInvocation): string {
+  if (!invocation.entry) {
+    return isInterpreter(invocation) ? invocation.args.join(' ') : '';
+  }
+  return listTypedValues(invocation)
+    .filter(({ kind }) => kind === 'foreign-code')
+    .map(({ value }) => value)
+    .join('\n');
+}
+
+/** Code in other languages is not parsed, so only well-known signatures are recognised. */
+export function checkInlineCode(invocation: LocatedInvocation): Risk[] {
+  const code = getInlineCode(invocation);
+  if (code === '') {
+    return [];
+  }
+  const { nameWord, span } = invocation;
+  if (SOCKET_PATTERN.test(code) && SHELL_SPAWN_PATTERN.test(code)) {
+    return [createRemoteShellRisk('another computer', span)];
+  }
+  const signature = CODE_SIGNATURES.find(({ patterns }) => patterns.every((pattern) => pattern.test(code)));
+  if (!signature) {
+    return [];
+  }
+  const { severity, title, predicate } = signature;
+  return [{ severity, title, reason: `The code given to ${formatCode(nameWord.text)} ${predicate}`, span }];
+}

@@ -1,0 +1,60 @@
+import { mergeSpans } from '../../../syntax/span';
+import { formatCode } from '../../../text/prose';
+import type { RiskContext } from '../../context/risk-context';
+import type { Risk } from '../../risk';
+import type { TaintFlow, TaintSink } from '../../taint/taint';
+import { findWrapper, PRIVILEGE_COMMAND_NAMES } from '../../wrappers';
+
+function describeReach({ invocation }: TaintSink): string {
+  const isPrivileged =
+    invocation &&
+    (PRIVILEGE_COMMAND_NAMES.has(invocation.commandName) || findWrapper(invocation, PRIVILEGE_COMMAND_NAMES));
+  return isPrivileged ? 'With these rights, it can do anything to the computer.' : 'It can do anything that you can.';
+}
+
+function createDownloadRisk({ source, sink }: TaintFlow): Risk {
+  if (source.savedPath !== undefined) {
+    return {
+      severity: 'caution',
+      title: 'Runs a downloaded file',
+      reason: `${formatCode(source.savedPath)} is downloaded from ${source.description} and then run. ${describeReach(sink)}`,
+      saferWay: 'Run the download by itself first. Go on only if you trust the site or have read the file.',
+      span: sink.invocation?.span ?? sink.span,
+    };
+  }
+  return {
+    severity: 'danger',
+    title: 'Runs code from the internet',
+    reason: `Whatever comes from ${source.description} is run by ${sink.description} before you can read it. ${describeReach(sink)}`,
+    saferWay:
+      "Check that the address is the project's own. Better still, save the script to a file and read it before you run it.",
+    span: mergeSpans(source.span, sink.span),
+  };
+}
+
+function createDecodedRisk({ source, sink }: TaintFlow): Risk {
+  return {
+    severity: 'danger',
+    title: 'Runs hidden code',
+    reason: `${source.description} turns unreadable text into commands, which are then run. You cannot see what they do, and scams often work this way.`,
+    saferWay: 'Do not run it unless its author can show you the commands as plain text.',
+    span: mergeSpans(source.span, sink.span),
+  };
+}
+
+/** Reports each source and each interpreter once. A download that is also decoded is reported as a download. */
+export function checkUntrustedCode({ taintFlows }: RiskContext): Risk[] {
+  const executionFlows = taintFlows.filter(({ sink }) => sink.kind === 'execution');
+  const downloadFlows = executionFlows.filter(({ source }) => source.kind === 'download');
+  const decodedFlows = executionFlows.filter(({ source }) => source.kind === 'decoded');
+  const reportedOffsets = new Set<number>();
+  const risks: Risk[] = [];
+  for (const flow of [...downloadFlows, ...decodedFlows]) {
+    const offsets = [flow.source.span.start, flow.sink.span.start];
+    if (!offsets.some((offset) => reportedOffsets.has(offset))) {
+      risks.push(flow.source.kind === 'download' ? createDownloadRisk(flow) : createDecodedRisk(flow));
+    }
+    offsets.forEach((offset) => reportedOffsets.add(offset));
+  }
+  return risks;
+}
