@@ -1,0 +1,49 @@
+import { getOutputText } from '../simulator/output-text';
+import { emitsLiteralText } from './compare-lines';
+import { getContent } from './file-changes';
+import type { LineRun } from './line-run';
+
+/** Covers output, exit code and resulting state. Modification times count only in that a file was touched at all. */
+function getOutcomeKey({ result, newWorkingDirectory, changedVariables, environment, inodeChanges }: LineRun): string {
+  return JSON.stringify([
+    result.status,
+    result.exitCode,
+    getOutputText(result, 'stdout'),
+    getOutputText(result, 'stderr'),
+    getOutputText(result, 'note'),
+    result.pagerText,
+    newWorkingDirectory,
+    changedVariables,
+    [...environment.keys()].sort(),
+    inodeChanges.map(({ absolutePath, after }) => [absolutePath, after?.kind, after?.mode, getContent(after)]),
+  ]);
+}
+
+function hasProducedText({ result, inodeChanges }: LineRun): boolean {
+  const hasWrittenText = inodeChanges.some(({ before, after }) => after && getContent(after) !== getContent(before));
+  return hasWrittenText || result.pagerText !== undefined || getOutputText(result, 'stdout').trim() !== '';
+}
+
+/** A line that only fails or stays silent has the same outcome as many unrelated lines. */
+export function hasDistinctiveOutcome(run: LineRun): boolean {
+  const hasChangedState =
+    run.inodeChanges.length > 0 || run.changedVariables.length > 0 || run.newWorkingDirectory !== undefined;
+  return hasChangedState || hasProducedText(run);
+}
+
+/** Returns true if `actual` took its text from somewhere other than the sources of `expected`. */
+function hasDifferentSource(actual: LineRun, expected: LineRun): boolean {
+  if (!expected.result.readPaths.every((path) => actual.result.readPaths.includes(path))) {
+    return true;
+  }
+  return hasProducedText(expected) && emitsLiteralText(actual.line) && !emitsLiteralText(expected.line);
+}
+
+/** Returns true if `actual` is another spelling of `expected`. Both must have started from the same state. */
+export function isEquivalentRun(actual: LineRun, expected: LineRun): boolean {
+  return (
+    hasDistinctiveOutcome(expected) &&
+    getOutcomeKey(actual) === getOutcomeKey(expected) &&
+    !hasDifferentSource(actual, expected)
+  );
+}

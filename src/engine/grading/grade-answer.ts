@@ -1,0 +1,101 @@
+import type { Exercise, LineExercise, MatchExercise, RepairExercise } from '../schema/exercise';
+import { getLineKey } from './compare-lines';
+import { isEquivalentRun } from './compare-runs';
+import { getRepairedLine, listAcceptedLines } from './exercise-lines';
+import { type GradingContext, runExerciseLine } from './exercise-setup';
+import type { LineRun } from './line-run';
+
+/** Answers a bank or type exercise. */
+interface LineAnswer {
+  kind: 'line';
+  line: string;
+}
+
+interface RepairAnswer {
+  kind: 'repair';
+  tokenIndex: number;
+  /** May be omitted to grade the selection of a token that is not the faulty one. */
+  replacement?: string;
+}
+
+interface MatchAnswer {
+  kind: 'match';
+  /** Correct only if it holds every pair. The first wrong pairing supplies the feedback. */
+  pairings: readonly { code: string; effect: string }[];
+}
+
+export type Answer = LineAnswer | RepairAnswer | MatchAnswer;
+
+export interface Grade {
+  isCorrect: boolean;
+  /** Prose. */
+  feedback: string;
+  /** What the learner's line did. Undefined if there is no line or the exercise is read-only. */
+  run: LineRun | undefined;
+  /** Undefined for a match exercise, whose `pairs` are its model answer. */
+  modelLine: string | undefined;
+}
+
+const UNEXPECTED_RUN_FEEDBACK = 'That is not quite what was asked. Compare what your line did with the answer.';
+const UNEXPECTED_LINE_FEEDBACK = 'That line would not do what was asked. Compare it with the answer.';
+
+function gradeLine(exercise: LineExercise | RepairExercise, line: string, context: GradingContext): Grade {
+  const acceptedLines = listAcceptedLines(exercise);
+  const run = exercise.isReadOnly ? undefined : runExerciseLine(exercise, line, context);
+  const isCorrect =
+    acceptedLines.map(getLineKey).includes(getLineKey(line)) ||
+    (run !== undefined &&
+      acceptedLines.some((acceptedLine) => isEquivalentRun(run, runExerciseLine(exercise, acceptedLine, context))));
+  const defaultFeedback = run ? UNEXPECTED_RUN_FEEDBACK : UNEXPECTED_LINE_FEEDBACK;
+  const feedback = isCorrect ? exercise.correctFeedback : defaultFeedback;
+  return { isCorrect, feedback, run, modelLine: acceptedLines[0] };
+}
+
+function gradeLineAnswer(exercise: LineExercise, { line }: LineAnswer, context: GradingContext): Grade {
+  const grade = gradeLine(exercise, line, context);
+  if (grade.isCorrect) {
+    return grade;
+  }
+  const lineKey = getLineKey(line);
+  const wrongAnswer = exercise.wrongAnswers.find((candidate) => getLineKey(candidate.line) === lineKey);
+  return { ...grade, feedback: wrongAnswer?.feedback ?? grade.feedback };
+}
+
+function gradeRepairAnswer(exercise: RepairExercise, answer: RepairAnswer, context: GradingContext): Grade {
+  const { tokenIndex, replacement } = answer;
+  const mistakeFeedback =
+    exercise.tokens[tokenIndex]?.feedback ??
+    exercise.wrongReplacements.find(({ text }) => text === replacement)?.feedback;
+  if (replacement === undefined) {
+    const feedback = mistakeFeedback ?? UNEXPECTED_LINE_FEEDBACK;
+    return { isCorrect: false, feedback, run: undefined, modelLine: listAcceptedLines(exercise)[0] };
+  }
+  const grade = gradeLine(exercise, getRepairedLine(exercise, tokenIndex, replacement), context);
+  return grade.isCorrect ? grade : { ...grade, feedback: mistakeFeedback ?? grade.feedback };
+}
+
+function gradeMatchAnswer({ pairs, correctFeedback }: MatchExercise, { pairings }: MatchAnswer): Grade {
+  const [mistakeFeedback] = pairings.flatMap(
+    ({ code, effect }) => pairs.find((pair) => pair.code === code)?.mismatchFeedback[effect] ?? [],
+  );
+  const hasEveryPair = pairs.every((pair) =>
+    pairings.some(({ code, effect }) => code === pair.code && effect === pair.effect),
+  );
+  const isCorrect = hasEveryPair && mistakeFeedback === undefined;
+  const feedback = isCorrect ? correctFeedback : (mistakeFeedback ?? 'Some of these still need a partner.');
+  return { isCorrect, feedback, run: undefined, modelLine: undefined };
+}
+
+/** Every line runs in a new shell, so grading has no side effects. Throws if `answer` is of the wrong kind. */
+export function gradeAnswer(exercise: Exercise, answer: Answer, context: GradingContext): Grade {
+  if (exercise.type === 'match' && answer.kind === 'match') {
+    return gradeMatchAnswer(exercise, answer);
+  }
+  if (exercise.type === 'repair' && answer.kind === 'repair') {
+    return gradeRepairAnswer(exercise, answer, context);
+  }
+  if ((exercise.type === 'bank' || exercise.type === 'type') && answer.kind === 'line') {
+    return gradeLineAnswer(exercise, answer, context);
+  }
+  throw new Error(`answer.kind="${answer.kind}" is invalid for exercise.type="${exercise.type}"`);
+}

@@ -1,0 +1,58 @@
+import type { Course } from '../schema/course';
+import type { Exercise } from '../schema/exercise';
+import type { ReviewItem } from '../schema/user-data';
+
+export interface ReviewExercise {
+  reviewItem: ReviewItem;
+  exercise: Exercise;
+}
+
+/** A Set of lesson ids, or a Map keyed by them. */
+type LessonIdSet = Pick<ReadonlySet<string>, 'has'>;
+
+/** A lesson opens with a recognition exercise, so the first review starts one later, where a line is built. */
+const FIRST_REVIEW_INDEX = 1;
+
+/** Loads only the lesson that `exerciseId` names. */
+function findExercise(exerciseId: string, course: Course): Exercise | undefined {
+  const lessonId = exerciseId.slice(0, exerciseId.lastIndexOf('-'));
+  return course.getLesson(lessonId)?.exercises.find(({ id }) => id === exerciseId);
+}
+
+/** Returns the exercises that can serve `reviewItem`, starting with the one whose turn it is. */
+function listCandidates(reviewItem: ReviewItem, course: Course, completedLessonIds: LessonIdSet): Exercise[] {
+  const { kind, subjectId, answerCount } = reviewItem;
+  if (kind === 'mistake') {
+    const exercise = findExercise(subjectId, course);
+    return exercise ? [exercise] : [];
+  }
+  const exercises = course.lessons
+    .filter(({ id, topicIds }) => topicIds.includes(subjectId) && completedLessonIds.has(id))
+    .flatMap(({ id }) => course.getLesson(id)?.exercises ?? []);
+  const startIndex = (answerCount + FIRST_REVIEW_INDEX) % exercises.length;
+  return [...exercises.slice(startIndex), ...exercises.slice(0, startIndex)];
+}
+
+/**
+ * Picks one exercise for each item of a practice round. A command item skips an exercise that is already in the round
+ * if it has another. An item that no exercise can serve, such as one synced from a newer version, is omitted.
+ */
+export function pickReviewExercises(
+  reviewItems: readonly ReviewItem[],
+  course: Course,
+  completedLessonIds: LessonIdSet,
+): ReviewExercise[] {
+  const usedExerciseIds = new Set(
+    reviewItems.filter(({ kind }) => kind === 'mistake').map(({ subjectId }) => subjectId),
+  );
+  const reviewExercises: ReviewExercise[] = [];
+  for (const reviewItem of reviewItems) {
+    const candidates = listCandidates(reviewItem, course, completedLessonIds);
+    const exercise = candidates.find(({ id }) => !usedExerciseIds.has(id)) ?? candidates[0];
+    if (exercise) {
+      usedExerciseIds.add(exercise.id);
+      reviewExercises.push({ reviewItem, exercise });
+    }
+  }
+  return reviewExercises;
+}

@@ -1,0 +1,49 @@
+import * as v from 'valibot';
+
+import { createProseSchema, IdSchema, TextSchema } from './content-fields';
+
+const SentenceSchema = createProseSchema(30);
+
+const ExampleSchema = v.strictObject({
+  line: TextSchema,
+  caption: SentenceSchema,
+  /** Marks a line that demonstrates a failure, so that validation expects a non-zero exit code. */
+  isErrorExpected: v.optional(v.literal(true)),
+});
+
+const commonEntries = {
+  id: IdSchema,
+  /** Short monospaced text: `grep`, `..` or `paths`. */
+  name: TextSchema,
+  /** Lowercase search terms that say what the topic is for, such as "delete". */
+  keywords: v.pipe(v.array(TextSchema), v.nonEmpty()),
+  mistakes: v.pipe(
+    v.array(v.strictObject({ wrongLine: TextSchema, rightLine: TextSchema, reason: SentenceSchema })),
+    v.nonEmpty(),
+  ),
+  /** Each line works on its own in the sandbox's initial home directory. */
+  examples: v.pipe(v.array(ExampleSchema), v.nonEmpty()),
+};
+
+const DefinitionSchema = v.strictObject({ code: TextSchema, meaning: SentenceSchema });
+
+export const TopicSchema = v.variant('kind', [
+  // `name` is a manual entry, which supplies the summary, the synopsis and the meanings of `optionNames`.
+  v.strictObject({ kind: v.literal('command'), ...commonEntries, optionNames: v.array(TextSchema) }),
+  v.strictObject({
+    kind: v.literal('syntax'),
+    ...commonEntries,
+    summary: SentenceSchema,
+    synopsis: TextSchema,
+    definitions: v.array(DefinitionSchema),
+  }),
+]);
+
+export type Topic = v.InferOutput<typeof TopicSchema>;
+
+export interface TopicDetails {
+  summary: string;
+  synopsis: string;
+  /** The options of a command, or the forms of a piece of syntax. */
+  definitions: v.InferOutput<typeof DefinitionSchema>[];
+}
