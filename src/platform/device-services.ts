@@ -12,7 +12,7 @@ import { systemAppLifecycle } from './system-app-lifecycle';
 import { systemClipboard } from './system-clipboard';
 import { systemClock } from './system-clock';
 import { systemDialogs } from './system-dialogs';
-import { SystemTimePicker } from './system-time-picker';
+import { AndroidTimePicker, IosTimePicker } from './time-pickers';
 import { unavailableSyncStore } from './unavailable-sync-store';
 
 /** iOS only: the library's constructors throw for the iCloud provider on other platforms. */
@@ -34,6 +34,6 @@ export function createDeviceServices(): Services {
     deviceIdentity: cachedDeviceIdentity,
     dialogs: systemDialogs,
     syncStore: isIos ? createICloudSyncStore() : unavailableSyncStore,
-    TimePicker: SystemTimePicker,
+    TimePicker: isIos ? IosTimePicker : AndroidTimePicker,
   };
 }

@@ -22,6 +22,9 @@ export interface SyncStatus {
 
 export const syncReportAtom = atom(INITIAL_SYNC_REPORT);
 
+/** Counts the merges that changed the sandbox's files. */
+export const sandboxMergeCountAtom = atom(0);
+
 export const syncStatusAtom = atom((get): SyncStatus => {
   const { isEnabled, hasAccountChanged, lastSyncedAt } = get(deviceValuesAtom).syncState;
   const { isAvailable, isRetryNeeded, isUpdateNeeded } = get(syncReportAtom);
@@ -48,6 +51,9 @@ export const resolveAccountChangeAtom = atom(null, (get, _set, choice: 'merge' |
   return choice === 'merge' ? syncEngine.acceptAccountChange() : syncEngine.setEnabled(false);
 });
 
-export const handleMergeAtom = atom(null, (get, _set, _changedRecords: UserRecord[]) => {
+export const handleMergeAtom = atom(null, (get, set, changedRecords: UserRecord[]) => {
+  if (changedRecords.some((record) => record.entity === 'sandboxNode')) {
+    set(sandboxMergeCountAtom, (count) => count + 1);
+  }
   get(repositoryAtom).saveChanges(createGoalMetChanges(get, get(servicesAtom).clock.getTime(), get(dailyGoalAtom)));
 });
