@@ -93,3 +93,9 @@ export function compileGlob(pattern: string, { shouldIgnoreCase = false } = {}):
   const tokens = tokenizeGlob(shouldIgnoreCase ? pattern.toLowerCase() : pattern);
   return (text) => matchTokens(tokens, Array.from(shouldIgnoreCase ? text.toLowerCase() : text));
 }
+
+/** Returns the only text that `pattern` matches, or undefined if it has a wildcard. */
+export function getGlobLiteral(pattern: string): string | undefined {
+  const tokens = tokenizeGlob(pattern);
+  return tokens.every((token) => typeof token === 'string') ? tokens.join('') : undefined;
+}

@@ -7,6 +7,7 @@ const ERRNO_DESCRIPTIONS = {
   EISDIR: 'Is a directory',
   ENAMETOOLONG: 'File name too long',
   ENOENT: 'No such file or directory',
+  ENOEXEC: 'Exec format error',
   ENOSPC: 'No space left on device',
   ENOTDIR: 'Not a directory',
   ENOTEMPTY: 'Directory not empty',

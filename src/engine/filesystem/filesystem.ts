@@ -18,6 +18,9 @@ interface WriteOptions {
   mode?: number;
 }
 
+const STEPS_PER_PATH_CHARACTER = 0.01;
+const STEPS_PER_READ_CHARACTER = 0.002;
+const STEPS_PER_LOOKUP = 0.2;
 const DEFAULT_UMASK = 0o022;
 const FILE_CREATION_MODE = 0o666;
 const DIRECTORY_CREATION_MODE = 0o777;
@@ -105,6 +108,7 @@ export class Filesystem {
     if (inode.kind !== 'file') {
       return inode.kind === 'dir' ? createFailure('EISDIR') : createSuccess('');
     }
+    this.volume.consumeSteps(inode.content.length * STEPS_PER_READ_CHARACTER);
     this.volume.readPaths.add(getAbsolutePath(location.value));
     return createSuccess(inode.content);
   }
@@ -229,6 +233,7 @@ export class Filesystem {
   }
 
   private locateEntry(path: string): FsResult<Location> {
+    this.volume.consumeSteps(STEPS_PER_LOOKUP + path.length * STEPS_PER_PATH_CHARACTER);
     return locatePath(path, this.volume.root, this.workingSegments, this.volume.userName);
   }
 

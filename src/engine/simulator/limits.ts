@@ -10,7 +10,7 @@ export interface ShellLimits extends VolumeLimits {
   maxFieldCount: number;
   /** The total length that one command can expand to. */
   maxExpansionLength: number;
-  /** The nesting of functions, scripts, `eval` and child processes. */
+  /** The nesting of compound commands, functions, substitutions and child processes. */
   maxRecursionDepth: number;
 }
 
@@ -18,9 +18,9 @@ export const DEFAULT_LIMITS: ShellLimits = {
   maxNodeCount: 500,
   maxFileBytes: 64 * 1024,
   maxLineLength: 4000,
-  maxStepCount: 10_000,
+  maxStepCount: 25_000,
   maxOutputLength: 1024 * 1024,
   maxFieldCount: 20_000,
   maxExpansionLength: 256 * 1024,
-  maxRecursionDepth: 40,
+  maxRecursionDepth: 100,
 };

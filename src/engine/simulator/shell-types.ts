@@ -51,7 +51,7 @@ export interface LineResult extends FsChanges {
   shouldClearScreen: boolean;
   /** The absolute paths of the files whose content was read, scripts included. */
   readPaths: string[];
-  /** The number of pipelines in the line that ran or failed. */
+  /** The number of pipelines in the line, or 0 if nothing ran. */
   moveCount: number;
   /** Prose that names the cause of an error, if the cause is certain. */
   hint: string | undefined;

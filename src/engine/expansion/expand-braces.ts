@@ -1,0 +1,116 @@
+import type { Word, WordPart } from '../syntax/nodes';
+import type { ExpansionContext } from './expansion-context';
+
+/** Unquoted text, in which each brace and comma is a string of its own, or a part that braces do not affect. */
+type BraceToken = string | WordPart;
+
+const SEQUENCE_PATTERN = /^(?:([+-]?\d+)\.\.([+-]?\d+)|([A-Za-z])\.\.([A-Za-z]))(?:\.\.([+-]?\d+))?$/;
+const ZERO_PADDED_PATTERN = /^-?0\d/;
+
+function tokenizeParts(parts: readonly WordPart[]): BraceToken[] {
+  return parts.flatMap((part): BraceToken[] => {
+    if (part.kind === 'brace') {
+      return ['{', ...tokenizeParts(part.parts), '}'];
+    }
+    return part.kind === 'literal' ? part.value.split(/([{,}])/).filter(Boolean) : [part];
+  });
+}
+
+/** Returns the items of `1..9..2` or `a..e`, or undefined if `text` is not a sequence. */
+function expandSequence(text: string, context: ExpansionContext): string[] | undefined {
+  const match = SEQUENCE_PATTERN.exec(text);
+  if (!match) {
+    return undefined;
+  }
+  const [, firstNumber = '', lastNumber = '', firstLetter, lastLetter, incrementText] = match;
+  const first = firstLetter?.charCodeAt(0) ?? Number(firstNumber);
+  const last = lastLetter?.charCodeAt(0) ?? Number(lastNumber);
+  if (!Number.isSafeInteger(first) || !Number.isSafeInteger(last)) {
+    return undefined;
+  }
+  const increment = (Math.abs(Number(incrementText)) || 1) * (last < first ? -1 : 1);
+  const itemCount = Math.floor((last - first) / increment) + 1;
+  const isPadded = ZERO_PADDED_PATTERN.test(firstNumber) || ZERO_PADDED_PATTERN.test(lastNumber);
+  const width = isPadded ? Math.max(firstNumber.length, lastNumber.length) : 0;
+  context.checkExpansionSize(itemCount, itemCount * width);
+  return Array.from({ length: itemCount }, (_item, index) => {
+    const value = first + index * increment;
+    const sign = value < 0 ? '-' : '';
+    return firstLetter ? String.fromCharCode(value) : sign + String(Math.abs(value)).padStart(width - sign.length, '0');
+  });
+}
+
+/** Returns the alternatives of the group that opens at `start`, or undefined if that brace is ordinary text. */
+function parseGroup(
+  tokens: readonly BraceToken[],
+  start: number,
+  context: ExpansionContext,
+): { alternatives: BraceToken[][]; end: number } | undefined {
+  const alternatives: BraceToken[][] = [];
+  let alternativeStart = start + 1;
+  let depth = 0;
+  for (let index = alternativeStart; index < tokens.length; index += 1) {
+    const token = tokens[index];
+    if (depth === 0 && (token === ',' || token === '}')) {
+      alternatives.push(tokens.slice(alternativeStart, index));
+      alternativeStart = index + 1;
+    }
+    depth += Number(token === '{') - Number(token === '}');
+    if (depth < 0 && alternatives.length > 1) {
+      return { alternatives, end: index + 1 };
+    }
+    if (depth < 0) {
+      const body = index === start + 2 ? tokens[start + 1] : undefined;
+      const items = typeof body === 'string' ? expandSequence(body, context) : undefined;
+      return items && { alternatives: items.map((item) => [item]), end: index + 1 };
+    }
+  }
+  return undefined;
+}
+
+function expandTokens(tokens: BraceToken[], context: ExpansionContext): BraceToken[][] {
+  let prefixes: BraceToken[][] = [[]];
+  let expandedEnd = 0;
+  for (let start = tokens.indexOf('{'); start !== -1; start = tokens.indexOf('{', Math.max(start + 1, expandedEnd))) {
+    context.consumeSteps(1);
+    const group = parseGroup(tokens, start, context);
+    if (group) {
+      const infix = tokens.slice(expandedEnd, start);
+      let items: BraceToken[][] = [];
+      for (const alternative of group.alternatives) {
+        if (alternative.includes('{')) {
+          items = items.concat(expandTokens(alternative, context));
+        } else {
+          items.push(alternative);
+        }
+        const wordCount = prefixes.length * items.length;
+        context.checkExpansionSize(wordCount, wordCount * ((prefixes[0]?.length ?? 0) + infix.length));
+      }
+      prefixes = prefixes.flatMap((prefix) => items.map((item) => prefix.concat(infix, item)));
+      expandedEnd = group.end;
+    }
+  }
+  const suffix = tokens.slice(expandedEnd);
+  context.checkExpansionSize(prefixes.length, prefixes.length * suffix.length);
+  return prefixes.map((prefix) => prefix.concat(suffix));
+}
+
+/** Returns the parts of each word that `word` stands for. */
+export function expandBraces(word: Word, context: ExpansionContext): WordPart[][] {
+  const { parts, span } = word;
+  if (!word.text.includes('{')) {
+    return [parts];
+  }
+  const createLiteral = (text: string): WordPart => ({ kind: 'literal', text, value: text, span });
+  return expandTokens(tokenizeParts(parts), context).map((tokens) =>
+    tokens.flatMap((token, index): WordPart | WordPart[] => {
+      if (typeof token !== 'string') {
+        return token;
+      }
+      const hasTildePrefix = index === 0 && (token.startsWith('~/') || (token === '~' && tokens.length === 1));
+      return hasTildePrefix
+        ? [{ kind: 'tilde', text: '~', suffix: '', span }, createLiteral(token.slice(1))]
+        : createLiteral(token);
+    }),
+  );
+}

@@ -1,0 +1,51 @@
+import { formatSynopsis } from '../manual-page';
+import { USAGE_EXIT_CODE } from '../process/exit-codes';
+import type { ShellProcess } from '../process/shell-process';
+import type { KnownInvocation } from '../programs/parse-arguments';
+
+/** A builtin runs inside the shell's process. Each function returns the exit code. */
+export type BuiltinDefinition =
+  | {
+      /** Options of the manual that get the not-simulated note. */
+      readonly unsimulatedOptions?: readonly string[];
+      readonly run: (invocation: KnownInvocation, shell: ShellProcess) => number;
+    }
+  | {
+      /** For a builtin that takes no options, so that `-1` or `--help` is an ordinary argument. */
+      readonly runUnparsed: (args: readonly string[], shell: ShellProcess, commandName: string) => number;
+    };
+
+const INTEGER_PATTERN = /^[+-]?\d{1,19}$/;
+
+/** Prints the optional `message`, then the usage line, and returns the exit code. */
+export function reportUsage({ commandName, entry }: KnownInvocation, shell: ShellProcess, message?: string): number {
+  if (message !== undefined) {
+    shell.reportError(`${commandName}: ${message}`);
+  }
+  shell.stderr.write(`${commandName}: usage: ${formatSynopsis(entry)}\n`);
+  return USAGE_EXIT_CODE;
+}
+
+export function reportInvalidIdentifier(commandName: string, text: string, shell: ShellProcess): number {
+  return shell.reportError(`${commandName}: \`${text}': not a valid identifier`);
+}
+
+export function reportNonNumericArgument(commandName: string, text: string, shell: ShellProcess): number {
+  return shell.reportError(`${commandName}: ${text}: numeric argument required`);
+}
+
+/** Returns true for a decimal integer with optional surrounding whitespace. */
+export function isInteger(text: string): boolean {
+  return INTEGER_PATTERN.test(text.trim());
+}
+
+/** Calls `handleOperand` for every operand, even after a failure, and returns the highest exit code. */
+export function handleOperands(operands: readonly string[], handleOperand: (operand: string) => number): number {
+  return operands.reduce((exitCode, operand) => Math.max(exitCode, handleOperand(operand)), 0);
+}
+
+/** Writes each of `lines` with a newline and returns the exit code 0. */
+export function printLines(lines: readonly string[], shell: ShellProcess): number {
+  shell.stdout.write(lines.map((line) => `${line}\n`).join(''));
+  return 0;
+}

@@ -1,0 +1,74 @@
+import type { BuiltinDefinition } from './builtin';
+import { runCd, runPwd } from './cd';
+import { runDirs, runPopd, runPushd } from './directory-stack';
+import { runExit, runLoopControl, runReturn } from './execution/jumps';
+import { runEval, runExec, runSourceBuiltin } from './execution/run-code';
+import { runTrap } from './execution/trap';
+import { runHistory } from './history';
+import { runLet } from './let';
+import { runAlias, runUnalias } from './lookup/alias';
+import { runHash } from './lookup/hash';
+import { runHelp } from './lookup/help';
+import { runBuiltinBuiltin, runCommandBuiltin, runType } from './lookup/type';
+import { runEcho } from './printing/echo';
+import { runPrintf } from './printing/printf';
+import { runSet, runShopt } from './shell-options';
+import { runTest } from './test-builtin';
+import { runUmask } from './umask';
+import { runDeclare, runExport, runReadonly } from './variables/declare';
+import { runGetopts, runShift } from './variables/positional-parameters';
+import { runMapfile, runRead } from './variables/read';
+import { runUnset } from './variables/unset';
+
+const NO_OPERATION: BuiltinDefinition = { runUnparsed: () => 0 };
+const DECLARE: BuiltinDefinition = { run: runDeclare, unsimulatedOptions: ['-n', '-I', '-t'] };
+const MAPFILE: BuiltinDefinition = { run: runMapfile, unsimulatedOptions: ['-d', '-n', '-O', '-s', '-u', '-C', '-c'] };
+
+export const BUILTINS: ReadonlyMap<string, BuiltinDefinition> = new Map<string, BuiltinDefinition>([
+  ['.', { run: runSourceBuiltin }],
+  [':', NO_OPERATION],
+  ['[', { runUnparsed: runTest }],
+  ['alias', { run: runAlias }],
+  ['break', { runUnparsed: runLoopControl }],
+  ['builtin', { run: runBuiltinBuiltin }],
+  ['cd', { run: runCd, unsimulatedOptions: ['-@'] }],
+  ['command', { run: runCommandBuiltin, unsimulatedOptions: ['-p'] }],
+  ['continue', { runUnparsed: runLoopControl }],
+  ['declare', DECLARE],
+  ['dirs', { run: runDirs }],
+  ['echo', { run: runEcho }],
+  ['eval', { run: runEval }],
+  ['exec', { run: runExec, unsimulatedOptions: ['-a', '-c', '-l'] }],
+  ['exit', { runUnparsed: runExit }],
+  ['export', { run: runExport }],
+  ['false', { runUnparsed: () => 1 }],
+  ['getopts', { run: runGetopts }],
+  ['hash', { run: runHash, unsimulatedOptions: ['-d', '-l', '-p', '-t'] }],
+  ['help', { run: runHelp }],
+  ['history', { run: runHistory, unsimulatedOptions: ['-d', '-a', '-n', '-r', '-w', '-p', '-s'] }],
+  ['let', { runUnparsed: runLet }],
+  ['local', DECLARE],
+  ['mapfile', MAPFILE],
+  ['popd', { run: runPopd, unsimulatedOptions: ['-n'] }],
+  ['printf', { run: runPrintf }],
+  ['pushd', { run: runPushd, unsimulatedOptions: ['-n'] }],
+  ['pwd', { run: runPwd }],
+  ['read', { run: runRead, unsimulatedOptions: ['-N'] }],
+  ['readarray', MAPFILE],
+  ['readonly', { run: runReadonly, unsimulatedOptions: ['-A', '-f'] }],
+  ['return', { runUnparsed: runReturn }],
+  ['set', { run: runSet }],
+  ['shift', { runUnparsed: runShift }],
+  ['shopt', { run: runShopt, unsimulatedOptions: ['-o', '-p'] }],
+  ['source', { run: runSourceBuiltin }],
+  ['test', { runUnparsed: runTest }],
+  ['trap', { run: runTrap, unsimulatedOptions: ['-l'] }],
+  ['true', NO_OPERATION],
+  ['type', { run: runType }],
+  ['typeset', DECLARE],
+  ['umask', { run: runUmask }],
+  ['unalias', { run: runUnalias }],
+  ['unset', { run: runUnset }],
+  // A background command has ended before the next command starts.
+  ['wait', NO_OPERATION],
+]);

@@ -1,0 +1,74 @@
+import { RE2JS, RE2JSException } from 're2js';
+
+import { evaluateArithmeticOrAbort } from '../../expansion/arithmetic/evaluate-arithmetic';
+import { expandParts } from '../../expansion/expand-parts';
+import { expandWordToText, matchPatternWord } from '../../expansion/expand-word';
+import { joinPatternSegments } from '../../expansion/segment';
+import type { ConditionalExpression, Word } from '../../syntax/nodes';
+import { BINARY_TESTS, INTEGER_TESTS, UNARY_TESTS } from '../builtins/test-operators';
+import { USAGE_EXIT_CODE } from '../process/exit-codes';
+import type { ShellProcess } from '../process/shell-process';
+
+const STEPS_PER_REGULAR_EXPRESSION = 20;
+const STEPS_PER_SEARCHED_CHARACTER = 0.1;
+
+function compileRegularExpression(pattern: string): RE2JS | undefined {
+  try {
+    return RE2JS.compile(pattern, RE2JS.LONGEST_MATCH | RE2JS.DOTALL);
+  } catch (error) {
+    if (error instanceof RE2JSException) {
+      return undefined;
+    }
+    throw error;
+  }
+}
+
+function runRegularExpressionTest(text: string, patternWord: Word, shell: ShellProcess): number {
+  const pattern = joinPatternSegments(expandParts(patternWord.parts, false, shell), RE2JS.quote);
+  shell.consumeSteps(STEPS_PER_REGULAR_EXPRESSION + pattern.length + text.length * STEPS_PER_SEARCHED_CHARACTER);
+  const matcher = compileRegularExpression(pattern)?.matcher(text);
+  if (!matcher) {
+    return USAGE_EXIT_CODE;
+  }
+  const isMatch = matcher.find();
+  const groups = Array.from(
+    { length: isMatch ? matcher.groupCount() + 1 : 0 },
+    (_group, index) => matcher.group(index) ?? '',
+  );
+  shell.variables.setList('BASH_REMATCH', groups);
+  return isMatch ? 0 : 1;
+}
+
+function evaluateComparison(left: string, operator: string, rightWord: Word, shell: ShellProcess): boolean {
+  if (operator === '=' || operator === '==' || operator === '!=') {
+    return matchPatternWord(left, rightWord, shell) !== (operator === '!=');
+  }
+  const right = expandWordToText(rightWord, shell);
+  const compareIntegers = INTEGER_TESTS.get(operator);
+  return compareIntegers
+    ? compareIntegers(evaluateArithmeticOrAbort(left, shell), evaluateArithmeticOrAbort(right, shell))
+    : (BINARY_TESTS.get(operator)?.(left, right, shell) ?? false);
+}
+
+/** Runs `[[ expression ]]` and returns its exit code. */
+export function runConditional(expression: ConditionalExpression, shell: ShellProcess): number {
+  switch (expression.kind) {
+    case 'not':
+      return runConditional(expression.operand, shell) === 0 ? 1 : 0;
+    case 'logical': {
+      const isTrue = (operand: ConditionalExpression): boolean => runConditional(operand, shell) === 0;
+      const { operator, operands } = expression;
+      const result = operator === '&&' ? operands.every(isTrue) : operands.some(isTrue);
+      return result ? 0 : 1;
+    }
+    case 'unary':
+      return UNARY_TESTS.get(expression.operator)?.(expandWordToText(expression.operand, shell), shell) ? 0 : 1;
+    case 'binary': {
+      const { operator, left, right } = expression;
+      if (operator === '=~') {
+        return runRegularExpressionTest(expandWordToText(left, shell), right, shell);
+      }
+      return evaluateComparison(expandWordToText(left, shell), operator, right, shell) ? 0 : 1;
+    }
+  }
+}

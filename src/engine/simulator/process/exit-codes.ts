@@ -1,0 +1,7 @@
+export const USAGE_EXIT_CODE = 2;
+export const NOT_EXECUTABLE_EXIT_CODE = 126;
+export const NOT_FOUND_EXIT_CODE = 127;
+/** 128 + SIGINT */
+export const INTERRUPTED_EXIT_CODE = 130;
+/** 128 + SIGPIPE */
+export const BROKEN_PIPE_EXIT_CODE = 141;

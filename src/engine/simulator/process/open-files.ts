@@ -1,0 +1,133 @@
+import { createFailure, createSuccess, type Errno, type FsResult, SUCCESS } from '../../filesystem/errno';
+import type { Filesystem } from '../../filesystem/filesystem';
+import { formatKeyboardNote, NOTES } from '../notes';
+import { createTextInput, type OutputStream, type TextInputStream } from '../streams';
+import { LimitStop, LineStop } from './control-flow';
+import { INTERRUPTED_EXIT_CODE } from './exit-codes';
+import type { Terminal } from './terminal';
+
+export interface FallibleOutputStream extends OutputStream {
+  /** The error of a failed write. Later writes are dropped until the shell has reported and cleared it. */
+  errno?: Errno;
+}
+
+/** What a file descriptor refers to. */
+export interface OpenFile {
+  input?: TextInputStream;
+  output?: FallibleOutputStream;
+}
+
+export type DescriptorTable = ReadonlyMap<number, OpenFile>;
+
+export const STDIN = 0;
+export const STDOUT = 1;
+export const STDERR = 2;
+
+const STEPS_PER_FILE_WRITE = 0.2;
+const STEPS_PER_WRITTEN_CHARACTER = 0.002;
+
+function createFailingInput(kind: TextInputStream['kind'], createStop: () => LineStop): TextInputStream {
+  function stopLine(): never {
+    throw createStop();
+  }
+  return { kind, readAll: stopLine, readLine: stopLine, readCharacter: stopLine };
+}
+
+export function createTerminalDescriptors(terminal: Terminal): DescriptorTable {
+  const input = createFailingInput(
+    'terminal',
+    () => new LineStop(formatKeyboardNote(terminal.line.commandName), INTERRUPTED_EXIT_CODE),
+  );
+  const createOutput = (stream: 'stdout' | 'stderr'): OutputStream => ({
+    isTerminal: true,
+    write: (text, style) => terminal.line.writeOutput(stream, text, terminal.isColorEnabled ? style : undefined),
+  });
+  return new Map([
+    [STDIN, { input, output: createOutput('stdout') }],
+    [STDOUT, { input, output: createOutput('stdout') }],
+    [STDERR, { input, output: createOutput('stderr') }],
+  ]);
+}
+
+/** Collects the output for a pipe or a command substitution. */
+export function createOutputBuffer({ line, limits }: Terminal): OutputStream & { getText(): string } {
+  let bufferedText = '';
+  return {
+    isTerminal: false,
+    getText: () => bufferedText,
+    write(text) {
+      bufferedText += text;
+      if (bufferedText.length > limits.maxOutputLength) {
+        throw new LimitStop(NOTES.outputLimit, INTERRUPTED_EXIT_CODE);
+      }
+      line.consumeSteps(text.length * STEPS_PER_WRITTEN_CHARACTER);
+    },
+  };
+}
+
+/** The read end of a pipe whose writer reached a limit. A reader that needs more than `text` raises `stop`. */
+export function createTruncatedInput(text: string, stop: LimitStop): TextInputStream {
+  const available = createTextInput(text);
+  const missing = createFailingInput('pipe', () => stop);
+  return {
+    ...missing,
+    readLine: () => available.readLine() ?? missing.readLine(),
+    readCharacter: () => available.readCharacter() ?? missing.readCharacter(),
+  };
+}
+
+export function openInputFile(path: string, filesystem: Filesystem): FsResult<OpenFile> {
+  const content = filesystem.readFile(path);
+  if (!content.ok) {
+    const { errno } = content;
+    return errno === 'EISDIR' ? createSuccess({ input: createTextInput('', { kind: 'device', errno }) }) : content;
+  }
+  const absolutePath = getRegularFilePath(path, filesystem);
+  const input = createTextInput(content.value, { kind: absolutePath ? 'file' : 'device', path: absolutePath });
+  return createSuccess({ input });
+}
+
+/** Returns the absolute path if `path` is an existing regular file. */
+export function getRegularFilePath(path: string, filesystem: Filesystem): string | undefined {
+  const inode = filesystem.getInode(path);
+  const absolutePath = filesystem.resolvePath(path);
+  return inode.ok && inode.value.kind === 'file' && absolutePath.ok ? absolutePath.value : undefined;
+}
+
+/** Two descriptors for one file have separate offsets, so they overwrite each other. A removed file discards writes. */
+function writeAtOffset(path: string, offset: number, text: string, filesystem: Filesystem): FsResult {
+  const inode = filesystem.getInode(path);
+  if (!inode.ok || inode.value.kind !== 'file') {
+    return SUCCESS;
+  }
+  const { content } = inode.value;
+  return offset >= content.length
+    ? filesystem.writeFile(path, text, { shouldAppend: true })
+    : filesystem.writeFile(path, content.slice(0, offset) + text + content.slice(offset + text.length));
+}
+
+export function openOutputFile(
+  path: string,
+  shouldAppend: boolean,
+  filesystem: Filesystem,
+  terminal: Terminal,
+): FsResult<OpenFile> {
+  const opened = filesystem.writeFile(path, '', { shouldAppend });
+  if (!opened.ok) {
+    return createFailure(opened.errno);
+  }
+  let offset = shouldAppend ? Infinity : 0;
+  const output: FallibleOutputStream = {
+    isTerminal: false,
+    path: getRegularFilePath(path, filesystem),
+    write(text) {
+      terminal.line.consumeSteps(STEPS_PER_FILE_WRITE + text.length * STEPS_PER_WRITTEN_CHARACTER);
+      if (output.path !== undefined && output.errno === undefined) {
+        const result = writeAtOffset(output.path, offset, text, filesystem);
+        output.errno = result.ok ? undefined : result.errno;
+        offset += text.length;
+      }
+    },
+  };
+  return createSuccess({ output });
+}

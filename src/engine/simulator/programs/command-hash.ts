@@ -1,0 +1,23 @@
+import { findExecutables } from '../path-lookup';
+import type { ShellProcess } from '../process/shell-process';
+
+export function getPathVariable({ variables }: ShellProcess): string {
+  return variables.getValue('PATH') ?? '';
+}
+
+/** Returns what the shell remembers of the command `name`. Assigning PATH forgets every command. */
+export function getHashedCommand(name: string, shell: ShellProcess): { path: string; hitCount: number } | undefined {
+  const entry = shell.hashedCommands.get(name);
+  return entry?.pathVariable === shell.variables.getVariable('PATH') ? entry : undefined;
+}
+
+/** Returns the remembered path of `name`, or searches PATH and remembers the result. */
+export function hashCommand(name: string, addedHitCount: number, shell: ShellProcess): string | undefined {
+  const entry = getHashedCommand(name, shell);
+  const path = entry?.path ?? findExecutables(name, getPathVariable(shell), shell.filesystem)[0];
+  if (path !== undefined) {
+    const hitCount = (entry?.hitCount ?? 0) + addedHitCount;
+    shell.hashedCommands.set(name, { path, hitCount, pathVariable: shell.variables.getVariable('PATH') });
+  }
+  return path;
+}
