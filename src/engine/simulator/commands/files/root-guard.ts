@@ -1,0 +1,14 @@
+import type { CommandRun } from '../support/define-command';
+import { quoteName } from '../support/quoting';
+
+/** Implements `--preserve-root`. Returns true, after reporting an error, if `path` is the root directory. */
+export function rejectRootDirectory(path: string, { context, diagnostics }: CommandRun): boolean {
+  const absolutePath = context.filesystem.resolvePath(path);
+  if (!absolutePath.ok || absolutePath.value !== '/') {
+    return false;
+  }
+  const aliasNote = path === '/' ? '' : " (same as '/')";
+  diagnostics.reportError(`it is dangerous to operate recursively on ${quoteName(path)}${aliasNote}`);
+  diagnostics.reportError('use --no-preserve-root to override this failsafe');
+  return true;
+}

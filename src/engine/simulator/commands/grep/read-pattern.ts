@@ -1,0 +1,69 @@
+import { getOptionValues, hasOption, type Invocation } from '../../../invocation/invocation';
+import { compilePatterns, type Pattern, type PatternOptions, type PatternSyntax } from '../regex/compile-pattern';
+import type { CommandRun } from '../support/define-command';
+import { readInput } from '../support/input-files';
+import { splitLines } from '../support/lines';
+import { findLastOption } from '../support/option-values';
+
+const SYNTAX_OPTIONS: readonly { name: string; syntax: PatternSyntax }[] = [
+  { name: '--basic-regexp', syntax: 'basic' },
+  { name: '--extended-regexp', syntax: 'extended' },
+  { name: '--fixed-strings', syntax: 'fixed' },
+  { name: '--perl-regexp', syntax: 'perl' },
+];
+
+export function hasPatternOperand(invocation: Invocation): boolean {
+  return !hasOption(invocation, '--regexp') && !hasOption(invocation, '--file');
+}
+
+/** Each line of a pattern argument or pattern file is one pattern. */
+function readSources({ invocation, context, diagnostics }: CommandRun): string[] {
+  const texts = hasPatternOperand(invocation)
+    ? invocation.operands.slice(0, 1)
+    : getOptionValues(invocation, '--regexp');
+  const fileSources = getOptionValues(invocation, '--file').flatMap((path) => {
+    const content = readInput(path, context);
+    if (!content.ok) {
+      diagnostics.reportErrno(path, content.errno);
+    }
+    return content.ok ? splitLines(content.value) : [];
+  });
+  return texts.flatMap((text) => text.split('\n')).concat(fileSources);
+}
+
+function readExtent(invocation: Invocation): PatternOptions['extent'] {
+  if (hasOption(invocation, '--line-regexp')) {
+    return 'line';
+  }
+  return hasOption(invocation, '--word-regexp') ? 'word' : 'substring';
+}
+
+/** Returns undefined if `run` has failed, whether before the call or during it. */
+export function readPattern(run: CommandRun): Pattern | undefined {
+  const { invocation, context, diagnostics } = run;
+  const [syntaxOption, conflictingOption] = SYNTAX_OPTIONS.filter(({ name }) => hasOption(invocation, name));
+  if (conflictingOption) {
+    diagnostics.reportError('conflicting matchers specified');
+  }
+  const sources = readSources(run);
+  if (diagnostics.hasFailed()) {
+    return undefined;
+  }
+  const syntax = syntaxOption?.syntax ?? 'basic';
+  const result = compilePatterns(sources, {
+    syntax,
+    extent: readExtent(invocation),
+    shouldIgnoreCase: findLastOption(invocation, ['--ignore-case', '--no-ignore-case']) === '--ignore-case',
+    consumeSteps: context.consumeSteps,
+  });
+  if ('pattern' in result) {
+    result.warnings.forEach((warning) => diagnostics.reportWarning(`warning: ${warning}`));
+    return result.pattern;
+  }
+  if (syntax === 'perl') {
+    diagnostics.recordFailure(context.reportNotSimulated(`grep -P ${sources.join(' ')}`));
+  } else {
+    diagnostics.reportError(result.error);
+  }
+  return undefined;
+}

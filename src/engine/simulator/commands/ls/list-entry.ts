@@ -1,0 +1,40 @@
+import { getInodeSize, type Inode } from '../../../filesystem/inode';
+import { type Comparator, compareValues, compareVersions } from '../support/comparators';
+import { getDisplayWidth } from '../support/display-width';
+import type { LsSettings, SortKey } from './ls-settings';
+
+export interface ListEntry {
+  /** An operand as it was given, or a name in the directory that is being listed. */
+  name: string;
+  quotedName: string;
+  kind: Inode['kind'];
+  /** Undefined if the parent directory is readable but not searchable. */
+  inode: Inode | undefined;
+}
+
+const getSize = ({ inode }: ListEntry): number => (inode ? getInodeSize(inode) : 0);
+const getExtension = ({ name }: ListEntry): string => (name.includes('.') ? name.slice(name.lastIndexOf('.')) : '');
+
+const COMPARATORS: Record<Exclude<SortKey, 'none'>, Comparator<ListEntry>> = {
+  name: (left, right) => compareValues(left.name, right.name),
+  time: (left, right) => (right.inode?.mtime ?? 0) - (left.inode?.mtime ?? 0),
+  size: (left, right) => getSize(right) - getSize(left),
+  extension: (left, right) => compareValues(getExtension(left), getExtension(right)),
+  version: (left, right) => compareVersions(left.name, right.name),
+  width: (left, right) => getDisplayWidth(left.quotedName) - getDisplayWidth(right.quotedName),
+};
+
+export function sortEntries(
+  entries: ListEntry[],
+  { sortKey, isReversed, shouldGroupDirectories }: LsSettings,
+): ListEntry[] {
+  if (sortKey === 'none') {
+    return entries;
+  }
+  const compareKeys = COMPARATORS[sortKey];
+  return [...entries].sort((left, right) => {
+    const groupOrder = shouldGroupDirectories ? Number(right.kind === 'dir') - Number(left.kind === 'dir') : 0;
+    const keyOrder = compareKeys(left, right) || COMPARATORS.name(left, right);
+    return groupOrder || (isReversed ? -keyOrder : keyOrder);
+  });
+}

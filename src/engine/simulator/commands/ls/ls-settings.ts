@@ -1,0 +1,154 @@
+import { compileGlob } from '../../../expansion/glob-pattern';
+import { getOptionValues, hasOption, type Invocation } from '../../../invocation/invocation';
+import type { CommandRun } from '../support/define-command';
+import { TAB_WIDTH } from '../support/display-width';
+import { findLastOption, readCount, readKeyword } from '../support/option-values';
+import { quoteText } from '../support/quoting';
+import { readSizeFormats, type SizeFormats } from './size-formats';
+import { readTimeFormat } from './time-format';
+
+type Layout = 'verbose' | 'commas' | 'horizontal' | 'vertical' | 'single-column';
+export type SortKey = 'name' | 'none' | 'time' | 'size' | 'extension' | 'version' | 'width';
+type IndicatorStyle = 'none' | 'slash' | 'file-type' | 'classify';
+export type QuotingStyle = 'literal' | 'printable' | 'shell-escape' | 'c' | 'escape';
+
+export interface LsSettings extends SizeFormats {
+  /** `verbose` is the long format of `-l`. */
+  layout: Layout;
+  sortKey: SortKey;
+  indicatorStyle: IndicatorStyle;
+  quotingStyle: QuotingStyle;
+  /** Infinity for `-w 0`. */
+  lineWidth: number;
+  /** 0 if columns are padded with spaces only. */
+  tabWidth: number;
+  isColorEnabled: boolean;
+  isReversed: boolean;
+  shouldGroupDirectories: boolean;
+  shouldShowBlocks: boolean;
+  shouldShowOwner: boolean;
+  shouldShowGroup: boolean;
+  shouldShowNumericIds: boolean;
+  userName: string;
+  isNameListed: (name: string) => boolean;
+  formatModificationTime: (time: number) => string;
+}
+
+const WHEN_KEYWORDS = [
+  ['always', 'yes', 'force'],
+  ['never', 'no', 'none'],
+  ['auto', 'tty', 'if-tty'],
+] as const;
+const LAYOUT_KEYWORDS = [
+  ['verbose', 'long'],
+  ['commas'],
+  ['horizontal', 'across'],
+  ['vertical'],
+  ['single-column'],
+] as const;
+const SORT_KEYWORDS = [['none'], ['time'], ['size'], ['extension'], ['version'], ['width']] as const;
+const INDICATOR_KEYWORDS = [['none'], ['slash'], ['file-type'], ['classify']] as const;
+
+const LAYOUTS_BY_OPTION = new Map<string, Layout>([
+  ['-l', 'verbose'],
+  ['-g', 'verbose'],
+  ['-o', 'verbose'],
+  ['-n', 'verbose'],
+  ['--full-time', 'verbose'],
+  ['-C', 'vertical'],
+  ['-x', 'horizontal'],
+  ['-m', 'commas'],
+]);
+const SORT_KEYS_BY_OPTION = new Map<string, SortKey>([
+  ['-t', 'time'],
+  ['-S', 'size'],
+  ['-X', 'extension'],
+  ['-v', 'version'],
+  ['-U', 'none'],
+  ['-f', 'none'],
+]);
+const INDICATOR_STYLES_BY_OPTION = new Map<string, IndicatorStyle>([
+  ['-F', 'classify'],
+  ['-p', 'slash'],
+  ['--file-type', 'file-type'],
+]);
+const QUOTING_STYLES_BY_OPTION = new Map<string, QuotingStyle>([
+  ['-N', 'literal'],
+  ['-Q', 'c'],
+  ['-b', 'escape'],
+]);
+
+function selectByLastOption<Value>(valuesByOption: Map<string, Value>, invocation: Invocation): Value | undefined {
+  return valuesByOption.get(findLastOption(invocation, [...valuesByOption.keys()]) ?? '');
+}
+
+function readLayout(run: CommandRun): Layout {
+  const { invocation, context } = run;
+  const layout =
+    readKeyword({ name: '--format', keywords: LAYOUT_KEYWORDS }, run) ??
+    selectByLastOption(LAYOUTS_BY_OPTION, invocation);
+  if (layout !== 'verbose' && findLastOption(invocation, ['-1', '-C', '-x', '-m']) === '-1') {
+    return 'single-column';
+  }
+  return layout ?? (context.stdout.isTerminal ? 'vertical' : 'single-column');
+}
+
+function readIndicatorStyle(run: CommandRun): IndicatorStyle {
+  const when = readKeyword({ name: '--classify', keywords: WHEN_KEYWORDS, impliedKeyword: 'always' }, run);
+  if (when === 'always' || (when === 'auto' && run.context.stdout.isTerminal)) {
+    return 'classify';
+  }
+  return (
+    readKeyword({ name: '--indicator-style', keywords: INDICATOR_KEYWORDS }, run) ??
+    selectByLastOption(INDICATOR_STYLES_BY_OPTION, run.invocation) ??
+    'none'
+  );
+}
+
+function readQuotingStyle({ invocation, context }: CommandRun): QuotingStyle {
+  const { isTerminal } = context.stdout;
+  const style = selectByLastOption(QUOTING_STYLES_BY_OPTION, invocation) ?? (isTerminal ? 'shell-escape' : 'literal');
+  return style === 'literal' && (isTerminal || hasOption(invocation, '-q')) ? 'printable' : style;
+}
+
+function createNameFilter(invocation: Invocation): (name: string) => boolean {
+  const hiddenNamesOption = findLastOption(invocation, ['-a', '-A', '-f']);
+  const ignoredMatchers = [
+    ...getOptionValues(invocation, '--ignore'),
+    ...(hiddenNamesOption ? [] : getOptionValues(invocation, '--hide')),
+    ...(hasOption(invocation, '--ignore-backups') ? ['*~'] : []),
+    ...(hiddenNamesOption === '-A' ? ['.', '..'] : []),
+  ].map((pattern) => compileGlob(pattern));
+  return (name) =>
+    (hiddenNamesOption !== undefined || !name.startsWith('.')) && !ignoredMatchers.some((isMatch) => isMatch(name));
+}
+
+/** Reports each invalid option value through `run.diagnostics`. */
+export function readLsSettings(run: CommandRun): LsSettings {
+  const { invocation, context } = run;
+  const colorWhen = readKeyword({ name: '--color', keywords: WHEN_KEYWORDS, impliedKeyword: 'always' }, run);
+  const isColorEnabled = context.isColorEnabled && context.stdout.isTerminal && colorWhen !== 'never';
+  const sortKeyword = readKeyword({ name: '--sort', keywords: SORT_KEYWORDS }, run);
+  const tabWidth = readCount('--tabsize', (text) => `invalid tab size: ${quoteText(text)}`, run) ?? TAB_WIDTH;
+  const lineWidth =
+    readCount('--width', (text) => `invalid line width: ${quoteText(text)}`, run) ?? context.columnCount;
+  return {
+    ...readSizeFormats(run),
+    layout: readLayout(run),
+    sortKey: sortKeyword ?? selectByLastOption(SORT_KEYS_BY_OPTION, invocation) ?? 'name',
+    indicatorStyle: readIndicatorStyle(run),
+    quotingStyle: readQuotingStyle(run),
+    lineWidth: lineWidth || Infinity,
+    tabWidth: isColorEnabled ? 0 : tabWidth,
+    isColorEnabled,
+    isReversed: hasOption(invocation, '--reverse'),
+    shouldGroupDirectories: hasOption(invocation, '--group-directories-first'),
+    shouldShowBlocks: hasOption(invocation, '--size'),
+    shouldShowOwner: !hasOption(invocation, '-g'),
+    shouldShowGroup: !hasOption(invocation, '-o') && !hasOption(invocation, '--no-group'),
+    shouldShowNumericIds: hasOption(invocation, '--numeric-uid-gid'),
+    userName: context.userName,
+    isNameListed: createNameFilter(invocation),
+    formatModificationTime: readTimeFormat(run),
+  };
+}

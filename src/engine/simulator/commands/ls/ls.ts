@@ -1,0 +1,125 @@
+import { type DirectoryInode, listChildNames } from '../../../filesystem/inode';
+import { joinPath } from '../../../filesystem/path';
+import { hasOption } from '../../../invocation/invocation';
+import { type CommandRun, defineCommand } from '../support/define-command';
+import { isDotName, openDirectory } from '../support/directories';
+import { getAllocatedSize } from '../support/inode-details';
+import { quoteName } from '../support/quoting';
+import { createCells } from './cells';
+import { type ListEntry, sortEntries } from './list-entry';
+import { type LsSettings, readLsSettings } from './ls-settings';
+import { formatHeading, quoteEntryName } from './quote-entry-name';
+import { writeCells } from './write-cells';
+
+interface Listing extends CommandRun {
+  settings: LsSettings;
+  isRecursive: boolean;
+  /** True once a section has been printed, so that the next heading needs a blank line before it. */
+  hasPrintedSection: boolean;
+}
+
+/** The exit code for a failure below an operand. A failure of an operand itself gives 2. */
+const MINOR_PROBLEM_EXIT_CODE = 1;
+
+/** Returns true if real ls calls stat(2) for the entry. Otherwise it uses only what readdir(3) returns. */
+function needsInode(
+  kind: ListEntry['kind'],
+  { layout, sortKey, shouldShowBlocks, indicatorStyle }: LsSettings,
+): boolean {
+  const needsMode = indicatorStyle === 'classify' && kind === 'file';
+  return layout === 'verbose' || sortKey === 'time' || sortKey === 'size' || shouldShowBlocks || needsMode;
+}
+
+function readEntries(
+  path: string,
+  directory: DirectoryInode,
+  { context, diagnostics, settings }: Listing,
+): ListEntry[] {
+  const isSearchable = context.filesystem.hasPermission(directory, 'execute');
+  return ['.', '..', ...listChildNames(directory)].filter(settings.isNameListed).map((name) => {
+    const quotedName = quoteEntryName(name, settings.quotingStyle);
+    const child = directory.children.get(name);
+    const kind = child?.kind ?? 'dir';
+    if (child && isSearchable) {
+      return { name, quotedName, kind, inode: child };
+    }
+    const inode = context.filesystem.getInode(joinPath(path, name));
+    if (!inode.ok && needsInode(kind, settings)) {
+      diagnostics.reportErrno(`cannot access ${quoteName(joinPath(path, name))}`, inode.errno, MINOR_PROBLEM_EXIT_CODE);
+    }
+    return { name, quotedName, kind, inode: inode.ok ? inode.value : undefined };
+  });
+}
+
+/** `failureExitCode` is the exit code if the directory cannot be opened. */
+function listDirectory(path: string, listing: Listing, failureExitCode?: number): void {
+  const { invocation, context, diagnostics, settings, isRecursive } = listing;
+  const directory = openDirectory(path, context.filesystem);
+  if (!directory.ok) {
+    diagnostics.reportErrno(`cannot open directory ${quoteName(path)}`, directory.errno, failureExitCode);
+    return;
+  }
+  if (isRecursive || invocation.operands.length > 1) {
+    context.stdout.write((listing.hasPrintedSection ? '\n' : '') + formatHeading(path, settings.quotingStyle));
+    listing.hasPrintedSection = true;
+  }
+  const entries = sortEntries(readEntries(path, directory.value, listing), settings);
+  if (settings.layout === 'verbose' || settings.shouldShowBlocks) {
+    const totalSize = entries.reduce((sum, { inode }) => sum + (inode ? getAllocatedSize(inode) : 0), 0);
+    context.stdout.write(`total ${settings.formatAllocatedSize(totalSize)}\n`);
+  }
+  writeCells(createCells(entries, settings), settings, context.stdout);
+  if (isRecursive) {
+    entries
+      .filter(({ name, kind }) => kind === 'dir' && !isDotName(name))
+      .forEach(({ name }) => listDirectory(joinPath(path, name), listing, MINOR_PROBLEM_EXIT_CODE));
+  }
+}
+
+function readOperandEntries({ invocation, context, diagnostics }: CommandRun, settings: LsSettings): ListEntry[] {
+  return (invocation.operands.length > 0 ? invocation.operands : ['.']).flatMap((name) => {
+    const inode = context.filesystem.getInode(name);
+    if (!inode.ok) {
+      diagnostics.reportErrno(`cannot access ${quoteName(name)}`, inode.errno);
+      return [];
+    }
+    return {
+      name,
+      quotedName: quoteEntryName(name, settings.quotingStyle),
+      kind: inode.value.kind,
+      inode: inode.value,
+    };
+  });
+}
+
+function runLs(run: CommandRun): number {
+  const { invocation, context, diagnostics } = run;
+  const settings = readLsSettings(run);
+  if (diagnostics.hasFailed()) {
+    return diagnostics.exitCode;
+  }
+  const entries = sortEntries(readOperandEntries(run, settings), settings);
+  const shouldOpenDirectories = !hasOption(invocation, '--directory');
+  // Directory operands take part in the alignment of the file operands.
+  const fileCells = createCells(entries, settings).filter(
+    (_cell, index) => !shouldOpenDirectories || entries[index]?.kind !== 'dir',
+  );
+  writeCells(fileCells, settings, context.stdout);
+  if (shouldOpenDirectories) {
+    const isRecursive = hasOption(invocation, '--recursive');
+    const listing = { ...run, settings, isRecursive, hasPrintedSection: fileCells.length > 0 };
+    entries.filter(({ kind }) => kind === 'dir').forEach(({ name }) => listDirectory(name, listing));
+  }
+  return diagnostics.exitCode;
+}
+
+export const LS_COMMAND = defineCommand(runLs, {
+  usageExitCode: 2,
+  simulatedOptions: [
+    ...['-a', '-A', '-B', '-I', '--hide', '-d', '-R', '-H', '-L'],
+    ...['-l', '-g', '-o', '-n', '-G', '-1', '-C', '-x', '-m', '--format', '-w', '-T'],
+    ...['-s', '-h', '-k', '--si', '--block-size', '--full-time', '--time-style'],
+    ...['-t', '-S', '-X', '-v', '-U', '-f', '--sort', '-r', '--group-directories-first'],
+    ...['-F', '--classify', '-p', '--file-type', '--indicator-style', '--color', '-N', '-Q', '-b', '-q'],
+  ],
+});

@@ -1,0 +1,63 @@
+/** Decides a word assertion, given whether the characters on either side of a position belong to a word. */
+export type WordEdgeTest = (isWordBefore: boolean, isWordAfter: boolean) => boolean;
+
+export type RegexNode =
+  | { kind: 'literal'; text: string }
+  /** `source` matches one character, and is valid both in RE2 and in a RegExp with the `u` flag. */
+  | { kind: 'set'; source: string }
+  | { kind: 'line-start' | 'line-end' }
+  | { kind: 'word-edge'; isMatch: WordEdgeTest }
+  | { kind: 'group'; groupNumber: number; body: RegexNode }
+  | { kind: 'back-reference'; groupNumber: number }
+  | { kind: 'sequence' | 'alternation'; children: RegexNode[] }
+  | { kind: 'repetition'; body: RegexNode; minimumCount: number; maximumCount: number };
+
+export const WORD_CHARACTERS = String.raw`\p{L}\p{Nd}_`;
+export const PATTERN_TOO_BIG_MESSAGE = 'Regular expression too big';
+
+export function escapeLiteral(text: string): string {
+  return text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
+}
+
+/** Returns the only child itself, so that a plain literal stays recognizable. */
+export function combineNodes(kind: 'sequence' | 'alternation', children: RegexNode[]): RegexNode {
+  if (kind === 'sequence' && children.every((child) => child.kind === 'literal')) {
+    return { kind: 'literal', text: children.map(({ text }) => text).join('') };
+  }
+  const [firstChild] = children;
+  return firstChild && children.length === 1 ? firstChild : { kind, children };
+}
+
+/** Returns false if `node` has a back-reference or a Unicode word edge, which RE2 cannot express. */
+export function isExpressibleInRe2(node: RegexNode): boolean {
+  if ('children' in node) {
+    return node.children.every(isExpressibleInRe2);
+  }
+  return 'body' in node ? isExpressibleInRe2(node.body) : node.kind !== 'word-edge' && node.kind !== 'back-reference';
+}
+
+/** Unless `isExpressibleInRe2(node)`, the result matches a superset of what `node` matches. */
+export function formatRe2Source(node: RegexNode): string {
+  switch (node.kind) {
+    case 'literal':
+      return escapeLiteral(node.text);
+    case 'set':
+      return node.source;
+    case 'line-start':
+      return '^';
+    case 'line-end':
+      return '$';
+    case 'word-edge':
+      return '';
+    case 'back-reference':
+      return '.*';
+    case 'group':
+      return formatRe2Source(node.body);
+    case 'sequence':
+      return node.children.map(formatRe2Source).join('');
+    case 'alternation':
+      return `(?:${node.children.map(formatRe2Source).join('|')})`;
+    case 'repetition':
+      return `(?:${formatRe2Source(node.body)}){${node.minimumCount},${node.maximumCount === Infinity ? '' : node.maximumCount}}`;
+  }
+}

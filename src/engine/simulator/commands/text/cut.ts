@@ -1,0 +1,81 @@
+import { getOptionValue, getOptionValues, hasOption, type Invocation } from '../../../invocation/invocation';
+import { decodeBytes, encodeBytes } from '../support/byte-string';
+import { type CommandRun, defineCommand } from '../support/define-command';
+import { getInputPaths, readInput } from '../support/input-files';
+import { getLineTerminator, joinLines, splitLines } from '../support/lines';
+import { quoteLabel } from '../support/quoting';
+import { complementRanges, type IndexRange, parseRangeList } from './range-list';
+
+function createFieldCutter(ranges: readonly IndexRange[], invocation: Invocation): (lines: string[]) => string[] {
+  const delimiter = (getOptionValue(invocation, '--delimiter') ?? '\t') || '\0';
+  const outputDelimiter = getOptionValue(invocation, '--output-delimiter') ?? delimiter;
+  const isSelected = (_field: string, index: number): boolean =>
+    ranges.some(({ start, end }) => index >= start && index < end);
+  const cutLine = (line: string): string => {
+    const fields = line.split(delimiter);
+    return fields.length === 1 ? line : fields.filter(isSelected).join(outputDelimiter);
+  };
+  return hasOption(invocation, '--only-delimited')
+    ? (lines) => lines.filter((line) => line.includes(delimiter)).map(cutLine)
+    : (lines) => lines.map(cutLine);
+}
+
+/** GNU cut counts bytes for `-c` too. */
+function createByteCutter(ranges: readonly IndexRange[], invocation: Invocation): (lines: string[]) => string[] {
+  const outputDelimiter = encodeBytes(getOptionValue(invocation, '--output-delimiter') ?? '');
+  const cutBytes = (bytes: string): string =>
+    ranges
+      .filter(({ start }) => start < bytes.length)
+      .map(({ start, end }) => bytes.slice(start, end))
+      .join(outputDelimiter);
+  return (lines) => lines.map((line) => decodeBytes(cutBytes(encodeBytes(line))));
+}
+
+function findUsageError(invocation: Invocation, listCount: number): string | undefined {
+  if (encodeBytes(getOptionValue(invocation, '--delimiter') ?? '').length > 1) {
+    return 'the delimiter must be a single character';
+  }
+  if (listCount !== 1) {
+    return listCount === 0
+      ? 'you must specify a list of bytes, characters, or fields'
+      : 'only one list may be specified';
+  }
+  if (hasOption(invocation, '--fields')) {
+    return undefined;
+  }
+  if (hasOption(invocation, '--delimiter')) {
+    return 'an input delimiter may be specified only when operating on fields';
+  }
+  return hasOption(invocation, '--only-delimited')
+    ? 'suppressing non-delimited lines makes sense\n\tonly when operating on fields'
+    : undefined;
+}
+
+function runCut({ invocation, context, diagnostics }: CommandRun): number {
+  const lists = ['--fields', '--characters', '--bytes'].flatMap((name) => getOptionValues(invocation, name));
+  const usageError = findUsageError(invocation, lists.length);
+  if (usageError) {
+    return diagnostics.reportUsageError(usageError);
+  }
+  const isByField = hasOption(invocation, '--fields');
+  const list = parseRangeList(lists[0] ?? '', isByField ? 'field' : 'byte');
+  if ('error' in list) {
+    return diagnostics.reportUsageError(list.error);
+  }
+  const ranges = hasOption(invocation, '--complement') ? complementRanges(list.ranges) : list.ranges;
+  const cutLines = isByField ? createFieldCutter(ranges, invocation) : createByteCutter(ranges, invocation);
+  const terminator = getLineTerminator(invocation);
+  for (const path of getInputPaths(invocation.operands)) {
+    const content = readInput(path, context);
+    if (content.ok) {
+      context.stdout.write(joinLines(cutLines(splitLines(content.value, terminator)), terminator));
+    } else {
+      diagnostics.reportErrno(quoteLabel(path), content.errno);
+    }
+  }
+  return diagnostics.exitCode;
+}
+
+export const CUT_COMMAND = defineCommand(runCut, {
+  simulatedOptions: ['-f', '-c', '-b', '-d', '-s', '-n', '-z', '--complement', '--output-delimiter'],
+});

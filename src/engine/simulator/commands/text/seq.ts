@@ -1,0 +1,106 @@
+import { getOptionValue, hasOption } from '../../../invocation/invocation';
+import { formatFloat } from '../../builtins/printing/format-number';
+import { type CommandRun, defineCommand } from '../support/define-command';
+import { quoteText } from '../support/quoting';
+
+const NUMBER_PATTERN = /^[-+]?(?=\.?\d)\d*(?:\.(\d*))?(?:e([-+]?\d{1,2}))?$/i;
+const DIRECTIVE_PATTERN = /%([-+#0 ']*)(\d{0,4})(?:\.(\d*))?(.?)/g;
+const NUMBERS_PER_STEP = 20;
+const MAXIMUM_DECIMAL_COUNT = 20;
+
+/** Lets the last number count as reached despite binary rounding, as in `seq 1 0.1 1.3`. */
+const ROUNDING_TOLERANCE = 1e-9;
+
+function countDecimals(numberText: string): number {
+  const [, fraction = '', exponent = '0'] = NUMBER_PATTERN.exec(numberText) ?? [];
+  return Math.min(Math.max(0, fraction.length - Number(exponent)), MAXIMUM_DECIMAL_COUNT);
+}
+
+function findUsageError({ invocation }: CommandRun): string | undefined {
+  const { operands } = invocation;
+  const [, stepText = '', thirdOperand, extraOperand] = operands;
+  const invalidOperand = operands.find((operand) => !NUMBER_PATTERN.test(operand) || !Number.isFinite(Number(operand)));
+  if (operands.length === 0) {
+    return 'missing operand';
+  }
+  if (extraOperand !== undefined) {
+    return `extra operand ${quoteText(extraOperand)}`;
+  }
+  if (hasOption(invocation, '--format') && hasOption(invocation, '--equal-width')) {
+    return 'format string may not be specified when printing equal width strings';
+  }
+  if (invalidOperand !== undefined) {
+    return `invalid floating point argument: ${quoteText(invalidOperand)}`;
+  }
+  return thirdOperand !== undefined && Number(stepText) === 0
+    ? `invalid Zero increment value: ${quoteText(stepText)}`
+    : undefined;
+}
+
+function findFormatError(format: string): string | undefined {
+  const [directive, extraDirective] = (format.match(DIRECTIVE_PATTERN) ?? []).filter((text) => text !== '%%');
+  if (directive === undefined) {
+    return 'has no % directive';
+  }
+  if (!/[efg]$/i.test(directive)) {
+    return directive === '%' ? 'ends in %' : `has unknown %${directive.slice(-1)} directive`;
+  }
+  return extraDirective && 'has too many % directives';
+}
+
+function applyFormat(format: string, value: number): string {
+  return format.replace(
+    DIRECTIVE_PATTERN,
+    (_directive, flags: string, width: string, precisionText: string | undefined, letter: string) => {
+      const precision = precisionText === undefined ? undefined : Number(precisionText);
+      return letter === '%' ? '%' : formatFloat(value, { flags, width: Number(width), precision, letter });
+    },
+  );
+}
+
+/** `limitTexts` are the first and last operands, whose leading zeros count towards the width. */
+function padToEqualWidth(numberTexts: string[], limitTexts: string[], decimalCount: number): string[] {
+  const widths = limitTexts.map((text) => {
+    const leadingZeros = /^[-+]?(0*)\d/.exec(text)?.[1] ?? '';
+    return leadingZeros.length + Number(text).toFixed(decimalCount).length;
+  });
+  const width = Math.max(...widths);
+  return numberTexts.map((text) =>
+    text.startsWith('-') ? `-${text.slice(1).padStart(width - 1, '0')}` : text.padStart(width, '0'),
+  );
+}
+
+function listNumbers({ invocation, context }: CommandRun): string[] {
+  const lastText = invocation.operands.at(-1) ?? '';
+  const [firstText = '1', stepText = '1'] = invocation.operands.slice(0, -1);
+  const first = Number(firstText);
+  const step = Number(stepText);
+  const length = Math.max(0, Math.floor((Number(lastText) - first) / step + ROUNDING_TOLERANCE) + 1);
+  context.consumeSteps(Math.floor(length / NUMBERS_PER_STEP));
+  const decimalCount = Math.max(countDecimals(firstText), countDecimals(stepText));
+  const numberTexts = Array.from({ length }, (_value, index) => (first + index * step).toFixed(decimalCount));
+  return hasOption(invocation, '--equal-width')
+    ? padToEqualWidth(numberTexts, [firstText, lastText], decimalCount)
+    : numberTexts;
+}
+
+function runSeq(run: CommandRun): number {
+  const { invocation, context, diagnostics } = run;
+  const usageError = findUsageError(run);
+  if (usageError) {
+    return diagnostics.reportUsageError(usageError);
+  }
+  const format = getOptionValue(invocation, '--format');
+  const formatError = format === undefined ? undefined : findFormatError(format);
+  if (format !== undefined && formatError) {
+    return diagnostics.reportError(`format ${quoteText(format)} ${formatError}`);
+  }
+  const separator = getOptionValue(invocation, '--separator') ?? '\n';
+  listNumbers(run).forEach((numberText, index, numberTexts) => {
+    const text = format === undefined ? numberText : applyFormat(format, Number(numberText));
+    context.stdout.write(text + (index === numberTexts.length - 1 ? '\n' : separator));
+  });
+  return 0;
+}
+
+export const SEQ_COMMAND = defineCommand(runSeq, { simulatedOptions: ['-s', '-w', '-f'] });

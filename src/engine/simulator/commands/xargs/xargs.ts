@@ -1,0 +1,108 @@
+import { getOptionValue, hasOption, type Invocation } from '../../../invocation/invocation';
+import { decodeEscapes } from '../../builtins/printing/decode-escapes';
+import { createNullInput, getLaunchFailureExitCode } from '../support/child-process';
+import { type CommandRun, defineCommand } from '../support/define-command';
+import { readInput, STDIN_OPERAND } from '../support/input-files';
+import { splitLines } from '../support/lines';
+import { findLastOption } from '../support/option-values';
+import { quoteNameIfNeeded, quoteText } from '../support/quoting';
+import { type InputItems, splitQuotedInput } from './split-input';
+
+const CHILD_ABORT_REQUEST_EXIT_CODE = 255;
+const CHILD_FAILED_EXIT_CODE = 123;
+const ABORTED_EXIT_CODE = 124;
+
+function getMarker(invocation: Invocation): string | undefined {
+  const optionName = findLastOption(invocation, ['-I', '--replace']);
+  return optionName && (getOptionValue(invocation, optionName) ?? '{}');
+}
+
+/** Returns how many items (`-n`) or lines (`-L`) one command gets. */
+function readBatchSize({ invocation, diagnostics }: CommandRun): number {
+  const optionName = findLastOption(invocation, ['-n', '-L', '-l']);
+  if (!optionName) {
+    return Infinity;
+  }
+  const text = getOptionValue(invocation, optionName) ?? '1';
+  if (!/^[-+]?\d+$/.test(text)) {
+    diagnostics.reportUsageError(`invalid number "${text}" for ${optionName} option`);
+  } else if (Number(text) < 1) {
+    diagnostics.reportUsageError(`value ${text} for ${optionName} option should be >= 1`);
+  }
+  return Number(text);
+}
+
+function readDelimiter({ invocation, diagnostics }: CommandRun): string | undefined {
+  const text = hasOption(invocation, '--null') ? '\0' : getOptionValue(invocation, '--delimiter');
+  const delimiter = text === undefined ? undefined : decodeEscapes(text, 'printf-format').text;
+  if (delimiter !== undefined && delimiter.length !== 1) {
+    diagnostics.reportError(
+      `Invalid input delimiter specification ${text}: ` +
+        'the delimiter must be either a single character or an escape sequence starting with \\.',
+    );
+  }
+  return delimiter;
+}
+
+function splitInput(text: string, delimiter: string | undefined, invocation: Invocation): InputItems {
+  return delimiter === undefined
+    ? splitQuotedInput(text, getMarker(invocation) === undefined)
+    : { lines: splitLines(text, delimiter).map((item) => [item]) };
+}
+
+function buildCommands({ lines, error }: InputItems, batchSize: number, invocation: Invocation): string[][] {
+  const [commandName = 'echo', ...initialArguments] = invocation.operands;
+  const marker = getMarker(invocation);
+  if (marker !== undefined) {
+    return lines.flat().map((item) => [commandName, ...initialArguments.map((word) => word.split(marker).join(item))]);
+  }
+  const units = hasOption(invocation, '-n') ? lines.flat().map((item) => [item]) : lines;
+  const batches: string[][] = [];
+  for (let index = 0; index < units.length; index += batchSize) {
+    batches.push(units.slice(index, index + batchSize).flat());
+  }
+  const shouldRunEmpty = batches.length === 0 && !error && !hasOption(invocation, '--no-run-if-empty');
+  return (shouldRunEmpty ? [[]] : batches).map((batch) => [commandName, ...initialArguments, ...batch]);
+}
+
+function runCommands(commands: readonly string[][], { invocation, context, diagnostics }: CommandRun): number {
+  const stdin = hasOption(invocation, '--arg-file') ? undefined : createNullInput();
+  for (const args of commands) {
+    if (hasOption(invocation, '--verbose')) {
+      context.stderr.write(`${args.map(quoteNameIfNeeded).join(' ')}\n`);
+    }
+    const exitCode = context.runCommand(args, { stdin });
+    if (!exitCode.ok) {
+      return diagnostics.reportErrno(args[0] ?? '', exitCode.errno, getLaunchFailureExitCode(exitCode.errno));
+    }
+    if (exitCode.value === CHILD_ABORT_REQUEST_EXIT_CODE) {
+      return diagnostics.reportError(`${args[0]}: exited with status ${exitCode.value}; aborting`, ABORTED_EXIT_CODE);
+    }
+    if (exitCode.value !== 0) {
+      diagnostics.recordFailure(CHILD_FAILED_EXIT_CODE);
+    }
+  }
+  return diagnostics.exitCode;
+}
+
+function runXargs(run: CommandRun): number {
+  const { invocation, context, diagnostics } = run;
+  const batchSize = readBatchSize(run);
+  const delimiter = readDelimiter(run);
+  if (diagnostics.hasFailed()) {
+    return diagnostics.exitCode;
+  }
+  const inputPath = getOptionValue(invocation, '--arg-file') ?? STDIN_OPERAND;
+  const content = readInput(inputPath, context);
+  if (!content.ok) {
+    return diagnostics.reportErrno(`Cannot open input file ${quoteText(inputPath)}`, content.errno);
+  }
+  const items = splitInput(content.value, delimiter, invocation);
+  const exitCode = runCommands(buildCommands(items, batchSize, invocation), run);
+  return items.error ? diagnostics.reportError(items.error) : exitCode;
+}
+
+export const XARGS_COMMAND = defineCommand(runXargs, {
+  // With -P the commands still run one after another, which is one of the orders that real xargs can produce.
+  simulatedOptions: ['-n', '-L', '-l', '-I', '-i', '-0', '-d', '-a', '-r', '-t', '-P'],
+});
