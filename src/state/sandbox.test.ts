@@ -1,0 +1,103 @@
+import { completeLesson, launchDevice, listCompletedLessons, relaunchDevice } from '@test/sync/test-device';
+import { listSandboxNodes, runLine } from '@test/sync/test-sandbox';
+
+import { resetProgressAtom } from './progress-actions';
+import { resetSandboxAtom, sandboxAtom } from './sandbox';
+import { retrySaveAtom } from './save-status';
+
+let device;
+
+async function listStoredPaths() {
+  await device.store.set(retrySaveAtom);
+  const rows = await device.database.queryRows('SELECT id FROM records ORDER BY id');
+  return rows.map((row) => row.id);
+}
+
+beforeEach(async () => {
+  device = await launchDevice();
+});
+
+it.each([
+  'mkdir projects',
+  'rm -r shelves welcome.txt',
+  'mv notes logs/notes',
+  'rm -r logs; echo replaced > logs',
+  'chmod 000 intake',
+  "echo 'é 🎺' > __proto__; mkdir constructor 'two words'",
+])('reloads the same files after %s', async (line) => {
+  runLine(device, line);
+
+  expect(listSandboxNodes(await relaunchDevice(device))).toEqual(listSandboxNodes(device));
+});
+
+it.each([
+  ['ls -R', []],
+  ['echo more >> notes/todo.txt', ['notes/todo.txt']],
+  ['rm notes/todo.txt', ['notes', 'notes/todo.txt']],
+])('stores only the paths that %s changes', async (line, expectedPaths) => {
+  runLine(device, line);
+
+  expect(await listStoredPaths()).toEqual(expectedPaths);
+});
+
+it('saves a line in one transaction', async () => {
+  device.database.committedBatches.length = 0;
+
+  runLine(device, 'mkdir a; cd a; touch b c');
+  await device.store.set(retrySaveAtom);
+
+  expect(device.database.committedBatches).toHaveLength(1);
+});
+
+it.each([
+  ['working directory', 'cd notes', 'pwd', '/home/keeper/notes\n'],
+  ['environment', 'export BOAT=Puffin', 'echo $BOAT', 'Puffin\n'],
+])('restores the %s', async (_name, setupLine, line, expectedOutput) => {
+  runLine(device, setupLine);
+
+  expect(runLine(await relaunchDevice(device), line)).toBe(expectedOutput);
+});
+
+it('restores the latest 200 lines of history', async () => {
+  const lines = Array.from({ length: 205 }, (_, index) => `echo ${index}`);
+  lines.forEach((line) => runLine(device, line));
+
+  const { store } = await relaunchDevice(device);
+
+  expect(store.get(sandboxAtom).shell.getHistory()).toEqual(lines.slice(5));
+});
+
+it('keeps its files when progress is reset', async () => {
+  runLine(device, 'echo kept > mine.txt');
+
+  device.store.set(resetProgressAtom);
+
+  expect(runLine(await relaunchDevice(device), 'cat mine.txt')).toBe('kept\n');
+});
+
+describe('a reset', () => {
+  it('restores the bundled files', async () => {
+    const bundledNodes = listSandboxNodes(device);
+    runLine(device, 'rm -r notes; mkdir -p a/b; echo changed > welcome.txt');
+
+    device.store.set(resetSandboxAtom);
+
+    expect(listSandboxNodes(await relaunchDevice(device))).toEqual(bundledNodes);
+  });
+
+  it('starts a new shell', () => {
+    runLine(device, 'cd notes; export BOAT=Puffin');
+
+    device.store.set(resetSandboxAtom);
+
+    expect(runLine(device, 'echo "$PWD:$BOAT"')).toBe('/home/keeper:\n');
+  });
+
+  it('keeps progress', () => {
+    completeLesson(device, 'pwd');
+
+    device.store.set(resetSandboxAtom);
+
+    expect(listCompletedLessons(device)).toEqual(['pwd']);
+  });
+});

@@ -1,0 +1,125 @@
+import { resetSandboxAtom, sandboxAtom } from '@/state/sandbox';
+
+import { launchSyncedDevices, relaunchDevice, syncDevices } from './test-device';
+import { listSandboxNodes, runLine } from './test-sandbox';
+
+let phone;
+let tablet;
+
+/** Runs a line on each device without a sync between them, then syncs. The tablet's line is the later one. */
+async function runConcurrently(phoneLine, tabletLine) {
+  runLine(phone, phoneLine);
+  tablet.clock.advanceDays(1);
+  runLine(tablet, tabletLine);
+  await syncDevices(phone, tablet);
+}
+
+function expectOutputOnBoth(line, expectedOutput) {
+  expect([runLine(phone, line), runLine(tablet, line)]).toEqual([expectedOutput, expectedOutput]);
+}
+
+beforeEach(async () => {
+  ({ phone, tablet } = await launchSyncedDevices());
+});
+
+it('keeps the directories made on either device', async () => {
+  await runConcurrently('mkdir scratch/a', 'mkdir scratch/b');
+
+  expectOutputOnBoth('echo scratch/*', 'scratch/a scratch/b\n');
+});
+
+it('keeps the older version of a file beside the newer one', async () => {
+  await runConcurrently('echo phone > plan.txt', 'echo tablet > plan.txt');
+
+  expectOutputOnBoth('cat plan.txt plan.txt.conflict-*', 'tablet\nphone\n');
+});
+
+it('makes no copy when both devices wrote the same content', async () => {
+  await runConcurrently('echo same > plan.txt', 'echo same > plan.txt');
+
+  expectOutputOnBoth('echo plan*', 'plan.txt\n');
+});
+
+it('makes no copy when one edit follows the other', async () => {
+  await runConcurrently('echo phone > plan.txt', 'pwd');
+
+  await runConcurrently('pwd', 'echo tablet > plan.txt');
+
+  expectOutputOnBoth('cat plan*', 'tablet\n');
+});
+
+it('does not restore a copy that the user removed', async () => {
+  await runConcurrently('echo phone > plan.txt', 'echo tablet > plan.txt');
+
+  await runConcurrently('rm plan.txt.conflict-*', 'touch other.txt');
+
+  expectOutputOnBoth('echo plan*', 'plan.txt\n');
+});
+
+it('keeps an edit to a file that the other device removed', async () => {
+  await runConcurrently('echo edited > welcome.txt', 'rm welcome.txt');
+
+  expectOutputOnBoth('cat welcome.txt.conflict-*', 'edited\n');
+});
+
+it('keeps a new file whose directory the other device removed', async () => {
+  await runConcurrently('touch notes/new.txt', 'rm -r notes');
+
+  expectOutputOnBoth('echo notes/*', 'notes/new.txt\n');
+});
+
+it('saves the removal of a file that a directory displaced', async () => {
+  await runConcurrently('mkdir plan; touch plan/a', 'echo text > plan');
+
+  runLine(phone, 'rm plan.file');
+
+  expect(runLine(await relaunchDevice(phone), 'echo plan*')).toBe('plan\n');
+});
+
+it('never lets an untouched sandbox overwrite synced files', async () => {
+  await runConcurrently('echo mine > welcome.txt', 'ls');
+
+  expectOutputOnBoth('cat welcome.txt', 'mine\n');
+});
+
+it("keeps the shell's state on its device", async () => {
+  await runConcurrently('cd notes; export BOAT=Puffin; touch a', 'cd logs');
+
+  expect(runLine(tablet, 'echo "$PWD:$BOAT"')).toBe('/home/keeper/logs:\n');
+});
+
+it('notifies an open screen of a merge', async () => {
+  const listener = jest.fn();
+  tablet.store.sub(sandboxAtom, listener);
+
+  runLine(phone, 'touch a');
+  await syncDevices(phone, tablet);
+
+  expect(listener).toHaveBeenCalled();
+});
+
+it('applies a reset on the other device', async () => {
+  const bundledNodes = listSandboxNodes(tablet);
+  await runConcurrently('rm -r notes', 'mkdir a');
+
+  phone.store.set(resetSandboxAtom);
+  await syncDevices(phone, tablet);
+
+  expect(listSandboxNodes(tablet)).toEqual(bundledNodes);
+});
+
+describe('a merge past 500 nodes', () => {
+  beforeEach(() => runConcurrently('touch scratch/a{1..300}', 'touch scratch/b{1..300}'));
+
+  it('keeps every file', () => {
+    expectOutputOnBoth('ls scratch | wc -l', '600\n');
+  });
+
+  it('refuses further growth', () => {
+    expect(runLine(phone, 'touch extra')).toContain('No space left on device');
+  });
+
+  it('still allows an edit', () => {
+    expect(runLine(phone, 'echo text > scratch/a1; cat scratch/a1')).toBe('text\n');
+  });
+});
