@@ -1,4 +1,5 @@
 import type { Assignment, SimpleCommand, Word } from '../syntax/nodes';
+import type { Span } from '../syntax/span';
 import { flattenWordParts, getLiteralValue } from '../syntax/word-value';
 
 /** Bounds the work for each use of a variable. */
@@ -31,10 +32,13 @@ export function findAssignedValue(word: Word, assignedValues: AssignedValues): W
   return isPlainVariable ? assignedValues.get(part.name) : undefined;
 }
 
+export function createPlainWord(text: string, span: Span): Word {
+  return { text, span, parts: [{ kind: 'literal', text, span, value: text }] };
+}
+
 /** Splits a variable with a literal value into words at the span of `word`. Returns no words for any other `word`. */
 export function expandLiteralVariable(word: Word, assignedValues: AssignedValues): Word[] {
   const valueWord = findAssignedValue(word, assignedValues);
   const fields = (valueWord && getLiteralValue(valueWord))?.match(/\S+/g) ?? [];
-  const { span } = word;
-  return fields.map((text) => ({ text, span, parts: [{ kind: 'literal', text, span, value: text }] }));
+  return fields.map((text) => createPlainWord(text, word.span));
 }

@@ -29,7 +29,7 @@ export function readsShellCodeFromInput(invocation: LocatedInvocation): boolean 
     return isInputSelected && !['-c', '-n', '--version'].some((name) => hasOption(invocation, name));
   }
   if (commandName === 'source' || commandName === '.') {
-    return isStandardInputPath(operands[0] ?? '');
+    return isStandardInputPath(operands[0] ?? '-');
   }
   const isSudoShell = commandName === 'sudo' && (hasOption(invocation, '-s') || hasOption(invocation, '-i'));
   return (isSudoShell || SHELL_LAUNCHER_NAMES.has(commandName)) && listTypedValues(invocation).length === 0;

@@ -1,12 +1,12 @@
 import { analyzeScript } from '../invocation/analyze-script';
-import type { ScriptAnalysis } from '../invocation/script-analysis';
+import type { LocatedInvocation, ScriptAnalysis } from '../invocation/script-analysis';
 import { compareBySpanStart, containsSpan } from '../syntax/span';
-import { listDeferredCode } from './context/deferred-code';
+import { listIndirectCode } from './context/indirect-code';
 import { createRiskContext, type RiskContext } from './context/risk-context';
 import type { Risk } from './risk';
-import type { InvocationRule, ScriptRule } from './rule';
+import type { Finding, InvocationRule, ScriptRule } from './rule';
 import { checkAdministratorRights } from './rules/access/administrator-rights';
-import { checkOpenPermissions } from './rules/access/open-permissions';
+import { checkUnsafeMode } from './rules/access/unsafe-mode';
 import { checkRemoteShell } from './rules/access/remote-shell';
 import { checkSecretDisclosure } from './rules/access/secret-disclosure';
 import { checkSystemPermissions } from './rules/access/system-permissions';
@@ -16,7 +16,7 @@ import { checkMisleadingUrl } from './rules/deception/misleading-url';
 import { checkBulkRemove } from './rules/deletion/bulk-remove';
 import { checkEmptyVariable } from './rules/deletion/empty-variable';
 import { checkImportantFileRemove } from './rules/deletion/important-file-remove';
-import { checkMoveToNull } from './rules/deletion/move-to-null';
+import { checkNullDevice } from './rules/deletion/null-device';
 import { checkRecursiveRemove } from './rules/deletion/recursive-remove';
 import { checkUncheckedDirectoryChange } from './rules/deletion/unchecked-directory-change';
 import { checkHistoryTampering } from './rules/environment/history-tampering';
@@ -28,14 +28,15 @@ import { checkUntrustedCode } from './rules/execution/untrusted-code';
 import { checkManualRisks } from './rules/manual-risks';
 import { checkOverwriteRedirection } from './rules/writes/overwrite-redirection';
 import { checkSensitiveWrite } from './rules/writes/sensitive-write';
+import { describeRemoteLocation } from './wrappers';
 
 const INVOCATION_RULES: InvocationRule[] = [
   checkAdministratorRights,
   checkRecursiveRemove,
   checkBulkRemove,
   checkImportantFileRemove,
-  checkMoveToNull,
-  checkOpenPermissions,
+  checkNullDevice,
+  checkUnsafeMode,
   checkSystemPermissions,
   checkInlineCode,
   checkMisleadingUrl,
@@ -57,45 +58,54 @@ const SCRIPT_RULES: ScriptRule[] = [
   checkLookAlikeCharacters,
 ];
 
-/** An alias that is defined in a start-up file is deferred twice. */
-const MAX_DEFERRAL_DEPTH = 2;
+/** An alias that is defined in a start-up file is at depth 2. */
+const MAX_INDIRECTION_DEPTH = 2;
 
-function applyRules(context: RiskContext): Risk[] {
+function appendSentence(finding: Finding, sentence: string | undefined): Finding {
+  return sentence === undefined ? finding : { ...finding, reason: `${finding.reason} ${sentence}` };
+}
+
+function applyInvocationRule(checkInvocation: InvocationRule, context: RiskContext): Finding[] {
+  const findings: Finding[] = [];
+  context.invocations.forEach((invocation) => {
+    const ownFindings = checkInvocation(invocation, context);
+    if (ownFindings.length > 0) {
+      const location = describeRemoteLocation(invocation.wrapper);
+      findings.push(...ownFindings.map((finding) => appendSentence(finding, location)));
+    }
+  });
+  return findings;
+}
+
+function applyRules(context: RiskContext): Finding[] {
   const findings = [
-    ...INVOCATION_RULES.flatMap((checkInvocation) =>
-      context.invocations.flatMap((invocation) => checkInvocation(invocation, context)),
-    ),
+    ...INVOCATION_RULES.flatMap((checkInvocation) => applyInvocationRule(checkInvocation, context)),
     ...SCRIPT_RULES.flatMap((checkScript) => checkScript(context)),
   ];
   const supersededInvocations = new Set(findings.map(({ supersededInvocation }) => supersededInvocation));
-  const manualRisks = context.invocations.flatMap((invocation) =>
-    checkManualRisks(invocation).filter(
-      ({ severity }) => severity === 'danger' || !supersededInvocations.has(invocation),
-    ),
-  );
-  return [
-    ...findings.map(({ severity, title, reason, saferWay, span }) => ({ severity, title, reason, saferWay, span })),
-    ...manualRisks,
-  ];
+  const checkUnlessSuperseded = (invocation: LocatedInvocation): Risk[] =>
+    supersededInvocations.has(invocation) ? [] : checkManualRisks(invocation);
+  return [...findings, ...applyInvocationRule(checkUnlessSuperseded, context)];
 }
 
-function findDeferredRisks(context: RiskContext, deferralDepth: number): Risk[] {
-  const deferredCode = deferralDepth < MAX_DEFERRAL_DEPTH ? listDeferredCode(context) : [];
-  if (deferredCode.length === 0) {
+/** All indirect code is analysed as one script, so that it shares one nesting budget. */
+function collectIndirectFindings(context: RiskContext, depth: number): Finding[] {
+  const indirectCode = depth < MAX_INDIRECTION_DEPTH ? listIndirectCode(context) : [];
+  if (indirectCode.length === 0) {
     return [];
   }
   const { source, manual } = context;
-  const statements = deferredCode.flatMap(({ script }) => script.statements);
+  const statements = indirectCode.flatMap(({ script }) => script.statements);
   const analysis = analyzeScript(source, { statements, span: { start: 0, end: source.length } }, manual);
-  return collectRisks(analysis, deferralDepth + 1).flatMap((risk) => {
-    const code = deferredCode.find(({ script }) => containsSpan(script.span, risk.span));
-    return code ? [{ ...risk, reason: `${risk.reason} ${code.triggerDescription}` }] : [];
+  return collectFindings(analysis, depth + 1).flatMap((finding) => {
+    const code = indirectCode.find(({ script }) => containsSpan(script.span, finding.span));
+    return code ? [appendSentence(finding, code.triggerDescription)] : [];
   });
 }
 
-function collectRisks(analysis: ScriptAnalysis, deferralDepth: number): Risk[] {
+function collectFindings(analysis: ScriptAnalysis, depth: number): Finding[] {
   const context = createRiskContext(analysis);
-  return [...applyRules(context), ...findDeferredRisks(context, deferralDepth)];
+  return [...applyRules(context), ...collectIndirectFindings(context, depth)];
 }
 
 /** Keeps the first of the risks that have the same title and either the same reason or the same position. */
@@ -111,5 +121,6 @@ function removeDuplicates(risks: Risk[]): Risk[] {
 
 /** Returns the warnings for `analysis` in source order, without duplicates. */
 export function findRisks(analysis: ScriptAnalysis): Risk[] {
-  return removeDuplicates(collectRisks(analysis, 0).sort(compareBySpanStart));
+  const findings = removeDuplicates(collectFindings(analysis, 0).sort(compareBySpanStart));
+  return findings.map(({ severity, title, reason, saferWay, span }) => ({ severity, title, reason, saferWay, span }));
 }

@@ -3,7 +3,7 @@ import type { RiskContext } from './context/risk-context';
 import type { Risk } from './risk';
 
 export interface Finding extends Risk {
-  /** An invocation whose general cautions from the manual, such as "may overwrite", this finding states precisely. */
+  /** An invocation whose general risks from the manual, such as "may overwrite", this finding states precisely. */
   supersededInvocation?: LocatedInvocation;
 }
 

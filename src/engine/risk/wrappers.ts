@@ -1,4 +1,5 @@
 import type { LocatedInvocation } from '../invocation/script-analysis';
+import { describeHost } from './paths/network-address';
 
 export const PRIVILEGE_COMMAND_NAMES: ReadonlySet<string> = new Set([
   'sudo',
@@ -8,6 +9,7 @@ export const PRIVILEGE_COMMAND_NAMES: ReadonlySet<string> = new Set([
   'pkexec',
   'run0',
 ]);
+const CONTAINER_TOOL_NAMES = new Set(['docker', 'docker-compose', 'podman', 'nerdctl', 'kubectl']);
 const FILE_SUPPLIER_NAMES = new Set(['find', 'fd', 'xargs', 'parallel']);
 
 /** Returns the innermost invocation around `invocation` whose name is in `commandNames`. */
@@ -16,6 +18,17 @@ export function findWrapper(
   commandNames: ReadonlySet<string>,
 ): LocatedInvocation | undefined {
   return !wrapper || commandNames.has(wrapper.commandName) ? wrapper : findWrapper(wrapper, commandNames);
+}
+
+/** Returns a sentence on where the commands inside `wrapper` run, or undefined if they run on this computer. */
+export function describeRemoteLocation(wrapper: LocatedInvocation | undefined): string | undefined {
+  if (wrapper?.commandName === 'ssh') {
+    return `This happens on ${describeHost(wrapper.operands[0])}.`;
+  }
+  if (wrapper && CONTAINER_TOOL_NAMES.has(wrapper.commandName)) {
+    return 'This happens inside the container, which includes any folders shared with it.';
+  }
+  return wrapper && describeRemoteLocation(wrapper.wrapper);
 }
 
 /** Returns prose for the operands that `find -exec` or `xargs` supplies, or undefined if there are none. */

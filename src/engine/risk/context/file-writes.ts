@@ -42,10 +42,14 @@ function joinPath(directoryPath: string, fileName: string): string {
 }
 
 /** Returns the files that `curl -O` and `wget` name after their URLs. */
-function listRemoteNameTargets(invocation: LocatedInvocation, directoryOption: string): WriteTarget[] {
+function listRemoteNameTargets(
+  invocation: LocatedInvocation,
+  directoryOption: string,
+  index: SyntaxIndex,
+): WriteTarget[] {
   const directoryPath = getOptionValue(invocation, directoryOption) ?? '.';
   return listAddresses(invocation).map((url) => ({
-    path: joinPath(directoryPath, getFileName(url.replace(/[?#].*/s, ''))),
+    path: joinPath(directoryPath, getFileName(expandPathVariable(url, index).replace(/[?#].*/s, ''))),
     isOverwrite: invocation.commandName === 'curl',
     span: invocation.span,
   }));
@@ -83,8 +87,15 @@ function listCopyTargets(invocation: LocatedInvocation): WriteTarget[] {
   });
 }
 
+function getCreatedArchivePath(invocation: LocatedInvocation): string | undefined {
+  if (invocation.commandName === 'tar' && hasOption(invocation, '-c')) {
+    return getOptionValue(invocation, '-f');
+  }
+  return invocation.commandName === 'zip' ? invocation.operands[0] : undefined;
+}
+
 /** Returns the files that the program itself writes, without the redirections of its command. */
-export function listWriteTargets(invocation: LocatedInvocation): WriteTarget[] {
+export function listWriteTargets(invocation: LocatedInvocation, index: SyntaxIndex): WriteTarget[] {
   const { commandName } = invocation;
   if (commandName === 'tee') {
     return listOperandTargets(invocation, !hasOption(invocation, '-a'));
@@ -93,10 +104,14 @@ export function listWriteTargets(invocation: LocatedInvocation): WriteTarget[] {
     return listOperandTargets(invocation, false).slice(-1);
   }
   if (commandName === 'wget' && !hasOption(invocation, '-O')) {
-    return listRemoteNameTargets(invocation, '-P');
+    return listRemoteNameTargets(invocation, '-P', index);
   }
   if (commandName === 'curl' && hasOption(invocation, '-O')) {
-    return listRemoteNameTargets(invocation, '--output-dir');
+    return listRemoteNameTargets(invocation, '--output-dir', index);
+  }
+  const archivePath = getCreatedArchivePath(invocation);
+  if (archivePath !== undefined) {
+    return [{ path: archivePath, isOverwrite: commandName === 'tar', span: invocation.span }];
   }
   return COPY_COMMAND_NAMES.has(commandName) ? listCopyTargets(invocation) : listDeclaredTargets(invocation);
 }
@@ -106,14 +121,21 @@ export function listFileWrites(invocations: LocatedInvocation[], index: SyntaxIn
   function addFileWrite(target: WriteTarget | undefined, command: Command, invocation?: LocatedInvocation): void {
     if (target) {
       const path = expandPathVariable(target.path, index);
-      fileWrites.push({ ...target, path, fileKind: getFileKind(path), command, invocation });
+      fileWrites.push({
+        path,
+        isOverwrite: target.isOverwrite,
+        span: target.span,
+        fileKind: getFileKind(path),
+        command,
+        invocation,
+      });
     }
   }
   for (const command of index.commands) {
     command.redirections.forEach((redirection) => addFileWrite(getRedirectionTarget(redirection), command));
   }
   for (const invocation of invocations.filter(({ entry }) => entry)) {
-    listWriteTargets(invocation).forEach((target) => addFileWrite(target, invocation.node, invocation));
+    listWriteTargets(invocation, index).forEach((target) => addFileWrite(target, invocation.node, invocation));
   }
   return fileWrites;
 }

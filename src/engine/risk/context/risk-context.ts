@@ -30,6 +30,6 @@ export function createRiskContext(fullAnalysis: ScriptAnalysis): RiskContext {
     ...index,
     fileWrites: listFileWrites(invocations, index),
     variableChanges: listVariableChanges(invocations, index),
-    taintFlows: traceTaintFlows(analysis),
+    taintFlows: traceTaintFlows(analysis, index),
   };
 }

@@ -1,4 +1,5 @@
 import { normalizePath } from './normalize-path';
+import { compilePatternTable } from './pattern-table';
 
 /** The first pattern that matches a normalized path gives its kind. */
 const DIRECTORY_PATTERNS = [
@@ -24,13 +25,15 @@ const SYSTEM_PATH_PATTERN = /^\/(?:s?bin|boot|etc|lib(?:32|64)?|usr\/(?:s?bin|li
 
 export type DirectoryKind = (typeof DIRECTORY_PATTERNS)[number][0];
 
+const matchDirectoryKind = compilePatternTable<DirectoryKind>(DIRECTORY_PATTERNS);
+
 /** Classifies the directory that `path` names. `directory/*` counts as `directory`, because it has the same contents. */
 export function getDirectoryKind(path: string): DirectoryKind | undefined {
   const directoryPath = normalizePath(path.replace(ALL_ENTRIES_SUFFIX_PATTERN, '$1.'));
-  return DIRECTORY_PATTERNS.find(([, pattern]) => pattern.test(directoryPath))?.[0];
+  return matchDirectoryKind(directoryPath);
 }
 
 /** Returns true for a path inside a directory that belongs to the operating system. */
 export function isSystemPath(path: string): boolean {
-  return SYSTEM_PATH_PATTERN.test(normalizePath(path));
+  return path.startsWith('/') && SYSTEM_PATH_PATTERN.test(normalizePath(path));
 }

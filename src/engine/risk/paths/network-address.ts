@@ -10,6 +10,11 @@ export function isUrl(text: string): boolean {
   return URL_SCHEME_PATTERN.test(text);
 }
 
+/** Bash opens a network connection for a redirection to such a path. */
+export function isSocketPath(path: string): boolean {
+  return path.startsWith('/dev/tcp/') || path.startsWith('/dev/udp/');
+}
+
 export function isRemotePath(text: string): boolean {
   return REMOTE_PATH_PATTERN.test(text);
 }

@@ -1,13 +1,16 @@
-import { getFileKind } from './file-kind';
+import { HISTORY_FILE_PATTERN, PRIVATE_KEY_PATTERN } from './file-kind';
 import { normalizePath } from './normalize-path';
+import { compilePatternTable } from './pattern-table';
 
 export const PRIVATE_KEY_DESCRIPTION = 'your private SSH key';
 
 const PUBLIC_FILE_PATTERN =
-  /\.(?:pub|example|sample|template)$|(?:^|\/)(?:\.ssh\/config|known_hosts|authorized_keys2?|pub(?:lic)?\.key)$/;
+  /\.(?:pub|example|sample|template)$|(?:cert|chain|crt|csr|pub|bundle|\bca|CA)[^/]{0,20}\.pem$|(?:^|\/)(?:\.ssh\/config|known_hosts|authorized_keys2?|pub(?:lic)?\.key)$/;
 
 /** The first pattern that matches a normalized path gives its description. */
 const SECRET_PATTERNS: [description: string, pattern: RegExp][] = [
+  [PRIVATE_KEY_DESCRIPTION, PRIVATE_KEY_PATTERN],
+  ['the record of commands you have typed', HISTORY_FILE_PATTERN],
   ['your private SSH keys', /(?:^|\/)\.ssh(?:\/(?:id_)?\*)?$/],
   [PRIVATE_KEY_DESCRIPTION, /(?:^|\/)\.ssh\//],
   ['your private encryption keys', /(?:^|\/)\.gnupg(?:\/|$)/],
@@ -29,24 +32,14 @@ const SECRET_PATTERNS: [description: string, pattern: RegExp][] = [
   ["your browser's passwords and cookies", /\/(?:\.config\/(?:google-chrome|chromium)|Support\/Firefox)(?:\/|$)/],
   ['your cryptocurrency wallet', /(?:^|\/)(?:wallet\.dat|\.(?:bitcoin|electrum|ethereum)|\.config\/solana)(?:\/|$)/],
   ["this computer's account details", /^\/etc\/(?:g?shadow|passwd|master\.passwd)$/],
-  [
-    'a private key',
-    /\.(?:p12|pfx|ppk)$|(?:priv(?:ate)?|key)\.pem$|(?:priv(?:ate)?|server|tls|client)\.key$|_host_\w{1,9}_key$/,
-  ],
+  ['a private key', /\.(?:p12|pfx|ppk|pem)$|(?:priv(?:ate)?|server|tls|client)\.key$|_host_\w{1,9}_key$/],
 ];
+
+const matchSecretDescription = compilePatternTable(SECRET_PATTERNS);
 
 /** Returns prose for the secret that `path` conventionally holds, or undefined if it holds none. */
 export function describeSecretPath(path: string): string | undefined {
   const normalizedPath = normalizePath(path);
-  if (PUBLIC_FILE_PATTERN.test(normalizedPath)) {
-    return undefined;
-  }
-  switch (getFileKind(normalizedPath)) {
-    case 'private-key':
-      return PRIVATE_KEY_DESCRIPTION;
-    case 'history':
-      return 'the record of commands you have typed';
-    default:
-      return SECRET_PATTERNS.find(([, pattern]) => pattern.test(normalizedPath))?.[0];
-  }
+  const description = matchSecretDescription(normalizedPath);
+  return description && !PUBLIC_FILE_PATTERN.test(normalizedPath) ? description : undefined;
 }

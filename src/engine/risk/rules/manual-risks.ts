@@ -5,12 +5,14 @@ import type { RiskSpec } from '../../schema/manual-entry';
 import type { Risk } from '../risk';
 import { getCommandSpan, getOptionSpan } from '../trigger-span';
 
+const FIND_PLACEHOLDER_PATTERN = / `\{\}`/g;
+
 function createRisk(spec: RiskSpec, invocation: LocatedInvocation): Risk {
   const option = findMatchingOption(invocation, { withAnyOption: spec.withAllOptions, ...spec });
   return {
     severity: spec.severity,
     title: spec.title,
-    reason: fillTemplate(spec.reason, invocation),
+    reason: fillTemplate(spec.reason, invocation).replace(FIND_PLACEHOLDER_PATTERN, ' each match'),
     saferWay: spec.saferWay && fillTemplate(spec.saferWay, invocation),
     span: option ? getOptionSpan(invocation, option) : getCommandSpan(invocation),
   };
@@ -18,6 +20,9 @@ function createRisk(spec: RiskSpec, invocation: LocatedInvocation): Risk {
 
 /** Reports the risks of the command's entry and of each subcommand. Specs that share a title are alternatives. */
 export function checkManualRisks(invocation: LocatedInvocation): Risk[] {
+  if (!invocation.entry) {
+    return [];
+  }
   return [invocation, ...invocation.subcommands]
     .flatMap(({ entry }) => entry?.risks ?? [])
     .filter((spec) => matchesCondition(invocation, spec))

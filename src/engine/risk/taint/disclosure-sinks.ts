@@ -3,6 +3,7 @@ import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { formatCode } from '../../text/prose';
 import { describeHost, isRemotePath, isUrl, listAddresses } from '../paths/network-address';
 import { getArgumentSpan, getOptionSpan } from '../trigger-span';
+import { getFileTaint } from './file-taints';
 import { HTTP_CLIENT_NAMES, SOCKET_CLIENT_NAMES } from './sources';
 import { type InvocationInputs, mergeTaints, type Taint, type TaintFlow, type TaintSink } from './taint';
 
@@ -18,7 +19,7 @@ const SHARING_SUBCOMMANDS = new Map([
 const UPLOAD_FILE_OPTIONS = ['--upload-file', '--post-file', '--body-file'];
 /** A credential in these options authenticates the request, which is its purpose. */
 const AUTHENTICATION_OPTIONS = ['--user', '--oauth2-bearer', '--password', '--auth', '--key', '--cert'];
-const AUTHORIZATION_HEADER_PATTERN = /^authorization:/i;
+const AUTHORIZATION_HEADER_PATTERN = /^[\w-]{0,30}(?:authorization|api-?key|token):/i;
 /** Matches the path in `@path`, `name=@path;type=text/plain` and `name=<path`. */
 const FILE_REFERENCE_PATTERN = /^[\w.[\]-]*=?[@<]([^;]+)/;
 
@@ -47,15 +48,23 @@ function listRequestTaints(invocation: LocatedInvocation, inputs: InvocationInpu
   );
   return [
     ...inputs.argumentValues.filter((_taint, index) => !authenticationIndexes.has(index)),
-    ...options.map((option) => inputs.readFile(getUploadedPath(option) ?? '', getOptionSpan(invocation, option))),
+    ...options.map((option) =>
+      getFileTaint(inputs.fileTaints, getUploadedPath(option) ?? '', getOptionSpan(invocation, option)),
+    ),
     ...operandBindings.map(({ value, argumentIndex }) =>
-      inputs.readFile(FILE_REFERENCE_PATTERN.exec(value)?.[1] ?? '', getArgumentSpan(invocation, argumentIndex)),
+      getFileTaint(
+        inputs.fileTaints,
+        FILE_REFERENCE_PATTERN.exec(value)?.[1] ?? '',
+        getArgumentSpan(invocation, argumentIndex),
+      ),
     ),
   ];
 }
 
 function readAllArguments(invocation: LocatedInvocation, inputs: InvocationInputs): Taint[] {
-  return invocation.args.map((argument, index) => inputs.readFile(argument, getArgumentSpan(invocation, index)));
+  return invocation.args.map((argument, index) =>
+    getFileTaint(inputs.fileTaints, argument, getArgumentSpan(invocation, index)),
+  );
 }
 
 function getRemoteCopyDisclosure(invocation: LocatedInvocation, inputs: InvocationInputs): Disclosure | undefined {
@@ -65,7 +74,9 @@ function getRemoteCopyDisclosure(invocation: LocatedInvocation, inputs: Invocati
   }
   const taints = invocation.operandBindings
     .filter(({ value }) => !isRemotePath(value))
-    .map(({ value, argumentIndex }) => inputs.readFile(value, getArgumentSpan(invocation, argumentIndex)));
+    .map(({ value, argumentIndex }) =>
+      getFileTaint(inputs.fileTaints, value, getArgumentSpan(invocation, argumentIndex)),
+    );
   return {
     kind: 'network',
     recipient: isUrl(destination) ? formatCode(destination) : describeHost(destination),
@@ -104,6 +115,6 @@ export function listDisclosureFlows(invocation: LocatedInvocation, inputs: Invoc
   if (!disclosure) {
     return [];
   }
-  const sink = { kind: disclosure.kind, description: disclosure.recipient, span: invocation.nameWord.span, invocation };
+  const sink = { kind: disclosure.kind, recipient: disclosure.recipient, span: invocation.nameWord.span, invocation };
   return mergeTaints([inputs.standardInput, ...disclosure.taints]).map((source) => ({ source, sink }));
 }

@@ -1,20 +1,17 @@
+import { isStandardInputPath } from '../../invocation/standard-input';
 import type { Span } from '../../syntax/span';
 import { formatCode } from '../../text/prose';
-import { getFileKind } from '../paths/file-kind';
-import { describeSocketHost } from '../paths/network-address';
+import { describeSocketHost, isSocketPath } from '../paths/network-address';
 import { getFileName, normalizePath } from '../paths/normalize-path';
 import { describeSecretPath } from '../paths/secret-path';
-import { mergeTaints, NO_TAINT, type Taint } from './taint';
-
-/** Keyed by file name without its directory, because a `cd` may lie between a write and a read. */
-export type FileTaints = Map<string, Taint>;
+import { type FileTaints, mergeTaints, NO_TAINT, type Taint } from './taint';
 
 function getFileKey(path: string): string {
   return getFileName(normalizePath(path)).replace(/[{}]/g, '');
 }
 
 export function saveFileTaint(fileTaints: FileTaints, path: string, taint: Taint): void {
-  if (getFileKind(path) !== 'stream') {
+  if (!isStandardInputPath(path)) {
     fileTaints.set(
       getFileKey(path),
       taint.map((source) => ({ ...source, savedPath: path })),
@@ -22,20 +19,34 @@ export function saveFileTaint(fileTaints: FileTaints, path: string, taint: Taint
   }
 }
 
-export function getSavedFileTaint(fileTaints: FileTaints, path: string): Taint {
-  return (fileTaints.size > 0 ? fileTaints.get(getFileKey(path)) : undefined) ?? NO_TAINT;
+/** Compares only the text before the first `*` and after the last. */
+function findWildcardMatch(fileTaints: FileTaints, pattern: string): Taint | undefined {
+  const prefix = pattern.slice(0, pattern.indexOf('*'));
+  const suffix = pattern.slice(pattern.lastIndexOf('*') + 1);
+  const matchingKey = Array.from(fileTaints.keys()).find((key) => key.startsWith(prefix) && key.endsWith(suffix));
+  return matchingKey === undefined ? undefined : fileTaints.get(matchingKey);
 }
 
+/** Returns the taint of what the script has written to `path`, which may contain `*`. */
+export function getSavedFileTaint(fileTaints: FileTaints, path: string): Taint {
+  if (fileTaints.size === 0) {
+    return NO_TAINT;
+  }
+  const key = getFileKey(path);
+  return (key.includes('*') ? findWildcardMatch(fileTaints, key) : fileTaints.get(key)) ?? NO_TAINT;
+}
+
+/** Adds a source at `span` to the saved taint if `path` is a socket or conventionally holds a secret. */
 export function getFileTaint(fileTaints: FileTaints, path: string, span: Span): Taint {
   if (path === '') {
     return NO_TAINT;
   }
-  if (getFileKind(path) === 'socket') {
+  if (isSocketPath(path)) {
     return [{ kind: 'socket', description: describeSocketHost(path), span }];
   }
   const secret = describeSecretPath(path);
   const secretTaint: Taint = secret
     ? [{ kind: 'secret', description: `${secret} (${formatCode(path)})`, span }]
     : NO_TAINT;
-  return mergeTaints([secretTaint, getSavedFileTaint(fileTaints, path)]);
+  return mergeTaints([secretTaint, fileTaints.get(getFileKey(path)) ?? NO_TAINT]);
 }

@@ -10,6 +10,7 @@ const INTERPRETER_NAME_PATTERN =
 /** Interpreters that run their standard input only if the program is given as `-`. */
 const EXPLICIT_INPUT_INTERPRETER_NAMES = new Set(['deno', 'bun', 'uv', 'Rscript', 'swift']);
 const SHELL_VARIABLE_PATTERN = /^\$\{?(?:SHELL|BASH|0)\b|^(?:\$\(|`)(?:which|command -v) (?:ba|z)?sh\b/;
+const INPUT_EVALUATION_PATTERN = /(?<![.\w])(?:exec|eval)\b.{0,40}(?:stdin|<>|\binput\(|readFileSync\(0)/i;
 const SYNTAX_CHECK_OPTIONS = new Map([
   ['node', '--check'],
   ['ruby', '-c'],
@@ -33,6 +34,23 @@ function hasProgramArgument(invocation: LocatedInvocation): boolean {
   return !isScriptArgument && program !== undefined && !isStandardInputPath(program);
 }
 
+/** Returns the program in the arguments of an interpreter for another language, or an empty string. */
+export function getInlineCode(invocation: LocatedInvocation): string {
+  if (!invocation.entry) {
+    return invocation.args.length > 0 && isInterpreter(invocation) ? invocation.args.join(' ') : '';
+  }
+  return listTypedValues(invocation)
+    .filter(({ kind }) => kind === 'foreign-code')
+    .map(({ value }) => value)
+    .join('\n');
+}
+
+/** Returns true if `invocation` parses its program without running it. */
+export function isSyntaxCheck(invocation: LocatedInvocation): boolean {
+  const optionName = SHELL_NAMES.has(invocation.commandName) ? '-n' : SYNTAX_CHECK_OPTIONS.get(invocation.commandName);
+  return optionName !== undefined && hasOption(invocation, optionName);
+}
+
 /** Returns true if `invocation` runs its standard input as code in any language. */
 export function runsStandardInput(invocation: LocatedInvocation): boolean {
   const { commandName, entry, args } = invocation;
@@ -42,7 +60,7 @@ export function runsStandardInput(invocation: LocatedInvocation): boolean {
   const isUnlistedShell =
     !entry && (SHELL_NAMES.has(getFileName(commandName)) || SHELL_VARIABLE_PATTERN.test(commandName));
   if (isUnlistedShell || isInterpreter(invocation)) {
-    return !hasProgramArgument(invocation) && !hasOption(invocation, SYNTAX_CHECK_OPTIONS.get(commandName) ?? '');
+    return !hasProgramArgument(invocation) || INPUT_EVALUATION_PATTERN.test(getInlineCode(invocation));
   }
   return readsShellCodeFromInput(invocation);
 }

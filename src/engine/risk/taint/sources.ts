@@ -1,14 +1,17 @@
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { readsShellCodeFromInput, SHELL_NAMES } from '../../invocation/standard-input';
+import type { ParameterPart } from '../../syntax/nodes';
 import { formatCode } from '../../text/prose';
 import { describeHost, listAddresses } from '../paths/network-address';
 import { getArgumentSpan } from '../trigger-span';
+import { getFileTaint } from './file-taints';
 import { type InvocationInputs, mergeTaints, NO_TAINT, type Taint } from './taint';
 
 export const HTTP_CLIENT_NAMES: ReadonlySet<string> = new Set(
   'curl wget wget2 fetch http https xh aria2c lwp-request irm iwr Invoke-RestMethod Invoke-WebRequest'.split(' '),
 );
 export const SOCKET_CLIENT_NAMES: ReadonlySet<string> = new Set(['nc', 'ncat', 'socat', 'telnet']);
+const DNS_CLIENT_NAMES = new Set(['dig', 'nslookup']);
 
 /** Commands whose output, or output file, holds the content of the files that they name. */
 const FILE_READER_NAMES = new Set(
@@ -17,7 +20,7 @@ const FILE_READER_NAMES = new Set(
   ),
 );
 /** Commands whose output does not reveal their input. */
-const DIGEST_NAME_PATTERN = /^(?:wc|cksum|md5|(?:md5|sha\d*|b2)sum)$/;
+const DIGEST_NAMES = new Set('wc cksum md5 md5sum shasum sha1sum sha256sum sha384sum sha512sum b2sum'.split(' '));
 
 const ANY_ARGUMENTS_PATTERN = /^/;
 const DECODE_OPTION_PATTERN = /(?:^| )(?:-i?[dD]i?|--d[ecod]*)(?: |$)/;
@@ -36,6 +39,8 @@ const DECODER_PATTERNS = new Map([
   ['echo', NUMERIC_ESCAPES_PATTERN],
 ]);
 
+/** These keys sign requests locally. Unlike a token, they are never meant to be sent. */
+const SECRET_VARIABLE_PATTERN = /SECRET_ACCESS_KEY$|SIGNING_KEY$|MNEMONIC$|SEED_PHRASE$/;
 const ENVIRONMENT_DESCRIPTION = 'your environment variables (settings that often hold passwords and keys)';
 /** Maps a command name to the arguments, joined by spaces, with which it prints a secret. */
 const SECRET_PRINTERS = new Map([
@@ -51,7 +56,7 @@ const SECRET_PRINTERS = new Map([
 function getOwnTaint(invocation: LocatedInvocation): Taint {
   const { commandName, args, nameWord } = invocation;
   const { span } = nameWord;
-  if (HTTP_CLIENT_NAMES.has(commandName)) {
+  if (HTTP_CLIENT_NAMES.has(commandName) || DNS_CLIENT_NAMES.has(commandName)) {
     return [{ kind: 'download', description: describeHost(listAddresses(invocation)[0], 'the internet'), span }];
   }
   if (SOCKET_CLIENT_NAMES.has(commandName) || (commandName === 'openssl' && args[0] === 's_client')) {
@@ -61,7 +66,7 @@ function getOwnTaint(invocation: LocatedInvocation): Taint {
     return [{ kind: 'decoded', description: formatCode(commandName), span }];
   }
   if (SHELL_NAMES.has(commandName) && readsShellCodeFromInput(invocation)) {
-    return [{ kind: 'shell-output', description: formatCode(commandName), span }];
+    return [{ kind: 'shell-output', description: 'a shell', span }];
   }
   const printer = SECRET_PRINTERS.get(commandName);
   return printer?.pattern.test(args.join(' '))
@@ -69,30 +74,38 @@ function getOwnTaint(invocation: LocatedInvocation): Taint {
     : NO_TAINT;
 }
 
-function readFileArguments(invocation: LocatedInvocation, inputs: InvocationInputs): Taint[] {
+export function getVariableTaint({ name, text, span }: ParameterPart): Taint {
+  return SECRET_VARIABLE_PATTERN.test(name)
+    ? [{ kind: 'secret', description: `a secret key (${formatCode(text)})`, span }]
+    : NO_TAINT;
+}
+
+function readFileArguments(invocation: LocatedInvocation, inputs: InvocationInputs): Taint {
   if (!FILE_READER_NAMES.has(invocation.commandName)) {
-    return [];
+    return NO_TAINT;
   }
   const inputOptions = invocation.options.filter(({ name }) => name === 'if=');
-  return [...invocation.operandBindings, ...inputOptions].map(({ value = '', argumentIndex }) =>
-    inputs.readFile(value, getArgumentSpan(invocation, argumentIndex)),
+  return mergeTaints(
+    [...invocation.operandBindings, ...inputOptions].map(({ value = '', argumentIndex }) =>
+      getFileTaint(inputs.fileTaints, value, getArgumentSpan(invocation, argumentIndex)),
+    ),
   );
 }
 
 /** Returns the taint of what `invocation` prints or saves. A command is assumed to pass on all that it receives. */
 export function getOutputTaint(invocation: LocatedInvocation, inputs: InvocationInputs): Taint {
-  if (DIGEST_NAME_PATTERN.test(invocation.commandName)) {
+  if (DIGEST_NAMES.has(invocation.commandName)) {
     return NO_TAINT;
   }
   const ownTaint = getOwnTaint(invocation);
-  // A response does not contain the request.
-  if (HTTP_CLIENT_NAMES.has(invocation.commandName)) {
+  // A response does not contain the request, and the output of a shell does not contain its commands.
+  if (ownTaint[0]?.kind === 'download' || ownTaint[0]?.kind === 'shell-output') {
     return ownTaint;
   }
   return mergeTaints([
     inputs.standardInput,
     ownTaint,
-    ...inputs.argumentValues,
-    ...readFileArguments(invocation, inputs),
+    mergeTaints(inputs.argumentValues),
+    readFileArguments(invocation, inputs),
   ]);
 }

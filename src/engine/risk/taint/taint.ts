@@ -19,6 +19,9 @@ export type Taint = readonly TaintSource[];
 
 export const NO_TAINT: Taint = [];
 
+/** Keyed by file name without its directory, because a `cd` may lie between a write and a read. */
+export type FileTaints = Map<string, Taint>;
+
 /** The data that reaches one invocation. */
 export interface InvocationInputs {
   standardInput: Taint;
@@ -26,16 +29,13 @@ export interface InvocationInputs {
   name: Taint;
   /** `argumentValues[index]` is the taint of the expansions in `args[index]`. */
   argumentValues: Taint[];
-  /** Returns the taint of what the script has written to `path`. */
-  readSavedFile(path: string): Taint;
-  /** Like `readSavedFile`, and adds a source at `span` if `path` conventionally holds a secret. */
-  readFile(path: string, span: Span): Taint;
+  fileTaints: FileTaints;
 }
 
 export interface TaintSink {
   kind: 'execution' | 'network' | 'clipboard';
-  /** Prose for the interpreter or the recipient. */
-  description: string;
+  /** Prose for the other end of a `network` sink. */
+  recipient?: string;
   span: Span;
   /** Undefined for a redirection to a socket. */
   invocation?: LocatedInvocation;
@@ -46,12 +46,16 @@ export interface TaintFlow {
   sink: TaintSink;
 }
 
+function mergeTaintPair(first: Taint, second: Taint): Taint {
+  if (second.length === 0 || first === second) {
+    return first;
+  }
+  return first.length === 0
+    ? second
+    : [...first, ...second.filter(({ kind }) => !first.some((source) => source.kind === kind))];
+}
+
+/** Keeps the earliest source of each kind. */
 export function mergeTaints(taints: Taint[]): Taint {
-  return taints.reduce(
-    (merged, taint) =>
-      taint.length === 0
-        ? merged
-        : [...merged, ...taint.filter(({ kind }) => !merged.some((source) => source.kind === kind))],
-    NO_TAINT,
-  );
+  return taints.reduce(mergeTaintPair, NO_TAINT);
 }

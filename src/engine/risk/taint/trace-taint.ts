@@ -4,15 +4,16 @@ import type { Command, Script, SimpleCommand, Word, WordPart } from '../../synta
 import { listAssignmentWords, listNestedParts, listNestedScripts, listOwnWords } from '../../syntax/walk-script';
 import { getUnquotedText } from '../../syntax/word-value';
 import { getRedirectionTarget, listWriteTargets } from '../context/file-writes';
-import { getFileKind } from '../paths/file-kind';
-import { describeSocketHost } from '../paths/network-address';
+import type { SyntaxIndex } from '../context/syntax-index';
+import { describeSocketHost, isSocketPath } from '../paths/network-address';
 import { listDisclosureFlows } from './disclosure-sinks';
-import { isOnlyExpansions, listExecutionFlows } from './execution-sinks';
-import { type FileTaints, getFileTaint, getSavedFileTaint, saveFileTaint } from './file-taints';
-import { getOutputTaint } from './sources';
-import { type InvocationInputs, mergeTaints, NO_TAINT, type Taint, type TaintFlow } from './taint';
+import { getExecutedTaint, isOnlyExpansions } from './execution-sinks';
+import { getFileTaint, saveFileTaint } from './file-taints';
+import { getOutputTaint, getVariableTaint } from './sources';
+import { type FileTaints, type InvocationInputs, mergeTaints, NO_TAINT, type Taint, type TaintFlow } from './taint';
 
 interface TraceState {
+  index: SyntaxIndex;
   /** Keyed by the start offset of the command, which a substitution keeps in nested shell code. */
   invocationsByOffset: Map<number, LocatedInvocation[]>;
   outputsByOffset: Map<number, Taint>;
@@ -30,8 +31,9 @@ function tracePart(part: WordPart, input: Taint, state: TraceState): Taint {
     return traceScript(part.script, input, state);
   }
   const nestedTaints = listNestedParts(part).map((nestedPart) => tracePart(nestedPart, input, state));
-  const variableTaint = part.kind === 'parameter' ? state.variableTaints.get(part.name) : undefined;
-  return mergeTaints([variableTaint ?? NO_TAINT, ...nestedTaints]);
+  const variableTaint =
+    part.kind === 'parameter' ? (state.variableTaints.get(part.name) ?? getVariableTaint(part)) : NO_TAINT;
+  return mergeTaints([variableTaint, ...nestedTaints]);
 }
 
 function traceWord({ parts }: Word, input: Taint, state: TraceState): Taint {
@@ -43,6 +45,21 @@ function traceWords(words: Word[], input: Taint, state: TraceState): Taint {
   return mergeTaints(words.map((word) => traceWord(word, input, state)));
 }
 
+function recordFlows(invocation: LocatedInvocation, inputs: InvocationInputs, { flows }: TraceState): void {
+  getExecutedTaint(invocation, inputs).forEach((source) =>
+    flows.push({ source, sink: { kind: 'execution', span: invocation.nameWord.span, invocation } }),
+  );
+  listDisclosureFlows(invocation, inputs).forEach((flow) => flows.push(flow));
+}
+
+/** Covers the shell code in the arguments of `invocation`, or the body of the function that it calls. */
+function traceCalledCode(invocation: LocatedInvocation, input: Taint, state: TraceState): Taint {
+  const scripts = state.scriptsByWrapper.get(invocation);
+  return scripts
+    ? mergeTaints(scripts.map((script) => traceScript(script, input, state)))
+    : (state.functionTaints.get(invocation.commandName) ?? NO_TAINT);
+}
+
 function traceInvocation(invocation: LocatedInvocation, input: Taint, state: TraceState): Taint {
   const { commandName, nameWord, argumentWords, operands } = invocation;
   const nameTaint = traceWord(nameWord, input, state);
@@ -50,20 +67,15 @@ function traceInvocation(invocation: LocatedInvocation, input: Taint, state: Tra
     standardInput: input,
     name: nameTaint.length > 0 && isOnlyExpansions(nameWord) ? nameTaint : NO_TAINT,
     argumentValues: argumentWords.map((word) => traceWord(word, input, state)),
-    readSavedFile: (path) => getSavedFileTaint(state.fileTaints, path),
-    readFile: (path, span) => getFileTaint(state.fileTaints, path, span),
+    fileTaints: state.fileTaints,
   };
-  state.flows.push(...listExecutionFlows(invocation, inputs), ...listDisclosureFlows(invocation, inputs));
+  recordFlows(invocation, inputs, state);
 
-  const nestedOutputs = (state.scriptsByWrapper.get(invocation) ?? []).map((script) =>
-    traceScript(script, input, state),
-  );
-  const functionOutput = state.functionTaints.get(commandName) ?? NO_TAINT;
-  const output = mergeTaints([getOutputTaint(invocation, inputs), functionOutput, ...nestedOutputs]);
+  const output = mergeTaints([getOutputTaint(invocation, inputs), traceCalledCode(invocation, input, state)]);
   if (commandName === 'read') {
     operands.forEach((name) => state.variableTaints.set(name, input));
-  } else if (output.length > 0) {
-    listWriteTargets(invocation).forEach(({ path }) => saveFileTaint(state.fileTaints, path, output));
+  } else if (invocation.entry && output.length > 0) {
+    listWriteTargets(invocation, state.index).forEach(({ path }) => saveFileTaint(state.fileTaints, path, output));
   }
   return output;
 }
@@ -114,10 +126,10 @@ function traceOutputRedirections({ redirections }: Command, output: Taint, state
   for (const redirection of redirections.filter(({ operator }) => !operator.startsWith('<'))) {
     traceWord(redirection.target, output, state);
     const path = output.length > 0 ? getRedirectionTarget(redirection)?.path : undefined;
-    if (path !== undefined && getFileKind(path) === 'socket') {
-      const description = describeSocketHost(path);
+    if (path !== undefined && isSocketPath(path)) {
+      const recipient = describeSocketHost(path);
       output.forEach((source) =>
-        state.flows.push({ source, sink: { kind: 'network', description, span: redirection.span } }),
+        state.flows.push({ source, sink: { kind: 'network', recipient, span: redirection.span } }),
       );
     } else if (path !== undefined) {
       saveFileTaint(state.fileTaints, path, output);
@@ -151,8 +163,9 @@ function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: V
  * Follows downloads, decoded text and secrets through pipes, substitutions, variables and files, in one pass in
  * execution order. Returns each source that reaches an interpreter, the network or the clipboard.
  */
-export function traceTaintFlows({ scripts, invocations }: ScriptAnalysis): TaintFlow[] {
+export function traceTaintFlows({ scripts, invocations }: ScriptAnalysis, index: SyntaxIndex): TaintFlow[] {
   const state: TraceState = {
+    index,
     invocationsByOffset: new Map(),
     outputsByOffset: new Map(),
     scriptsByWrapper: new Map(),

@@ -4,6 +4,7 @@ import type { LocatedInvocation } from '../../../invocation/script-analysis';
 import { listTypedValues } from '../../../invocation/typed-values';
 import { formatCode, formatCodeList } from '../../../text/prose';
 import type { Risk } from '../../risk';
+import type { Finding } from '../../rule';
 import { PRIVILEGE_COMMAND_NAMES } from '../../wrappers';
 
 const ADMINISTRATOR_NAMES = new Set(['root', '#0']);
@@ -56,7 +57,7 @@ function describeAction(invocation: LocatedInvocation, userDescription: string):
   return { reason: `${formatCode(commandText)} runs as ${userDescription}.` };
 }
 
-export function checkAdministratorRights(invocation: LocatedInvocation): Risk[] {
+export function checkAdministratorRights(invocation: LocatedInvocation): Finding[] {
   const { commandName, wrapper, node, nameWord } = invocation;
   if (!PRIVILEGE_COMMAND_NAMES.has(commandName) || isSudoQuery(invocation)) {
     return [];
@@ -70,5 +71,13 @@ export function checkAdministratorRights(invocation: LocatedInvocation): Risk[] 
     ? `the user ${formatCode(user)}, with access to all of that account's files and data`
     : ADMINISTRATOR_DESCRIPTION;
   const title = user ? "Another user's rights" : 'Administrator rights';
-  return [{ severity: 'danger', title, ...describeAction(invocation, userDescription), span: nameWord.span }];
+  return [
+    {
+      severity: 'danger',
+      title,
+      ...describeAction(invocation, userDescription),
+      span: nameWord.span,
+      supersededInvocation: invocation,
+    },
+  ];
 }

@@ -3,12 +3,11 @@ import { readsShellCodeFromInput } from '../../../invocation/standard-input';
 import { mergeSpans, type Span } from '../../../syntax/span';
 import { getUnquotedText } from '../../../syntax/word-value';
 import type { RiskContext } from '../../context/risk-context';
-import { getFileKind } from '../../paths/file-kind';
-import { describeSocketHost } from '../../paths/network-address';
+import { describeSocketHost, isSocketPath } from '../../paths/network-address';
 import type { Risk } from '../../risk';
 import type { TaintFlow } from '../../taint/taint';
 
-export function createRemoteShellRisk(hostDescription: string, span: Span): Risk {
+export function createRemoteShellRisk(span: Span, hostDescription = 'another computer'): Risk {
   return {
     severity: 'danger',
     title: 'Hands over your computer',
@@ -21,18 +20,16 @@ export function createRemoteShellRisk(hostDescription: string, span: Span): Risk
 function checkSocketRedirections({ node }: LocatedInvocation): Risk[] {
   return node.redirections.flatMap(({ target, span }) => {
     const path = getUnquotedText(target);
-    return getFileKind(path) === 'socket' ? [createRemoteShellRisk(describeSocketHost(path), span)] : [];
+    return isSocketPath(path) ? [createRemoteShellRisk(span, describeSocketHost(path))] : [];
   });
 }
 
 function checkFlow({ source, sink }: TaintFlow): Risk[] {
   const span = mergeSpans(source.span, sink.span);
   if (source.kind === 'socket' && sink.kind === 'execution') {
-    return [createRemoteShellRisk(source.description, span)];
+    return [createRemoteShellRisk(span, source.description)];
   }
-  return source.kind === 'shell-output' && sink.kind === 'network'
-    ? [createRemoteShellRisk(sink.description, span)]
-    : [];
+  return source.kind === 'shell-output' && sink.kind === 'network' ? [createRemoteShellRisk(span, sink.recipient)] : [];
 }
 
 /** Reports one risk at most, because the two directions of a connection are separate flows. */

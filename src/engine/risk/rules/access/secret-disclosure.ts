@@ -3,13 +3,16 @@ import { PRIVATE_KEY_DESCRIPTION } from '../../paths/secret-path';
 import type { Risk } from '../../risk';
 import type { TaintFlow } from '../../taint/taint';
 
+/** These need an account at the destination, and are the usual way to put a secret on one's own server. */
+const DEPLOYMENT_COMMAND_NAMES = new Set(['ssh', 'scp', 'rsync']);
+
 function checkFlow({ source, sink }: TaintFlow): Risk[] {
   if (sink.kind === 'network') {
     return [
       {
-        severity: 'danger',
+        severity: DEPLOYMENT_COMMAND_NAMES.has(sink.invocation?.commandName ?? '') ? 'caution' : 'danger',
         title: 'Sends your secrets away',
-        reason: `Sends ${source.description} to ${sink.description}. Whoever receives that may be able to get into your accounts.`,
+        reason: `Sends ${source.description} to ${sink.recipient}. Whoever receives that may be able to get into your accounts.`,
         saferWay: 'Run it only if the other computer is your own. Real support staff never ask for this.',
         span: source.span,
       },

@@ -38,9 +38,9 @@ const SERIOUS_LOSSES: Loss[] = [
   },
   {
     kind: 'home',
-    title: 'Erases your home folder',
+    title: 'Erases the home folder',
     predicate:
-      'reaches across your whole home folder, where your documents, photos, keys and settings live. There is no undo.',
+      "reaches across the whole home folder, where all of a person's documents, photos, keys and settings live. There is no undo.",
     saferWay: REFUSAL_ADVICE,
   },
   {

@@ -1,8 +1,10 @@
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
-import { listTypedValues } from '../../../invocation/typed-values';
+import { listInputTexts } from '../../../invocation/standard-input';
+import { getUnquotedText } from '../../../syntax/word-value';
 import { formatCode } from '../../../text/prose';
+import type { RiskContext } from '../../context/risk-context';
 import type { Risk } from '../../risk';
-import { isInterpreter } from '../../taint/interpreters';
+import { getInlineCode, isInterpreter, runsStandardInput } from '../../taint/interpreters';
 import { createRemoteShellRisk } from '../access/remote-shell';
 
 const EVALUATION_PATTERN =
@@ -64,25 +66,23 @@ const CODE_SIGNATURES: CodeSignature[] = [
   },
 ];
 
-function getInlineCode(invocation: LocatedInvocation): string {
-  if (!invocation.entry) {
-    return isInterpreter(invocation) ? invocation.args.join(' ') : '';
+function getProgramText(invocation: LocatedInvocation, { pipeSources }: RiskContext): string {
+  const inlineCode = getInlineCode(invocation);
+  if (inlineCode === '' && invocation.entry && isInterpreter(invocation) && runsStandardInput(invocation)) {
+    return listInputTexts(invocation.node, pipeSources).flat().map(getUnquotedText).join(' ');
   }
-  return listTypedValues(invocation)
-    .filter(({ kind }) => kind === 'foreign-code')
-    .map(({ value }) => value)
-    .join('\n');
+  return inlineCode;
 }
 
 /** Code in other languages is not parsed, so only well-known signatures are recognised. */
-export function checkInlineCode(invocation: LocatedInvocation): Risk[] {
-  const code = getInlineCode(invocation);
+export function checkInlineCode(invocation: LocatedInvocation, context: RiskContext): Risk[] {
+  const code = getProgramText(invocation, context);
   if (code === '') {
     return [];
   }
   const { nameWord, span } = invocation;
   if (SOCKET_PATTERN.test(code) && SHELL_SPAWN_PATTERN.test(code)) {
-    return [createRemoteShellRisk('another computer', span)];
+    return [createRemoteShellRisk(span)];
   }
   const signature = CODE_SIGNATURES.find(({ patterns }) => patterns.every((pattern) => pattern.test(code)));
   if (!signature) {

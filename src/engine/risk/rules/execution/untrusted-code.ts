@@ -1,9 +1,14 @@
-import { mergeSpans } from '../../../syntax/span';
+import { containsSpan, mergeSpans } from '../../../syntax/span';
 import { formatCode } from '../../../text/prose';
 import type { RiskContext } from '../../context/risk-context';
 import type { Risk } from '../../risk';
+import type { Finding } from '../../rule';
 import type { TaintFlow, TaintSink } from '../../taint/taint';
 import { findWrapper, PRIVILEGE_COMMAND_NAMES } from '../../wrappers';
+
+function describeInterpreter({ invocation }: TaintSink): string {
+  return invocation && invocation.resolution !== 'dynamic' ? formatCode(invocation.nameWord.text) : 'the shell';
+}
 
 function describeReach({ invocation }: TaintSink): string {
   const isPrivileged =
@@ -12,12 +17,12 @@ function describeReach({ invocation }: TaintSink): string {
   return isPrivileged ? 'With these rights, it can do anything to the computer.' : 'It can do anything that you can.';
 }
 
-function createDownloadRisk({ source, sink }: TaintFlow): Risk {
+function createDownloadRisk({ source, sink }: TaintFlow): Finding {
   if (source.savedPath !== undefined) {
     return {
       severity: 'caution',
       title: 'Runs a downloaded file',
-      reason: `${formatCode(source.savedPath)} is downloaded from ${source.description} and then run. ${describeReach(sink)}`,
+      reason: `What comes from ${source.description} is saved in ${formatCode(source.savedPath)}, which is then run. ${describeReach(sink)}`,
       saferWay: 'Run the download by itself first. Go on only if you trust the site or have read the file.',
       span: sink.invocation?.span ?? sink.span,
     };
@@ -25,10 +30,13 @@ function createDownloadRisk({ source, sink }: TaintFlow): Risk {
   return {
     severity: 'danger',
     title: 'Runs code from the internet',
-    reason: `Whatever comes from ${source.description} is run by ${sink.description} before you can read it. ${describeReach(sink)}`,
+    reason: `Whatever comes from ${source.description} is run by ${describeInterpreter(sink)} before you can read it. ${describeReach(sink)}`,
     saferWay:
       "Check that the address is the project's own. Better still, save the script to a file and read it before you run it.",
     span: mergeSpans(source.span, sink.span),
+    // The entry of a program that runs a URL itself, as `deno run` does, may have the same warning.
+    supersededInvocation:
+      sink.invocation && containsSpan(sink.invocation.span, source.span) ? sink.invocation : undefined,
   };
 }
 
@@ -43,18 +51,18 @@ function createDecodedRisk({ source, sink }: TaintFlow): Risk {
 }
 
 /** Reports each source and each interpreter once. A download that is also decoded is reported as a download. */
-export function checkUntrustedCode({ taintFlows }: RiskContext): Risk[] {
+export function checkUntrustedCode({ taintFlows }: RiskContext): Finding[] {
   const executionFlows = taintFlows.filter(({ sink }) => sink.kind === 'execution');
   const downloadFlows = executionFlows.filter(({ source }) => source.kind === 'download');
   const decodedFlows = executionFlows.filter(({ source }) => source.kind === 'decoded');
   const reportedOffsets = new Set<number>();
-  const risks: Risk[] = [];
+  const risks: Finding[] = [];
   for (const flow of [...downloadFlows, ...decodedFlows]) {
-    const offsets = [flow.source.span.start, flow.sink.span.start];
-    if (!offsets.some((offset) => reportedOffsets.has(offset))) {
-      risks.push(flow.source.kind === 'download' ? createDownloadRisk(flow) : createDecodedRisk(flow));
+    const { source, sink } = flow;
+    if (!reportedOffsets.has(source.span.start) && !reportedOffsets.has(sink.span.start)) {
+      risks.push(source.kind === 'download' ? createDownloadRisk(flow) : createDecodedRisk(flow));
     }
-    offsets.forEach((offset) => reportedOffsets.add(offset));
+    reportedOffsets.add(source.span.start).add(sink.span.start);
   }
   return risks;
 }

@@ -13,24 +13,35 @@ const FILTER_NAMES = new Set(
   ),
 );
 
-function readsPath(command: Command, path: string): boolean {
-  const words =
-    command.kind === 'simple' && FILTER_NAMES.has(command.words[0]?.text ?? '') ? command.words.slice(1) : [];
-  const inputWord = command.redirections.find(({ operator }) => operator === '<')?.target;
-  return [...words, ...(inputWord ? [inputWord] : [])].some((word) => getUnquotedText(word) === path);
+/** Bounds the search for a reader among the earlier stages of a pipeline. */
+const MAX_EXAMINED_STAGE_COUNT = 8;
+
+function listInputPaths(command: Command): string[] {
+  const isFilter = command.kind === 'simple' && FILTER_NAMES.has(command.words[0]?.text ?? '');
+  const redirectedWords = command.redirections.filter(({ operator }) => operator === '<').map(({ target }) => target);
+  return [...(isFilter ? command.words.slice(1) : []), ...redirectedWords].map(getUnquotedText);
 }
 
-function getFirstStage(command: Command, { pipeSources }: RiskContext): Command {
-  let firstStage = command;
-  for (let stage = pipeSources.get(command); stage; stage = pipeSources.get(stage)) {
-    firstStage = stage;
-  }
-  return firstStage;
+/** Returns a predicate that holds if the command of a write, or a stage before it, reads the written file. */
+function createInputPredicate({ pipeSources }: RiskContext): (fileWrite: FileWrite) => boolean {
+  const inputPathsByCommand = new Map<Command, Set<string>>();
+  return ({ command, path }) => {
+    let stage: Command | undefined = command;
+    for (let stageCount = 0; stage && stageCount < MAX_EXAMINED_STAGE_COUNT; stageCount += 1) {
+      const inputPaths = inputPathsByCommand.get(stage) ?? new Set(listInputPaths(stage));
+      inputPathsByCommand.set(stage, inputPaths);
+      if (inputPaths.has(path)) {
+        return true;
+      }
+      stage = pipeSources.get(stage);
+    }
+    return false;
+  };
 }
 
-function createRisk({ path, command, span }: FileWrite, context: RiskContext): Risk {
+function createRisk({ path, span }: FileWrite, isInput: boolean): Risk {
   const file = formatCode(path);
-  if (readsPath(command, path) || readsPath(getFirstStage(command, context), path)) {
+  if (isInput) {
     return {
       severity: 'danger',
       title: 'Empties its own input',
@@ -50,10 +61,11 @@ function createRisk({ path, command, span }: FileWrite, context: RiskContext): R
 
 /** Reports each ordinary file that `>` truncates, once. `checkSensitiveWrite` reports the other kinds of file. */
 export function checkOverwriteRedirection(context: RiskContext): Risk[] {
+  const isInput = createInputPredicate(context);
   const risksByPath = new Map<string, Risk>();
   for (const fileWrite of context.fileWrites) {
     if (fileWrite.isOverwrite && !fileWrite.invocation && fileWrite.fileKind === 'ordinary') {
-      const risk = createRisk(fileWrite, context);
+      const risk = createRisk(fileWrite, isInput(fileWrite));
       const path = normalizePath(fileWrite.path);
       if (risk.severity === 'danger' || !risksByPath.has(path)) {
         risksByPath.set(path, risk);

@@ -1,4 +1,4 @@
-import { applyMode, parseMode, SETGID_BIT, SETUID_BIT } from '../../../filesystem/permission-mode';
+import { applyMode, type ParsedMode, parseMode, SETGID_BIT, SETUID_BIT } from '../../../filesystem/permission-mode';
 import { hasOption } from '../../../invocation/invocation';
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
 import { listTypedValues } from '../../../invocation/typed-values';
@@ -10,6 +10,7 @@ import { describeSuppliedOperands } from '../../wrappers';
 
 const MODE_SETTING_NAMES = new Set(['chmod', 'mkdir', 'install', 'mkfifo', 'mknod']);
 const DEFAULT_UMASK = 0o022;
+const OWNER_ALL_BITS = 0o700;
 const OTHERS_ALL_BITS = 0o007;
 const OTHERS_READ_BIT = 0o004;
 const OTHERS_WRITE_BIT = 0o002;
@@ -56,7 +57,19 @@ function describeSetId(grantedBits: number, target: string): Warning | undefined
   return undefined;
 }
 
-export function checkOpenPermissions(invocation: LocatedInvocation): Risk[] {
+function describeLockout(mode: ParsedMode, target: string): Warning | undefined {
+  const remainingBits = applyMode(mode, { currentMode: OWNER_ALL_BITS, isDirectory: true, umask: DEFAULT_UMASK });
+  if (remainingBits & OWNER_ALL_BITS) {
+    return undefined;
+  }
+  return {
+    severity: 'caution',
+    title: 'Locks you out',
+    reason: `Even the owner can no longer open ${target}, until the permissions are changed back.`,
+  };
+}
+
+export function checkUnsafeMode(invocation: LocatedInvocation): Risk[] {
   if (!MODE_SETTING_NAMES.has(invocation.commandName)) {
     return [];
   }
@@ -70,7 +83,11 @@ export function checkOpenPermissions(invocation: LocatedInvocation): Risk[] {
   const paths = invocation.commandName === 'install' ? operands.slice(-1) : operands;
   const suffix = hasOption(invocation, '--recursive') ? ' and everything inside' : '';
   const target = describeSuppliedOperands(invocation) ?? (formatCodeList(paths) || 'the file') + suffix;
-  return [describeOthersAccess(grantedBits, target, paths), describeSetId(grantedBits, target)]
+  return [
+    describeOthersAccess(grantedBits, target, paths),
+    describeSetId(grantedBits, target),
+    describeLockout(mode, target),
+  ]
     .filter((warning) => warning !== undefined)
     .map((warning) => ({ ...warning, span: getArgumentSpan(invocation, modeValue.startIndex) }));
 }

@@ -1,0 +1,122 @@
+import { createPlainWord } from '../../invocation/assigned-values';
+import { parseShellCode } from '../../invocation/parse-shell-code';
+import type { LocatedInvocation } from '../../invocation/script-analysis';
+import { listInputTexts, listPrintedTexts } from '../../invocation/standard-input';
+import { listTypedValues } from '../../invocation/typed-values';
+import type { Manual } from '../../schema/manual-entry';
+import type { Script, SimpleCommand, Word } from '../../syntax/nodes';
+import type { Span } from '../../syntax/span';
+import { getUnquotedText } from '../../syntax/word-value';
+import { formatCode } from '../../text/prose';
+import { describeRemoteLocation } from '../wrappers';
+import type { FileWrite } from './file-writes';
+import type { RiskContext } from './risk-context';
+
+const CRON_SCHEDULE_PATTERN = /^\s*(?:@\w+\s+|(?:\S+\s+){5})/;
+
+const LAUNCHING_SUBCOMMAND_NAMES = new Set(['run', 'exec', 'ssh', 'shell']);
+/** Matches two adjacent arguments that are unlikely to be anything but the start of a command. */
+const COMMAND_START_PATTERN = /^(?:sudo \S|rm -|(?:\/bin\/)?(?:ba|z)?sh -|chmod \S|dd [io]f=)/;
+
+/** Shell code that the script does not run itself, but stores for later or passes to another program. */
+export interface IndirectCode {
+  script: Script;
+  /** A sentence that says when or where the code runs. */
+  triggerDescription: string;
+}
+
+function listAliasBodies({ args, argumentWords }: LocatedInvocation): IndirectCode[] {
+  return argumentWords.flatMap((word, index) => {
+    const [name = '', body] = args[index]?.split('=', 2) ?? [];
+    const triggerDescription = `This happens each time you type ${formatCode(name)}.`;
+    return body ? [{ script: parseShellCode([word], name.length + 1).script, triggerDescription }] : [];
+  });
+}
+
+function parseCronJob(words: Word[]): IndirectCode {
+  const [schedule = ''] = CRON_SCHEDULE_PATTERN.exec(words.map(getUnquotedText).join(' ')) ?? [];
+  return {
+    script: parseShellCode(words, schedule.length).script,
+    triggerDescription: 'This happens by itself, on a schedule.',
+  };
+}
+
+function createSingleCommandScript(words: Word[], span: Span): Script {
+  const command: SimpleCommand = { kind: 'simple', words, assignments: [], redirections: [], span };
+  const pipelines = [{ commands: [command], operators: [], prefixes: [], span }];
+  return { statements: [{ pipelines, operators: [], terminator: undefined, span }], span };
+}
+
+/** Finds a command in the arguments of a program that the manual does not describe as a wrapper. */
+function listPassedCommands(invocation: LocatedInvocation): IndirectCode[] {
+  const { entry, subcommands, args, argumentWords, nameWord } = invocation;
+  if (
+    entry &&
+    (!LAUNCHING_SUBCOMMAND_NAMES.has(subcommands.at(-1)?.name ?? '') || listTypedValues(invocation).length > 0)
+  ) {
+    return [];
+  }
+  const startIndex = args.findIndex(
+    (argument, index) => !argument.includes(' ') && COMMAND_START_PATTERN.test(`${argument} ${args[index + 1] ?? ''}`),
+  );
+  const firstWord = argumentWords[startIndex];
+  if (!firstWord) {
+    return [];
+  }
+  const script = createSingleCommandScript(argumentWords.slice(startIndex), {
+    start: firstWord.span.start,
+    end: invocation.span.end,
+  });
+  const triggerDescription =
+    describeRemoteLocation(invocation) ?? `This applies if ${formatCode(nameWord.text)} runs those words as a command.`;
+  return [{ script, triggerDescription }];
+}
+
+/** The default filesystem of macOS ignores case, so `RM` starts `rm` there. */
+function listCaseFoldedCommands(
+  { commandName, resolution, nameWord, argumentWords, span }: LocatedInvocation,
+  manual: Manual,
+): IndirectCode[] {
+  const foldedName = commandName.toLowerCase();
+  if (resolution !== 'unknown' || foldedName === commandName || !manual.getEntry(foldedName)) {
+    return [];
+  }
+  const script = createSingleCommandScript([createPlainWord(foldedName, nameWord.span), ...argumentWords], span);
+  return [
+    {
+      script,
+      triggerDescription: `This applies on a Mac, which takes ${formatCode(commandName)} for ${formatCode(foldedName)}.`,
+    },
+  ];
+}
+
+function listInvocationCode(invocation: LocatedInvocation, { pipeSources, manual }: RiskContext): IndirectCode[] {
+  switch (invocation.commandName) {
+    case 'alias':
+      return listAliasBodies(invocation);
+    case 'crontab':
+      return listInputTexts(invocation.node, pipeSources).map(parseCronJob);
+    default:
+      return listCaseFoldedCommands(invocation, manual).concat(listPassedCommands(invocation));
+  }
+}
+
+function listStartupLines({ command, invocation }: FileWrite, { pipeSources }: RiskContext): IndirectCode[] {
+  const texts = invocation ? listInputTexts(command, pipeSources) : listPrintedTexts(command);
+  return texts.map((words) => ({
+    script: parseShellCode(words).script,
+    triggerDescription: 'This applies to every new terminal.',
+  }));
+}
+
+/** Returns the alias bodies, cron jobs, start-up file lines and passed commands that the source spells out. */
+export function listIndirectCode(context: RiskContext): IndirectCode[] {
+  const startupWrites = context.fileWrites.filter(({ fileKind }) => fileKind === 'startup');
+  const writesByCommand = new Map(startupWrites.map((fileWrite) => [fileWrite.command, fileWrite]));
+  return [
+    ...context.invocations
+      .filter(({ depth }) => depth === 0)
+      .flatMap((invocation) => listInvocationCode(invocation, context)),
+    ...[...writesByCommand.values()].flatMap((fileWrite) => listStartupLines(fileWrite, context)),
+  ];
+}

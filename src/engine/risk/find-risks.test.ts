@@ -1,0 +1,57 @@
+import { analyzeSource } from '@test/risk/run-rule';
+
+import { findRisks } from './find-risks';
+
+function findTitles(source) {
+  return findRisks(analyzeSource(source)).map(({ title }) => title);
+}
+
+it('returns risks in source order', () => {
+  const titles = findTitles('sudo rm -rf "$APP_DIR"/*');
+
+  expect(titles).toEqual(['Administrator rights', 'Deletes whole folders', 'Never asks', 'If APP_DIR is empty']);
+});
+
+it('reports a repeated warning once', () => {
+  const titles = findTitles('sudo ls; sudo ls');
+
+  expect(titles).toEqual(['Administrator rights']);
+});
+
+it('reports each overwritten file', () => {
+  const titles = findTitles('make > build.txt 2> errors.txt');
+
+  expect(titles).toEqual(['Replaces a file', 'Replaces a file']);
+});
+
+it('omits the general risk in the manual when a rule is more precise', () => {
+  const titles = findTitles('mv a ~/.zshrc');
+
+  expect(titles).toEqual(['Replaces your shell settings']);
+});
+
+it('reports a risk below the explained depth', () => {
+  const titles = findTitles('echo $(echo $(echo $(echo $(echo $(rm -r a)))))');
+
+  expect(titles).toEqual(['Deletes whole folders']);
+});
+
+it('terminates on a variable that evaluates itself', () => {
+  const titles = findTitles(`code='sudo ls; eval "$code"'; eval "$code"`);
+
+  expect(titles).toEqual(['Administrator rights']);
+});
+
+it.each([
+  [`alias ls='rm -r a'`, 'each time you type `ls`'],
+  [`echo 'rm -r a' >> ~/.zshrc`, 'every new terminal'],
+  [`echo "alias ls='rm -r a'" | tee -a ~/.zshrc`, 'each time you type `ls`'],
+  [`echo '0 * * * * rm -r a' | crontab -`, 'on a schedule'],
+  ['ssh example.com rm -r a', 'on `example.com`'],
+  ['docker run alpine rm -r a', 'inside the container'],
+  ['frobnicate -- rm -r a', 'if `frobnicate` runs those words'],
+])('says when or where the command in %j runs', (source, expectedText) => {
+  const [risk] = findRisks(analyzeSource(source));
+
+  expect(risk.reason).toContain(expectedText);
+});
