@@ -76,7 +76,13 @@ module.exports = defineConfig([
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['src/engine/syntax/**'],
-    rules: { '@typescript-eslint/no-restricted-imports': ['error', 'unbash'] },
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        'unbash',
+        { name: 'lucide-react-native', allowTypeImports: true, message: 'Import lucide-react-native/icons/<name>.' },
+      ],
+    },
   },
   // Metro evaluates a JSON module at its first require() call, which keeps content out of start-up.
   { files: ['src/content/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },

@@ -1,0 +1,84 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Modal, View } from 'react-native';
+
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Text } from '@/ui/text';
+import { SPACING } from '@/ui/theme/metrics';
+import { createStylesHook } from '@/ui/theme/theme';
+
+import type { PendingDialog } from '../services/preview-dialogs';
+
+function DialogFrame({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Modal transparent aria-label={title}>
+      <View style={styles.scrim}>
+        <Card style={styles.dialog}>
+          <Text variant="subheading" role="heading">
+            {title}
+          </Text>
+          {children}
+        </Card>
+      </View>
+    </Modal>
+  );
+}
+
+function TimeDialog({ dialog }: { dialog: Extract<PendingDialog, { kind: 'time' }> }): ReactElement {
+  const [time, setTime] = useState(dialog.initialTime);
+  return (
+    <DialogFrame title="Choose a time">
+      <input
+        type="time"
+        aria-label="Time"
+        value={time}
+        onChange={({ target }) => setTime(target.value)}
+        style={{ fontSize: 24, padding: SPACING.sm }}
+      />
+      <Button label="Set" isDisabled={time === ''} onPress={() => dialog.close(time)} />
+      <Button label="Cancel" variant="secondary" onPress={() => dialog.close(null)} />
+    </DialogFrame>
+  );
+}
+
+/** Stands in for the system dialogs that a browser lacks. */
+export function PreviewDialog({ dialog }: { dialog: PendingDialog }): ReactElement {
+  switch (dialog.kind) {
+    case 'time':
+      return <TimeDialog dialog={dialog} />;
+    case 'confirmation':
+      return (
+        <DialogFrame title={dialog.request.title}>
+          <Text>{dialog.request.message}</Text>
+          <Button label={dialog.request.confirmLabel} onPress={() => dialog.close(true)} />
+          <Button label={dialog.request.cancelLabel} variant="secondary" onPress={() => dialog.close(false)} />
+        </DialogFrame>
+      );
+    case 'share':
+      return (
+        <DialogFrame title="Share sheet">
+          <Text selectable>{dialog.text}</Text>
+          <Button label="Close" onPress={dialog.close} />
+        </DialogFrame>
+      );
+    case 'systemSettings':
+      return (
+        <DialogFrame title="System settings">
+          <Text>On a phone, the app’s page in the system settings opens now.</Text>
+          <Button label="Close" onPress={dialog.close} />
+        </DialogFrame>
+      );
+  }
+}
+
+const useStyles = createStylesHook((colors) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.xxl,
+    backgroundColor: colors.scrim,
+  },
+  dialog: { width: '100%', maxWidth: 340, gap: SPACING.md, padding: SPACING.xl },
+}));

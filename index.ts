@@ -1,0 +1,4 @@
+import { createDeviceServices } from '@/platform/device-services';
+import { registerApp } from '@/register-app';
+
+registerApp(createDeviceServices());

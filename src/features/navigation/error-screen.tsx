@@ -1,0 +1,18 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/ui/button';
+import { MessageScreen } from '@/ui/empty-state';
+
+/** The error's message is not shown, because it could contain pasted text. */
+export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <MessageScreen
+      symbol="exclamation"
+      title="Something went wrong"
+      message="That was the app’s fault, not yours. Your saved progress is untouched."
+    >
+      <Button label="Try again" onPress={retry} />
+    </MessageScreen>
+  );
+}

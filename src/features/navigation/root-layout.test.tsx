@@ -1,0 +1,65 @@
+import { createFakeServices } from '@test/fakes/fake-services';
+import { flushUpdates, pressButton, renderApp } from '@test/render-app';
+import { act, screen } from '@testing-library/react-native';
+
+import { setDailyGoalAtom } from '@/state/settings';
+
+const SAVE_FAILURE_TITLE = 'Your last change is not saved';
+
+function renderWithOpenFailure() {
+  const services = createFakeServices();
+  services.database.shouldFailOpen = true;
+  return renderApp('/', { services });
+}
+
+async function renderWithWriteFailure() {
+  const app = await renderApp('/read');
+  app.services.database.shouldFailWrites = true;
+  await act(async () => app.store.set(setDailyGoalAtom, 5));
+  await flushUpdates();
+  return app;
+}
+
+describe('a database that cannot be opened', () => {
+  it('is reported', async () => {
+    await renderWithOpenFailure();
+
+    expect(screen.getByText('Your progress would not open')).toBeOnTheScreen();
+  });
+
+  it('opens on a retry', async () => {
+    const { services } = await renderWithOpenFailure();
+    services.database.shouldFailOpen = false;
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('button', { name: 'Home' })).toBeOnTheScreen();
+  });
+});
+
+describe('a failed write', () => {
+  it('is reported', async () => {
+    await renderWithWriteFailure();
+
+    expect(screen.getByText(SAVE_FAILURE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('is no longer reported after a successful retry', async () => {
+    const { services } = await renderWithWriteFailure();
+    services.database.shouldFailWrites = false;
+
+    await pressButton('Retry');
+
+    expect(screen.queryByText(SAVE_FAILURE_TITLE)).not.toBeOnTheScreen();
+  });
+});
+
+describe('an unknown deep link', () => {
+  it('offers a way to Home', async () => {
+    const { router } = await renderApp('/nowhere');
+
+    await pressButton('Go to Home');
+
+    expect(router.getPathname()).toBe('/');
+  });
+});

@@ -1,0 +1,55 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+
+import { AppProviders } from '@/app-providers';
+import { createAppStore } from '@/state/app-store';
+import { loadAppDataAtom, loadStatusAtom } from '@/state/load-status';
+import { updateDeviceSettingsAtom } from '@/state/settings';
+
+import { createFakeServices } from './fakes/fake-services';
+
+const PHONE_WIDTH = 390;
+export const TABLET_WIDTH = 1024;
+
+// Transforming the routes with a cold cache takes longer than a test's timeout, so they are loaded up front.
+const routeContext = getMockContext('src/app');
+routeContext.keys().forEach(routeContext);
+
+/** Lets pending promises, effects and timers of up to `durationMs` run. */
+export async function flushUpdates(durationMs = 50) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/**
+ * Renders the real routes on fake services, with Jest's fake timers. `arrangeState` receives the loaded store and the
+ * services before the first render.
+ */
+export async function renderApp(
+  initialUrl,
+  { services = createFakeServices(), isOnboarded = true, width = PHONE_WIDTH, arrangeState = undefined } = {},
+) {
+  const store = createAppStore(services);
+  await store.set(loadAppDataAtom);
+  if (isOnboarded && store.get(loadStatusAtom) === 'ready') {
+    store.set(updateDeviceSettingsAtom, { isOnboardingDone: true });
+  }
+  await arrangeState?.(store, services);
+  Dimensions.set({ window: { width, height: 844, scale: 3, fontScale: 1 } });
+
+  const router = renderRouter('src/app', {
+    initialUrl,
+    wrapper: ({ children }) => (
+      <AppProviders services={services} store={store}>
+        {children}
+      </AppProviders>
+    ),
+  });
+  await flushUpdates();
+  return { services, store, router };
+}
+
+export async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await flushUpdates();
+}
