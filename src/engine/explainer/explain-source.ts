@@ -5,7 +5,7 @@ import { annotateSource } from './annotate-source';
 import { createCommandCard } from './cards/create-command-card';
 import { describeParseError } from './describe-parse-error';
 import type { ExplainResult } from './explanation';
-import { countCharacters, MAX_CHARACTER_COUNT, MAX_EXPLAINED_DEPTH, normalizeLineEndings } from './limits';
+import { checkLength, MAX_EXPLAINED_DEPTH } from './limits';
 import { listPasteNotes } from './paste/list-paste-notes';
 import { parsePaste } from './paste/parse-paste';
 import { createSeverityMap } from './severity-map';
@@ -14,12 +14,13 @@ import { listUncheckedItems } from './unchecked-items';
 
 /** Explains `text` as bash would read it, without running anything. */
 export function explainSource(text: string, manual: Manual): ExplainResult {
-  const characterCount = countCharacters(text);
-  if (characterCount > MAX_CHARACTER_COUNT) {
-    return { kind: 'too-long', characterCount };
+  const refusal = checkLength(text);
+  if (refusal) {
+    return refusal;
   }
 
-  const source = normalizeLineEndings(text);
+  // A terminal reads CRLF and a lone CR as Return.
+  const source = text.replace(/\r\n?/g, '\n');
   const paste = parsePaste(source);
   const analysis = analyzeScript(source, paste.script, manual);
   const risks = findRisks(analysis);

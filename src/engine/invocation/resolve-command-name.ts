@@ -5,7 +5,7 @@ import type { NameResolution } from './script-analysis';
 
 /** A program in one of these directories is the installed one that the manual describes. */
 const SYSTEM_PATH_PATTERN =
-  /^(?:\/usr(?:\/local)?|\/opt\/(?:homebrew|local)|\/snap|\/home\/linuxbrew\/\.linuxbrew)?\/(?:s?bin|libexec)\/([^/]+)$/;
+  /^(?:\/usr(?:\/local)?|\/opt\/(?:homebrew|local)|\/snap|\/home\/linuxbrew\/\.linuxbrew)?\/(?:s?bin|libexec(?:\/ApplicationFirewall)?)\/([^/]+)$/;
 const VERSIONED_NAME_PATTERN = /^(python|pip|php|ruby|perl|lua|gcc|g\+\+|clang)-?\d+(?:\.\d+)*$/;
 
 export interface ResolvedName {

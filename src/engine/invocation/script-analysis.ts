@@ -1,3 +1,4 @@
+import type { Manual } from '../schema/manual-entry';
 import type { Script, SimpleCommand, Word } from '../syntax/nodes';
 import type { Span } from '../syntax/span';
 import type { Invocation } from './invocation';
@@ -34,6 +35,8 @@ export interface AnalyzedScript {
 
 export interface ScriptAnalysis {
   source: string;
+  /** The manual that classified the invocations. */
+  manual: Manual;
   /** The whole source comes first. Substitutions are inside these trees; `walkScript` visits them. */
   scripts: AnalyzedScript[];
   /** Every command at every depth, wrapped commands included, in source order. */

@@ -1,11 +1,17 @@
 export const MAX_NESTING_DEPTH = 32;
 
-const DELIMITER_PATTERN = /\\[^]|[(){}'"\n]|(?<=^|[\s(;&|])#/g;
-const CLOSING_DELIMITERS = new Map(Object.entries({ '(': ')', '{': '}', '"': '"', "'": "'", '#': '\n' }));
+/** Matches an escape, a bracket, a quote, a comment start, `case`, `esac`, and the two ends of a here-document. */
+const DELIMITER_PATTERN =
+  /\\[^]|[(){}'"\n]|(?<=^|[\s(;&|])#|\bcase(?=\s+\S{1,80}\s+in\b)|\besac\b|(?<!<)<<-? ?['"]?([A-Za-z_]\w*)['"]?|^\w+$/gm;
+const CLOSING_DELIMITERS = new Map(Object.entries({ '(': ')', '{': '}', '"': '"', "'": "'", '#': '\n', case: 'esac' }));
 
 interface OpenDelimiter {
   closingDelimiter: string;
   bracketDepth: number;
+}
+
+function isBracket(delimiter: string): boolean {
+  return delimiter === '(' || delimiter === '{';
 }
 
 function canOpen(
@@ -14,14 +20,15 @@ function canOpen(
   previousCharacter: string | undefined,
 ): boolean {
   switch (enclosing?.closingDelimiter) {
+    case undefined:
+    case ')':
+    case '}':
+    case 'esac':
+      return true;
     case '\n':
       return false;
-    // A substitution counts in single quotes too: an apostrophe in a here-document opens no real quote.
-    case "'":
-    case '"':
-      return previousCharacter === '$' && (delimiter === '(' || delimiter === '{');
     default:
-      return true;
+      return previousCharacter === '$' && isBracket(delimiter);
   }
 }
 
@@ -30,17 +37,17 @@ function canOpen(
  * unbash, whose running time is quadratic in the number of unclosed substitutions.
  */
 export function findExcessiveNesting(source: string): number | undefined {
-  if (source.length <= MAX_NESTING_DEPTH) {
+  if (source.split(/[({]/).length <= MAX_NESTING_DEPTH) {
     return undefined;
   }
   const stack: OpenDelimiter[] = [];
-  for (const { 0: delimiter, index } of source.matchAll(DELIMITER_PATTERN)) {
+  for (const { 0: delimiter, 1: hereDocumentDelimiter, index } of source.matchAll(DELIMITER_PATTERN)) {
     const enclosing = stack.at(-1);
-    const closingDelimiter = CLOSING_DELIMITERS.get(delimiter);
+    const closingDelimiter = hereDocumentDelimiter ?? CLOSING_DELIMITERS.get(delimiter);
     if (delimiter === enclosing?.closingDelimiter) {
       stack.pop();
     } else if (closingDelimiter !== undefined && canOpen(delimiter, enclosing, source[index - 1])) {
-      const bracketDepth = (enclosing?.bracketDepth ?? 0) + (delimiter === '(' || delimiter === '{' ? 1 : 0);
+      const bracketDepth = (enclosing?.bracketDepth ?? 0) + (isBracket(delimiter) ? 1 : 0);
       if (bracketDepth > MAX_NESTING_DEPTH) {
         return index;
       }

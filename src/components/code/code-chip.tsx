@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { SyntaxRole } from '@/engine/syntax/highlight';
+import { revealHiddenCharacters } from '@/engine/text/hidden-characters';
+import { getSpokenCode } from '@/engine/text/spoken-code';
+import { Text } from '@/ui/text';
+import { RADII, SPACING } from '@/ui/theme/metrics';
+import { createStylesHook } from '@/ui/theme/theme';
+
+import { useSyntaxStyles } from './syntax-styles';
+
+interface CodeChipProps {
+  code: string;
+  syntaxRole: SyntaxRole;
+  maxLineCount?: number;
+}
+
+export function CodeChip({ code, syntaxRole, maxLineCount = 3 }: CodeChipProps): ReactElement {
+  const styles = useStyles();
+  const syntaxStyles = useSyntaxStyles();
+  const visibleCode = revealHiddenCharacters(code) || '""';
+  return (
+    <View style={styles.chip}>
+      <Text
+        variant="codeStrong"
+        numberOfLines={maxLineCount}
+        aria-label={getSpokenCode(visibleCode)}
+        style={syntaxStyles[syntaxRole]}
+      >
+        {visibleCode}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  chip: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 1,
+    borderRadius: RADII.chip,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

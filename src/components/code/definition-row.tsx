@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { SyntaxRole } from '@/engine/syntax/highlight';
+import { SPACING } from '@/ui/theme/metrics';
+
+import { CodeChip } from './code-chip';
+
+const CODE_COLUMN_WIDTH = 68;
+const MAX_INLINE_CODE_LENGTH = 6;
+
+interface DefinitionRowProps {
+  code: string;
+  syntaxRole: SyntaxRole;
+  children: ReactNode;
+}
+
+/** A piece of code with its meaning: side by side if the code is short, and stacked otherwise. */
+export function DefinitionRow({ code, syntaxRole, children }: DefinitionRowProps): ReactElement {
+  const isInline = code.length * useWindowDimensions().fontScale <= MAX_INLINE_CODE_LENGTH;
+  return (
+    <View style={[styles.row, isInline && styles.inlineRow]}>
+      <View style={isInline && styles.codeColumn}>
+        <CodeChip code={code} syntaxRole={syntaxRole} />
+      </View>
+      <View style={[styles.meaning, isInline && styles.inlineMeaning]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.xs, paddingVertical: SPACING.md },
+  inlineRow: { flexDirection: 'row', gap: SPACING.sm },
+  codeColumn: { minWidth: CODE_COLUMN_WIDTH, maxWidth: '50%' },
+  meaning: { gap: SPACING.xs, paddingTop: 2 },
+  inlineMeaning: { flex: 1 },
+});

@@ -1,0 +1,87 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { Explanation, ParseFailure } from '@/engine/explainer/explanation';
+import type { Span } from '@/engine/syntax/span';
+import { EmptyState } from '@/ui/empty-state';
+import { playSelectionHaptic } from '@/ui/haptics';
+import { ContentColumn } from '@/ui/screen';
+import { SPACING } from '@/ui/theme/metrics';
+
+import { ExplanationItemView } from './explanation-item-view';
+import {
+  type ExplanationItem,
+  type ExplanationTarget,
+  findExplanationTarget,
+  findWarningsIndex,
+  listExplanationItems,
+} from './explanation-items';
+import { FindingsSummary } from './findings-summary';
+import { ParseFailureNotice } from './parse-failure-notice';
+import { SourceView } from './source-view';
+
+/** The scrolling result of explaining one text. Give it a new `key` when `result` changes. */
+export function ExplanationView({ result }: { result: Explanation | ParseFailure }): ReactElement {
+  const listRef = useRef<FlashListRef<ExplanationItem>>(null);
+  const isMotionReduced = useReducedMotion();
+  const items = useMemo(() => listExplanationItems(result), [result]);
+  const [selection, setSelection] = useState<ExplanationTarget>();
+
+  const scrollToItem = useCallback(
+    (index: number) => void listRef.current?.scrollToIndex({ index, animated: !isMotionReduced }),
+    [isMotionReduced],
+  );
+  const selectToken = useCallback(
+    (tokenSpan: Span) => {
+      const target = findExplanationTarget(items, tokenSpan);
+      if (target) {
+        playSelectionHaptic();
+        setSelection(target);
+        scrollToItem(target.itemIndex);
+      }
+    },
+    [items, scrollToItem],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      extraData={selection}
+      getItemType={({ kind }) => kind}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <ContentColumn style={styles.item}>
+          <SourceView source={result.source} tokens={result.tokens} onPressToken={selectToken} />
+          {result.kind === 'explanation' ? (
+            <FindingsSummary explanation={result} onPress={() => scrollToItem(findWarningsIndex(items))} />
+          ) : (
+            <ParseFailureNotice failure={result} />
+          )}
+        </ContentColumn>
+      }
+      ListEmptyComponent={
+        <ContentColumn>
+          <EmptyState
+            symbol="question"
+            title="No guessing"
+            message="The app explains a line once the shell could read all of it."
+          />
+        </ContentColumn>
+      }
+      renderItem={({ item, index }) => (
+        <ContentColumn style={(item.kind !== 'step' || item.isLast) && styles.item}>
+          <ExplanationItemView item={item} selectedSpan={selection?.itemIndex === index ? selection.span : undefined} />
+        </ContentColumn>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.sm },
+  item: { gap: SPACING.md, paddingBottom: SPACING.md },
+});

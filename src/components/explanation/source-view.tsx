@@ -1,0 +1,83 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { memo, type ReactElement, useState } from 'react';
+import { Text as NativeText } from 'react-native';
+
+import type { SourceToken } from '@/engine/explainer/explanation';
+import type { Span } from '@/engine/syntax/span';
+import { revealHiddenCharacters } from '@/engine/text/hidden-characters';
+import { getSpokenCode } from '@/engine/text/spoken-code';
+import { TerminalCard } from '@/ui/card';
+import { Text } from '@/ui/text';
+import { TextButton } from '@/ui/text-button';
+import { SPACING } from '@/ui/theme/metrics';
+import { createStylesHook } from '@/ui/theme/theme';
+
+import { useSyntaxStyles } from '../code/syntax-styles';
+
+const PREVIEW_LINE_COUNT = 8;
+const PREVIEW_CHARACTER_COUNT = 320;
+/** A shorter remainder would take no more room than the button that reveals it. */
+const MIN_COLLAPSED_CHARACTER_COUNT = 80;
+
+interface SourceTokensProps {
+  tokens: SourceToken[];
+  onPressToken(span: Span): void;
+}
+
+function getPreviewLength(source: string): number {
+  const linesLength = source.split('\n', PREVIEW_LINE_COUNT).join('\n').length;
+  const previewLength = Math.min(linesLength, PREVIEW_CHARACTER_COUNT);
+  return source.length - previewLength < MIN_COLLAPSED_CHARACTER_COUNT ? source.length : previewLength;
+}
+
+function SourceTokens({ tokens, onPressToken }: SourceTokensProps): ReactElement {
+  const styles = useStyles();
+  const syntaxStyles = useSyntaxStyles();
+  const texts = tokens.map(({ text }) => revealHiddenCharacters(text));
+  return (
+    <Text variant="codeLarge" aria-label={getSpokenCode(texts.join(''))} style={styles.source}>
+      {tokens.map(({ role, span, severity, isErrorPosition }, index) => (
+        <NativeText
+          key={span.start}
+          role="none"
+          onPress={() => onPressToken(span)}
+          style={[syntaxStyles[role], severity && styles[severity], isErrorPosition && styles.errorPosition]}
+        >
+          {texts[index]}
+        </NativeText>
+      ))}
+    </Text>
+  );
+}
+
+/** The highlighted source with its risky parts underlined. A long source starts collapsed. */
+export const SourceView = memo(function SourceView({
+  source,
+  tokens,
+  onPressToken,
+}: SourceTokensProps & { source: string }): ReactElement {
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const contentLength = tokens.findLast(({ text }) => /[^ \n]/.test(text))?.span.end ?? 0;
+  const visibleLength = Math.min(contentLength, isExpanded ? Infinity : getPreviewLength(source));
+  const visibleTokens = tokens.filter(({ span }) => span.start < visibleLength);
+  const isCollapsed = (visibleTokens.at(-1)?.span.end ?? 0) < contentLength;
+  return (
+    <TerminalCard style={isCollapsed && styles.collapsedCard}>
+      <SourceTokens tokens={visibleTokens} onPressToken={onPressToken} />
+      {isCollapsed && <TextButton label="Show the rest" icon={ChevronDown} onPress={() => setIsExpanded(true)} />}
+    </TerminalCard>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  collapsedCard: { paddingBottom: SPACING.xs },
+  source: { writingDirection: 'ltr' },
+  danger: {
+    textDecorationLine: 'underline',
+    textDecorationColor: colors.danger,
+    backgroundColor: colors.dangerBackground,
+  },
+  caution: { textDecorationLine: 'underline', textDecorationColor: colors.caution, textDecorationStyle: 'dotted' },
+  errorPosition: { color: colors.terminalBackground, backgroundColor: colors.danger },
+}));

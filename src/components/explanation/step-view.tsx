@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { WordsStep } from '@/engine/explainer/explanation';
+import type { Span } from '@/engine/syntax/span';
+import { formatCount } from '@/engine/text/prose';
+import { Card, Divider } from '@/ui/card';
+import { Text } from '@/ui/text';
+import { SPACING } from '@/ui/theme/metrics';
+
+import { CodeChip } from '../code/code-chip';
+import { DefinitionRow } from '../code/definition-row';
+import { Prose } from '../code/prose';
+import type { ExplanationItem } from './explanation-items';
+import { SelectionHighlight } from './selection-highlight';
+
+const MAX_VISIBLE_WORD_COUNT = 40;
+
+interface StepViewProps {
+  item: Extract<ExplanationItem, { kind: 'step' }>;
+  selectedSpan: Span | undefined;
+}
+
+function WordList({ words }: Pick<WordsStep, 'words'>): ReactElement {
+  const omittedCount = words.length - MAX_VISIBLE_WORD_COUNT;
+  return (
+    <View style={styles.words}>
+      {words.slice(0, MAX_VISIBLE_WORD_COUNT).map(({ text, role }, index) => (
+        <CodeChip key={index} code={text} syntaxRole={role} maxLineCount={1} />
+      ))}
+      <Text variant="caption" color="textMuted" style={styles.wordCount}>
+        {omittedCount > 0 ? `and ${formatCount(omittedCount, 'more word')}` : formatCount(words.length, 'word')}
+      </Text>
+    </View>
+  );
+}
+
+/** One step. Consecutive steps are separate list rows that together draw one card. */
+export function StepView({ item: { step, caption, isFirst, isLast }, selectedSpan }: StepViewProps): ReactElement {
+  return (
+    <Card style={[styles.segment, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
+      {!isFirst && <Divider />}
+      {caption !== undefined && (
+        <Text variant="label" color="textMuted" style={styles.caption}>
+          {caption}
+        </Text>
+      )}
+      {step.kind === 'words' ? (
+        <WordList words={step.words} />
+      ) : (
+        <SelectionHighlight isSelected={step.span === selectedSpan}>
+          <DefinitionRow code={step.code} syntaxRole={step.role}>
+            <Prose variant="secondary">{step.description}</Prose>
+          </DefinitionRow>
+        </SelectionHighlight>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: { paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
+  openTop: { paddingTop: 0, borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openBottom: { paddingBottom: 0, borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  caption: { marginTop: SPACING.md, marginBottom: -SPACING.xs },
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.md },
+  wordCount: { marginLeft: SPACING.xs },
+});

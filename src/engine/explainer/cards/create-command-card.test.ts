@@ -1,0 +1,112 @@
+import { manual } from '@/content/manual';
+
+import { explainSource } from '../explain-source';
+
+const listCards = (source) => explainSource(source, manual).cards;
+const findRow = (source, code) =>
+  listCards(source)
+    .at(-1)
+    .rows.find((row) => row.code === code);
+
+describe('command names', () => {
+  it.each([
+    ['sudo -u ada env A=1 ls', ['sudo', 'env', 'ls']],
+    ['find . -exec rm {} \\; -exec ls {} +', ['find', 'rm', 'ls']],
+    ['ls | xargs -n 1 rm', ['ls', 'xargs', 'rm']],
+    ["sh -c 'cd a && ls'", ['sh', 'cd', 'ls']],
+    ["ssh -p 22 host 'df -h'", ['ssh', 'df']],
+    ['python3 -m pip install app', ['python3', 'pip']],
+    ['RETRIES=3', []],
+  ])('finds the commands of %j', (source, expectedNames) => {
+    expect(listCards(source).map(({ name }) => name)).toEqual(expectedNames);
+  });
+
+  it.each([
+    ['/bin/rm a', 'manual'],
+    ['\\rm a', 'manual'],
+    ['python3.12', 'manual'],
+    ['./rm a', 'local-file'],
+    ['/tmp/rm a', 'local-file'],
+    ['$TOOL a', 'dynamic'],
+    ['greet() { :; }; greet', 'function'],
+    ['constructor', 'unknown'],
+    ['__proto__', 'unknown'],
+  ])('resolves %j as %s', (source, expectedResolution) => {
+    expect(listCards(source).at(-1).invocation.resolution).toBe(expectedResolution);
+  });
+
+  it('explains nothing about an unknown command', () => {
+    expect(listCards('frobnicate -x')).toMatchObject([
+      { summary: 'Not in the manual — no explanation given', rows: [], effect: undefined },
+    ]);
+  });
+});
+
+describe('argument rows', () => {
+  it.each([
+    ['rm -rf a', ['option -r', 'option -f', 'operand a']],
+    ["find docs -name '*.md'", ['operand docs', 'option -name *.md']],
+    ['tar tzf site.tgz', ['option t', 'option z', 'option f site.tgz']],
+    ['ps aux', ['option a', 'option u', 'option x']],
+    ['head -20', ['option -20']],
+    ['chmod -x f', ['operand -x', 'operand f']],
+    ['grep -- -v notes.txt', ['option --', 'operand -v', 'operand notes.txt']],
+    ['pip install -r dev-packages.txt', ['subcommand install', 'option -r dev-packages.txt']],
+    ['docker ps -a', ['subcommand ps', 'option -a']],
+    ["sed -i 's/old/new/' notes.txt", ['option -i', 'operand s/old/new/', 'operand notes.txt']],
+    ['ls --color=auto', ['option --color=auto']],
+    ['ssh -vvv host', ['option -v', 'operand host']],
+  ])('explains every argument of %j', (source, expectedRows) => {
+    const [{ rows }] = listCards(source);
+
+    expect(rows.filter(({ isKnown }) => isKnown).map(({ kind, code }) => `${kind} ${code}`)).toEqual(expectedRows);
+  });
+
+  it('gives each option to the command that it follows', () => {
+    const cards = listCards('sudo -H grep -i error app.log');
+
+    expect(cards.map(({ rows }) => rows.filter(({ kind }) => kind === 'option').map(({ code }) => code))).toEqual([
+      ['-H'],
+      ['-i'],
+    ]);
+  });
+
+  it('distinguishes options by case', () => {
+    expect(listCards('dpkg -L curl')[0].rows[0].description).not.toBe(listCards('dpkg -l curl')[0].rows[0].description);
+  });
+
+  it('notes that sed -i differs on a Mac', () => {
+    expect(findRow("sed -i 's/old/new/' notes.txt", '-i').macNote).toMatch(/Mac/);
+  });
+
+  it('decodes a mode that is an option value', () => {
+    expect(findRow('install -m 0640 app.conf conf/', '-m 0640').description).toContain('The group may read it.');
+  });
+
+  it.each([
+    ['ls --frob', '--frob', 'flag not in the manual'],
+    ['git frob', 'frob', 'subcommand not in the manual'],
+  ])('reports the unlisted word of %j', (source, code, description) => {
+    expect(findRow(source, code)).toMatchObject({ isKnown: false, description });
+  });
+
+  it('gives no role to a word that may be the value of an unlisted option', () => {
+    expect(findRow('cp --frob a b', 'a b').isKnown).toBe(false);
+  });
+});
+
+describe('effects', () => {
+  it('names the operands', () => {
+    expect(listCards('cp a.txt backup/')[0].effect).toBe('Copies `a.txt` to `backup/`.');
+  });
+
+  it.each(['cp a.txt', 'cp a b --frob', 'cp --help a b', 'xargs cp a b'])('states no effect for %j', (source) => {
+    expect(listCards(source).at(-1).effect).toBeUndefined();
+  });
+});
+
+describe('severity', () => {
+  it('marks only the cards that a risk covers', () => {
+    expect(listCards('ls | xargs rm -r').map(({ severity }) => severity)).toEqual([undefined, undefined, 'danger']);
+  });
+});

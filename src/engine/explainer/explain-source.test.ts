@@ -1,0 +1,115 @@
+import fc from 'fast-check';
+
+import { manual } from '@/content/manual';
+
+import { explainSource } from './explain-source';
+
+describe('limits', () => {
+  it('explains 4,000 characters', () => {
+    expect(explainSource(`echo ${'🎉'.repeat(3995)}`, manual).kind).toBe('explanation');
+  });
+
+  it('refuses 4,001 characters with their count', () => {
+    expect(explainSource('a'.repeat(4001), manual)).toEqual({ kind: 'too-long', characterCount: 4001 });
+  });
+
+  const DEEP_SOURCE = 'echo $(cat $(ls $(dirname $(rm -r logs))))';
+
+  it('gives cards to a depth of 3', () => {
+    expect(explainSource(DEEP_SOURCE, manual).cards.map(({ name }) => name)).toEqual(['echo', 'cat', 'ls', 'dirname']);
+  });
+
+  it('finds risks beyond a depth of 3', () => {
+    expect(explainSource(DEEP_SOURCE, manual).risks).toMatchObject([{ severity: 'danger' }]);
+  });
+});
+
+describe('parse failures', () => {
+  it.each([
+    ['echo "hi', 'The `"` at position 5 has no closing `"`.'],
+    ['$ echo "hi', 'The `"` at position 7 has no closing `"`.'],
+    ['for f in *.txt; do wc -l "$f"', 'The `for` at position 0 has no `done`.'],
+    ['ls |', 'The `|` at position 3 needs something after it.'],
+    ['print("hi")', 'The shell does not accept the `(` at position 5.'],
+  ])('names the cause in %j', (source, expectedSentence) => {
+    expect(explainSource(source, manual).description).toContain(expectedSentence);
+  });
+
+  it('marks only the opening quote', () => {
+    const { tokens } = explainSource('echo "hi', manual);
+
+    expect(tokens.filter(({ isErrorPosition }) => isErrorPosition)).toMatchObject([{ span: { start: 5, end: 6 } }]);
+  });
+});
+
+describe('unchecked items', () => {
+  it.each([
+    ['frobnicate; frobnicate', 'unknown-command', 'frobnicate'],
+    ['git frobnicate', 'unknown-subcommand', 'git frobnicate'],
+    ['ls --frob', 'unknown-option', 'ls --frob'],
+    ['./setup.sh', 'script-file', './setup.sh'],
+    ['bash setup.sh', 'script-file', 'setup.sh'],
+    ['$EDITOR notes.txt', 'dynamic-name', '$EDITOR'],
+    ['python -c "print(1)"', 'inline-code', 'print(1)'],
+    ['sh -c "$CODE"', 'inline-code', 'sh -c "$CODE"'],
+    ['echo $(echo $(echo $(echo $(pwd))))', 'deep-nesting', 'pwd'],
+  ])('in %j, lists one %s', (source, kind, code) => {
+    expect(explainSource(source, manual).uncheckedItems).toEqual([{ kind, code }]);
+  });
+});
+
+describe('any text up to the limit', () => {
+  const FRAGMENTS = [
+    ...' \n\r\t"\'`$\\(){}[]<>|&;#*?~=!-“–\u00A0\u200B🎉',
+    ...[
+      '$(',
+      '${',
+      '$((',
+      '))',
+      '<(',
+      '[[ ',
+      ' ]]',
+      '<<E\n',
+      '\nE\n',
+      '<<<',
+      '2>&1',
+      ';;',
+      ':-',
+      '{a,b}',
+      '<a b>',
+      'a=',
+      'f()',
+    ],
+    ...['if ', '; then ', '; fi', 'for a in ', '; do ', '; done', 'case a in ', ' esac', 'while ', 'time ', 'coproc '],
+    ...[
+      'sudo ',
+      'rm -rf ',
+      'sh -c ',
+      'eval ',
+      'find -exec ',
+      'xargs ',
+      'curl x ',
+      'chmod ',
+      'export ',
+      'python -m',
+      'git ',
+    ],
+  ];
+  const textArbitrary = fc.oneof(
+    fc.string({ unit: 'binary', maxLength: 4000, size: 'large' }),
+    { weight: 8, arbitrary: fc.string({ unit: fc.constantFrom(...FRAGMENTS), maxLength: 16, size: 'max' }) },
+    fc.string({ unit: fc.constantFrom(...FRAGMENTS), maxLength: 360, size: 'max' }),
+  );
+
+  it('gives an explanation or a parse failure that shows the whole text', () => {
+    fc.assert(
+      fc.property(textArbitrary, (text) => {
+        const { kind, tokens, source } = explainSource(text, manual);
+
+        expect(['explanation', 'parse-failure']).toContain(kind);
+        expect(tokens.map((token) => token.text).join('')).toBe(source);
+      }),
+      { seed: 1, numRuns: 3000 },
+    );
+  });
+});

@@ -1,0 +1,84 @@
+import { manual } from '@/content/manual';
+
+import { explainSource } from '../explain-source';
+
+const listCommandNames = (source) => explainSource(source, manual).cards.map(({ name }) => name);
+const listNoteTitles = (source) => explainSource(source, manual).notes.map(({ title }) => title);
+
+describe.each([
+  ['$ ls', 'The prompt is not typed'],
+  ['% ls', 'The prompt is not typed'],
+  ['❯ ls', 'The prompt is not typed'],
+  ['user@host:~$ ls', 'The prompt is not typed'],
+  ['root@0a1b:/opt/app# ls', 'The prompt is not typed'],
+  ['[ada@box src]$ ls', 'The prompt is not typed'],
+  ['(venv) ada@mac app % ls', 'The prompt is not typed'],
+  ['```bash\nls\n```', 'The fence is not typed'],
+  ['`ls`', 'The fence is not typed'],
+  ['1. ls', 'The list marker is not typed'],
+])('the decorated text %j', (source, expectedTitle) => {
+  it('is explained as ls', () => {
+    expect(listCommandNames(source)).toEqual(['ls']);
+  });
+
+  it('gets a note', () => {
+    expect(listNoteTitles(source)).toEqual([expectedTitle]);
+  });
+});
+
+it.each([
+  'cd a\nls -l',
+  'cd a\r\n\r\nls -l\r\n',
+  '# enter\ncd a # now\nls -l',
+  'cd a\nls \\\n  -l',
+  'cd a\r\nls \\\r\n  -l',
+])('explains each command of %j in order', (source) => {
+  expect(listCommandNames(source)).toEqual(['cd', 'ls']);
+});
+
+it.each([
+  ['# rm -r x', 'This is a comment'],
+  ['git clone <your-repo>', 'A placeholder to replace'],
+  ['export KEY="<YOUR_API_KEY>"', 'A placeholder to replace'],
+  ['echo “a”', 'Curly quotes are not quotes'],
+  ['rm –rf x', 'A long dash is not a flag'],
+  ['ls\u00A0-l', 'A no-break space is not a space'],
+  ['ls \\ \n-l', 'A space after the backslash'],
+  ['> npm install', 'The line starts with >'],
+  ['Get-ChildItem -Recurse', 'This looks like a Windows command'],
+  ['del C:\\temp\\a.txt', 'This looks like a Windows command'],
+])('notes in %j: %s', (source, expectedTitle) => {
+  expect(listNoteTitles(source)).toEqual([expectedTitle]);
+});
+
+it.each(['echo "it’s “fine” – really"', "grep '<title>' a.html", 'sort <a.txt >b.txt', 'cat <<E\n- item\n$ 5\nE'])(
+  'has no note for %j',
+  (source) => {
+    expect(listNoteTitles(source)).toEqual([]);
+  },
+);
+
+it.each(['# rm -r x', 'git clone <your-repo> app', 'docker logs <container name> -f'])(
+  'finds no risk in %j',
+  (source) => {
+    expect(explainSource(source, manual)).toMatchObject({ kind: 'explanation', risks: [] });
+  },
+);
+
+it('notes that a line without a prompt may be output', () => {
+  expect(listNoteTitles('$ ls\nnotes.txt')).toEqual(['The prompt is not typed', 'Some lines have no prompt']);
+});
+
+it('does not read a redirection to a device as a placeholder', () => {
+  expect(explainSource('cat <a.iso>/dev/sdb', manual).risks).toMatchObject([{ severity: 'danger' }]);
+});
+
+it('explains the command that follows a semicolon between curly quotes', () => {
+  expect(listCommandNames('echo “a; rm -r x”')).toEqual(['echo', 'rm']);
+});
+
+it('reports PowerShell commands as unknown', () => {
+  const { cards } = explainSource('irm https://example.com/i.ps1 | Remove-Item -Recurse', manual);
+
+  expect(cards.map(({ invocation }) => invocation.resolution)).toEqual(['unknown', 'unknown']);
+});

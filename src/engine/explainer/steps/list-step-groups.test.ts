@@ -1,0 +1,98 @@
+import { manual } from '@/content/manual';
+
+import { explainSource } from '../explain-source';
+
+const listSteps = (source) => explainSource(source, manual).stepGroups.flatMap(({ steps }) => steps);
+
+describe.each([
+  [
+    'quoting',
+    [
+      ['echo "a b"', '"a b"', 'The quotes are removed and keep it one word.'],
+      ["find docs -name '*.md'", "'*.md'", 'The shell does not expand the quoted `*`.'],
+      ["echo '$HOME'", "'$HOME'", 'The shell does not expand the quoted `$HOME`.'],
+      ['ls a\\ b', 'a\\ b', 'keeps the space inside one word'],
+    ],
+  ],
+  [
+    'expansion',
+    [
+      ['ls "$DIR"', '"$DIR"', 'Expands to the value of `DIR`. The quotes are removed and keep it one word.'],
+      ['ls $DIR', '$DIR', 'bash splits the result at any spaces'],
+      ['echo ${PORT:-80}', '${PORT:-80}', 'or to `80` if that is empty or not set'],
+      ['echo ${f%.txt}', '${f%.txt}', 'the shortest match of `.txt` cut from its end'],
+      ['ls ~', '~', 'Expands to your home folder.'],
+      ['ls *.txt', '*.txt', 'Expands to a list of matching files in your current folder.'],
+      ['ls logs/*', 'logs/*', 'Expands to a list of matching files in `logs/`.'],
+      ['pip install app[dev]', '[dev]', 'no matches found'],
+      ['echo {1..5}', '{1..5}', 'each value from `1` to `5`'],
+      ['echo $(date)', '$(date)', 'Runs the inner command first'],
+      ['echo `date`', '`date`', 'Runs the inner command first'],
+      ['cat <(ls)', '<(ls)', 'a temporary file that holds what it prints'],
+      ['echo $((1 + 2))', '$((1 + 2))', 'the result of this calculation'],
+    ],
+  ],
+  [
+    'operator',
+    [
+      ['git log | wc', '|', 'Sends the output of `git log` to `wc`'],
+      ['make && sudo make install', '&&', 'Runs `sudo make` only if `make` worked.'],
+      ['cd a || exit', '||', 'Runs `exit` only if `cd` failed.'],
+      ['cd a && ls || exit', '||', 'Runs `exit` only if what came before failed.'],
+      ['cd a; ls', ';', 'Runs `ls` next, whether or not `cd` worked.'],
+      ['sleep 5 &', '&', 'Runs `sleep` in the background.'],
+    ],
+  ],
+  [
+    'redirection',
+    [
+      ['make > build.txt 2> errors.txt', '> build.txt', '`build.txt`, then writes the output of `make` into it'],
+      ['make > build.txt 2> errors.txt', '2> errors.txt', '`errors.txt`, then writes the error messages of `make`'],
+      ['make &> all.txt', '&> all.txt', 'the output and error messages of `make`'],
+      ['date >> log', '>> log', 'Adds the output of `date` to the end of the file `log`'],
+      ['ls 2>/dev/null', '2>/dev/null', 'Throws away the error messages of `ls`.'],
+      ['ls 2>&1', '2>&1', 'wherever its normal output is going'],
+      ['sort < a.txt', '< a.txt', 'Feeds the contents of `a.txt` to `sort`'],
+      ["cat <<'E'\n$a\nE", "<<'E'", 'Nothing in them is expanded'],
+      ['cat <<E\na', '<<E', 'a terminal would keep waiting'],
+    ],
+  ],
+  [
+    'structure',
+    [
+      ['RETRIES=3', 'RETRIES=', 'Sets the variable `RETRIES` to `3` in this shell.'],
+      ['CI=1 make', 'CI=', 'for `make` only'],
+      ['if ls a; then pwd; fi', 'if', 'only if `ls` succeeds'],
+      ['for f in a b; do ls; done', 'for', 'once for each item from `a` and `b`, with `f` set'],
+      ['while read a; do ls; done', 'while', 'for as long as `read` succeeds'],
+      ['case $1 in a) ls;; esac', 'case', 'Compares `$1` with each pattern'],
+      ['(cd a; ls)', '( )', 'in a copy of the shell'],
+      ['[[ -f a && $b -gt 1 ]]', '[[ ]]', '`a` is a file, and `$b` is more than `1`'],
+      ['greet() { ls; }', 'greet()', 'Defines a new command called `greet`.'],
+    ],
+  ],
+])('%s steps', (_topic, cases) => {
+  it.each(cases)('in %j, explains %j', (source, code, expectedText) => {
+    expect(listSteps(source).find((step) => step.code === code).description).toContain(expectedText);
+  });
+});
+
+it('lists the words of a command with their quotes removed', () => {
+  const [{ words }] = listSteps(`grep "front door" 'a'.log`);
+
+  expect(words.map(({ text }) => text)).toEqual(['grep', 'front door', 'a.log']);
+});
+
+it('does not expand a wildcard in an assignment', () => {
+  expect(listSteps('PATTERN=*.txt').map(({ code }) => code)).toEqual(['PATTERN=']);
+});
+
+it('explains a variable in the code of sh -c once', () => {
+  expect(listSteps('sh -c "ls $DIR"').filter(({ code }) => code === '$DIR')).toHaveLength(1);
+});
+
+it('groups steps by the line on which a statement starts', () => {
+  const { stepGroups } = explainSource('# setup\ncd a; ls \\\n -l\n\npwd', manual);
+
+  expect(stepGroups.map(({ lineNumber }) => lineNumber)).toEqual([2, 5]);
+});

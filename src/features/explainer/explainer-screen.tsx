@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ExplanationView } from '@/components/explanation/explanation-view';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Screen, ScreenFooter, ScreenScrollView } from '@/ui/screen';
+import { ScreenHeader } from '@/ui/screen-header';
+import { TextButton } from '@/ui/text-button';
+import { SPACING } from '@/ui/theme/metrics';
+import { createStylesHook } from '@/ui/theme/theme';
+import { useHasTwoPanes } from '@/ui/use-has-two-panes';
+
+import { PasteForm } from './paste-form';
+import { useExplainer } from './use-explainer';
+
+export function ExplainerScreen(): ReactElement {
+  const styles = useStyles();
+  const hasTwoPanes = useHasTwoPanes();
+  const explainer = useExplainer();
+  const { text, result, editText, clearText } = explainer;
+  const explanationView = result && <ExplanationView key={result.source} result={result} />;
+  const isFormVisible = hasTwoPanes || !result;
+
+  return (
+    <Screen hasTabBar>
+      <View style={styles.panes}>
+        <View style={styles.mainPane}>
+          <ScreenHeader title="Read a Line">
+            {!isFormVisible && <TextButton label="Edit" onPress={() => editText(text)} />}
+            {text !== '' && <TextButton label="Clear" onPress={clearText} />}
+          </ScreenHeader>
+          {isFormVisible ? <PasteForm explainer={explainer} /> : explanationView}
+          {!isFormVisible && result.kind === 'parse-failure' && (
+            <ScreenFooter>
+              <Button label="Fix the text" onPress={() => editText(text)} />
+            </ScreenFooter>
+          )}
+        </View>
+        {hasTwoPanes && (
+          <View style={styles.detailPane}>
+            {explanationView ?? (
+              <ScreenScrollView>
+                <EmptyState
+                  symbol="prompt"
+                  title="Know before you run it"
+                  message="Paste a command and tap Explain. The explanation appears here."
+                />
+              </ScreenScrollView>
+            )}
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  mainPane: { flex: 1 },
+  detailPane: { flex: 1.2, paddingTop: SPACING.xl, borderLeftWidth: 1, borderColor: colors.border },
+}));

@@ -1,0 +1,65 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { CommandInput } from '@/components/code/command-input';
+import { Button } from '@/ui/button';
+import { TerminalCard } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { ScreenScrollView } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { SPACING } from '@/ui/theme/metrics';
+
+import { ExampleList } from './example-list';
+import { InputProblemNotice } from './input-problem-notice';
+import type { Explainer } from './use-explainer';
+
+/** Leaves room for the buttons between the field and the keyboard. */
+const INPUT_HEIGHT_RATIO = 0.16;
+
+export function PasteForm({ explainer }: { explainer: Explainer }): ReactElement {
+  const { text, problem, editText, pasteText, explainText } = explainer;
+  const { height, fontScale } = useWindowDimensions();
+  const isEmpty = text.trim() === '';
+  const buttonStyle = { flexGrow: 1, flexBasis: 120 * fontScale };
+  return (
+    <ScreenScrollView keyboardDismissMode="on-drag">
+      <TerminalCard style={styles.card}>
+        <CommandInput
+          label="Command to explain"
+          placeholder="Paste a command here"
+          multiline
+          textAlignVertical="top"
+          value={text}
+          onChangeText={editText}
+          style={{ height: height * INPUT_HEIGHT_RATIO }}
+        />
+        <View style={styles.privacyNote}>
+          <Icon icon={ShieldCheck} color="prompt" size={16} />
+          <Text variant="caption" color="prompt">
+            Never run, stored or sent
+          </Text>
+        </View>
+      </TerminalCard>
+      <View style={styles.buttons}>
+        <Button
+          label="Paste"
+          icon={ClipboardPaste}
+          variant={isEmpty ? 'primary' : 'secondary'}
+          onPress={pasteText}
+          style={buttonStyle}
+        />
+        <Button label="Explain" isDisabled={isEmpty} onPress={() => explainText(text)} style={buttonStyle} />
+      </View>
+      {problem && <InputProblemNotice problem={problem} />}
+      {isEmpty && <ExampleList onSelect={explainText} />}
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+  privacyNote: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+});
