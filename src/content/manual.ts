@@ -1,11 +1,15 @@
 import type { Manual, ManualEntry } from '@/engine/schema/manual-entry';
 
-import { loadManualFiles } from './manual-index.generated';
+import { listManualFileLoaders, type ManualFileLoader } from './manual-index.generated';
 
 const resolvedEntries = new Map<string, ManualEntry>();
+let loadersByKey: Map<string, ManualFileLoader> | undefined;
 
 function loadEntry(key: string): ManualEntry | undefined {
-  const [entry, ...subcommands] = loadManualFiles(key);
+  loadersByKey ??= new Map(
+    listManualFileLoaders().flatMap(([keys, loadFiles]) => keys.map((name) => [name, loadFiles])),
+  );
+  const [entry, ...subcommands] = loadersByKey.get(key)?.() ?? [];
   return entry && subcommands.length > 0 ? { ...entry, subcommands } : entry;
 }
 

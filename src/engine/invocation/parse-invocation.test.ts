@@ -57,6 +57,7 @@ describe('parsing styles', () => {
     [{ hasDashlessOptions: true }, 'na 5 x', ['n=5', 'a'], ['x']],
     [{ shouldStopAtFirstOperand: true }, 'x -a', [], ['x', '-a']],
     [{ numericOption: '-n' }, '-20', ['-20=20'], []],
+    [{ numericOption: '-n' }, '-a20b +3', ['-a', '-20=20', '-b'], ['+3']],
     [{ dashOperandPattern: '^-x' }, '-x -a', ['-a'], ['-x']],
   ])('with %j, classifies %j', (parsing, argumentText, ...expected) => {
     expect(classifyArguments(argumentText, { parsing })).toEqual(expected);

@@ -44,6 +44,8 @@ function countValueWords({ spec, attachedValue }: OptionMatch, { invocation, nex
   switch (spec.valueForm) {
     case 'attached':
       return 0;
+    case 'attached-or-empty':
+      return nextWord === '' ? 1 : 0;
     case 'optional-number':
       return /^(\d+$|[$`])/.test(nextWord) ? 1 : 0;
     case 'optional-word':

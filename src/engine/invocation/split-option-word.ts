@@ -40,7 +40,8 @@ function matchSingleDashOption(word: string, scope: OptionScope): OptionMatch {
 }
 
 /** Splits `-rf` or `+eu`. The first option that takes a value takes the rest of `word`. */
-function splitCluster(word: string, { specsByName }: OptionScope): OptionMatch[] {
+function splitCluster(word: string, scope: OptionScope): OptionMatch[] {
+  const { specsByName, style } = scope;
   const [sign = '', ...letters] = word;
   const specs = letters.map((letter) => specsByName.get(sign + letter));
   const matches: OptionMatch[] = [];
@@ -49,6 +50,11 @@ function splitCluster(word: string, { specsByName }: OptionScope): OptionMatch[]
     const spec = specs[index];
     if (spec?.value !== undefined) {
       return [...matches, { name, spec, attachedValue: letters.slice(index + 1).join('') || undefined }];
+    }
+    if (!spec && style.numericOption !== undefined && /\d/.test(letter)) {
+      const [, digits = '', remainder = ''] = /^(\d+)([^]*)/.exec(letters.slice(index).join('')) ?? [];
+      const numericMatch = { name: sign + digits, spec: specsByName.get(style.numericOption), attachedValue: digits };
+      return sign === '-' ? [...matches, numericMatch, ...splitCluster(sign + remainder, scope)] : [];
     }
     // The letters after an unlisted option may be its value, so they are split only if all are valueless options.
     if (!spec && specs.slice(index + 1).some((laterSpec) => !laterSpec || laterSpec.value !== undefined)) {
@@ -93,9 +99,6 @@ export function splitOptionWord(word: string, scope: OptionScope): OptionMatch[]
   }
   if (!word.startsWith('-') || word === '-') {
     return matchWordWithoutDash(word, scope);
-  }
-  if (style.numericOption !== undefined && /^-\d+$/.test(word)) {
-    return [{ name: word, spec: specsByName.get(style.numericOption), attachedValue: word.slice(1) }];
   }
   return style.hasSingleDashLongOptions ? [matchSingleDashOption(word, scope)] : splitCluster(word, scope);
 }

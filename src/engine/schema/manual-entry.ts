@@ -44,11 +44,11 @@ const OptionSpecSchema = v.strictObject({
   /** Names the option's value. Absent if the option takes none. */
   value: v.optional(TextSchema),
   /**
-   * By default the value is attached or is the next word. `attached` never takes the next word and may be empty
-   * (`sed -i.bak`, `--color=auto`, `-Xmx1g`). `optional-number` and `optional-word` take the next word only if it is
-   * a number (`make -j 4`) or does not start with a dash.
+   * By default the value is attached or is the next word. Each of these forms makes it optional. `attached` never
+   * takes the next word (`--color=auto`, `-Xmx1g`). The others take it only if it is empty (`sed -i ''`), is a number
+   * (`make -j 4`) or does not start with a dash.
    */
-  valueForm: v.optional(v.picklist(['attached', 'optional-number', 'optional-word'])),
+  valueForm: v.optional(v.picklist(['attached', 'attached-or-empty', 'optional-number', 'optional-word'])),
   /** The number of words in the value, if more than one (`jq --arg name text`). */
   valueCount: v.optional(v.pipe(v.number(), v.integer(), v.minValue(2))),
   kind: v.optional(ValueKindSchema),
@@ -61,7 +61,7 @@ const OperandSpecSchema = v.strictObject({
   isOptional: TrueSchema,
   isRepeated: TrueSchema,
   kind: v.optional(ValueKindSchema),
-  ...v.pick(ConditionSchema, ['withAnyOption', 'withoutOptions']).entries,
+  ...v.pick(ConditionSchema, ['withAnyOption', 'withoutOptions', 'operandPattern']).entries,
 });
 
 /** In `text`, `{name}` stands for the operands or the option value of that name, and `{name|x}` falls back to x. */

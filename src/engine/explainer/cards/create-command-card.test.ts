@@ -54,6 +54,7 @@ describe('argument rows', () => {
     ['pip install -r dev-packages.txt', ['subcommand install', 'option -r dev-packages.txt']],
     ['docker ps -a', ['subcommand ps', 'option -a']],
     ["sed -i 's/old/new/' notes.txt", ['option -i', 'operand s/old/new/', 'operand notes.txt']],
+    ["sed -i '' s/a/b/ f", ['option -i ""', 'operand s/a/b/', 'operand f']],
     ['ls --color=auto', ['option --color=auto']],
     ['ssh -vvv host', ['option -v', 'operand host']],
   ])('explains every argument of %j', (source, expectedRows) => {
