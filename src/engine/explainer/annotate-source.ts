@@ -1,6 +1,6 @@
 import type { ScriptAnalysis } from '../invocation/script-analysis';
 import { type HighlightedToken, highlightScript } from '../syntax/highlight';
-import { containsSpan, maskSpans } from '../syntax/span';
+import { maskSpans } from '../syntax/span';
 import type { SourceToken } from './explanation';
 import type { ParsedPaste } from './paste/parse-paste';
 import type { SeverityMap } from './severity-map';
@@ -24,6 +24,7 @@ function splitToken(token: HighlightedToken, source: string, getKey: (offset: nu
 export function annotateSource(paste: ParsedPaste, analysis: ScriptAnalysis, severityMap: SeverityMap): SourceToken[] {
   const { source, script, error } = paste;
   const decorationSpans = paste.decorations.map(({ span }) => span);
+  const code = maskSpans(source, decorationSpans, ' ');
   const nameWords = analysis.invocations.map(({ nameWord }) => nameWord);
   const errorStart = error?.position ?? source.length;
   const errorEnd = errorStart + (ERROR_TOKEN_PATTERN.exec(source.slice(errorStart))?.[0].length ?? 0);
@@ -35,12 +36,12 @@ export function annotateSource(paste: ParsedPaste, analysis: ScriptAnalysis, sev
     return source[offset] === ' ' || source[offset] === '\n' ? 'whitespace' : (severityMap[offset] ?? 'text');
   };
 
-  return highlightScript(maskSpans(source, decorationSpans, ' '), script, nameWords)
+  return highlightScript(code, script, nameWords)
     .flatMap((token) => splitToken(token, source, getKey))
     .map(({ role, text, span }) => ({
       text,
       span,
-      role: role === 'plain' && decorationSpans.some((decoration) => containsSpan(decoration, span)) ? 'comment' : role,
+      role: role === 'plain' && code[span.start] !== source[span.start] ? 'comment' : role,
       severity: text.includes('\n') ? undefined : severityMap[span.start],
       isErrorPosition: isErrorOffset(span.start),
     }));

@@ -4,7 +4,7 @@ import type { ConversionContext } from './conversion-context';
 import type { ParseError } from './parse-error';
 
 const TOKEN_SOURCE = String.raw`;;&|;;|;&|&&|\|\||\|&|>>|<<<|<<|[;&|()<>]|(?:"[^"]*"|'[^']*'|[^\s;&|()<>])+`;
-const NEXT_TOKEN_PATTERN = new RegExp(String.raw`((?:[ \t]|\\\n)*)(?:#.*|(${TOKEN_SOURCE}))?`, 'y');
+const NEXT_TOKEN_PATTERN = new RegExp(`(?!#)(?:${TOKEN_SOURCE})`, 'y');
 const TOKEN_PATTERN = new RegExp(TOKEN_SOURCE, 'g');
 const TRAILING_OPERATOR_PATTERN = /^expected command after '(&&|\|\||\|&?)'$/;
 const OPENING_PATTERN = /^(\$\(\(|\(\(|[$<>]\(|\$[{[]|.?\(|.)/;
@@ -31,12 +31,20 @@ const CLOSING_TOKENS = new Map(
   }),
 );
 
+/** Returns the offset of the first character from `offset` on that is not a blank or a line continuation. */
+export function skipBlanks(text: string, offset: number): number {
+  let index = Math.min(offset, text.length);
+  while (text[index] === ' ' || text[index] === '\t' || text.startsWith('\\\n', index)) {
+    index += text[index] === '\\' ? 2 : 1;
+  }
+  return index;
+}
+
 /** Returns the first token at or after `offset` on the same line, or `newline`. */
 export function readTokenAt(text: string, offset: number): { token: string; pos: number } {
-  const start = Math.min(offset, text.length);
-  NEXT_TOKEN_PATTERN.lastIndex = start;
-  const [, whitespace = '', token = 'newline'] = NEXT_TOKEN_PATTERN.exec(text) ?? [];
-  return { token, pos: start + whitespace.length };
+  const pos = skipBlanks(text, offset);
+  NEXT_TOKEN_PATTERN.lastIndex = pos;
+  return { token: NEXT_TOKEN_PATTERN.exec(text)?.[0] ?? 'newline', pos };
 }
 
 export function getClosingToken(opening: string): string | undefined {

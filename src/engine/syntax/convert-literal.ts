@@ -1,12 +1,14 @@
 import { type ConversionContext, convertSpan, createToken, sliceText, type UnbashRange } from './conversion-context';
 import type { WordPart } from './nodes';
 
-export type QuotingContext = 'unquoted' | 'assignment' | 'double-quoted' | 'here-document';
+export type QuotingContext = 'unquoted' | 'assignment' | 'assignment-like' | 'double-quoted' | 'here-document';
 
 /** Each pattern matches the escapes and tilde prefixes that are special in its context. */
 const SPECIAL_TEXT_PATTERNS: Record<QuotingContext, RegExp> = {
-  unquoted: /\\[^]|^~[\w.+-]*(?=\/|$)/gu,
+  unquoted: /\\[^]|^~[\w.+-]*(?=[/:]|$)/gu,
   assignment: /\\[^]|(?<=^|:)~[\w.+-]*(?=[/:]|$)/gu,
+  // An argument of the form `name=~/path`, as of `env` or `make`.
+  'assignment-like': /\\[^]|~(?<=(?:^\w+=|:)~)[\w.+-]*(?=[/:]|$)/gu,
   'double-quoted': /\\[$`"\\\n]/g,
   'here-document': /\\[$`\\\n]/g,
 };

@@ -1,7 +1,7 @@
 import type * as Unbash from 'unbash';
 
 import { type ConversionContext, convertSpan, createToken, sliceText } from './conversion-context';
-import { getClosingToken, readTokenAt } from './convert-error';
+import { getClosingToken, readTokenAt, skipBlanks } from './convert-error';
 import { convertRedirection, convertSimpleCommand } from './convert-simple-command';
 import { convertArithmetic, convertWord } from './convert-word';
 import { MAX_NESTING_DEPTH } from './nesting-limit';
@@ -155,8 +155,9 @@ function locateTerminator(node: Unbash.Statement, context: ConversionContext): S
   if (node.background) {
     return createToken('&', node.end - 1, context);
   }
-  const { token, pos } = readTokenAt(context.text, node.end);
-  return token === ';' ? createToken(token, pos, context) : undefined;
+  const pos = skipBlanks(context.text, node.end);
+  const isSemicolon = context.text[pos] === ';' && readTokenAt(context.text, pos).token === ';';
+  return isSemicolon ? createToken(';', pos, context) : undefined;
 }
 
 function convertStatement(node: Unbash.Statement, context: ConversionContext): Statement {

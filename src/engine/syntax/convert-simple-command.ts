@@ -1,9 +1,11 @@
 import type * as Unbash from 'unbash';
 
 import { type ConversionContext, convertSpan, sliceText, type UnbashRange } from './conversion-context';
-import { readTokenAt } from './convert-error';
+import { readTokenAt, skipBlanks } from './convert-error';
 import { convertWord } from './convert-word';
 import type { Assignment, Redirection, SimpleCommand, Word } from './nodes';
+
+const ASSIGNMENT_PREFIX_PATTERN = /^[A-Za-z_]\w*=/;
 
 function createLiteralWord(range: UnbashRange, context: ConversionContext, value?: string): Word {
   const text = sliceText(range, context);
@@ -47,7 +49,11 @@ function convertAssignment(node: Unbash.Assignment, context: ConversionContext):
 
 function convertArgument(node: Unbash.CommandArgument, context: ConversionContext): Word {
   if (node.type === 'Word') {
-    return convertWord(node, context);
+    return convertWord(
+      node,
+      context,
+      ASSIGNMENT_PREFIX_PATTERN.test(sliceText(node, context)) ? 'assignment-like' : 'unquoted',
+    );
   }
   const assignment = convertAssignment(node, context);
   const word = createLiteralWord(node, context);
@@ -60,9 +66,9 @@ function convertArgument(node: Unbash.CommandArgument, context: ConversionContex
 
 /** unbash drops a `(` after a command name. Bash starts a function definition there and rejects the next token. */
 function reportStrayParenthesis(node: Unbash.Command, name: Unbash.Word, context: ConversionContext): void {
-  const { token, pos } = readTokenAt(context.text, name.end);
-  if (token === '(') {
-    const unexpectedToken = node.prefix.length > 0 ? token : readTokenAt(context.text, pos + 1).token;
+  const pos = skipBlanks(context.text, name.end);
+  if (context.text[pos] === '(') {
+    const unexpectedToken = node.prefix.length > 0 ? '(' : readTokenAt(context.text, pos + 1).token;
     context.errors.push({ kind: 'unexpected-token', token: unexpectedToken, position: context.mapOffset(pos) });
   }
 }

@@ -5,6 +5,7 @@ import type {
   ConditionalExpression,
   Pipeline,
   Script,
+  SimpleCommand,
   Statement,
   Word,
   WordPart,
@@ -54,14 +55,21 @@ export function listAssignmentWords({ index, value }: Assignment): Word[] {
   return [index ?? [], value].flat();
 }
 
+function listSimpleCommandWords({ assignments, words }: SimpleCommand): Word[] {
+  if (assignments.length === 0 && words.every(({ assignment }) => !assignment)) {
+    return words;
+  }
+  return [
+    ...assignments.flatMap(listAssignmentWords),
+    ...words.flatMap((word) => (word.assignment ? listAssignmentWords(word.assignment) : word)),
+  ];
+}
+
 /** Returns the words of `command` itself, without those of its redirections and nested scripts. */
 export function listOwnWords(command: Command): Word[] {
   switch (command.kind) {
     case 'simple':
-      return [
-        ...command.assignments.flatMap(listAssignmentWords),
-        ...command.words.flatMap((word) => (word.assignment ? listAssignmentWords(word.assignment) : word)),
-      ];
+      return listSimpleCommandWords(command);
     case 'for':
     case 'select':
       return command.words ?? [];
@@ -79,6 +87,9 @@ export function listOwnWords(command: Command): Word[] {
 }
 
 function listCommandWords(command: Command): Word[] {
+  if (command.redirections.length === 0) {
+    return listOwnWords(command);
+  }
   const redirectionWords = command.redirections.flatMap(({ target, hereDocument }) =>
     hereDocument ? [target, hereDocument.body] : target,
   );
@@ -124,7 +135,7 @@ function walkParts(parts: WordPart[], visitor: ScriptVisitor, depth: number): vo
   for (const part of parts) {
     if ('script' in part) {
       walkScript(part.script, visitor, depth + 1);
-    } else {
+    } else if (part.kind !== 'literal') {
       walkParts(listNestedParts(part), visitor, depth);
     }
   }

@@ -7,6 +7,8 @@ export interface ProseSegment {
 }
 
 const CODE_SPAN_PATTERN = /(`+)([^`]|[^`][^]*?[^`])\1(?!`)/g;
+/** Printable ASCII without a backtick. */
+const PLAIN_CODE_PATTERN = /^[ -_a-~]+$/;
 const MAX_CODE_LENGTH = 48;
 const MAX_LISTED_ITEM_COUNT = 3;
 
@@ -37,6 +39,9 @@ export function abbreviateText(text: string): string {
 
 /** Embeds arbitrary `text` in prose as one line of code. Backticks in `text` cannot end the span. */
 export function formatCode(text: string): string {
+  if (text.length <= MAX_CODE_LENGTH && PLAIN_CODE_PATTERN.test(text)) {
+    return `\`${text}\``;
+  }
   const code = revealHiddenCharacters(abbreviateText(text.replace(/[\t\n\r]+ */g, ' '))) || '""';
   if (!code.includes('`')) {
     return `\`${code}\``;

@@ -25,6 +25,10 @@ function findAmbiguousOption({ options, operandBindings }: LocatedInvocation): P
   );
 }
 
+function hasItemPlaceholder({ wrapper, args }: LocatedInvocation): boolean {
+  return (wrapper?.commandName === 'find' || wrapper?.commandName === 'xargs') && args.includes('{}');
+}
+
 /** An unlisted option may change what the command does, so the effect is stated only if every option is known. */
 function describeEffect(invocation: LocatedInvocation): string | undefined {
   if (invocation.options.some(({ spec }) => !spec) || hasOption(invocation, '--help')) {
@@ -33,7 +37,8 @@ function describeEffect(invocation: LocatedInvocation): string | undefined {
   const effect = getActiveEntry(invocation)?.effects?.find(
     (candidate) => matchesCondition(invocation, candidate) && canFillTemplate(candidate.text, invocation),
   );
-  return effect && fillTemplate(effect.text, invocation);
+  const text = effect && fillTemplate(effect.text, invocation);
+  return hasItemPlaceholder(invocation) ? text?.replaceAll('`{}`', 'each item') : text;
 }
 
 /** `xargs` appends operands that are not in the text, unless it substitutes them for a placeholder. */
@@ -48,7 +53,7 @@ function listRemarks(
   ambiguousOption: ParsedOption | undefined,
   manual: Manual,
 ): string[] {
-  const { commandName, resolution, wrapper, args } = invocation;
+  const { commandName, resolution, wrapper } = invocation;
   const remarks: string[] = [];
   const lowercaseName = commandName.toLowerCase();
   if (resolution === 'unknown' && lowercaseName !== commandName && manual.getEntry(lowercaseName)) {
@@ -56,7 +61,7 @@ function listRemarks(
   }
   if (hasAppendedOperands(invocation)) {
     remarks.push('`xargs` adds the items that it reads to the end of this command.');
-  } else if ((wrapper?.commandName === 'find' || wrapper?.commandName === 'xargs') && args.includes('{}')) {
+  } else if (wrapper && hasItemPlaceholder(invocation)) {
     remarks.push(`${formatCode(wrapper.commandName)} puts each item’s name in place of \`{}\`.`);
   }
   if (ambiguousOption) {

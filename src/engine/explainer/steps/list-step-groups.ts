@@ -1,6 +1,7 @@
-import type { ScriptAnalysis } from '../../invocation/script-analysis';
+import type { AnalyzedScript, ScriptAnalysis } from '../../invocation/script-analysis';
 import type { Command, Word } from '../../syntax/nodes';
-import { listOwnWords, walkScript } from '../../syntax/walk-script';
+import { compareBySpanStart } from '../../syntax/span';
+import { listOwnWords, type ScriptVisitor, walkScript } from '../../syntax/walk-script';
 import type { ShellStep, StepGroup } from '../explanation';
 import { MAX_EXPLAINED_DEPTH } from '../limits';
 import { type CommandLabeler, createCommandLabeler } from './command-labels';
@@ -38,32 +39,47 @@ function describeCommand(command: Command, context: StepContext): ShellStep[] {
   return [describeCompoundCommand(command, context.getLabel), ...wordSteps];
 }
 
-/** Returns the steps in source order. */
-function listSteps({ source, scripts, invocations }: ScriptAnalysis): ShellStep[] {
-  const getLabel = createCommandLabeler(invocations);
-  const context = { source, getLabel, nameWords: new Set(invocations.map(({ nameWord }) => nameWord)) };
-  // In `sh -c "a $b"`, `$b` is in two trees. The outer shell expands it, so the first step for a span is kept.
-  const stepsByKey = new Map<string, ShellStep>();
-  const addSteps = (steps: ShellStep[], depth: number): void => {
-    for (const step of depth <= MAX_EXPLAINED_DEPTH ? steps : []) {
-      const key = `${step.span.start} ${step.span.end} ${step.kind === 'syntax' ? step.role : step.kind}`;
-      stepsByKey.set(key, stepsByKey.get(key) ?? step);
+function listScriptSteps({ script, depth: scriptDepth }: AnalyzedScript, context: StepContext): ShellStep[] {
+  const { getLabel } = context;
+  const steps: ShellStep[] = [];
+  const addSteps = (nodeSteps: ShellStep[], depth: number): void => {
+    if (depth <= MAX_EXPLAINED_DEPTH) {
+      steps.push(...nodeSteps);
     }
   };
-  for (const { script, depth: scriptDepth } of scripts) {
-    walkScript(
-      script,
-      {
-        visitScript: (node, depth) => addSteps(describeTerminators(node, getLabel), depth),
-        visitStatement: (node, depth) => addSteps(describeLogicalOperators(node, getLabel), depth),
-        visitPipeline: (node, depth) => addSteps(describePipeline(node, getLabel), depth),
-        visitCommand: (node, depth) =>
-          addSteps([...describeCommand(node, context), ...describeRedirections(node, context)], depth),
-      },
-      scriptDepth,
-    );
+  const visitor: ScriptVisitor = {
+    visitScript: (node, depth) => addSteps(describeTerminators(node, getLabel), depth),
+    visitStatement: (node, depth) => addSteps(describeLogicalOperators(node, getLabel), depth),
+    visitPipeline: (node, depth) => addSteps(describePipeline(node, getLabel), depth),
+    visitCommand(node, depth) {
+      addSteps(describeCommand(node, context), depth);
+      addSteps(describeRedirections(node, context), depth);
+    },
+  };
+  walkScript(script, visitor, scriptDepth);
+  return steps;
+}
+
+function getStepKey(step: ShellStep): string {
+  return `${step.span.start} ${step.span.end} ${step.kind === 'syntax' ? step.role : step.kind}`;
+}
+
+/** In `sh -c "a $b"`, `$b` is in two trees. The outer shell expands it, so the first step for a span is kept. */
+function removeRepeatedSteps(steps: ShellStep[]): ShellStep[] {
+  const stepsByKey = new Map<string, ShellStep>();
+  for (const step of steps) {
+    const key = getStepKey(step);
+    stepsByKey.set(key, stepsByKey.get(key) ?? step);
   }
-  return [...stepsByKey.values()].sort((left, right) => left.span.start - right.span.start);
+  return [...stepsByKey.values()];
+}
+
+/** Returns the steps in source order. */
+function listSteps({ source, scripts, invocations }: ScriptAnalysis): ShellStep[] {
+  const nameWords = new Set(invocations.map(({ nameWord }) => nameWord));
+  const context = { source, getLabel: createCommandLabeler(invocations), nameWords };
+  const steps = scripts.flatMap((script) => listScriptSteps(script, context));
+  return (scripts.length > 1 ? removeRepeatedSteps(steps) : steps).sort(compareBySpanStart);
 }
 
 /** Groups the steps by the line on which their top-level statement starts. */
