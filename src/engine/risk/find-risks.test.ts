@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { analyzeSource } from '@test/risk/run-rule';
 
 import { findRisks } from './find-risks';
@@ -54,4 +56,31 @@ it.each([
   const [risk] = findRisks(analyzeSource(source));
 
   expect(risk.reason).toContain(expectedText);
+});
+
+it('underlines a non-empty part of the source for any combination of risky commands', () => {
+  const command = fc.constantFrom(
+    'curl -O a/b',
+    'sudo sh',
+    'c=rm',
+    '$c -r $d/',
+    'cat .env >b',
+    'nc a 1',
+    'echo rm -r a',
+    './b',
+  );
+  const wrapper = fc.constantFrom('%', "sh -c '%'", 'eval "$(%)"', "alias a='%'", "echo '%' >>~/.zshrc");
+  const stage = fc.tuple(wrapper, command).map(([template, text]) => template.replace('%', () => text));
+  const script = fc
+    .tuple(fc.array(stage), fc.constantFrom(' | ', '; ', ' && '))
+    .map(([stages, operator]) => stages.join(operator));
+
+  fc.assert(
+    fc.property(script, (source) =>
+      findRisks(analyzeSource(source)).every(
+        ({ span }) => span.start >= 0 && span.start < span.end && span.end <= source.length,
+      ),
+    ),
+    { seed: 1, numRuns: 300 },
+  );
 });

@@ -5,7 +5,7 @@ import type { Span } from '../../syntax/span';
 type TaintKind = 'download' | 'socket' | 'decoded' | 'secret' | 'shell-output';
 
 /** The origin of data that is untrusted or confidential. */
-export interface TaintSource {
+interface TaintSource {
   kind: TaintKind;
   /** Prose for the host, the decoder, the secret or the shell. */
   description: string;

@@ -9,7 +9,7 @@ import { getArgumentSpan } from '../../trigger-span';
 import { describeSuppliedOperands } from '../../wrappers';
 
 const MODE_SETTING_NAMES = new Set(['chmod', 'mkdir', 'install', 'mkfifo', 'mknod']);
-const DEFAULT_UMASK = 0o022;
+const TYPICAL_UMASK = 0o022;
 const OWNER_ALL_BITS = 0o700;
 const OTHERS_ALL_BITS = 0o007;
 const OTHERS_READ_BIT = 0o004;
@@ -58,7 +58,7 @@ function describeSetId(grantedBits: number, target: string): Warning | undefined
 }
 
 function describeLockout(mode: ParsedMode, target: string): Warning | undefined {
-  const remainingBits = applyMode(mode, { currentMode: OWNER_ALL_BITS, isDirectory: true, umask: DEFAULT_UMASK });
+  const remainingBits = applyMode(mode, { currentMode: OWNER_ALL_BITS, isDirectory: true, umask: TYPICAL_UMASK });
   if (remainingBits & OWNER_ALL_BITS) {
     return undefined;
   }
@@ -78,7 +78,7 @@ export function checkUnsafeMode(invocation: LocatedInvocation): Risk[] {
   if (!mode) {
     return [];
   }
-  const grantedBits = applyMode(mode, { currentMode: 0, isDirectory: true, umask: DEFAULT_UMASK });
+  const grantedBits = applyMode(mode, { currentMode: 0, isDirectory: true, umask: TYPICAL_UMASK });
   const operands = invocation.operandBindings.filter(({ spec }) => spec?.kind !== 'mode').map(({ value }) => value);
   const paths = invocation.commandName === 'install' ? operands.slice(-1) : operands;
   const suffix = hasOption(invocation, '--recursive') ? ' and everything inside' : '';

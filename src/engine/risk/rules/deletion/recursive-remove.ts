@@ -39,8 +39,7 @@ const SERIOUS_LOSSES: Loss[] = [
   {
     kind: 'home',
     title: 'Erases the home folder',
-    predicate:
-      "reaches across the whole home folder, where all of a person's documents, photos, keys and settings live. There is no undo.",
+    predicate: 'covers the whole home folder: documents, photos, keys and settings. There is no undo.',
     saferWay: REFUSAL_ADVICE,
   },
   {
@@ -86,7 +85,7 @@ const SERIOUS_LOSSES: Loss[] = [
     kind: 'working',
     title: 'Deletes everything here',
     predicate:
-      'sweeps through whichever folder the terminal is in. In the wrong folder, that is your own work, and there is no undo.',
+      'covers the contents of whichever folder the terminal is in. In the wrong folder, that is your own work, and there is no undo.',
     saferWay: LOCATION_ADVICE,
   },
   {
