@@ -2,9 +2,10 @@ import '@expo/metro-runtime';
 
 import { registerApp } from '@/register-app';
 
+import { applyLaunchOptions } from './launch-options';
 import { PreviewOverlay } from './overlay/preview-overlay';
 import { createPreviewServices } from './services/preview-services';
 
 const services = createPreviewServices();
 
-registerApp(services, <PreviewOverlay services={services} />);
+void applyLaunchOptions(services).then(() => registerApp(services, <PreviewOverlay services={services} />));

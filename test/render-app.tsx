@@ -5,8 +5,8 @@ import { Dimensions } from 'react-native';
 import { AppProviders } from '@/app-providers';
 import { createAppStore } from '@/state/app-store';
 import { loadAppDataAtom, loadStatusAtom } from '@/state/load-status';
-import { updateDeviceSettingsAtom } from '@/state/settings';
 
+import { applyScenario } from '../dev/scenarios';
 import { createFakeServices } from './fakes/fake-services';
 
 const PHONE_WIDTH = 390;
@@ -27,12 +27,12 @@ export async function flushUpdates(durationMs = 50) {
  */
 export async function renderApp(
   initialUrl,
-  { services = createFakeServices(), isOnboarded = true, width = PHONE_WIDTH, arrangeState = undefined } = {},
+  { services = createFakeServices(), scenario = 'first-day', width = PHONE_WIDTH, arrangeState = undefined } = {},
 ) {
   const store = createAppStore(services);
   await store.set(loadAppDataAtom);
-  if (isOnboarded && store.get(loadStatusAtom) === 'ready') {
-    store.set(updateDeviceSettingsAtom, { isOnboardingDone: true });
+  if (store.get(loadStatusAtom) === 'ready') {
+    applyScenario(scenario, store, services.clock);
   }
   await arrangeState?.(store, services);
   Dimensions.set({ window: { width, height: 844, scale: 3, fontScale: 1 } });

@@ -1,29 +1,11 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { Modal, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme/metrics';
-import { createStylesHook } from '@/ui/theme/theme';
 
 import type { PendingDialog } from '../services/preview-dialogs';
-
-function DialogFrame({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  const styles = useStyles();
-  return (
-    <Modal transparent aria-label={title}>
-      <View style={styles.scrim}>
-        <Card style={styles.dialog}>
-          <Text variant="subheading" role="heading">
-            {title}
-          </Text>
-          {children}
-        </Card>
-      </View>
-    </Modal>
-  );
-}
+import { DialogFrame } from './dialog-frame';
 
 function TimeDialog({ dialog }: { dialog: Extract<PendingDialog, { kind: 'time' }> }): ReactElement {
   const [time, setTime] = useState(dialog.initialTime);
@@ -71,14 +53,3 @@ export function PreviewDialog({ dialog }: { dialog: PendingDialog }): ReactEleme
       );
   }
 }
-
-const useStyles = createStylesHook((colors) => ({
-  scrim: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: SPACING.xxl,
-    backgroundColor: colors.scrim,
-  },
-  dialog: { width: '100%', maxWidth: 340, gap: SPACING.md, padding: SPACING.xl },
-}));

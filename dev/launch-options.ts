@@ -1,0 +1,43 @@
+import dayjs from 'dayjs';
+
+import { createAppStore } from '@/state/app-store';
+import { loadAppDataAtom } from '@/state/load-status';
+import { retrySaveAtom } from '@/state/save-status';
+
+import { applyScenario, SCENARIO_NAMES, type ScenarioName } from './scenarios';
+import type { PreviewServices } from './services/preview-services';
+
+const CLOCK_OFFSET_KEY = 'clockOffsetMs';
+
+/** Keeps a moved clock across page reloads. */
+function persistClockOffset({ clock }: PreviewServices): void {
+  clock.setTime(Date.now() + Number(sessionStorage.getItem(CLOCK_OFFSET_KEY)));
+  clock.subscribeToChanges(() => sessionStorage.setItem(CLOCK_OFFSET_KEY, String(clock.getTime() - Date.now())));
+}
+
+async function replaceStoredData(scenarioName: ScenarioName, services: PreviewServices): Promise<void> {
+  await services.database.deleteFile();
+  const store = createAppStore(services);
+  await store.set(loadAppDataAtom);
+  applyScenario(scenarioName, store, services.clock);
+  await store.set(retrySaveAtom);
+}
+
+/** Applies the query parameters `time`, `scenario` and `fail-open`, then removes them so that they apply only once. */
+export async function applyLaunchOptions(services: PreviewServices): Promise<void> {
+  const url = new URL(location.href);
+  const time = url.searchParams.get('time');
+  const scenarioName = SCENARIO_NAMES.find((name) => name === url.searchParams.get('scenario'));
+
+  persistClockOffset(services);
+  if (time !== null) {
+    services.clock.setTime(dayjs(time).valueOf());
+  }
+  if (scenarioName) {
+    await replaceStoredData(scenarioName, services);
+  }
+  services.database.shouldFailOpen = url.searchParams.has('fail-open');
+
+  ['time', 'scenario', 'fail-open'].forEach((name) => url.searchParams.delete(name));
+  history.replaceState(null, '', url);
+}

@@ -1,0 +1,75 @@
+import dayjs from 'dayjs';
+import { type ReactElement, useReducer } from 'react';
+
+import { Button } from '@/ui/button';
+import { TextButton } from '@/ui/text-button';
+
+import { SCENARIO_NAMES } from '../scenarios';
+import type { PreviewServices } from '../services/preview-services';
+import { ControlGroup } from './control-group';
+import { DialogFrame } from './dialog-frame';
+
+interface PreviewControlsProps {
+  services: PreviewServices;
+  onClose(): void;
+}
+
+interface ActionGroup {
+  title: string;
+  actionsByLabel: Record<string, () => unknown>;
+}
+
+function listActionGroups({ clock, database, syncStore }: PreviewServices): ActionGroup[] {
+  return [
+    {
+      title: 'Scenario (replaces the stored data)',
+      actionsByLabel: Object.fromEntries(
+        SCENARIO_NAMES.map((name) => [name, () => location.assign(`/?scenario=${name}`)]),
+      ),
+    },
+    {
+      title: `Clock: ${dayjs(clock.getTime()).format('ddd D MMM YYYY, HH:mm')}`,
+      actionsByLabel: {
+        '+1 hour': () => clock.setTime(dayjs(clock.getTime()).add(1, 'hour').valueOf()),
+        '+1 day': () => clock.advanceDays(1),
+        '+1 week': () => clock.advanceDays(7),
+        'Real time': () => clock.setTime(Date.now()),
+      },
+    },
+    {
+      title: `Database writes: ${database.shouldFailWrites ? 'failing' : 'working'}`,
+      actionsByLabel: { 'Toggle write failure': () => (database.shouldFailWrites = !database.shouldFailWrites) },
+    },
+    {
+      title: `Sync requests: ${syncStore.shouldFail ? 'failing' : 'working'}`,
+      actionsByLabel: {
+        'Toggle sync failure': () => (syncStore.shouldFail = !syncStore.shouldFail),
+        'Sign out': () => syncStore.setStatus('unavailable'),
+        'Sign in': () => syncStore.setStatus('available'),
+        'Switch account': () => syncStore.switchAccount(),
+      },
+    },
+  ];
+}
+
+export function PreviewControls({ services, onClose }: PreviewControlsProps): ReactElement {
+  // The fakes are plain mutable objects, so each action is followed by a render.
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const runAction = (action: () => unknown): void => {
+    action();
+    forceRender();
+  };
+
+  return (
+    <DialogFrame title="Preview controls">
+      {listActionGroups(services).map(({ title, actionsByLabel }) => (
+        <ControlGroup key={title} title={title}>
+          {Object.entries(actionsByLabel).map(([label, action]) => (
+            <TextButton key={label} label={label} onPress={() => runAction(action)} />
+          ))}
+        </ControlGroup>
+      ))}
+      <Button label="Close controls" onPress={onClose} />
+    </DialogFrame>
+  );
+}

@@ -1,0 +1,13 @@
+import type { Page } from 'playwright-core';
+
+import type { ScenarioName } from '../../dev/scenarios';
+
+export type CaptureScreenshot = (stateName: string) => Promise<void>;
+
+/** Opens `path` on the data of `scenario` and drives the page through states to capture. */
+export interface ScreenFlow {
+  name: string;
+  path: string;
+  scenario: ScenarioName;
+  run(page: Page, capture: CaptureScreenshot): Promise<void>;
+}
