@@ -99,9 +99,10 @@ class ExpressionParser {
     while (this.consumeOperator('-o')) {
       operands.push(this.parseConjunction(depth));
     }
+    const orderedOperands = reorderTests(operands);
     return {
       category: combineCategories(operands),
-      evaluate: (entry) => operands.some(({ evaluate }) => evaluate(entry)),
+      evaluate: (entry) => orderedOperands.some(({ evaluate }) => evaluate(entry)),
     };
   }
 

@@ -19,7 +19,7 @@ export interface Token {
 }
 
 /** These are valid only before the start paths. There are no symbolic links, so they change nothing. */
-const LEADING_OPTIONS = ['-H', '-L', '-P', '--'];
+const LEADING_OPTIONS = ['-H', '-L', '-P'];
 
 const PREDICATE_FACTORIES = new Map([
   ...GLOBAL_OPTIONS,
@@ -37,7 +37,7 @@ function getCanonicalName({ spec, name }: ParsedOption): string {
 }
 
 function listExpressionOptions({ args, options }: Invocation): ParsedOption[] {
-  const firstIndex = args.findIndex((argument) => !LEADING_OPTIONS.includes(argument));
+  const firstIndex = args.findIndex((argument) => argument !== '--' && !LEADING_OPTIONS.includes(argument));
   return firstIndex === -1 ? [] : options.filter(({ argumentIndex }) => argumentIndex >= firstIndex);
 }
 

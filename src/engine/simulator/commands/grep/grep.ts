@@ -2,7 +2,7 @@ import type { Errno } from '../../../filesystem/errno';
 import { joinPath } from '../../../filesystem/path';
 import { getOptionValue, hasOption } from '../../../invocation/invocation';
 import type { CommandDefinition } from '../../command';
-import type { Pattern } from '../regex/compile-pattern';
+import type { Pattern } from '../regex/pattern';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { getInputPaths, isOutputFile, readInput, STDIN_OPERAND } from '../support/input-files';
 import { splitLines } from '../support/lines';
@@ -139,6 +139,9 @@ function runGrep(run: CommandRun): number {
   if (hasPatternOperand(invocation) && invocation.operands.length === 0) {
     context.stderr.write(`${GREP_USAGE_LINE}\nTry 'grep --help' for more information.\n`);
     return diagnostics.recordFailure();
+  }
+  if (settings.maximumCount === 0 && settings.report !== 'name-unless-selected') {
+    return NO_MATCH_EXIT_CODE;
   }
   const printer = new ResultPrinter(settings, pattern, createGrepOutput(run));
   const search = { ...run, settings, pattern, printer, hasSelectedLine: false };

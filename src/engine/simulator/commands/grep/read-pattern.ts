@@ -1,5 +1,6 @@
 import { getOptionValues, hasOption, type Invocation } from '../../../invocation/invocation';
-import { compilePatterns, type Pattern, type PatternOptions, type PatternSyntax } from '../regex/compile-pattern';
+import { compilePatterns, type PatternOptions, type PatternSyntax } from '../regex/compile-pattern';
+import type { Pattern } from '../regex/pattern';
 import type { CommandRun } from '../support/define-command';
 import { readInput } from '../support/input-files';
 import { splitLines } from '../support/lines';

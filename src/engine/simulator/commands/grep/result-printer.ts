@@ -1,6 +1,6 @@
 import { getByteLength } from '../../../filesystem/utf8';
 import type { Span } from '../../../syntax/span';
-import { advanceOffset, type Pattern } from '../regex/compile-pattern';
+import { advanceOffset, type Pattern } from '../regex/pattern';
 import type { GrepOutput } from './grep-output';
 import type { GrepSettings } from './grep-settings';
 
@@ -96,18 +96,24 @@ export class ResultPrinter {
   }
 
   private printLine(result: FileResult, line: OutputLine): void {
-    const { text, byteOffset } = line;
-    const { report, lineTerminator, shouldShowByteOffsets } = this.settings;
-    if (report === 'lines') {
+    if (this.settings.report === 'matches') {
+      this.printMatches(result, line);
+    } else {
       this.printPrefix(result, line);
-      this.printHighlightedText(text);
-      return;
+      this.printHighlightedText(line.text);
     }
+  }
+
+  private printMatches(result: FileResult, line: OutputLine): void {
+    const { text } = line;
+    let { byteOffset } = line;
+    let previousStart = 0;
     for (const { start, end } of findNonEmptyMatches(text, this.pattern)) {
-      const matchOffset = shouldShowByteOffsets ? byteOffset + getByteLength(text.slice(0, start)) : 0;
-      this.printPrefix(result, { ...line, byteOffset: matchOffset });
+      byteOffset += getByteLength(text.slice(previousStart, start));
+      previousStart = start;
+      this.printPrefix(result, { ...line, byteOffset });
       this.output.write(text.slice(start, end), 'match');
-      this.output.write(lineTerminator);
+      this.output.write(this.settings.lineTerminator);
     }
   }
 

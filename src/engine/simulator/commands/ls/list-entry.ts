@@ -1,6 +1,7 @@
 import { getInodeSize, type Inode } from '../../../filesystem/inode';
-import { type Comparator, compareValues, compareVersions } from '../support/comparators';
+import { type Comparator, compareValues } from '../support/comparators';
 import { getDisplayWidth } from '../support/display-width';
+import { createVersionKey } from '../support/version-key';
 import type { LsSettings, SortKey } from './ls-settings';
 
 export interface ListEntry {
@@ -15,13 +16,17 @@ export interface ListEntry {
 const getSize = ({ inode }: ListEntry): number => (inode ? getInodeSize(inode) : 0);
 const getExtension = ({ name }: ListEntry): string => (name.includes('.') ? name.slice(name.lastIndexOf('.')) : '');
 
+/** A name without quotes is indented by one space beside names that have them. */
+const getAlignedWidth = ({ name, quotedName }: ListEntry): number =>
+  getDisplayWidth(quotedName) + (name === quotedName ? 1 : 0);
+
 const COMPARATORS: Record<Exclude<SortKey, 'none'>, Comparator<ListEntry>> = {
   name: (left, right) => compareValues(left.name, right.name),
   time: (left, right) => (right.inode?.mtime ?? 0) - (left.inode?.mtime ?? 0),
   size: (left, right) => getSize(right) - getSize(left),
   extension: (left, right) => compareValues(getExtension(left), getExtension(right)),
-  version: (left, right) => compareVersions(left.name, right.name),
-  width: (left, right) => getDisplayWidth(left.quotedName) - getDisplayWidth(right.quotedName),
+  version: (left, right) => compareValues(createVersionKey(left.name), createVersionKey(right.name)),
+  width: (left, right) => getAlignedWidth(left) - getAlignedWidth(right),
 };
 
 export function sortEntries(

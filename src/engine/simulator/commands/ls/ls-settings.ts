@@ -2,7 +2,7 @@ import { compileGlob } from '../../../expansion/glob-pattern';
 import { getOptionValues, hasOption, type Invocation } from '../../../invocation/invocation';
 import type { CommandRun } from '../support/define-command';
 import { TAB_WIDTH } from '../support/display-width';
-import { findLastOption, readCount, readKeyword } from '../support/option-values';
+import { findLastOption, parseCount, readCount, readKeyword } from '../support/option-values';
 import { quoteText } from '../support/quoting';
 import { readSizeFormats, type SizeFormats } from './size-formats';
 import { readTimeFormat } from './time-format';
@@ -33,6 +33,8 @@ export interface LsSettings extends SizeFormats {
   isNameListed: (name: string) => boolean;
   formatModificationTime: (time: number) => string;
 }
+
+const FALLBACK_LINE_WIDTH = 80;
 
 const WHEN_KEYWORDS = [
   ['always', 'yes', 'force'],
@@ -111,6 +113,14 @@ function readQuotingStyle({ invocation, context }: CommandRun): QuotingStyle {
   return style === 'literal' && (isTerminal || hasOption(invocation, '-q')) ? 'printable' : style;
 }
 
+function readLineWidth(run: CommandRun): number {
+  const { stdout, columnCount, environment } = run.context;
+  const defaultWidth = stdout.isTerminal ? columnCount : parseCount(environment.get('COLUMNS') ?? '');
+  return (
+    readCount('--width', (text) => `invalid line width: ${quoteText(text)}`, run) ?? defaultWidth ?? FALLBACK_LINE_WIDTH
+  );
+}
+
 function createNameFilter(invocation: Invocation): (name: string) => boolean {
   const hiddenNamesOption = findLastOption(invocation, ['-a', '-A', '-f']);
   const ignoredMatchers = [
@@ -130,15 +140,13 @@ export function readLsSettings(run: CommandRun): LsSettings {
   const isColorEnabled = context.isColorEnabled && context.stdout.isTerminal && colorWhen !== 'never';
   const sortKeyword = readKeyword({ name: '--sort', keywords: SORT_KEYWORDS }, run);
   const tabWidth = readCount('--tabsize', (text) => `invalid tab size: ${quoteText(text)}`, run) ?? TAB_WIDTH;
-  const lineWidth =
-    readCount('--width', (text) => `invalid line width: ${quoteText(text)}`, run) ?? context.columnCount;
   return {
     ...readSizeFormats(run),
     layout: readLayout(run),
     sortKey: sortKeyword ?? selectByLastOption(SORT_KEYS_BY_OPTION, invocation) ?? 'name',
     indicatorStyle: readIndicatorStyle(run),
     quotingStyle: readQuotingStyle(run),
-    lineWidth: lineWidth || Infinity,
+    lineWidth: readLineWidth(run) || Infinity,
     tabWidth: isColorEnabled ? 0 : tabWidth,
     isColorEnabled,
     isReversed: hasOption(invocation, '--reverse'),

@@ -5,6 +5,7 @@ import { type CommandRun, defineCommand } from '../support/define-command';
 import { isDotName, openDirectory } from '../support/directories';
 import { getAllocatedSize } from '../support/inode-details';
 import { quoteName } from '../support/quoting';
+import { chargeForEntries } from '../support/step-costs';
 import { createCells } from './cells';
 import { type ListEntry, sortEntries } from './list-entry';
 import { type LsSettings, readLsSettings } from './ls-settings';
@@ -35,6 +36,7 @@ function readEntries(
   directory: DirectoryInode,
   { context, diagnostics, settings }: Listing,
 ): ListEntry[] {
+  chargeForEntries(directory.children.size, context);
   const isSearchable = context.filesystem.hasPermission(directory, 'execute');
   return ['.', '..', ...listChildNames(directory)].filter(settings.isNameListed).map((name) => {
     const quotedName = quoteEntryName(name, settings.quotingStyle);

@@ -49,7 +49,9 @@ function fitColumns(cellWidths: readonly number[], { layout, lineWidth }: LsSett
   const maximumCount = Math.min(cellWidths.length, Math.ceil(lineWidth / MINIMUM_COLUMN_WIDTH));
   for (let columnCount = maximumCount; columnCount > 1; columnCount -= 1) {
     const columnWidths = measureColumns(cellWidths, columnCount, layout === 'vertical');
-    if (columnWidths.reduce((sum, width) => sum + width) < lineWidth) {
+    const totalWidth = columnWidths.reduce((sum, width) => sum + width);
+    // GNU ls checks the fit only after a column has grown past its minimum.
+    if (totalWidth < lineWidth || totalWidth === columnCount * MINIMUM_COLUMN_WIDTH) {
       return columnWidths;
     }
   }

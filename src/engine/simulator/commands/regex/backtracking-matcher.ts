@@ -18,7 +18,7 @@ interface Thread {
   tasks: TaskList | undefined;
 }
 
-const TASKS_PER_STEP = 100;
+const TASKS_PER_STEP = 50;
 const WORD_CHARACTER_PATTERN = new RegExp(`[${WORD_CHARACTERS}]`, 'u');
 
 function prependTasks(thread: Thread, tasks: readonly Task[]): Thread {

@@ -1,5 +1,6 @@
-import { type Comparator, compareValues, compareVersions } from '../support/comparators';
+import { type Comparator, compareValues } from '../support/comparators';
 import { SIZE_SUFFIXES } from '../support/option-values';
+import { createVersionKey } from '../support/version-key';
 import { findNameIndex, MONTH_NAMES } from '../time/calendar';
 
 const LEADING_NUMBER_PATTERN = /^[ \t]*(-?\d*(?:\.\d*)?)([kKMGTPE]?)/;
@@ -27,12 +28,13 @@ function hashText(text: string, seed: number): number {
   }, seed);
 }
 
-const VALUE_READERS = new Map<string, (text: string, randomSeed: number) => number>([
+const VALUE_READERS = new Map<string, (text: string, randomSeed: number) => number | string>([
   ['n', parseNumber],
   ['g', parseGeneralNumber],
   ['h', parseHumanSize],
   ['M', (text) => findNameIndex(MONTH_NAMES, text.trimStart())],
   ['R', hashText],
+  ['V', createVersionKey],
 ]);
 
 /** GNU sort applies these modifiers byte by byte, so only ASCII counts. */
@@ -51,10 +53,6 @@ export function createKeyComparator(
   const direction = modifiers.includes('r') ? -1 : 1;
   const texts = keyTexts.map((text) => normalizeText(text, modifiers));
   const readValue = [...VALUE_READERS].find(([modifier]) => modifiers.includes(modifier))?.[1];
-  if (readValue) {
-    const values = texts.map((text) => readValue(text, randomSeed));
-    return (left, right) => direction * compareValues(values[left] ?? 0, values[right] ?? 0);
-  }
-  const compareTexts: Comparator<string> = modifiers.includes('V') ? compareVersions : compareValues;
-  return (left, right) => direction * compareTexts(texts[left] ?? '', texts[right] ?? '');
+  const values = readValue ? texts.map((text) => readValue(text, randomSeed)) : texts;
+  return (left, right) => direction * compareValues(values[left] ?? '', values[right] ?? '');
 }

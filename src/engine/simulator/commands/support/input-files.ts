@@ -8,6 +8,7 @@ export function getInputPaths(operands: readonly string[]): readonly string[] {
   return operands.length > 0 ? operands : [STDIN_OPERAND];
 }
 
+/** Reads the file `path`, or standard input for `-`. */
 export function readInput(path: string, { filesystem, stdin }: CommandContext): FsResult<string> {
   if (path !== STDIN_OPERAND) {
     return filesystem.readFile(path);

@@ -2,10 +2,10 @@ import { getOptionValue, hasOption } from '../../../invocation/invocation';
 import { formatFloat } from '../../builtins/printing/format-number';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { quoteText } from '../support/quoting';
+import { chargeForItems } from '../support/step-costs';
 
 const NUMBER_PATTERN = /^[-+]?(?=\.?\d)\d*(?:\.(\d*))?(?:e([-+]?\d{1,2}))?$/i;
 const DIRECTIVE_PATTERN = /%([-+#0 ']*)(\d{0,4})(?:\.(\d*))?(.?)/g;
-const NUMBERS_PER_STEP = 20;
 const MAXIMUM_DECIMAL_COUNT = 20;
 
 /** Lets the last number count as reached despite binary rounding, as in `seq 1 0.1 1.3`. */
@@ -58,30 +58,35 @@ function applyFormat(format: string, value: number): string {
   );
 }
 
-/** `limitTexts` are the first and last operands, whose leading zeros count towards the width. */
-function padToEqualWidth(numberTexts: string[], limitTexts: string[], decimalCount: number): string[] {
-  const widths = limitTexts.map((text) => {
-    const leadingZeros = /^[-+]?(0*)\d/.exec(text)?.[1] ?? '';
-    return leadingZeros.length + Number(text).toFixed(decimalCount).length;
-  });
-  const width = Math.max(...widths);
-  return numberTexts.map((text) =>
-    text.startsWith('-') ? `-${text.slice(1).padStart(width - 1, '0')}` : text.padStart(width, '0'),
-  );
+/** Leading zeros of the operand `limitText` count towards the width for `--equal-width`. */
+function measureLimit(limitText: string, decimalCount: number): number {
+  const leadingZeros = /^[-+]?(0*)\d/.exec(limitText)?.[1] ?? '';
+  return leadingZeros.length + Number(limitText).toFixed(decimalCount).length;
 }
 
-function listNumbers({ invocation, context }: CommandRun): string[] {
+function padWithZeros(numberText: string, width: number): string {
+  return numberText.startsWith('-')
+    ? `-${numberText.slice(1).padStart(width - 1, '0')}`
+    : numberText.padStart(width, '0');
+}
+
+function writeNumbers(format: string | undefined, { invocation, context }: CommandRun): void {
   const lastText = invocation.operands.at(-1) ?? '';
   const [firstText = '1', stepText = '1'] = invocation.operands.slice(0, -1);
   const first = Number(firstText);
   const step = Number(stepText);
-  const length = Math.max(0, Math.floor((Number(lastText) - first) / step + ROUNDING_TOLERANCE) + 1);
-  context.consumeSteps(Math.floor(length / NUMBERS_PER_STEP));
+  const lastIndex = Math.floor((Number(lastText) - first) / step + ROUNDING_TOLERANCE);
   const decimalCount = Math.max(countDecimals(firstText), countDecimals(stepText));
-  const numberTexts = Array.from({ length }, (_value, index) => (first + index * step).toFixed(decimalCount));
-  return hasOption(invocation, '--equal-width')
-    ? padToEqualWidth(numberTexts, [firstText, lastText], decimalCount)
-    : numberTexts;
+  const width = hasOption(invocation, '--equal-width')
+    ? Math.max(measureLimit(firstText, decimalCount), measureLimit(lastText, decimalCount))
+    : 0;
+  const separator = getOptionValue(invocation, '--separator') ?? '\n';
+  for (let index = 0; index <= lastIndex; index += 1) {
+    chargeForItems(1, context);
+    const value = first + index * step;
+    const text = format === undefined ? padWithZeros(value.toFixed(decimalCount), width) : applyFormat(format, value);
+    context.stdout.write(text + (index === lastIndex ? '\n' : separator));
+  }
 }
 
 function runSeq(run: CommandRun): number {
@@ -95,11 +100,7 @@ function runSeq(run: CommandRun): number {
   if (format !== undefined && formatError) {
     return diagnostics.reportError(`format ${quoteText(format)} ${formatError}`);
   }
-  const separator = getOptionValue(invocation, '--separator') ?? '\n';
-  listNumbers(run).forEach((numberText, index, numberTexts) => {
-    const text = format === undefined ? numberText : applyFormat(format, Number(numberText));
-    context.stdout.write(text + (index === numberTexts.length - 1 ? '\n' : separator));
-  });
+  writeNumbers(format, run);
   return 0;
 }
 

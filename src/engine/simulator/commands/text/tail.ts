@@ -5,7 +5,7 @@ import { STDIN_OPERAND } from '../support/input-files';
 import { findMisplacedDigit, type RangeSelector, readExcerptSize, writeExcerpts } from './excerpt';
 
 const FOLLOW_NOTE =
-  'A real `tail -f` would now wait for new lines until you pressed Ctrl+C. Nothing else can add to a file here, so it has been stopped for you.';
+  'In a real terminal, `tail -f` would now wait for new lines. Nothing else can add to a file here, so it stopped as if you had pressed Ctrl+C.';
 
 const selectTail: RangeSelector = ({ sign, count }, length) => [
   Math.max(0, sign === '+' ? count - 1 : length - count),
@@ -16,8 +16,12 @@ const selectTail: RangeSelector = ({ sign, count }, length) => [
 function rewriteTraditionalCount(args: readonly string[]): readonly string[] {
   const [firstArgument = '', ...otherArguments] = args;
   const [, count, unit, follow = ''] = /^([-+]\d+)([cl]?)(f?)$/.exec(firstArgument) ?? [];
-  const isTraditional = count !== undefined && otherArguments.length <= 1 && !/^-./.test(otherArguments[0] ?? '');
-  return isTraditional ? [`-${follow}${unit === 'c' ? 'c' : 'n'}`, count, ...otherArguments] : args;
+  const [secondArgument = ''] = otherArguments;
+  const hasOnlyOneFile =
+    secondArgument === '--' ? otherArguments.length <= 2 : otherArguments.length <= 1 && !/^-./.test(secondArgument);
+  return count !== undefined && hasOnlyOneFile
+    ? [`-${follow}${unit === 'c' ? 'c' : 'n'}`, count, ...otherArguments]
+    : args;
 }
 
 function runTail(run: CommandRun): number {
@@ -30,8 +34,12 @@ function runTail(run: CommandRun): number {
   if (!size) {
     return diagnostics.exitCode;
   }
-  const readCount = writeExcerpts(size, selectTail, run);
   const hasFollowOption = ['-f', '-F', '--follow'].some((name) => hasOption(invocation, name));
+  // With nothing to print, GNU tail does not open its files.
+  if (size.count === 0 && size.sign !== '+' && !hasFollowOption) {
+    return 0;
+  }
+  const readCount = writeExcerpts(size, selectTail, run);
   if (!hasFollowOption || invocation.operands.every((path) => path === STDIN_OPERAND)) {
     return diagnostics.exitCode;
   }

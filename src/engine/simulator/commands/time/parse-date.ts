@@ -81,7 +81,7 @@ function createNamePattern(names: readonly string[]): string {
   return names.map((name) => `${name}|${name.slice(0, 3)}`.toLowerCase()).join('|');
 }
 
-const MONTH_NAME = `(?<month>${createNamePattern(MONTH_NAMES)})`;
+const MONTH_NAME = `(?<month>${createNamePattern(MONTH_NAMES)}|sept)`;
 const CLOCK_TIME = String.raw`(?<hour>\d\d?):(?<minute>\d\d)(?::(?<second>\d\d(?:\.\d+)?))?`;
 const ZONE_OFFSET = String.raw`(?<zoneSign>[-+])(?<zoneHour>\d\d):?(?<zoneMinute>\d\d)`;
 const UNIT_NAME = `(?<unit>${[...UNIT_OFFSETS.keys()].join('|')})s?`;

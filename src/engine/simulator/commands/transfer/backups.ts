@@ -19,9 +19,14 @@ const BACKUP_OPTION: KeywordOption<BackupMethod> = {
   ],
 };
 
+/** Reports an invalid method or combination through `run.diagnostics`. */
 export function readBackupMethod(run: CommandRun): BackupMethod {
   const isImplied = hasOption(run.invocation, '-b') || hasOption(run.invocation, '--suffix');
-  return readKeyword(BACKUP_OPTION, run) ?? (isImplied ? 'existing' : 'none');
+  const method = readKeyword(BACKUP_OPTION, run) ?? (isImplied ? 'existing' : 'none');
+  if (method !== 'none' && hasOption(run.invocation, '--no-clobber')) {
+    run.diagnostics.reportUsageError('options --backup and --no-clobber are mutually exclusive');
+  }
+  return method;
 }
 
 /** Returns 0 if `path` has no numbered backup. */

@@ -37,7 +37,7 @@ function getPathInDirectory(directoryPath: string, sourcePath: string, shouldKee
   return joinPath(directoryPath, name === '..' ? '.' : name);
 }
 
-/** Pairs each source operand with its target path. Reports invalid operands and returns no transfers for them. */
+/** Pairs each source operand with its target path. Returns none if the operands are invalid or `run` has failed. */
 export function listTransfers(run: CommandRun): Transfer[] {
   const { invocation, context, diagnostics } = run;
   reportOperandError(run);

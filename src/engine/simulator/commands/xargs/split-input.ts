@@ -6,8 +6,8 @@ export interface InputItems {
 }
 
 /** An item, a newline, or a quote that is never closed on its line. */
-const BLANK_SEPARATED_PATTERN = /(?:[^ \t\n'"\\]|\\[^]|'[^'\n]*'|"[^"\n]*")+|[\n'"]/g;
-const LINE_SEPARATED_PATTERN = /(?![ \t])(?:[^\n'"\\]|\\[^]|'[^'\n]*'|"[^"\n]*")+|[\n'"]/g;
+const BLANK_SEPARATED_PATTERN = /(?:[^ \t\n'"\\]+|\\[^]|'[^'\n]*'|"[^"\n]*")+|[\n'"]/g;
+const LINE_SEPARATED_PATTERN = /(?![ \t])(?:[^\n'"\\]+|\\[^]|'[^'\n]*'|"[^"\n]*")+|[\n'"]/g;
 
 function removeQuoting(item: string): string {
   return item.replace(/\\([^])|'([^']*)'|"([^"]*)"/g, '$1$2$3');

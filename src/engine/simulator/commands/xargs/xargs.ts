@@ -6,6 +6,7 @@ import { readInput, STDIN_OPERAND } from '../support/input-files';
 import { splitLines } from '../support/lines';
 import { findLastOption } from '../support/option-values';
 import { quoteNameIfNeeded, quoteText } from '../support/quoting';
+import { chargeForText } from '../support/step-costs';
 import { type InputItems, splitQuotedInput } from './split-input';
 
 const CHILD_ABORT_REQUEST_EXIT_CODE = 255;
@@ -50,10 +51,16 @@ function splitInput(text: string, delimiter: string | undefined, invocation: Inv
     : { lines: splitLines(text, delimiter).map((item) => [item]) };
 }
 
-function buildCommands({ lines, error }: InputItems, batchSize: number, invocation: Invocation): string[][] {
+function buildCommands(
+  { lines, error }: InputItems,
+  batchSize: number,
+  { invocation, context }: CommandRun,
+): string[][] {
   const [commandName = 'echo', ...initialArguments] = invocation.operands;
   const marker = getMarker(invocation);
   if (marker !== undefined) {
+    const markerCount = initialArguments.join('').split(marker).length - 1;
+    chargeForText(markerCount * lines.join('').length, context);
     return lines.flat().map((item) => [commandName, ...initialArguments.map((word) => word.split(marker).join(item))]);
   }
   const units = hasOption(invocation, '-n') ? lines.flat().map((item) => [item]) : lines;
@@ -98,7 +105,7 @@ function runXargs(run: CommandRun): number {
     return diagnostics.reportErrno(`Cannot open input file ${quoteText(inputPath)}`, content.errno);
   }
   const items = splitInput(content.value, delimiter, invocation);
-  const exitCode = runCommands(buildCommands(items, batchSize, invocation), run);
+  const exitCode = runCommands(buildCommands(items, batchSize, run), run);
   return items.error ? diagnostics.reportError(items.error) : exitCode;
 }
 

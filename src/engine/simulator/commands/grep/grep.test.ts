@@ -1,0 +1,74 @@
+import { createTestShell } from '@test/conformance/test-shell';
+
+import { getOutputText } from '../../output-text';
+
+function listHighlightedTexts(line) {
+  const { chunks } = createTestShell({ isColorEnabled: true }).runLine(line);
+  return chunks.filter(({ style }) => style === 'match').map(({ text }) => text);
+}
+
+describe('color', () => {
+  it('styles each part of a result', () => {
+    const { chunks } = createTestShell({ isColorEnabled: true }).runLine('grep -Hn pine fruits.txt');
+
+    expect(chunks.map(({ text, style }) => [text, style])).toEqual([
+      ['fruits.txt', 'path'],
+      [':', 'separator'],
+      ['5', 'line-number'],
+      [':', 'separator'],
+      ['pine', 'match'],
+      ['apple\n', undefined],
+    ]);
+  });
+
+  it('highlights every match in a line', () => {
+    expect(listHighlightedTexts('echo Tea or tea | grep -i tea')).toEqual(['Tea', 'tea']);
+  });
+
+  it('highlights only whole words with -w', () => {
+    expect(listHighlightedTexts('echo teapot tea | grep -w tea')).toEqual(['tea']);
+  });
+
+  it.each(['grep --color=never apple fruits.txt', 'grep apple fruits.txt | cat', 'grep -v apple fruits.txt'])(
+    'highlights nothing in %s',
+    (line) => {
+      expect(listHighlightedTexts(line)).toEqual([]);
+    },
+  );
+});
+
+describe('nested quantifiers', () => {
+  const text = `${'a'.repeat(60)}!`;
+
+  it('completes without a back-reference', () => {
+    const result = createTestShell().runLine(`echo ${text} | grep -E '(a+)+$'`);
+
+    expect(result).toMatchObject({ status: 'completed', exitCode: 1 });
+  });
+
+  it('stops at the step limit with a back-reference', () => {
+    const shell = createTestShell({ limits: { maxStepCount: 200 } });
+
+    const result = shell.runLine(`echo ${text} | grep -E '(a+)+\\1$'`);
+
+    expect(result.status).toBe('stopped');
+  });
+});
+
+it('shows a note for Perl syntax that is not simulated', () => {
+  const result = createTestShell().runLine(String.raw`grep -P 'pine\K.*' fruits.txt`);
+
+  expect(result.chunks).toEqual([{ stream: 'note', text: expect.stringContaining('grep -P') }]);
+});
+
+it('reads an extended expression as egrep', () => {
+  const result = createTestShell().runLine("egrep 'date|Cherry' fruits.txt");
+
+  expect(getOutputText(result)).toBe('Cherry\ndate\n');
+});
+
+it('reads a fixed string as fgrep', () => {
+  const result = createTestShell().runLine("fgrep '[display]' .config/settings.ini");
+
+  expect(getOutputText(result)).toBe('[display]\n');
+});

@@ -1,0 +1,105 @@
+import { RE2JS, RE2JSException } from 're2js';
+
+import type { MatchOptions, Pattern } from './pattern';
+import { formatRe2Source, type RegexNode } from './regex-node';
+
+const TESTED_CHARACTERS_PER_STEP = 256;
+/** Locating a match takes RE2 several times as long as testing for one. */
+const SEARCHED_CHARACTERS_PER_STEP = 64;
+
+function compileLiteral(literal: string): Pattern {
+  const isMatch = (text: string): boolean => text.includes(literal);
+  return {
+    mayMatch: isMatch,
+    isMatch,
+    findMatch: (line, offset) => {
+      const start = line.indexOf(literal, offset);
+      return start === -1 ? undefined : { start, end: start + literal.length };
+    },
+  };
+}
+
+/** Returns the number of characters in every match of `node`, or Infinity if `node` contains a choice. */
+function getFixedLength(node: RegexNode): number {
+  switch (node.kind) {
+    case 'literal':
+      return Array.from(node.text).length;
+    case 'set':
+      return 1;
+    case 'line-start':
+    case 'line-end':
+    case 'word-edge':
+      return 0;
+    case 'sequence':
+      return node.children.reduce((length, child) => length + getFixedLength(child), 0);
+    default:
+      return Infinity;
+  }
+}
+
+/**
+ * Uses a RegExp, which is much faster than RE2 without a JIT compiler and cannot backtrack within a branch of fixed
+ * length. The longest branch is tried first, which yields the match that POSIX requires.
+ */
+function compileFixedLengthBranches(branches: readonly RegexNode[], shouldIgnoreCase: boolean): Pattern {
+  const orderedBranches = [...branches].sort((left, right) => getFixedLength(right) - getFixedLength(left));
+  const source = orderedBranches.map(formatRe2Source).join('|');
+  const flags = shouldIgnoreCase ? 'isu' : 'su';
+  const textRegExp = new RegExp(source, `m${flags}`);
+  const lineRegExp = new RegExp(source, `g${flags}`);
+  const findMatch: Pattern['findMatch'] = (line, offset) => {
+    lineRegExp.lastIndex = offset;
+    const match = lineRegExp.exec(line);
+    return match ? { start: match.index, end: lineRegExp.lastIndex } : undefined;
+  };
+  return { mayMatch: (text) => textRegExp.test(text), isMatch: (line) => findMatch(line, 0) !== undefined, findMatch };
+}
+
+/** Returns undefined if RE2 rejects `source`. */
+function compileRe2(
+  source: string,
+  flags: number,
+  { shouldIgnoreCase, consumeSteps }: MatchOptions,
+): Pattern | undefined {
+  let regex: RE2JS;
+  try {
+    regex = RE2JS.compile(source, flags | (shouldIgnoreCase ? RE2JS.CASE_INSENSITIVE : 0));
+  } catch (error) {
+    if (error instanceof RE2JSException) {
+      return undefined;
+    }
+    throw error;
+  }
+  const isMatch = (text: string): boolean => {
+    consumeSteps(text.length / TESTED_CHARACTERS_PER_STEP);
+    return regex.test(text);
+  };
+  return {
+    mayMatch: flags & RE2JS.MULTILINE ? isMatch : () => true,
+    isMatch,
+    findMatch: (line, offset) => {
+      consumeSteps((line.length - offset) / SEARCHED_CHARACTERS_PER_STEP);
+      const matcher = regex.matcher(line);
+      return matcher.find(offset) ? { start: matcher.start(), end: matcher.end() } : undefined;
+    },
+  };
+}
+
+/**
+ * Each search takes linear time. The result is exact if `isExpressibleInRe2(node)`, and otherwise matches a superset.
+ * Returns undefined if `node` exceeds the size limits of RE2.
+ */
+export function compileLinearPattern(node: RegexNode, options: MatchOptions): Pattern | undefined {
+  if (node.kind === 'literal' && !options.shouldIgnoreCase) {
+    return compileLiteral(node.text);
+  }
+  const branches = node.kind === 'alternation' ? node.children : [node];
+  return branches.every((branch) => getFixedLength(branch) !== Infinity)
+    ? compileFixedLengthBranches(branches, options.shouldIgnoreCase)
+    : compileRe2(formatRe2Source(node), RE2JS.LONGEST_MATCH | RE2JS.MULTILINE | RE2JS.DOTALL, options);
+}
+
+/** Returns undefined if `source` is invalid, or uses a part of Perl's syntax that RE2 lacks. */
+export function compilePerlPattern(source: string, options: MatchOptions): Pattern | undefined {
+  return compileRe2(source, RE2JS.LOOKBEHINDS, options);
+}
