@@ -1,7 +1,13 @@
+import { validateCourse } from './course/validate-course';
+import { validateResources } from './course/validate-resources';
+import { validateTopics } from './course/validate-topics';
 import { validateManual } from './validate-manual';
 
 const VALIDATORS: Record<string, () => string[]> = {
   manual: validateManual,
+  course: validateCourse,
+  topics: validateTopics,
+  resources: validateResources,
 };
 
 const selectedNames = process.argv.slice(2);

@@ -43,16 +43,16 @@ function formatLineCount(content: string): string {
   return formatCount(content.replace(/\n$/, '').split('\n').length, 'line');
 }
 
-function describeCreation(inode: Inode): string {
-  if (inode.kind === 'dir') {
-    return 'new folder';
-  }
-  return getContent(inode) === '' ? 'new empty file' : `new file, ${formatLineCount(getContent(inode))}`;
+function describeDescendants(inode: Inode | undefined): string {
+  const descendantCount = inode ? countDescendants(inode) : 0;
+  return descendantCount === 0 ? '' : `, with ${formatCount(descendantCount, 'thing')} inside`;
 }
 
-function describeRemoval(inode: Inode | undefined): string {
-  const descendantCount = inode ? countDescendants(inode) : 0;
-  return descendantCount === 0 ? 'removed' : `removed, with ${formatCount(descendantCount, 'thing')} inside`;
+function describeCreation(inode: Inode): string {
+  if (inode.kind === 'dir') {
+    return `new folder${describeDescendants(inode)}`;
+  }
+  return getContent(inode) === '' ? 'new empty file' : `new file, ${formatLineCount(getContent(inode))}`;
 }
 
 function describeModification(before: Inode, after: Inode): string {
@@ -71,7 +71,7 @@ function describeModification(before: Inode, after: Inode): string {
 
 function summarizeChange({ before, after }: InodeChange): ChangeSummary {
   if (!after) {
-    return { kind: 'removed', description: describeRemoval(before) };
+    return { kind: 'removed', description: `removed${describeDescendants(before)}` };
   }
   return before
     ? { kind: 'modified', description: describeModification(before, after) }

@@ -5,36 +5,30 @@ import type { Snapshot, SnapshotEntry, SnapshotFile } from '../schema/snapshot';
 
 type SnapshotFileLoader = (snapshotId: string) => SnapshotFile;
 
-function mergeEntries(baseEntries: SnapshotFile['entries'], changes: SnapshotFile['entries']): SnapshotFile['entries'] {
-  const removedPaths = Object.keys(changes).filter((path) => changes[path] === null);
-  const entries = Object.fromEntries(
-    Object.entries(baseEntries).filter(
-      ([path]) => !removedPaths.some((removedPath) => isPathWithin(path, removedPath)),
-    ),
-  );
-  for (const [path, change] of Object.entries(changes)) {
-    if (change) {
-      const { appendedLines = [], lines = entries[path]?.lines ?? [], ...attributes } = change;
-      entries[path] = { ...entries[path], ...attributes, lines: [...lines, ...appendedLines] };
-    }
-  }
-  return entries;
-}
-
-function mergeWithBase(file: SnapshotFile, loadSnapshotFile: SnapshotFileLoader | undefined): SnapshotFile {
+/** Returns the bases of `file`, the most distant first, followed by `file`. */
+function listFileChain(file: SnapshotFile, loadSnapshotFile: SnapshotFileLoader | undefined): SnapshotFile[] {
   if (file.extends === undefined) {
-    return file;
+    return [file];
   }
   if (!loadSnapshotFile) {
     throw new Error(`extends="${file.extends}" requires loadSnapshotFile`);
   }
-  const baseFile = mergeWithBase(loadSnapshotFile(file.extends), loadSnapshotFile);
-  return {
-    ...baseFile,
-    ...file,
-    environment: { ...baseFile.environment, ...file.environment },
-    entries: mergeEntries(baseFile.entries, file.entries),
-  };
+  return [...listFileChain(loadSnapshotFile(file.extends), loadSnapshotFile), file];
+}
+
+function mergeEntries(files: readonly SnapshotFile[]): Map<string, SnapshotEntry> {
+  const entries = new Map<string, SnapshotEntry>();
+  for (const [path, change] of files.flatMap((file) => Object.entries(file.entries))) {
+    if (change) {
+      const baseEntry = entries.get(path);
+      const lines = [...(change.lines ?? baseEntry?.lines ?? []), ...(change.appendedLines ?? [])];
+      entries.set(path, { ...baseEntry, ...change, lines });
+    } else {
+      const removedPaths = [...entries.keys()].filter((entryPath) => isPathWithin(entryPath, path));
+      removedPaths.forEach((removedPath) => entries.delete(removedPath));
+    }
+  }
+  return entries;
 }
 
 function convertEntryToRecord(
@@ -53,23 +47,25 @@ function convertEntryToRecord(
     : { ...attributes, kind: 'file', content: lines.map((line) => `${line}\n`).join('') };
 }
 
-function buildTree(entries: SnapshotFile['entries'], pathPrefix: string, owner: string): FsNode {
-  const records = Object.entries(entries).flatMap(([path, entry]) =>
-    entry && path.startsWith(pathPrefix) ? convertEntryToRecord(path.slice(pathPrefix.length), entry) : [],
-  );
+function buildTree(entries: ReadonlyMap<string, SnapshotEntry>, pathPrefix: string, owner: string): FsNode {
+  const records = [...entries]
+    .filter(([path]) => path.startsWith(pathPrefix))
+    .map(([path, entry]) => convertEntryToRecord(path.slice(pathPrefix.length), entry));
   return convertRecordsToTree(records, owner);
 }
 
 /** `loadSnapshotFile` is needed only if `file` extends another. Cache the result: shells share its inodes. */
 export function resolveSnapshot(file: SnapshotFile, loadSnapshotFile?: SnapshotFileLoader): Snapshot {
-  const { userName, currentTime, environment = {}, entries } = mergeWithBase(file, loadSnapshotFile);
+  const files = listFileChain(file, loadSnapshotFile);
+  const { userName, currentTime } = files.reduce((baseFile, nextFile) => ({ ...baseFile, ...nextFile }));
   if (userName === undefined || currentTime === undefined) {
     throw new Error(`userName=${userName} and currentTime=${currentTime} must be set by a snapshot or its base`);
   }
+  const entries = mergeEntries(files);
   return {
     userName,
     currentTime: Date.parse(currentTime),
-    environment: new Map(Object.entries(environment)),
+    environment: new Map(files.flatMap(({ environment = {} }) => Object.entries(environment))),
     homeTree: buildTree(entries, '~/', userName),
     systemNodes: buildTree(entries, '/', 'root').children ?? [],
   };

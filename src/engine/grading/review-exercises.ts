@@ -14,7 +14,7 @@ type LessonIdSet = Pick<ReadonlySet<string>, 'has'>;
 const FIRST_REVIEW_INDEX = 1;
 
 /** Loads only the lesson that `exerciseId` names. */
-function findExercise(exerciseId: string, course: Course): Exercise | undefined {
+export function findExercise(exerciseId: string, course: Course): Exercise | undefined {
   const lessonId = exerciseId.slice(0, exerciseId.lastIndexOf('-'));
   return course.getLesson(lessonId)?.exercises.find(({ id }) => id === exerciseId);
 }

@@ -1,0 +1,25 @@
+import { MATCH_EXERCISE } from '@test/fixtures/grading-fixtures';
+
+import { shuffleChoices } from './exercise-choices';
+
+const SEEDS = Array.from({ length: 100 }, (_, index) => `round:${index}`);
+
+it('offers every effect and the spare one', () => {
+  expect(shuffleChoices(MATCH_EXERCISE, 'seed').sort()).toEqual(['Lists', 'Moves', 'Prints']);
+});
+
+it('returns the same order for the same seed', () => {
+  expect(shuffleChoices(MATCH_EXERCISE, 'seed')).toEqual(shuffleChoices(MATCH_EXERCISE, 'seed'));
+});
+
+it('never returns content order', () => {
+  const orders = SEEDS.map((seed) => shuffleChoices(MATCH_EXERCISE, seed).join());
+
+  expect(orders).not.toContain('Lists,Moves,Prints');
+});
+
+it('reaches every other order as the seed varies', () => {
+  const orders = SEEDS.map((seed) => shuffleChoices(MATCH_EXERCISE, seed).join());
+
+  expect(new Set(orders).size).toBe(5);
+});
