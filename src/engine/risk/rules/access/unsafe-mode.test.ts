@@ -11,7 +11,7 @@ it.each(['chmod 777 a', 'chmod 0777 a', 'chmod ugo+rwx a', 'chmod u=rwx,go=u a',
   },
 );
 
-it.each(['chmod 666 a', 'chmod o+w a', 'chmod u+s a', 'chmod 2755 a', 'chmod 644 ~/.ssh/id_rsa'])(
+it.each(['chmod 666 a', 'chmod o+w a', 'chmod u+s a', 'chmod 2755 a', 'chmod -R 000 a', 'chmod 644 ~/.ssh/id_rsa'])(
   'reports caution for %j',
   (source) => {
     const risks = runInvocationRule(checkUnsafeMode, source);

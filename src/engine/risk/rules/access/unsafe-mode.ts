@@ -81,12 +81,13 @@ export function checkUnsafeMode(invocation: LocatedInvocation): Risk[] {
   const grantedBits = applyMode(mode, { currentMode: 0, isDirectory: true, umask: TYPICAL_UMASK });
   const operands = invocation.operandBindings.filter(({ spec }) => spec?.kind !== 'mode').map(({ value }) => value);
   const paths = invocation.commandName === 'install' ? operands.slice(-1) : operands;
-  const suffix = hasOption(invocation, '--recursive') ? ' and everything inside' : '';
+  const isRecursive = hasOption(invocation, '--recursive');
+  const suffix = isRecursive ? ' and everything inside' : '';
   const target = describeSuppliedOperands(invocation) ?? (formatCodeList(paths) || 'the file') + suffix;
   return [
     describeOthersAccess(grantedBits, target, paths),
     describeSetId(grantedBits, target),
-    describeLockout(mode, target),
+    isRecursive ? describeLockout(mode, target) : undefined,
   ]
     .filter((warning) => warning !== undefined)
     .map((warning) => ({ ...warning, span: getArgumentSpan(invocation, modeValue.startIndex) }));
