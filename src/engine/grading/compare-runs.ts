@@ -39,11 +39,18 @@ function hasDifferentSource(actual: LineRun, expected: LineRun): boolean {
   return hasProducedText(expected) && emitsLiteralText(actual.line) && !emitsLiteralText(expected.line);
 }
 
-/** Returns true if `actual` is another spelling of `expected`. Both must have started from the same state. */
-export function isEquivalentRun(actual: LineRun, expected: LineRun): boolean {
-  return (
-    hasDistinctiveOutcome(expected) &&
-    getOutcomeKey(actual) === getOutcomeKey(expected) &&
-    !hasDifferentSource(actual, expected)
-  );
+/** Returns true if `actual` is another spelling of one of `expectedLines`. `runLine` must start from the same state. */
+export function isEquivalentToAny(
+  actual: LineRun,
+  expectedLines: readonly string[],
+  runLine: (line: string) => LineRun,
+): boolean {
+  if (!hasDistinctiveOutcome(actual)) {
+    return false;
+  }
+  const outcomeKey = getOutcomeKey(actual);
+  return expectedLines.some((line) => {
+    const expected = runLine(line);
+    return getOutcomeKey(expected) === outcomeKey && !hasDifferentSource(actual, expected);
+  });
 }

@@ -1,6 +1,6 @@
 import type { Exercise, LineExercise, MatchExercise, RepairExercise } from '../schema/exercise';
 import { getLineKey } from './compare-lines';
-import { isEquivalentRun } from './compare-runs';
+import { isEquivalentToAny } from './compare-runs';
 import { getRepairedLine, listAcceptedLines } from './exercise-lines';
 import { type GradingContext, runExerciseLine } from './exercise-setup';
 import type { LineRun } from './line-run';
@@ -41,11 +41,10 @@ const UNEXPECTED_LINE_FEEDBACK = 'That line would not do what was asked. Compare
 
 function gradeLine(exercise: LineExercise | RepairExercise, line: string, context: GradingContext): Grade {
   const acceptedLines = listAcceptedLines(exercise);
-  const run = exercise.isReadOnly ? undefined : runExerciseLine(exercise, line, context);
-  const isCorrect =
-    acceptedLines.map(getLineKey).includes(getLineKey(line)) ||
-    (run !== undefined &&
-      acceptedLines.some((acceptedLine) => isEquivalentRun(run, runExerciseLine(exercise, acceptedLine, context))));
+  const runLine = (source: string): LineRun => runExerciseLine(exercise, source, context);
+  const run = exercise.isReadOnly ? undefined : runLine(line);
+  const hasAcceptedWords = acceptedLines.map(getLineKey).includes(getLineKey(line));
+  const isCorrect = hasAcceptedWords || (run !== undefined && isEquivalentToAny(run, acceptedLines, runLine));
   const defaultFeedback = run ? UNEXPECTED_RUN_FEEDBACK : UNEXPECTED_LINE_FEEDBACK;
   const feedback = isCorrect ? exercise.correctFeedback : defaultFeedback;
   return { isCorrect, feedback, run, modelLine: acceptedLines[0] };
