@@ -41,7 +41,12 @@ export function substituteArithmeticSource(source: string, context: ExpansionCon
   return command.words.map(({ parts }) => joinSegments(expandParts(parts, true, context))).join(' ');
 }
 
-function expandPart(part: WordPart, isQuoted: boolean, context: ExpansionContext): Segment | Segment[] {
+function expandPart(
+  part: WordPart,
+  siblingParts: readonly WordPart[],
+  isQuoted: boolean,
+  context: ExpansionContext,
+): Segment | Segment[] {
   const literalKind = isQuoted ? 'quoted' : 'literal';
   const substitutedKind = isQuoted ? 'quoted' : 'substituted';
   const expandEnclosed = (opening: string, parts: WordPart[], closing: string): Segment[] => [
@@ -70,11 +75,16 @@ function expandPart(part: WordPart, isQuoted: boolean, context: ExpansionContext
     case 'parameter':
       return expandParameter({
         part,
+        siblingParts,
         isQuoted,
         context,
         expandParts: (parts, arePartsQuoted) => expandParts(parts, arePartsQuoted, context),
       });
     case 'command-substitution':
+      // The parser accepts `${ command; }`, which bash 5.2 does not have.
+      if (part.text.startsWith('${')) {
+        return context.abortCommand(`${part.text}: bad substitution`);
+      }
       return { kind: substitutedKind, text: trimTrailingNewlines(context.captureOutput(part.script)) };
     case 'process-substitution':
       return part.operator === '<'
@@ -93,7 +103,7 @@ export function expandParts(parts: readonly WordPart[], isQuoted: boolean, conte
   if (parts.length === 0) {
     return isQuoted ? [{ kind: 'quoted', text: '' }] : [];
   }
-  const segments = parts.flatMap((part) => expandPart(part, isQuoted, context));
+  const segments = parts.flatMap((part) => expandPart(part, parts, isQuoted, context));
   const totalLength = segments.reduce((length, { text }) => length + text.length, 0);
   context.checkExpansionSize(1, totalLength);
   context.consumeSteps(segments.length * STEPS_PER_SEGMENT + totalLength * STEPS_PER_CHARACTER);

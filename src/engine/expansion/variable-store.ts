@@ -43,6 +43,10 @@ export class VariableStore {
     return [...this.variables.keys()].sort();
   }
 
+  listLocalNames(): string[] {
+    return [...(this.scopes.at(-1)?.keys() ?? [])].sort();
+  }
+
   getValue(name: string, key = FIRST_KEY): string | undefined {
     const value = this.variables.get(name)?.value;
     if (typeof value === 'object') {
@@ -97,6 +101,11 @@ export class VariableStore {
   setElement(name: string, key: string | undefined, value: string): void {
     const isScalar = key === undefined && typeof this.variables.get(name)?.value !== 'object';
     this.setValue(name, isScalar ? value : new Map(this.getElements(name)).set(key ?? FIRST_KEY, value));
+  }
+
+  /** Creates `name` without a value, unless it exists. */
+  declareVariable(name: string): void {
+    this.variables.set(name, this.variables.get(name) ?? UNSET_VARIABLE);
   }
 
   removeVariable(name: string): void {

@@ -14,6 +14,8 @@ import type { Volume } from './volume';
 
 interface WriteOptions {
   shouldAppend?: boolean;
+  /** True for a write through an open descriptor, whose permission was checked when it was opened. */
+  isAlreadyOpen?: boolean;
   /** The mode of a new file, before the umask is applied. */
   mode?: number;
 }
@@ -47,7 +49,8 @@ function checkReplacement(source: Inode, target: Inode | undefined): Errno | und
 export class Filesystem {
   umask = DEFAULT_UMASK;
   private readonly volume: Volume;
-  private workingSegments: string[];
+  private workingSegments: readonly string[];
+  private parentView: Filesystem | undefined;
 
   constructor(volume: Volume, workingDirectory: string) {
     this.volume = volume;
@@ -58,6 +61,7 @@ export class Filesystem {
   forkView(): Filesystem {
     const view = new Filesystem(this.volume, this.getWorkingDirectory());
     view.umask = this.umask;
+    view.parentView = this;
     return view;
   }
 
@@ -128,7 +132,8 @@ export class Filesystem {
   }
 
   /** open(2) with O_CREAT, then write(2). */
-  writeFile(path: string, content: string, { shouldAppend, mode = FILE_CREATION_MODE }: WriteOptions = {}): FsResult {
+  writeFile(path: string, content: string, options: WriteOptions = {}): FsResult {
+    const { shouldAppend, isAlreadyOpen, mode = FILE_CREATION_MODE } = options;
     const location = this.locateEntry(path);
     if (!location.ok) {
       return location;
@@ -137,7 +142,7 @@ export class Filesystem {
     if (inode?.kind === 'dir' || path.endsWith('/')) {
       return createFailure('EISDIR');
     }
-    if (inode && !this.hasPermission(inode, 'write')) {
+    if (inode && !isAlreadyOpen && !this.hasPermission(inode, 'write')) {
       return createFailure('EACCES');
     }
     if (inode?.kind === 'device' || (inode && shouldAppend && content === '')) {
@@ -290,14 +295,21 @@ export class Filesystem {
     if (errno || (needsOwnWritePermission && !this.hasPermission(source.inode, 'write'))) {
       return createFailure(errno ?? 'EACCES');
     }
-    if (isPathWithin(this.getWorkingDirectory(), sourcePath)) {
-      this.workingSegments = [...target.segments, ...this.workingSegments.slice(source.segments.length)];
-    }
+    this.followRename(sourcePath, targetPath);
     if (target.inode) {
       this.removeEntry(target);
     }
     this.storeInode(source.segments, undefined);
     return this.storeInode(target.segments, source.inode);
+  }
+
+  /** A process stays in its working directory when that is renamed, also by a child process. */
+  private followRename(sourcePath: string, targetPath: string): void {
+    const workingDirectory = this.getWorkingDirectory();
+    if (isPathWithin(workingDirectory, sourcePath)) {
+      this.workingSegments = splitPath(targetPath + workingDirectory.slice(sourcePath.length));
+    }
+    this.parentView?.followRename(sourcePath, targetPath);
   }
 
   private storeInode(segments: readonly string[], inode: Inode | undefined): FsResult {

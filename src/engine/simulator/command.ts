@@ -43,8 +43,10 @@ export interface CommandDefinition {
   readonly simulatedOptions: readonly string[];
   /** The exit code for an invalid option or a missing option value. Defaults to 1. */
   readonly usageExitCode?: number;
-  /** Printed between an option error and the "Try --help" line, as `grep` does. */
-  readonly usageLine?: string;
+  /** Returns a line to print between an option error and the "Try --help" line. */
+  readonly getOptionErrorHint?: (invocation: Invocation, context: CommandContext) => string | undefined;
+  /** Rewrites a traditional syntax, such as `tail +3`, before the options are parsed. */
+  readonly normalizeArguments?: (args: readonly string[]) => readonly string[];
   /** True if `run` checks its own options, because the real command does not use getopt (`find`). */
   readonly hasCustomOptionErrors?: boolean;
   /** Returns the exit code. */

@@ -17,16 +17,19 @@ import { createProgramDirectory, createRootDirectory } from './system-tree';
 const DEFAULT_COLUMN_COUNT = 80;
 const PROGRAM_DIRECTORY = createProgramDirectory(PROGRAM_NAMES);
 
+function getHomeDirectory(userName: string): string {
+  return `/home/${userName}`;
+}
+
 export function createDefaultEnvironment({
-  homeDirectory,
-  volume: { userName },
+  userName,
   isColorEnabled,
-}: Terminal): Map<string, string> {
+}: Pick<ShellOptions, 'userName' | 'isColorEnabled'>): Map<string, string> {
   return new Map([
     ['SHELL', '/bin/bash'],
     ['LOGNAME', userName],
     ['TZ', 'UTC'],
-    ['HOME', homeDirectory],
+    ['HOME', getHomeDirectory(userName)],
     ['TERM', isColorEnabled ? 'xterm-256color' : 'dumb'],
     ['USER', userName],
     ['LC_ALL', 'C.UTF-8'],
@@ -42,7 +45,7 @@ function createTerminal(options: ShellOptions): Terminal {
     manual,
     limits,
     history,
-    homeDirectory: `/home/${userName}`,
+    homeDirectory: getHomeDirectory(userName),
     columnCount: options.columnCount ?? DEFAULT_COLUMN_COUNT,
     isColorEnabled: options.isColorEnabled ?? false,
     line: new LineState(limits),
@@ -71,7 +74,7 @@ export function createInteractiveProcess(options: ShellOptions): ShellProcess {
   const filesystem = new Filesystem(volume, isDirectory(workingDirectory, terminal) ? workingDirectory : homeDirectory);
   const shell = createProcess(
     { terminal, filesystem, interpreter: INTERPRETER, descriptors: createTerminalDescriptors(terminal) },
-    new Map([...createDefaultEnvironment(terminal), ...(options.environment ?? [])]),
+    new Map([...createDefaultEnvironment(options), ...(options.environment ?? [])]),
   );
   shell.isInteractive = true;
   initializeShellVariables(shell);

@@ -18,10 +18,12 @@ function convertToPlainText(prose: string): string {
 }
 
 function wrapParagraph(text: string, indent: number, columnCount: number): string {
+  const width = Math.max(1, Math.floor(columnCount) - indent);
   const lines: string[] = [];
-  for (const word of text.split(' ')) {
+  // A word that is wider than a line is cut into pieces that fit.
+  for (const word of text.match(new RegExp(`\\S{1,${width}}`, 'g')) ?? []) {
     const lastLine = lines.at(-1);
-    if (lastLine !== undefined && indent + lastLine.length + 1 + word.length <= columnCount) {
+    if (lastLine !== undefined && lastLine.length + 1 + word.length <= width) {
       lines[lines.length - 1] = `${lastLine} ${word}`;
     } else {
       lines.push(word);

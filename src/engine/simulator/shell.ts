@@ -54,8 +54,8 @@ function runLine(text: string, shell: ShellProcess): LineResult {
   };
 }
 
-function listUserVariables({ variables, terminal }: ShellProcess): [name: string, value: string][] {
-  const defaults = new Map([...createDefaultEnvironment(terminal), ...INTERNAL_VARIABLES]);
+function listUserVariables({ variables }: ShellProcess, options: ShellOptions): [name: string, value: string][] {
+  const defaults = new Map([...createDefaultEnvironment(options), ...INTERNAL_VARIABLES]);
   return variables.listNames().flatMap((name): [string, string][] => {
     const value = variables.getValue(name);
     return value === undefined || value === defaults.get(name) || MAINTAINED_VARIABLES.includes(name)
@@ -95,9 +95,9 @@ export function createShell(options: ShellOptions): Shell {
     getWorkingDirectory: () => filesystem.getWorkingDirectory(),
     getPromptPath: () => abbreviateHomePath(shell.logicalDirectory, homeDirectory),
     getVariable: (name) => variables.getValue(name),
-    getVariables: () => new Map(listUserVariables(shell)),
+    getVariables: () => new Map(listUserVariables(shell, options)),
     getEnvironment: () =>
-      new Map(listUserVariables(shell).filter(([name]) => variables.hasAttribute(name, 'exported'))),
+      new Map(listUserVariables(shell, options).filter(([name]) => variables.hasAttribute(name, 'exported'))),
     getHistory: () => terminal.history,
     getHomeTree() {
       const home = getHomeInode(terminal);

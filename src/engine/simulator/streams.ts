@@ -14,6 +14,8 @@ export interface InputStream {
   readAll(): string;
   /** Consumes the next line, including its newline if it has one. Returns undefined at the end of the input. */
   readLine(): string | undefined;
+  /** Consumes one UTF-16 code unit. Returns undefined at the end of the input. */
+  readCharacter(): string | undefined;
 }
 
 /** The shell reports a failed write after the command ends, so a command needs no special case for it. */
@@ -25,15 +27,10 @@ export interface OutputStream {
   write(text: string, style?: TextStyle): void;
 }
 
-export interface TextInputStream extends InputStream {
-  /** Consumes one UTF-16 code unit. Returns undefined at the end of the input. */
-  readCharacter(): string | undefined;
-}
-
 export function createTextInput(
   text: string,
   source: Pick<InputStream, 'kind' | 'path' | 'errno'> = { kind: 'pipe' },
-): TextInputStream {
+): InputStream {
   let offset = 0;
   function readUntil(end: number): string | undefined {
     const consumedText = text.slice(offset, end);

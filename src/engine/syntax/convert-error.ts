@@ -61,6 +61,11 @@ function findUnexpectedTokenOffset({ message, pos }: Unbash.ParseError, text: st
     const lineStart = text.lastIndexOf('\n', pos - 1) + 1;
     return pos - (text.slice(lineStart, pos).match(TOKEN_PATTERN)?.at(-1)?.length ?? 0);
   }
+  // unbash reads `for (` as the start of `for ((`.
+  const singleParenthesis = message.endsWith('in for header') ? /\bfor\s*\((?!\()/.exec(text) : null;
+  if (singleParenthesis) {
+    return singleParenthesis.index + 'for'.length;
+  }
   return message.startsWith('expected command in') ? pos + 1 : pos;
 }
 

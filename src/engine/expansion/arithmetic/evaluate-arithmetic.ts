@@ -184,9 +184,12 @@ class Evaluator {
   }
 
   private loadValue({ name, key }: VariableReference): bigint {
-    return this.evaluateText(
-      this.context.variables.getValue(name, key) ?? this.context.getSpecialParameter(name) ?? '',
-    );
+    const { context } = this;
+    const text = context.variables.getValue(name, key) ?? context.getSpecialParameter(name);
+    if (text === undefined && context.options.has('nounset') && !this.isSkipping) {
+      context.abortCommand(`${name}: unbound variable`, { isFatal: true });
+    }
+    return this.evaluateText(text ?? '');
   }
 
   private storeValue({ name, key }: VariableReference, value: bigint): bigint {

@@ -1,4 +1,4 @@
-import type { ParameterPart } from '../../syntax/nodes';
+import type { ParameterPart, WordPart } from '../../syntax/nodes';
 import { evaluateArithmeticOrAbort } from '../arithmetic/evaluate-arithmetic';
 import type { ExpansionContext } from '../expansion-context';
 import { wrapInSingleQuotes } from '../quote-word';
@@ -11,6 +11,8 @@ import { changeCase, removeAffix, replaceMatches } from './pattern-operations';
 
 interface ParameterExpansion {
   part: ParameterPart;
+  /** The parts around and including `part`, which an error message quotes. */
+  siblingParts: readonly WordPart[];
   isQuoted: boolean;
   context: ExpansionContext;
   expandParts: PartExpander;
@@ -25,8 +27,12 @@ const TRANSFORMS = new Map<string, (value: string) => string>([
   ['u', (value) => changeCase(value, '^')],
 ]);
 
-function abortBadSubstitution({ part, context }: ParameterExpansion): never {
-  return context.abortCommand(`${part.text}: bad substitution`);
+function isMalformed({ name, prefix, operation, text }: ParameterPart): boolean {
+  return !PARAMETER_NAME_PATTERN.test(name) || (prefix === '#' && operation !== undefined) || text === `\${${name}:}`;
+}
+
+function abortBadSubstitution({ siblingParts, context }: ParameterExpansion): never {
+  return context.abortCommand(`${siblingParts.map(({ text }) => text).join('')}: bad substitution`);
 }
 
 function createSegments(
@@ -38,8 +44,8 @@ function createSegments(
     return [{ kind, text: values[0] ?? '' }];
   }
   const separator: Segment =
-    listOperator === '*' && isQuoted
-      ? { kind, text: getFieldSeparators(context.variables).charAt(0) }
+    listOperator === '*'
+      ? { kind: isQuoted ? kind : 'boundary', text: getFieldSeparators(context.variables).charAt(0) }
       : { kind: 'boundary', text: ' ' };
   return values.flatMap((text): Segment[] => [separator, { kind, text }]).slice(1);
 }
@@ -112,7 +118,7 @@ function applyOperation(operator: string, parameter: ParameterValue, expansion: 
 
 export function expandParameter(expansion: ParameterExpansion): Segment[] {
   const { part, context, expandParts } = expansion;
-  if (!PARAMETER_NAME_PATTERN.test(part.name)) {
+  if (isMalformed(part)) {
     abortBadSubstitution(expansion);
   }
   const parameter = lookUpParameter(part, context, expandParts);

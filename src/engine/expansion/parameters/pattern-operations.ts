@@ -61,7 +61,7 @@ export function removeAffix(value: string, operator: string, pattern: Segment[],
 }
 
 function findReplacedRanges(search: PatternSearch, operator: string): [start: number, end: number][] {
-  if (operator === '/#' || operator === '/%') {
+  if (operator === '/#' || operator === '/%' || search.length === 0) {
     const start = operator === '/#' ? 0 : search.findSuffixStart(true);
     const end = operator === '/#' ? search.findEnd(0, true) : search.length;
     return start === undefined || end === undefined ? [] : [[start, end]];

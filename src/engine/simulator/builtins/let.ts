@@ -2,7 +2,8 @@ import { evaluateArithmetic } from '../../expansion/arithmetic/evaluate-arithmet
 import { substituteArithmeticSource } from '../../expansion/expand-parts';
 import type { ShellProcess } from '../process/shell-process';
 
-function evaluateOrReport(commandName: string, source: string, shell: ShellProcess): bigint | undefined {
+/** Returns undefined after reporting an error in the name of `commandName`. */
+export function evaluateOrReport(commandName: string, source: string, shell: ShellProcess): bigint | undefined {
   const result = evaluateArithmetic(source, shell);
   if (result.ok) {
     return result.value;

@@ -5,6 +5,7 @@ import { DEFAULT_PATH, findExecutables } from '../path-lookup';
 import type { ShellProcess } from '../process/shell-process';
 import { getPathVariable } from '../programs/command-hash';
 import { type FailedCommand, findInode, type HintRule } from './failed-command';
+import { explainMissingPath } from './path-hints';
 
 const MAX_COMMAND_NAME_LENGTH = 12;
 const PROMPT_PATTERN = /^(?:[$%]|\w+@[^@]*\$)$/;
@@ -31,11 +32,14 @@ function explainMalformedAssignment({ command, name, args }: FailedCommand): str
   if (dollarName !== undefined) {
     return `Leave out the \`$\` when you set a variable: ${formatCode(`${dollarName}=value`)}. The \`$\` is for reading it.`;
   }
-  if (isIdentifier(name) && args[0]?.startsWith('=')) {
-    return `To set a variable, put no spaces around the \`=\`: ${formatCode(`${name}=value`)}.`;
-  }
+  return isIdentifier(name) && args[0]?.startsWith('=')
+    ? `To set a variable, put no spaces around the \`=\`: ${formatCode(`${name}=value`)}.`
+    : undefined;
+}
+
+function explainSplitValue({ command, name }: FailedCommand): string | undefined {
   const assignment = command.assignments.at(-1);
-  if (!assignment || Array.isArray(assignment.value)) {
+  if (!assignment || Array.isArray(assignment.value) || name.includes('/')) {
     return undefined;
   }
   return assignment.value.text === ''
@@ -109,6 +113,10 @@ function explainSwappedLetters({ name, shell }: FailedCommand): string | undefin
   return commandName && `Two letters are the wrong way round. The command is ${formatCode(commandName)}.`;
 }
 
+function explainMistypedPath({ name, shell }: FailedCommand): string | undefined {
+  return name.includes('/') && !findInode(name, shell) ? explainMissingPath(name, shell) : undefined;
+}
+
 function explainHistoryExpansion({ name }: FailedCommand): string | undefined {
   return /^![!\w]/.test(name)
     ? 'In a real terminal, `!` brings back an earlier command. Here, use the up arrow instead.'
@@ -125,5 +133,7 @@ export const COMMAND_NAME_RULES: readonly HintRule[] = [
   explainMissingSpace,
   explainWindowsCommand,
   explainSwappedLetters,
+  explainMistypedPath,
+  explainSplitValue,
   explainHistoryExpansion,
 ];

@@ -8,13 +8,13 @@ import { runPipeline } from './run-pipeline';
 import { runUntilExit } from './run-source';
 
 function runAndOrList({ pipelines, operators }: Statement, shell: ShellProcess): number {
-  pipelines.forEach((pipeline, index) => {
+  for (const [index, pipeline] of pipelines.entries()) {
     const shouldRun = index === 0 || (operators[index - 1]?.text === '&&') === (shell.lastExitCode === 0);
     if (shouldRun) {
       const isTested = shell.isTestingExitCode || index < operators.length;
       shell.lastExitCode = shell.runWith('isTestingExitCode', isTested, () => runPipeline(pipeline, shell));
     }
-  });
+  }
   return shell.lastExitCode;
 }
 

@@ -51,7 +51,10 @@ export function runCompoundCommand(command: Exclude<Command, SimpleCommand>, she
       shell.functions.set(command.name.text, { definition: command, source: shell.source, isExported: false });
       return 0;
     case 'conditional':
-      return runConditional(command.expression, shell);
+      // Dash has no `[[`, so it looks for a command of that name.
+      return shell.dialect === 'dash'
+        ? shell.interpreter.runCommand(['[['], shell)
+        : runConditional(command.expression, shell);
     case 'arithmetic':
       return runArithmeticCommand(command.expressionText, shell) ? 0 : 1;
     case 'select':

@@ -1,10 +1,10 @@
 import { RE2JS, RE2JSException } from 're2js';
 
-import { evaluateArithmeticOrAbort } from '../../expansion/arithmetic/evaluate-arithmetic';
 import { expandParts } from '../../expansion/expand-parts';
 import { expandWordToText, matchPatternWord } from '../../expansion/expand-word';
 import { joinPatternSegments } from '../../expansion/segment';
 import type { ConditionalExpression, Word } from '../../syntax/nodes';
+import { evaluateOrReport } from '../builtins/let';
 import { BINARY_TESTS, INTEGER_TESTS, UNARY_TESTS } from '../builtins/test-operators';
 import { USAGE_EXIT_CODE } from '../process/exit-codes';
 import type { ShellProcess } from '../process/shell-process';
@@ -45,9 +45,12 @@ function evaluateComparison(left: string, operator: string, rightWord: Word, she
   }
   const right = expandWordToText(rightWord, shell);
   const compareIntegers = INTEGER_TESTS.get(operator);
-  return compareIntegers
-    ? compareIntegers(evaluateArithmeticOrAbort(left, shell), evaluateArithmeticOrAbort(right, shell))
-    : (BINARY_TESTS.get(operator)?.(left, right, shell) ?? false);
+  if (!compareIntegers) {
+    return BINARY_TESTS.get(operator)?.(left, right, shell) ?? false;
+  }
+  const leftValue = evaluateOrReport('[[', left, shell);
+  const rightValue = leftValue === undefined ? undefined : evaluateOrReport('[[', right, shell);
+  return leftValue !== undefined && rightValue !== undefined && compareIntegers(leftValue, rightValue);
 }
 
 /** Runs `[[ expression ]]` and returns its exit code. */

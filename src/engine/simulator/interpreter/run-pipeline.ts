@@ -4,7 +4,7 @@ import { LimitStop, ShellExit } from '../process/control-flow';
 import { BROKEN_PIPE_EXIT_CODE } from '../process/exit-codes';
 import { createOutputBuffer, createTruncatedInput, STDERR, STDIN, STDOUT } from '../process/open-files';
 import type { ShellProcess } from '../process/shell-process';
-import { createTextInput, type TextInputStream } from '../streams';
+import { createTextInput, type InputStream } from '../streams';
 import { runWithRedirections } from './redirections';
 import { runCompoundCommand } from './run-compound-command';
 import { runSimpleCommand } from './run-simple-command';
@@ -33,7 +33,7 @@ function runWriter(
   command: Command,
   shouldPipeStderr: boolean,
   subshell: ShellProcess,
-): { exitCode: number; pipe: TextInputStream } {
+): { exitCode: number; pipe: InputStream } {
   const output = createOutputBuffer(subshell.terminal);
   const descriptors = new Map(subshell.descriptors).set(STDOUT, { output });
   subshell.descriptors = shouldPipeStderr ? descriptors.set(STDERR, { output }) : descriptors;

@@ -48,6 +48,10 @@ function runWithAssignments(assignments: readonly Assignment[], shell: ShellProc
   const { variables } = shell;
   return variables.runInScope(() => {
     for (const assignment of assignments) {
+      if (variables.hasAttribute(assignment.name, 'readonly')) {
+        shell.reportError(`${assignment.name}: readonly variable`);
+        continue;
+      }
       variables.preserveVariable(assignment.name);
       performTracedAssignment(assignment, shell);
       variables.setAttribute(assignment.name, 'exported');

@@ -1,7 +1,7 @@
 import { createFailure, createSuccess, type Errno, type FsResult, SUCCESS } from '../../filesystem/errno';
 import type { Filesystem } from '../../filesystem/filesystem';
 import { formatKeyboardNote, NOTES } from '../notes';
-import { createTextInput, type OutputStream, type TextInputStream } from '../streams';
+import { createTextInput, type OutputStream, type InputStream } from '../streams';
 import { LimitStop, LineStop } from './control-flow';
 import { INTERRUPTED_EXIT_CODE } from './exit-codes';
 import type { Terminal } from './terminal';
@@ -13,7 +13,7 @@ export interface FallibleOutputStream extends OutputStream {
 
 /** What a file descriptor refers to. */
 export interface OpenFile {
-  input?: TextInputStream;
+  input?: InputStream;
   output?: FallibleOutputStream;
 }
 
@@ -26,7 +26,7 @@ export const STDERR = 2;
 const STEPS_PER_FILE_WRITE = 0.2;
 const STEPS_PER_WRITTEN_CHARACTER = 0.002;
 
-function createFailingInput(kind: TextInputStream['kind'], createStop: () => LineStop): TextInputStream {
+function createFailingInput(kind: InputStream['kind'], createStop: () => LineStop): InputStream {
   function stopLine(): never {
     throw createStop();
   }
@@ -66,13 +66,32 @@ export function createOutputBuffer({ line, limits }: Terminal): OutputStream & {
 }
 
 /** The read end of a pipe whose writer reached a limit. A reader that needs more than `text` raises `stop`. */
-export function createTruncatedInput(text: string, stop: LimitStop): TextInputStream {
+export function createTruncatedInput(text: string, stop: LimitStop): InputStream {
   const available = createTextInput(text);
   const missing = createFailingInput('pipe', () => stop);
   return {
     ...missing,
     readLine: () => available.readLine() ?? missing.readLine(),
     readCharacter: () => available.readCharacter() ?? missing.readCharacter(),
+  };
+}
+
+/** Takes the content at the first read, because a later redirection may empty the file, as in `sort < a > a`. */
+function createFileInput(path: string, openedContent: string, filesystem: Filesystem): InputStream {
+  let input: InputStream | undefined;
+  function getInput(): InputStream {
+    if (!input) {
+      const inode = filesystem.getInode(path);
+      input = createTextInput(inode.ok && inode.value.kind === 'file' ? inode.value.content : openedContent);
+    }
+    return input;
+  }
+  return {
+    kind: 'file',
+    path,
+    readAll: () => getInput().readAll(),
+    readLine: () => getInput().readLine(),
+    readCharacter: () => getInput().readCharacter(),
   };
 }
 
@@ -83,7 +102,9 @@ export function openInputFile(path: string, filesystem: Filesystem): FsResult<Op
     return errno === 'EISDIR' ? createSuccess({ input: createTextInput('', { kind: 'device', errno }) }) : content;
   }
   const absolutePath = getRegularFilePath(path, filesystem);
-  const input = createTextInput(content.value, { kind: absolutePath ? 'file' : 'device', path: absolutePath });
+  const input = absolutePath
+    ? createFileInput(absolutePath, content.value, filesystem)
+    : createTextInput('', { kind: 'device' });
   return createSuccess({ input });
 }
 
@@ -101,9 +122,9 @@ function writeAtOffset(path: string, offset: number, text: string, filesystem: F
     return SUCCESS;
   }
   const { content } = inode.value;
-  return offset >= content.length
-    ? filesystem.writeFile(path, text, { shouldAppend: true })
-    : filesystem.writeFile(path, content.slice(0, offset) + text + content.slice(offset + text.length));
+  const shouldAppend = offset >= content.length;
+  const writtenText = shouldAppend ? text : content.slice(0, offset) + text + content.slice(offset + text.length);
+  return filesystem.writeFile(path, writtenText, { shouldAppend, isAlreadyOpen: true });
 }
 
 export function openOutputFile(

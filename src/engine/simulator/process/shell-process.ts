@@ -3,7 +3,7 @@ import type { Variable, VariableStore } from '../../expansion/variable-store';
 import type { Filesystem } from '../../filesystem/filesystem';
 import type { FunctionDefinition, Script, Word } from '../../syntax/nodes';
 import { formatNotSimulatedNote, NOTES } from '../notes';
-import { createTextInput, type TextInputStream } from '../streams';
+import { createTextInput, type InputStream } from '../streams';
 import { addPipeFile } from '../system-tree';
 import { CommandAbort, LineStop } from './control-flow';
 import { INTERRUPTED_EXIT_CODE, NOT_FOUND_EXIT_CODE } from './exit-codes';
@@ -99,7 +99,7 @@ export class ShellProcess implements ExpansionContext, ProcessResources {
     this.logicalDirectory = filesystem.getWorkingDirectory();
   }
 
-  get stdin(): TextInputStream {
+  get stdin(): InputStream {
     return this.descriptors.get(STDIN)?.input ?? createTextInput('', { kind: 'device', errno: 'EBADF' });
   }
 

@@ -11,6 +11,7 @@ interface ParameterSource {
 }
 
 const PROCESS_ID = '4021';
+const TERMINAL_ROW_COUNT = '24';
 const RANDOM_MULTIPLIER = 16807;
 const RANDOM_MODULUS = 2 ** 31 - 1;
 const RANDOM_RANGE = 32768;
@@ -39,6 +40,8 @@ export function computeSpecialParameter(name: string, shell: ParameterSource): s
       return String(shell.getLineNumber());
     case 'COLUMNS':
       return shell.isInteractive ? String(shell.terminal.columnCount) : undefined;
+    case 'LINES':
+      return shell.isInteractive ? TERMINAL_ROW_COUNT : undefined;
     case 'RANDOM':
       return String(generateRandomNumber(shell.terminal));
     default:

@@ -1,5 +1,6 @@
 import { DEFAULT_SEPARATORS } from '../../expansion/split-fields';
 import { type Variable, VariableStore } from '../../expansion/variable-store';
+import { DEFAULT_PATH } from '../path-lookup';
 import { USER_ID } from '../system-tree';
 import { type ProcessResources, ShellProcess } from './shell-process';
 
@@ -25,9 +26,13 @@ export function createProcess(resources: ProcessResources, environment: Readonly
 /** Sets the variables that a shell sets when it starts. */
 export function initializeShellVariables({ variables, logicalDirectory }: ShellProcess): void {
   INTERNAL_VARIABLES.forEach((value, name) => variables.setValue(name, value));
+  variables.setValue('PATH', variables.getValue('PATH') ?? DEFAULT_PATH);
   variables.setValue('PWD', logicalDirectory);
   variables.setValue('SHLVL', String((Number(variables.getValue('SHLVL')) || 0) + 1));
   for (const name of ['PWD', 'OLDPWD', 'SHLVL']) {
     variables.setAttribute(name, 'exported');
+  }
+  for (const name of ['UID', 'EUID']) {
+    variables.setAttribute(name, 'readonly');
   }
 }

@@ -47,7 +47,7 @@ export function checkOptions(
     if (errorMessage !== undefined) {
       const lines = [
         `${commandName}: ${errorMessage}`,
-        definition.usageLine,
+        definition.getOptionErrorHint?.(invocation, context),
         `Try '${commandName} --help' for more information.`,
       ];
       context.stderr.write(`${lines.filter(Boolean).join('\n')}\n`);

@@ -1,8 +1,12 @@
 import { findExecutables } from '../path-lookup';
 import type { ShellProcess } from '../process/shell-process';
 
+/** Unlike other programs, bash expands a leading `~` in each entry of PATH. */
 export function getPathVariable({ variables }: ShellProcess): string {
-  return variables.getValue('PATH') ?? '';
+  return (variables.getValue('PATH') ?? '').replace(
+    /(^|:)~(?=[/:]|$)/g,
+    (_match, separator: string) => separator + (variables.getValue('HOME') ?? ''),
+  );
 }
 
 /** Returns what the shell remembers of the command `name`. Assigning PATH forgets every command. */

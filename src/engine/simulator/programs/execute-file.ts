@@ -8,7 +8,6 @@ import { NOT_EXECUTABLE_EXIT_CODE } from '../process/exit-codes';
 import { STDIN } from '../process/open-files';
 import type { ShellProcess } from '../process/shell-process';
 import { createProcess } from '../process/start-process';
-import { createTextInput } from '../streams';
 import { getProgramName } from '../system-tree';
 import { checkOptions } from './check-options';
 import { parseArguments } from './parse-arguments';
@@ -24,6 +23,12 @@ const STEPS_PER_PROCESS = 5;
 /** The programs in `/usr/bin`. */
 export const PROGRAM_NAMES = [...SHELL_NAMES, ...STANDALONE_BUILTIN_NAMES, ...EXTERNAL_COMMANDS.keys()];
 
+/** Returns the interpreter of a `#!` line and its one optional argument, or nothing if there is no such line. */
+export function parseShebang(content: string): string[] {
+  const [, interpreterPath = '', argument = ''] = SHEBANG_PATTERN.exec(content) ?? [];
+  return [interpreterPath, argument.trim()].filter(Boolean);
+}
+
 /** Follows execvp(3). */
 function runChildCommand(
   args: readonly string[],
@@ -37,14 +42,12 @@ function runChildCommand(
     ? name
     : (findExecutables(name, pathVariable, filesystem)[0] ?? findCommandFiles(name, pathVariable, filesystem)[0]);
   if (path === undefined) {
-    return isUnsimulatedProgram(name, pathVariable, parent.terminal.manual)
+    return isUnsimulatedProgram(name, pathVariable, parent)
       ? createSuccess(parent.reportNotSimulated(name))
       : createFailure('ENOENT');
   }
   const { terminal, interpreter } = parent;
-  const descriptors = stdin
-    ? new Map(parent.descriptors).set(STDIN, { input: createTextInput(stdin.readAll(), { kind: stdin.kind }) })
-    : parent.descriptors;
+  const descriptors = stdin ? new Map(parent.descriptors).set(STDIN, { input: stdin }) : parent.descriptors;
   return executeFile(path, args, createProcess({ terminal, interpreter, filesystem, descriptors }, environment));
 }
 
@@ -87,14 +90,16 @@ function runProgram(name: string, [invokedName = name, ...args]: readonly string
   if (builtin) {
     return runBuiltin(name, builtin, args, process);
   }
-  const invocation = parseArguments(name, args, process.terminal.manual);
   const definition = EXTERNAL_COMMANDS.get(name);
+  const invocation = parseArguments(name, definition?.normalizeArguments?.(args) ?? args, process.terminal.manual);
   if (!definition) {
     return runShellProgram(invocation, process);
   }
   const context = createCommandContext(process);
-  const exitCode = checkOptions(invocation, definition, context) ?? definition.run(invocation, context);
-  return reportWriteError(name, process) ?? exitCode;
+  // A GNU tool starts its messages with the name that it was started by, such as `/bin/ls`.
+  const namedInvocation = { ...invocation, commandName: invokedName };
+  const exitCode = checkOptions(namedInvocation, definition, context) ?? definition.run(namedInvocation, context);
+  return reportWriteError(invokedName, process, definition.usageExitCode) ?? exitCode;
 }
 
 /** Follows execve(2) in the new `process`. As in bash, a text file without a `#!` line is a bash script. */
@@ -103,7 +108,7 @@ export function executeFile(path: string, args: readonly string[], process: Shel
   process.consumeSteps(STEPS_PER_PROCESS);
   const inode = filesystem.getInode(path);
   if (!inode.ok) {
-    return isUnsimulatedProgram(path, '', terminal.manual)
+    return isUnsimulatedProgram(path, '', process)
       ? createSuccess(process.reportNotSimulated(getBaseName(path)))
       : inode;
   }
@@ -116,8 +121,8 @@ export function executeFile(path: string, args: readonly string[], process: Shel
     if (programName !== undefined) {
       return createSuccess(runProgram(programName, args, process));
     }
-    const [, interpreterPath, interpreterArgument] = SHEBANG_PATTERN.exec(content) ?? [];
-    const scriptArgs = [...(interpreterArgument ? [interpreterArgument.trim()] : []), path, ...args.slice(1)];
+    const [interpreterPath, ...interpreterArgs] = parseShebang(content);
+    const scriptArgs = [...interpreterArgs, path, ...args.slice(1)];
     return interpreterPath === undefined
       ? createSuccess(runProgram('bash', ['bash', ...scriptArgs], process))
       : executeFile(interpreterPath, [interpreterPath, ...scriptArgs], process);

@@ -7,11 +7,11 @@ import { isValueMissing } from './check-options';
 import { type KnownInvocation, parseArguments } from './parse-arguments';
 
 /** Reports and clears a failed write to standard output. Returns the exit code, or undefined if none failed. */
-export function reportWriteError(commandName: string, shell: ShellProcess): number | undefined {
+export function reportWriteError(commandName: string, shell: ShellProcess, failureExitCode = 1): number | undefined {
   const { stdout, stderr } = shell;
   const { errno } = stdout;
   stdout.errno = undefined;
-  const exitCode = errno && shell.reportError(`${commandName}: write error: ${describeErrno(errno)}`);
+  const exitCode = errno && shell.reportError(`${commandName}: write error: ${describeErrno(errno)}`, failureExitCode);
   stderr.errno = undefined;
   return exitCode;
 }

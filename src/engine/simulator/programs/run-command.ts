@@ -5,9 +5,12 @@ import { NOT_EXECUTABLE_EXIT_CODE, NOT_FOUND_EXIT_CODE } from '../process/exit-c
 import type { ShellProcess } from '../process/shell-process';
 import { createProcess } from '../process/start-process';
 import { getPathVariable, hashCommand } from './command-hash';
-import { executeFile } from './execute-file';
+import { executeFile, parseShebang } from './execute-file';
 import { runBuiltin } from './run-builtin';
 import { isUnsimulatedProgram } from './unsimulated-programs';
+
+const BASH_ONLY_BUILTINS =
+  'builtin declare dirs help history let mapfile popd pushd readarray shopt source typeset'.split(' ');
 
 /** If no file in PATH is executable, bash tries the first one anyway. With an empty PATH it does not search. */
 function findProgramPath(name: string, shell: ShellProcess): string | undefined {
@@ -18,7 +21,7 @@ function findProgramPath(name: string, shell: ShellProcess): string | undefined 
 }
 
 function reportCommandNotFound(name: string, shell: ShellProcess): number {
-  if (isUnsimulatedProgram(name, getPathVariable(shell), shell.terminal.manual)) {
+  if (isUnsimulatedProgram(name, getPathVariable(shell), shell)) {
     return shell.reportNotSimulated(name);
   }
   if (name.startsWith('%') && shell.isInteractive) {
@@ -27,14 +30,23 @@ function reportCommandNotFound(name: string, shell: ShellProcess): number {
   return shell.reportError(`${name}: ${shell.dialect === 'dash' ? '' : 'command '}not found`, NOT_FOUND_EXIT_CODE);
 }
 
-function reportExecutionError(path: string, errno: Errno, shell: ShellProcess): number {
-  const inode = shell.filesystem.getInode(path);
-  if (errno === 'ENOENT') {
-    const bashReason = inode.ok ? 'cannot execute: required file not found' : describeErrno(errno);
-    return shell.reportError(`${path}: ${shell.dialect === 'dash' ? 'not found' : bashReason}`, NOT_FOUND_EXIT_CODE);
+function describeExecutionError(path: string, errno: Errno, { dialect, filesystem }: ShellProcess): string {
+  const inode = filesystem.getInode(path);
+  if (dialect === 'dash' || !inode.ok) {
+    return dialect === 'dash' && errno === 'ENOENT' ? 'not found' : describeErrno(errno);
   }
-  const isDirectory = inode.ok && inode.value.kind === 'dir';
-  return shell.reportError(`${path}: ${describeErrno(isDirectory ? 'EISDIR' : errno)}`, NOT_EXECUTABLE_EXIT_CODE);
+  if (inode.value.kind !== 'file' || !filesystem.hasPermission(inode.value, 'execute')) {
+    return describeErrno(inode.value.kind === 'dir' ? 'EISDIR' : errno);
+  }
+  // The file itself can run, so `errno` is about its interpreter.
+  return errno === 'ENOENT'
+    ? 'cannot execute: required file not found'
+    : `${parseShebang(inode.value.content)[0]}: bad interpreter: ${describeErrno(errno)}`;
+}
+
+function reportExecutionError(path: string, errno: Errno, shell: ShellProcess): number {
+  const exitCode = errno === 'ENOENT' ? NOT_FOUND_EXIT_CODE : NOT_EXECUTABLE_EXIT_CODE;
+  return shell.reportError(`${path}: ${describeExecutionError(path, errno, shell)}`, exitCode);
 }
 
 function runProgramFile(path: string, args: readonly string[], shell: ShellProcess): number {
@@ -51,7 +63,7 @@ function runProgramFile(path: string, args: readonly string[], shell: ShellProce
 /** Runs the builtin or program that `args[0]` names. */
 export function runCommand(args: readonly string[], shell: ShellProcess): number {
   const name = args[0] ?? '';
-  const builtin = BUILTINS.get(name);
+  const builtin = shell.dialect === 'dash' && BASH_ONLY_BUILTINS.includes(name) ? undefined : BUILTINS.get(name);
   if (builtin) {
     return runBuiltin(name, builtin, args.slice(1), shell);
   }

@@ -4,11 +4,13 @@ import { applyShellOption } from '../builtins/shell-options';
 import { runSource, runUntilExit } from '../interpreter/run-source';
 import { formatHelpText } from '../manual-page';
 import { NOTES } from '../notes';
+import { findCommandFiles } from '../path-lookup';
 import { LineStop } from '../process/control-flow';
 import { NOT_EXECUTABLE_EXIT_CODE, NOT_FOUND_EXIT_CODE, USAGE_EXIT_CODE } from '../process/exit-codes';
 import type { ShellProcess } from '../process/shell-process';
 import { BASH_VERSION, initializeShellVariables } from '../process/start-process';
 import { getProgramName } from '../system-tree';
+import { getPathVariable } from './command-hash';
 import type { KnownInvocation } from './parse-arguments';
 
 /** These select the code to run, or concern start-up files and line editing, which do not exist here. */
@@ -30,7 +32,9 @@ function reportUnreadableScript(path: string, errno: Errno, shell: ShellProcess)
   return reportStartupError(`${path}: ${describeErrno(errno)}`, exitCode, shell);
 }
 
-function runScriptFile(path: string, shell: ShellProcess): number {
+function runScriptFile(name: string, shell: ShellProcess): number {
+  const shouldSearchPath = shell.dialect === 'bash' && !shell.filesystem.getInode(name).ok;
+  const [path = name] = shouldSearchPath ? findCommandFiles(name, getPathVariable(shell), shell.filesystem) : [];
   const content = shell.filesystem.readFile(path);
   if (!content.ok) {
     return reportUnreadableScript(path, content.errno, shell);

@@ -4,7 +4,7 @@ import type { ShellProcess } from '../../process/shell-process';
 import { getHashedCommand, getPathVariable } from '../../programs/command-hash';
 import { isUnsimulatedProgram } from '../../programs/unsimulated-programs';
 import { handleOperands, printLines } from '../builtin';
-import { formatFunction } from '../variables/format-definitions';
+import { formatFunction } from '../variables/format-function';
 import { formatAlias } from './alias';
 
 interface Resolution {
@@ -58,7 +58,7 @@ function listFileResolutions(name: string, shouldUseHash: boolean, shell: ShellP
 
 /** Without `commandName`, a name that is not a real command fails silently. */
 function reportUnresolvedName(name: string, commandName: string | undefined, shell: ShellProcess): number {
-  if (isUnsimulatedProgram(name, getPathVariable(shell), shell.terminal.manual)) {
+  if (isUnsimulatedProgram(name, getPathVariable(shell), shell)) {
     shell.reportNotSimulated(name);
   } else if (commandName !== undefined) {
     shell.reportError(`${commandName}: ${name}: not found`);

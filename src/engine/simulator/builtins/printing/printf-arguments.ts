@@ -56,7 +56,8 @@ export class PrintfArguments {
 
   private checkFullyParsed(text: string, parsedPrefix: string): void {
     if (parsedPrefix !== text) {
-      const numberKind = /^0\d/.test(text) ? 'octal number' : 'number';
+      const radixName = text.startsWith('0x') ? 'hex' : 'octal';
+      const numberKind = /^0[\dx]/.test(text) ? `${radixName} number` : 'number';
       this.exitCode = this.shell.reportError(`printf: ${text}: invalid ${numberKind}`);
     }
   }

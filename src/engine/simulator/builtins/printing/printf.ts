@@ -2,6 +2,7 @@ import { assignVariableOrAbort } from '../../../expansion/parameters/assign-vari
 import { escapeWord } from '../../../expansion/quote-word';
 import { isIdentifier } from '../../../expansion/variable-store';
 import { getOptionValue } from '../../../invocation/invocation';
+import { USAGE_EXIT_CODE } from '../../process/exit-codes';
 import type { ShellProcess } from '../../process/shell-process';
 import type { KnownInvocation } from '../../programs/parse-arguments';
 import { reportInvalidIdentifier, reportUsage } from '../builtin';
@@ -49,7 +50,7 @@ function formatArgument(conversion: Conversion, args: PrintfArguments): string |
     case 'c':
       return padText(Array.from(args.consumeText())[0] ?? '\0', conversion);
     case 'q':
-      return padText(escapeWord(args.consumeText()) || "''", conversion);
+      return padText(escapeWord(args.consumeText()).replaceAll(',', '\\,') || "''", conversion);
     default:
       return undefined;
   }
@@ -101,7 +102,8 @@ export function runPrintf(invocation: KnownInvocation, shell: ShellProcess): num
     return reportUsage(invocation, shell);
   }
   if (variableName !== undefined && !isIdentifier(variableName)) {
-    return reportInvalidIdentifier('printf', variableName, shell);
+    reportInvalidIdentifier('printf', variableName, shell);
+    return USAGE_EXIT_CODE;
   }
   // Output is line-buffered, so an error message appears before the unfinished line that it belongs to.
   let bufferedText = '';

@@ -4,7 +4,8 @@ import type { VariableAttribute } from '../../../expansion/variable-store';
 import { hasOption, type Invocation } from '../../../invocation/invocation';
 import type { ShellProcess } from '../../process/shell-process';
 import { handleOperands, printLines, reportInvalidIdentifier } from '../builtin';
-import { ATTRIBUTE_LETTERS, formatDeclaration, formatFunction } from './format-definitions';
+import { ATTRIBUTE_LETTERS, formatDeclaration } from './format-definitions';
+import { formatFunction } from './format-function';
 
 interface Declaration {
   commandName: string;
@@ -32,6 +33,8 @@ function declareVariable(operand: string, declaration: Declaration, shell: Shell
   }
   if (isLocal) {
     variables.declareLocal(name);
+  } else {
+    variables.declareVariable(name);
   }
   attributeChanges.forEach((isEnabled, attribute) => {
     if (attribute !== 'readonly') {
@@ -64,9 +67,11 @@ function declareVariables(operands: readonly string[], declaration: Declaration,
     return handleOperands(operands, (operand) => declareVariable(operand, declaration, shell));
   }
   const attributes = [...declaration.attributeChanges.keys()];
-  const names = shell.variables
-    .listNames()
-    .filter((name) => attributes.every((attribute) => shell.variables.hasAttribute(name, attribute)));
+  const candidateNames =
+    declaration.commandName === 'local' ? shell.variables.listLocalNames() : shell.variables.listNames();
+  const names = candidateNames.filter((name) =>
+    attributes.every((attribute) => shell.variables.hasAttribute(name, attribute)),
+  );
   return handleOperands(names, (name) => printDeclaration(name, declaration.commandName, shell));
 }
 

@@ -1,7 +1,5 @@
 import { quoteWord, wrapInDoubleQuotes } from '../../../expansion/quote-word';
 import type { ArrayValue, Variable, VariableAttribute } from '../../../expansion/variable-store';
-import type { Span } from '../../../syntax/span';
-import type { ShellFunction } from '../../process/shell-process';
 
 /** The option letter of `declare` for each attribute, in the order in which bash prints them. */
 export const ATTRIBUTE_LETTERS = new Map<VariableAttribute, string>([
@@ -33,11 +31,4 @@ export function formatDeclaration(name: string, variable: Variable): string {
   const arrayLetter = typeof value === 'object' && !attributes.includes('associative') ? 'a' : '';
   const letters = [...ATTRIBUTE_LETTERS].map(([attribute, letter]) => (attributes.includes(attribute) ? letter : ''));
   return `declare -${arrayLetter + letters.join('') || '-'} ${formatAssignment(name, variable, wrapInDoubleQuotes)}`;
-}
-
-/** Lays a function out as bash does, except that each statement keeps its original spelling. */
-export function formatFunction({ definition: { name, body }, source }: ShellFunction): string {
-  const statements: { span: Span }[] = body.kind === 'group' ? body.body.statements : [body];
-  const lines = statements.map(({ span }) => `    ${source.text.slice(span.start, span.end)}`);
-  return `${name.text} () \n{ \n${lines.join(';\n')}\n}`;
 }

@@ -6,7 +6,7 @@ import { describeErrno } from '../../../filesystem/errno';
 import { getOptionValue, hasOption, type Invocation } from '../../../invocation/invocation';
 import { STDIN } from '../../process/open-files';
 import type { ShellProcess } from '../../process/shell-process';
-import type { TextInputStream } from '../../streams';
+import type { InputStream } from '../../streams';
 import { handleOperands, reportInvalidIdentifier } from '../builtin';
 
 interface InputRecord {
@@ -18,7 +18,7 @@ interface InputRecord {
 
 const STEPS_PER_CHARACTER = 0.01;
 
-function readRecord(input: TextInputStream, maxLength: number, invocation: Invocation): InputRecord {
+function readRecord(input: InputStream, maxLength: number, invocation: Invocation): InputRecord {
   const delimiter = (getOptionValue(invocation, '-d') ?? '\n').charAt(0) || '\0';
   const isRaw = hasOption(invocation, '-r');
   const segments: Segment[] = [];
