@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import type { Completion } from '@/engine/simulator/shell-types';
+import { getSpokenCode } from '@/engine/text/spoken-code';
+import { playSelectionHaptic } from '@/ui/haptics';
+import { Text } from '@/ui/text';
+import type { ColorName } from '@/ui/theme/colors';
+import { RADII, SPACING } from '@/ui/theme/metrics';
+import { createStylesHook } from '@/ui/theme/theme';
+import { Touchable } from '@/ui/touchable';
+
+import type { TerminalSession } from '../use-terminal-session';
+
+/** A trailing space brings up the completions for the first argument. */
+const DEFAULT_STARTER_LINES = ['ls ', 'cd ', 'cat ', 'pwd', 'less ', 'grep ', 'man ', 'help', 'clear'];
+const MAX_SUGGESTION_COUNT = 30;
+const SUGGESTION_COLORS: Record<Completion['kind'], ColorName> = {
+  command: 'command',
+  option: 'option',
+  directory: 'directory',
+  file: 'text',
+  variable: 'expansion',
+};
+
+export interface SuggestionListProps {
+  session: TerminalSession;
+  /** Offered while the line is empty. */
+  starterLines?: readonly string[];
+}
+
+function listSuggestions({ shell, field }: TerminalSession, starterLines: readonly string[]): Completion[] {
+  if (field.text.trim() !== '') {
+    return shell.getCompletions(field.text, field.cursorOffset).slice(0, MAX_SUGGESTION_COUNT);
+  }
+  const span = { start: 0, end: field.text.length };
+  return starterLines.map((line) => ({ kind: 'command', label: line.trim(), replacement: line, span }));
+}
+
+export function SuggestionList({ session, starterLines = DEFAULT_STARTER_LINES }: SuggestionListProps): ReactElement {
+  const styles = useStyles();
+  const suggestions = listSuggestions(session, starterLines);
+
+  function acceptSuggestion({ span, replacement }: Completion): void {
+    playSelectionHaptic();
+    session.field.replaceSpan(span, replacement);
+  }
+
+  return (
+    <ScrollView
+      // A different list starts at its first suggestion.
+      key={suggestions[0]?.label}
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    >
+      {suggestions.map((suggestion) => (
+        <Touchable
+          key={suggestion.label}
+          label={`Insert ${getSpokenCode(suggestion.label)}`}
+          onPress={() => acceptSuggestion(suggestion)}
+          style={styles.chip}
+        >
+          <Text variant="code" color={SUGGESTION_COLORS[suggestion.kind]} numberOfLines={1}>
+            {suggestion.label}
+          </Text>
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  list: { flex: 1 },
+  content: { gap: SPACING.xs },
+  chip: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surface,
+  },
+}));

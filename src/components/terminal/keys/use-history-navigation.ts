@@ -1,0 +1,34 @@
+import { useCallback, useState } from 'react';
+
+import type { CommandField } from '../use-command-field';
+
+export interface HistoryNavigation {
+  hasPreviousLine: boolean;
+  hasNextLine: boolean;
+  showPreviousLine(): void;
+  showNextLine(): void;
+  resetPosition(): void;
+}
+
+/** Steps `field` through `history`, oldest first. Stepping past the newest line restores what was being typed. */
+export function useHistoryNavigation(history: readonly string[], field: CommandField): HistoryNavigation {
+  const [position, setPosition] = useState<{ index: number; draft: string }>();
+  const lines = history.filter((line, lineIndex) => line !== history[lineIndex + 1]);
+  const { index, draft } = position ?? { index: lines.length, draft: field.text };
+
+  function showLine(nextIndex: number): void {
+    if (nextIndex >= 0 && nextIndex <= lines.length) {
+      setPosition(nextIndex < lines.length ? { index: nextIndex, draft } : undefined);
+      field.setText(lines[nextIndex] ?? draft);
+      field.focusInput();
+    }
+  }
+
+  return {
+    hasPreviousLine: index > 0,
+    hasNextLine: index < lines.length,
+    showPreviousLine: () => showLine(index - 1),
+    showNextLine: () => showLine(index + 1),
+    resetPosition: useCallback(() => setPosition(undefined), []),
+  };
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { type TextInputProps, View } from 'react-native';
+
+import { CommandInput } from '@/components/code/command-input';
+import { HighlightedSpans } from '@/components/code/command-text';
+import { checkLength } from '@/engine/explainer/limits';
+import { findInsertedSpan } from '@/engine/text/inserted-span';
+import { Text } from '@/ui/text';
+import { MIN_TOUCH_SIZE } from '@/ui/theme/metrics';
+import { createStylesHook } from '@/ui/theme/theme';
+import { TEXT_VARIANTS } from '@/ui/theme/typography';
+
+import { PromptText } from './output/command-line';
+import type { CommandField } from './use-command-field';
+
+interface PromptInputProps extends Pick<TextInputProps, 'autoFocus' | 'editable' | 'placeholder' | 'onFocus'> {
+  field: CommandField;
+  promptPath: string;
+  label?: string;
+  /** Called on Return. The input keeps the focus. */
+  onSubmit(): void;
+}
+
+/**
+ * A prompt with an editable, highlighted line, for use on the terminal's background. The input supplies the caret and
+ * the selection, while its own glyphs have the background's color. A highlighted copy with the same metrics lies over
+ * it and determines its height.
+ */
+export function PromptInput({
+  field: { text, inputProps },
+  promptPath,
+  label = 'Command line',
+  onSubmit,
+  ...props
+}: PromptInputProps): ReactElement {
+  const styles = useStyles();
+
+  /** Some keyboards send Return as a typed newline instead of a submit event. Pasted lines wait for Return. */
+  function handleTextChange(nextText: string): void {
+    const { start, end } = findInsertedSpan(text, nextText);
+    if (nextText.slice(start, end) === '\n') {
+      onSubmit();
+    } else {
+      inputProps.onChangeText(nextText);
+    }
+  }
+
+  return (
+    <View style={styles.row}>
+      <PromptText promptPath={promptPath} />
+      <View style={styles.field}>
+        <CommandInput
+          {...inputProps}
+          {...props}
+          label={label}
+          multiline
+          scrollEnabled={false}
+          submitBehavior="submit"
+          enterKeyHint="go"
+          textAlignVertical="top"
+          textBreakStrategy="simple"
+          onChangeText={handleTextChange}
+          onSubmitEditing={() => onSubmit()}
+          style={styles.input}
+        />
+        <View aria-hidden style={styles.highlight}>
+          <Text variant="code" textBreakStrategy="simple">
+            {checkLength(text) ? text : <HighlightedSpans source={text} />}
+            {text.endsWith('\n') && ' '}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  // The field moves below a prompt that would leave it less than half of the row.
+  field: { flexGrow: 1, width: '50%', minHeight: MIN_TOUCH_SIZE },
+  input: {
+    ...TEXT_VARIANTS.code,
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    overflow: 'hidden',
+    color: colors.terminalBackground,
+  },
+  highlight: { pointerEvents: 'none' },
+}));

@@ -1,0 +1,67 @@
+import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
+import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/ui/icon';
+import { RADII, SPACING } from '@/ui/theme/metrics';
+import { createStylesHook } from '@/ui/theme/theme';
+import { Touchable } from '@/ui/touchable';
+
+import { Pager } from './pager';
+import { PromptInput } from './prompt-input';
+import type { TerminalSession } from './use-terminal-session';
+
+interface SessionPromptProps {
+  session: TerminalSession;
+  /** The width for which the shell formats the output of the next line. */
+  columnCount: number;
+  placeholder?: string;
+  onFocus?(): void;
+}
+
+/** The live prompt of `session`, with its Run button and the pager that a line can open. */
+export function SessionPrompt({ session, columnCount, ...props }: SessionPromptProps): ReactElement {
+  const styles = useStyles();
+  const { shell, field, pagerContent, submitLine, closePager } = session;
+
+  useEffect(() => shell.setColumnCount(columnCount), [shell, columnCount]);
+
+  function submitText(): void {
+    submitLine(field.text);
+    field.focusInput();
+  }
+
+  function returnFromPager(): void {
+    closePager();
+    // An input behind a modal cannot take the focus until the modal has unmounted.
+    requestAnimationFrame(field.focusInput);
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.prompt}>
+        <PromptInput field={field} promptPath={shell.getPromptPath()} onSubmit={submitText} {...props} />
+      </View>
+      {field.text !== '' && (
+        <Touchable label="Run" onPress={submitText} style={styles.runButton}>
+          <View style={styles.runFace}>
+            <Icon icon={CornerDownLeft} color="onAccent" size={18} />
+          </View>
+        </Touchable>
+      )}
+      {pagerContent && <Pager content={pagerContent} onClose={returnFromPager} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  prompt: { flex: 1 },
+  runButton: { alignItems: 'flex-end', marginTop: -2 },
+  runFace: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.chip,
+    backgroundColor: colors.accent,
+  },
+}));

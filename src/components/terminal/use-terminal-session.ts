@@ -1,0 +1,88 @@
+import { useCallback, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import type { LineResult, Shell } from '@/engine/simulator/shell-types';
+
+import { type HistoryNavigation, useHistoryNavigation } from './keys/use-history-navigation';
+import { getSpokenResult } from './output/spoken-result';
+import { appendToScrollback, type ScrollbackRow } from './scrollback';
+import type { TranscriptEntry } from './transcript';
+import { type CommandField, useCommandField } from './use-command-field';
+
+type TerminalShell = Pick<Shell, 'getCompletions' | 'getHistory' | 'getPromptPath' | 'setColumnCount'>;
+
+interface TerminalSessionOptions {
+  shell: TerminalShell;
+  /** Runs `line` in `shell`. The caller can save or score it here. */
+  runLine(line: string): LineResult;
+  /** Read on the first render only. */
+  initialEntries?: readonly TranscriptEntry[];
+}
+
+export interface PagerContent {
+  /** The line that opened the pager. */
+  line: string;
+  text: string;
+}
+
+export interface TerminalSession {
+  shell: TerminalShell;
+  rows: readonly ScrollbackRow[];
+  field: CommandField;
+  history: HistoryNavigation;
+  pagerContent: PagerContent | undefined;
+  /** Runs `line` as if it had been entered. An unfinished line stays in the field, so that it can be completed. */
+  submitLine(line: string): void;
+  appendEntries(entries: readonly TranscriptEntry[]): void;
+  /** Replaces the scrollback, and empties the field. */
+  replaceEntries(entries: readonly TranscriptEntry[]): void;
+  closePager(): void;
+}
+
+/** The state of a `Terminal` or `CompactTerminal`. */
+export function useTerminalSession({ shell, runLine, initialEntries = [] }: TerminalSessionOptions): TerminalSession {
+  const [rows, setRows] = useState(() => appendToScrollback([], initialEntries));
+  const [pagerContent, setPagerContent] = useState<PagerContent>();
+  const field = useCommandField();
+  const history = useHistoryNavigation(shell.getHistory(), field);
+  const { setText } = field;
+  const { resetPosition } = history;
+
+  const appendEntries = useCallback(
+    (entries: readonly TranscriptEntry[]) => setRows((previousRows) => appendToScrollback(previousRows, entries)),
+    [],
+  );
+  const replaceEntries = useCallback(
+    (entries: readonly TranscriptEntry[]) => {
+      setRows(appendToScrollback([], entries));
+      setText('');
+      resetPosition();
+    },
+    [setText, resetPosition],
+  );
+
+  function submitLine(line: string): void {
+    const promptPath = shell.getPromptPath();
+    const result = runLine(line);
+    appendEntries([{ promptPath, line, result }]);
+    setText(result.status === 'unfinished' ? line : '');
+    resetPosition();
+    if (result.pagerText === undefined) {
+      AccessibilityInfo.announceForAccessibility(getSpokenResult(result));
+    } else {
+      setPagerContent({ line, text: result.pagerText });
+    }
+  }
+
+  return {
+    shell,
+    rows,
+    field,
+    history,
+    pagerContent,
+    submitLine,
+    appendEntries,
+    replaceEntries,
+    closePager: () => setPagerContent(undefined),
+  };
+}
