@@ -4,7 +4,7 @@ import { getBaseName, joinPath } from '../../../filesystem/path';
 import { hasOption, type Invocation } from '../../../invocation/invocation';
 import { formatCount } from '../../../text/prose';
 import type { CommandContext } from '../../command';
-import { requestConfirmation } from '../support/confirmation';
+import { askQuestion } from '../support/confirmation';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { getDirectory, isDotName } from '../support/directories';
 import { findLastOption, readKeyword } from '../support/option-values';
@@ -50,7 +50,7 @@ function confirmAction(action: 'remove' | 'descend into', path: string, inode: I
     return true;
   }
   const description = `${isProtected ? 'write-protected ' : ''}${describeFileType(inode)}`;
-  return requestConfirmation(`rm: ${action} ${description} ${quoteName(path)}? `, removal.context);
+  return askQuestion(`${action} ${description} ${quoteName(path)}`, removal);
 }
 
 function reportFailure(path: string, errno: Errno, { diagnostics }: Removal): Outcome {
@@ -117,11 +117,12 @@ function removeOperand(path: string, removal: Removal): void {
   }
 }
 
-function confirmOperands({ invocation, context, promptMode, isRecursive }: Removal): boolean {
+function confirmOperands(removal: Removal): boolean {
+  const { invocation, promptMode, isRecursive } = removal;
   const operandCount = invocation.operands.length;
   const shouldAsk = promptMode === 'once' && (isRecursive || operandCount > MAXIMUM_UNCONFIRMED_OPERAND_COUNT);
-  const question = `rm: remove ${formatCount(operandCount, 'argument')}${isRecursive ? ' recursively' : ''}? `;
-  return !shouldAsk || requestConfirmation(question, context);
+  const question = `remove ${formatCount(operandCount, 'argument')}${isRecursive ? ' recursively' : ''}`;
+  return !shouldAsk || askQuestion(question, removal);
 }
 
 function runRm(run: CommandRun): number {

@@ -1,9 +1,11 @@
 import type { Errno } from '../../../filesystem/errno';
+import { listChildNames } from '../../../filesystem/inode';
 import { joinPath } from '../../../filesystem/path';
 import { getOptionValue, hasOption } from '../../../invocation/invocation';
 import type { CommandDefinition } from '../../command';
 import type { Pattern } from '../regex/pattern';
 import { type CommandRun, defineCommand } from '../support/define-command';
+import { openDirectory } from '../support/directories';
 import { getInputPaths, isOutputFile, readInput, STDIN_OPERAND } from '../support/input-files';
 import { splitLines } from '../support/lines';
 import { createGrepOutput } from './grep-output';
@@ -70,41 +72,40 @@ function searchContent(content: string, { name, isNameShown }: SearchInput, sear
 }
 
 function searchDirectory({ path, name }: SearchInput, search: Search): void {
-  const childNames = search.context.filesystem.listDirectory(path);
-  if (!childNames.ok) {
-    reportInputError(path, childNames.errno, search);
+  const directory = openDirectory(path, search.context.filesystem);
+  if (!directory.ok) {
+    reportInputError(path, directory.errno, search);
     return;
   }
   const isNameShown = search.settings.shouldShowNames ?? true;
-  for (const childName of childNames.value) {
-    searchInput(
-      { path: joinPath(path, childName), name: name ? joinPath(name, childName) : childName, isNameShown },
-      search,
-    );
+  const pathPrefix = joinPath(path, '');
+  const namePrefix = name && joinPath(name, '');
+  for (const childName of listChildNames(directory.value)) {
+    const isDirectory = directory.value.children.get(childName)?.kind === 'dir';
+    searchEntry({ path: pathPrefix + childName, name: namePrefix + childName, isNameShown }, isDirectory, search);
   }
 }
 
-function searchInput(input: SearchInput, search: Search): void {
-  const { path, name } = input;
-  const { context, settings } = search;
-  const inode = context.filesystem.getInode(path);
-  const isDirectory = inode.ok && inode.value.kind === 'dir';
+function searchEntry(input: SearchInput, isDirectory: boolean, search: Search): void {
+  const { directoryAction, isDirectoryIncluded, isFileIncluded } = search.settings;
   const isIncluded = isDirectory
-    ? settings.directoryAction !== 'skip' && settings.isDirectoryIncluded(path)
-    : path === STDIN_OPERAND || settings.isFileIncluded(path) || (!inode.ok && inode.errno === 'ENOENT');
-  if (!isIncluded || hasFinishedEarly(search)) {
-    return;
-  }
-  if (isDirectory && settings.directoryAction === 'recurse') {
+    ? directoryAction !== 'skip' && isDirectoryIncluded(input.path)
+    : isFileIncluded(input.path);
+  if (isIncluded && isDirectory && directoryAction === 'recurse') {
     searchDirectory(input, search);
-  } else if (isPrintingLines(settings) && isOutputFile(path, context)) {
-    search.diagnostics.reportError(`${name}: input file is also the output`);
-  } else {
+  } else if (isIncluded) {
     searchFile(input, search);
   }
 }
 
 function searchFile(input: SearchInput, search: Search): void {
+  if (hasFinishedEarly(search)) {
+    return;
+  }
+  if (isOutputFile(input.path, search.context) && isPrintingLines(search.settings)) {
+    search.diagnostics.reportError(`${input.name}: input file is also the output`);
+    return;
+  }
   const content = readInput(input.path, search.context);
   if (!content.ok) {
     reportInputError(input.name, content.errno, search);
@@ -125,7 +126,13 @@ function searchOperands(search: Search): void {
   }
   const stdinName = getOptionValue(invocation, '--label') ?? '(standard input)';
   for (const path of getInputPaths(paths)) {
-    searchInput({ path, name: path === STDIN_OPERAND ? stdinName : path, isNameShown }, search);
+    const input = { path, name: path === STDIN_OPERAND ? stdinName : path, isNameShown };
+    const inode = search.context.filesystem.getInode(path);
+    if (inode.ok && path !== STDIN_OPERAND) {
+      searchEntry(input, inode.value.kind === 'dir', search);
+    } else {
+      searchFile(input, search);
+    }
   }
 }
 

@@ -1,4 +1,5 @@
 import { type DirectoryInode, listChildNames } from '../../../filesystem/inode';
+import { UNLINKED_DIRECTORY } from '../../../filesystem/locate-path';
 import { joinPath } from '../../../filesystem/path';
 import { hasOption } from '../../../invocation/invocation';
 import { type CommandRun, defineCommand } from '../support/define-command';
@@ -38,7 +39,8 @@ function readEntries(
 ): ListEntry[] {
   chargeForEntries(directory.children.size, context);
   const isSearchable = context.filesystem.hasPermission(directory, 'execute');
-  return ['.', '..', ...listChildNames(directory)].filter(settings.isNameListed).map((name) => {
+  const names = directory === UNLINKED_DIRECTORY ? [] : ['.', '..', ...listChildNames(directory)];
+  return names.filter(settings.isNameListed).map((name) => {
     const quotedName = quoteEntryName(name, settings.quotingStyle);
     const child = directory.children.get(name);
     const kind = child?.kind ?? 'dir';
@@ -79,6 +81,10 @@ function listDirectory(path: string, listing: Listing, failureExitCode?: number)
 }
 
 function readOperandEntries({ invocation, context, diagnostics }: CommandRun, settings: LsSettings): ListEntry[] {
+  // Without operands, ls opens the working directory without calling stat(2) on it.
+  if (invocation.operands.length === 0 && !hasOption(invocation, '--directory')) {
+    return [{ name: '.', quotedName: '.', kind: 'dir', inode: undefined }];
+  }
   return (invocation.operands.length > 0 ? invocation.operands : ['.']).flatMap((name) => {
     const inode = context.filesystem.getInode(name);
     if (!inode.ok) {

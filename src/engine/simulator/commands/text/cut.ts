@@ -11,10 +11,10 @@ function createFieldCutter(ranges: readonly IndexRange[], invocation: Invocation
   const outputDelimiter = getOptionValue(invocation, '--output-delimiter') ?? delimiter;
   const isSelected = (_field: string, index: number): boolean =>
     ranges.some(({ start, end }) => index >= start && index < end);
-  const cutLine = (line: string): string => {
-    const fields = line.split(delimiter);
-    return fields.length === 1 ? line : fields.filter(isSelected).join(outputDelimiter);
-  };
+  const fieldLimit = ranges.at(-1)?.end ?? 0;
+  const cutFields = (line: string): string[] =>
+    line.split(delimiter, Math.min(fieldLimit, line.length + 1)).filter(isSelected);
+  const cutLine = (line: string): string => (line.includes(delimiter) ? cutFields(line).join(outputDelimiter) : line);
   return hasOption(invocation, '--only-delimited')
     ? (lines) => lines.filter((line) => line.includes(delimiter)).map(cutLine)
     : (lines) => lines.map(cutLine);

@@ -2,6 +2,8 @@ import { createTextInput, type InputStream } from '../../streams';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { findMisplacedDigit, type RangeSelector, readExcerptSize, writeExcerpts } from './excerpt';
 
+const PIPE_READ_LENGTH = 1024;
+
 const selectHead: RangeSelector = ({ sign, count }, length) => [0, sign === '-' ? Math.max(0, length - count) : count];
 
 /** Rewrites a first argument in the traditional syntax, such as `-5` or `-20c`. */
@@ -10,13 +12,21 @@ function rewriteTraditionalCount(args: readonly string[]): readonly string[] {
   return count === undefined ? args : [`-${letters}${unit === 'c' ? 'c' : 'n'}`, count, ...args.slice(1)];
 }
 
-/** Consumes only `lineCount` lines, because GNU head leaves the rest of a redirected file for the next reader. */
+/**
+ * Reads only as much of `stdin` as GNU head consumes: exactly `lineCount` lines of a file, or those lines and at least
+ * one buffer of a pipe. This is what lets head end an endless writer.
+ */
 function takeLines(stdin: InputStream, lineCount: number): InputStream {
-  const lines: string[] = [];
-  while (lines.length < lineCount && lines.at(-1) !== '') {
-    lines.push(stdin.readLine() ?? '');
+  const minimumLength = stdin.kind === 'pipe' ? PIPE_READ_LENGTH : 0;
+  let text = '';
+  for (let index = 0; index < lineCount || text.length < minimumLength; index += 1) {
+    const line = stdin.readLine();
+    if (line === undefined) {
+      break;
+    }
+    text += line;
   }
-  return createTextInput(lines.join(''), stdin);
+  return createTextInput(text, stdin);
 }
 
 function runHead(run: CommandRun): number {
@@ -25,8 +35,7 @@ function runHead(run: CommandRun): number {
     return run.diagnostics.reportUsageError(`invalid trailing option -- ${misplacedDigit}`);
   }
   const size = readExcerptSize(run);
-  const isReadingRedirectedFile = run.invocation.operands.length === 0 && run.context.stdin.kind === 'file';
-  if (size?.unit === 'lines' && size.sign !== '-' && isReadingRedirectedFile) {
+  if (size?.unit === 'lines' && size.sign !== '-' && run.invocation.operands.length === 0) {
     const stdin = takeLines(run.context.stdin, size.count);
     writeExcerpts(size, selectHead, { ...run, context: { ...run.context, stdin } });
   } else if (size) {

@@ -90,7 +90,7 @@ function writeNumbers(format: string | undefined, { invocation, context }: Comma
 }
 
 function runSeq(run: CommandRun): number {
-  const { invocation, context, diagnostics } = run;
+  const { invocation, diagnostics } = run;
   const usageError = findUsageError(run);
   if (usageError) {
     return diagnostics.reportUsageError(usageError);

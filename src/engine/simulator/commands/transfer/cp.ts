@@ -28,6 +28,7 @@ function createCopyRun(run: CommandRun): CopyRun {
     backupMethod: readBackupMethod(run),
     createdPaths: new Set(),
     isNoClobber: overwriteOption === '--no-clobber',
+    shouldMergeDirectories: true,
     canOverrideMode: hasOption(invocation, '--force') || hasOption(invocation, '--remove-destination'),
     shouldConfirm: () => overwriteOption === '--interactive',
     isRecursive: hasOption(invocation, '--recursive') || hasOption(invocation, '--archive'),

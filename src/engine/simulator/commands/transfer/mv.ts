@@ -37,6 +37,7 @@ function runMv(run: CommandRun): number {
     backupMethod: readBackupMethod(run),
     createdPaths: new Set(),
     isNoClobber: overwriteOption === '--no-clobber',
+    shouldMergeDirectories: false,
     canOverrideMode: true,
     shouldConfirm: (target) =>
       overwriteOption === '--interactive' ||

@@ -2,7 +2,7 @@ import type { Filesystem } from '../../../filesystem/filesystem';
 import type { Inode } from '../../../filesystem/inode';
 import { formatMode } from '../../../filesystem/permission-mode';
 import { hasOption } from '../../../invocation/invocation';
-import { requestConfirmation } from '../support/confirmation';
+import { askQuestion } from '../support/confirmation';
 import type { CommandRun } from '../support/define-command';
 import { formatOctalMode } from '../support/inode-details';
 import { quoteName } from '../support/quoting';
@@ -15,6 +15,8 @@ export interface TransferRun extends CommandRun {
   /** The targets of earlier operands, which a later operand must not replace. */
   createdPaths: Set<string>;
   isNoClobber: boolean;
+  /** If true, the rules apply to each file inside a directory, not to the directory as a whole. */
+  shouldMergeDirectories: boolean;
   /** True if the command can replace a target that it may not write to. */
   canOverrideMode: boolean;
   shouldConfirm: (target: Inode) => boolean;
@@ -29,24 +31,22 @@ function isSameFile({ sourcePath, targetPath }: Transfer, filesystem: Filesystem
 function formatQuestion(targetPath: string, target: Inode, { context, canOverrideMode }: TransferRun): string {
   const name = quoteName(targetPath);
   if (context.filesystem.hasPermission(target, 'write')) {
-    return `overwrite ${name}? `;
+    return `overwrite ${name}`;
   }
   return canOverrideMode
-    ? `replace ${name}, overriding mode ${formatOctalMode(target.mode)} (${formatMode(target.mode)})? `
-    : `unwritable ${name} (mode ${formatOctalMode(target.mode)}, ${formatMode(target.mode)}); try anyway? `;
+    ? `replace ${name}, overriding mode ${formatOctalMode(target.mode)} (${formatMode(target.mode)})`
+    : `unwritable ${name} (mode ${formatOctalMode(target.mode)}, ${formatMode(target.mode)}); try anyway`;
 }
 
 function shouldKeepTarget({ source, targetPath }: InspectedTransfer, target: Inode, run: TransferRun): boolean {
-  const { invocation, context } = run;
-  // cp merges a directory into its target and decides for each file inside.
-  if (source.kind === 'dir' && invocation.commandName === 'cp') {
+  if (source.kind === 'dir' && run.shouldMergeDirectories) {
     return false;
   }
-  if (run.isNoClobber || (hasOption(invocation, '--update') && source.kind !== 'dir' && source.mtime <= target.mtime)) {
+  const isUpToDate = source.kind !== 'dir' && source.mtime <= target.mtime;
+  if (run.isNoClobber || (isUpToDate && hasOption(run.invocation, '--update'))) {
     return true;
   }
-  const prompt = `${invocation.commandName}: ${formatQuestion(targetPath, target, run)}`;
-  return run.shouldConfirm(target) && !requestConfirmation(prompt, context);
+  return run.shouldConfirm(target) && !askQuestion(formatQuestion(targetPath, target, run), run);
 }
 
 function findConflict(transfer: InspectedTransfer, target: Inode, { createdPaths }: TransferRun): string | undefined {
