@@ -2,12 +2,14 @@ import { validateCourse } from './course/validate-course';
 import { validateResources } from './course/validate-resources';
 import { validateTopics } from './course/validate-topics';
 import { validateManual } from './validate-manual';
+import { validateRiddles } from './validate-riddles';
 
 const VALIDATORS: Record<string, () => string[]> = {
   manual: validateManual,
   course: validateCourse,
   topics: validateTopics,
   resources: validateResources,
+  riddles: validateRiddles,
 };
 
 const selectedNames = process.argv.slice(2);

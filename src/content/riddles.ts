@@ -1,0 +1,26 @@
+import { resolveSnapshot } from '@/engine/grading/resolve-snapshot';
+import { RIDDLES_PER_WEEK } from '@/engine/riddle/riddle-calendar';
+import type { Riddle } from '@/engine/schema/riddle';
+
+import { RIDDLE_LOADERS } from './riddle-files';
+import { riddleSchedule } from './riddle-schedule';
+
+const loadedRiddles = new Map<string, Riddle>();
+
+function loadRiddle(riddleId: string): Riddle {
+  const scheduleIndex = riddleSchedule.findIndex(({ id }) => id === riddleId);
+  const summary = riddleSchedule[scheduleIndex];
+  const file = RIDDLE_LOADERS.get(riddleId)?.();
+  if (!summary || !file) {
+    throw new Error(`riddleId="${riddleId}" does not reference a riddle`);
+  }
+  const chapterNumber = (scheduleIndex % RIDDLES_PER_WEEK) + 1;
+  return { ...summary, ...file, chapterNumber, snapshot: resolveSnapshot(file.snapshot) };
+}
+
+/** Evaluates the riddle's JSON on first use. */
+export function getRiddle(riddleId: string): Riddle {
+  const riddle = loadedRiddles.get(riddleId) ?? loadRiddle(riddleId);
+  loadedRiddles.set(riddleId, riddle);
+  return riddle;
+}

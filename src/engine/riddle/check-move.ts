@@ -1,0 +1,109 @@
+import { findDescendant, type Inode } from '../filesystem/inode';
+import { abbreviateHomePath, isPathWithin, normalizePath, splitPath } from '../filesystem/path';
+import { getContent, type InodeChange, listInodeChanges } from '../grading/file-changes';
+import type { ExpectedFile, RiddleChecker } from '../schema/riddle';
+import { getOutputText } from '../simulator/output-text';
+import type { LineResult, Shell } from '../simulator/shell-types';
+import { formatCode } from '../text/prose';
+
+export interface Verdict {
+  isSolved: boolean;
+  /** Prose that says why a near miss does not count. */
+  feedback?: string;
+}
+
+export interface MoveContext {
+  /** The shell after the move. */
+  shell: Shell;
+  result: LineResult;
+  /** True if the move read a source file of the riddle, or a file derived from one. */
+  hasReadSource: boolean;
+  initialRoot: Inode;
+  currentRoot: Inode;
+}
+
+const UNSOLVED: Verdict = { isSolved: false };
+
+function joinLines(lines: readonly string[]): string {
+  return lines.map((line) => `${line}\n`).join('');
+}
+
+function ensureFinalNewline(text: string): string {
+  return text === '' || text.endsWith('\n') ? text : `${text}\n`;
+}
+
+function isContentChanged({ before, after }: InodeChange): boolean {
+  return before?.kind !== after?.kind || getContent(before) !== getContent(after);
+}
+
+function isModeChanged({ before, after }: InodeChange): boolean {
+  return before?.mode !== after?.mode;
+}
+
+/** Omits the paths that the player created. */
+function listSuppliedFileChanges({ initialRoot, currentRoot }: MoveContext): InodeChange[] {
+  return listInodeChanges(initialRoot, currentRoot).filter(({ before }) => before);
+}
+
+/** Decides a move that has met the goal. */
+function checkSideEffects([forbiddenChange]: readonly InodeChange[], { shell }: MoveContext): Verdict {
+  if (!forbiddenChange) {
+    return { isSolved: true };
+  }
+  const path = formatCode(abbreviateHomePath(forbiddenChange.absolutePath, shell.getHomeDirectory()));
+  return { isSolved: false, feedback: `Nearly, but ${path} had to stay as it was. Put it back, or restore the files.` };
+}
+
+function checkOutput(expectedLines: readonly string[], context: MoveContext): Verdict {
+  const { result, hasReadSource } = context;
+  const output = ensureFinalNewline(result.pagerText ?? getOutputText(result, 'stdout'));
+  const expectedOutput = joinLines(expectedLines);
+  if (output !== expectedOutput) {
+    const containsAnswer = hasReadSource && `\n${output}`.includes(`\n${expectedOutput}`);
+    return containsAnswer ? { isSolved: false, feedback: 'The answer is in there. Now print it alone.' } : UNSOLVED;
+  }
+  if (!hasReadSource) {
+    return { isSolved: false, feedback: 'Right answer. Now make the files give it.' };
+  }
+  return checkSideEffects(listSuppliedFileChanges(context).filter(isContentChanged), context);
+}
+
+function matchesExpectedFile(path: string, expectedFile: ExpectedFile | null, context: MoveContext): boolean {
+  const { shell, initialRoot } = context;
+  const inode = shell.findInode(path);
+  if (expectedFile === null) {
+    return inode === undefined;
+  }
+  const { lines, copyOf = path, mode } = expectedFile;
+  const initialInode = findDescendant(initialRoot, splitPath(normalizePath(shell.getHomeDirectory(), copyOf)));
+  return (
+    inode?.kind === 'file' &&
+    ensureFinalNewline(inode.content) === (lines ? joinLines(lines) : getContent(initialInode)) &&
+    (mode === undefined || inode.mode === parseInt(mode, 8))
+  );
+}
+
+function checkFiles(expectedFiles: Record<string, ExpectedFile | null>, context: MoveContext): Verdict {
+  if (!Object.entries(expectedFiles).every(([path, file]) => matchesExpectedFile(path, file, context))) {
+    return UNSOLVED;
+  }
+  const expectedPaths = Object.keys(expectedFiles).map((path) => normalizePath(context.shell.getHomeDirectory(), path));
+  const forbiddenChanges = listSuppliedFileChanges(context)
+    .filter((change) => isContentChanged(change) || isModeChanged(change))
+    .filter(({ absolutePath }) => !expectedPaths.some((expectedPath) => isPathWithin(absolutePath, expectedPath)));
+  return checkSideEffects(forbiddenChanges, context);
+}
+
+export function checkMove(checker: RiddleChecker, context: MoveContext): Verdict {
+  const { shell } = context;
+  switch (checker.kind) {
+    case 'cwdEquals':
+      return {
+        isSolved: shell.getWorkingDirectory() === normalizePath(shell.getHomeDirectory(), checker.expectedPath),
+      };
+    case 'outputEquals':
+      return checkOutput(checker.expectedLines, context);
+    case 'fileState':
+      return checkFiles(checker.expectedFiles, context);
+  }
+}
