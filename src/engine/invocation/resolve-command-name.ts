@@ -8,10 +8,20 @@ const SYSTEM_PATH_PATTERN =
   /^(?:\/usr(?:\/local)?|\/opt\/(?:homebrew|local)|\/snap|\/home\/linuxbrew\/\.linuxbrew)?\/(?:s?bin|libexec(?:\/ApplicationFirewall)?)\/([^/]+)$/;
 const VERSIONED_NAME_PATTERN = /^(python|pip|php|ruby|perl|lua|gcc|g\+\+|clang)-?\d+(?:\.\d+)*$/;
 
+/** Package runners accept a version after the name: `npx prisma@latest`, `uvx ruff==0.5`. */
+const PACKAGE_VERSION_PATTERN = /(?:@(?:latest|next|[~^]?\d[\d.]*)|==\d[\d.]*)$/;
+
 export interface ResolvedName {
   name: string;
   resolution: NameResolution;
   entry: ManualEntry | undefined;
+}
+
+function findEntry(programName: string, manual: Manual): ManualEntry | undefined {
+  const unversionedName = programName.replace(VERSIONED_NAME_PATTERN, '$1').replace(PACKAGE_VERSION_PATTERN, '');
+  return (
+    manual.getEntry(programName) ?? (unversionedName === programName ? undefined : manual.getEntry(unversionedName))
+  );
 }
 
 export function resolveCommandName(nameWord: Word, manual: Manual, functionNames: ReadonlySet<string>): ResolvedName {
@@ -23,7 +33,7 @@ export function resolveCommandName(nameWord: Word, manual: Manual, functionNames
   if (programName === undefined) {
     return { name, resolution: 'local-file', entry: undefined };
   }
-  const entry = manual.getEntry(programName) ?? manual.getEntry(programName.replace(VERSIONED_NAME_PATTERN, '$1'));
+  const entry = findEntry(programName, manual);
   // The manual takes precedence, so that a function definition that never runs cannot hide a risky command.
   if (entry) {
     return { name, resolution: 'manual', entry };

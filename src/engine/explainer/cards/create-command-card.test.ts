@@ -25,6 +25,7 @@ describe('command names', () => {
     ['/bin/rm a', 'manual'],
     ['\\rm a', 'manual'],
     ['python3.12', 'manual'],
+    ['npx prisma@latest', 'manual'],
     ['./rm a', 'local-file'],
     ['/tmp/rm a', 'local-file'],
     ['$TOOL a', 'dynamic'],
