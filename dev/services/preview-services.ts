@@ -1,5 +1,6 @@
 import { FakeAppSwitcherCover } from '@test/fakes/fake-app-switcher-cover';
 import { FakeDeviceIdentity } from '@test/fakes/fake-device-identity';
+import { FakeReminderScheduler } from '@test/fakes/fake-reminder-scheduler';
 import { createFakeTimePicker } from '@test/fakes/fake-time-picker';
 
 import { systemAppLifecycle } from '@/platform/system-app-lifecycle';
@@ -15,19 +16,22 @@ export interface PreviewServices extends Services {
   clock: PreviewClock;
   database: PreviewDatabase;
   dialogs: PreviewDialogs;
+  reminderScheduler: FakeReminderScheduler;
   syncStore: PreviewSyncStore;
 }
 
 export function createPreviewServices(): PreviewServices {
+  const clock = new PreviewClock();
   const dialogs = new PreviewDialogs();
   return {
     appLifecycle: systemAppLifecycle,
     appSwitcherCover: new FakeAppSwitcherCover(),
     clipboard: systemClipboard,
-    clock: new PreviewClock(),
+    clock,
     database: new PreviewDatabase(),
     deviceIdentity: new FakeDeviceIdentity('preview'),
     dialogs,
+    reminderScheduler: new FakeReminderScheduler(clock),
     syncStore: new PreviewSyncStore(),
     TimePicker: createFakeTimePicker((initialTime) => dialogs.pickTime(initialTime)),
   };

@@ -5,6 +5,7 @@ import type { Clock } from './clock';
 import type { Database } from './database';
 import type { DeviceIdentity } from './device-identity';
 import type { Dialogs } from './dialogs';
+import type { ReminderScheduler } from './reminder-scheduler';
 import type { SyncStore } from './sync-store';
 import type { TimePicker } from './time-picker';
 
@@ -17,6 +18,7 @@ export interface Services {
   database: Database;
   deviceIdentity: DeviceIdentity;
   dialogs: Dialogs;
+  reminderScheduler: ReminderScheduler;
   syncStore: SyncStore;
   TimePicker: TimePicker;
 }

@@ -7,6 +7,7 @@ import { FakeClock } from './fake-clock';
 import { FakeDatabase } from './fake-database';
 import { FakeDeviceIdentity } from './fake-device-identity';
 import { FakeDialogs } from './fake-dialogs';
+import { FakeReminderScheduler } from './fake-reminder-scheduler';
 import { FakeSyncStore } from './fake-sync-store';
 import { createFakeTimePicker } from './fake-time-picker';
 
@@ -17,19 +18,22 @@ export interface FakeServices extends Services {
   clock: FakeClock;
   database: FakeDatabase;
   dialogs: FakeDialogs;
+  reminderScheduler: FakeReminderScheduler;
   syncStore: FakeSyncStore;
 }
 
 export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeServices {
+  const clock = overrides.clock ?? new FakeClock();
   const dialogs = overrides.dialogs ?? new FakeDialogs();
   return {
     appLifecycle: new FakeAppLifecycle(),
     appSwitcherCover: new FakeAppSwitcherCover(),
     clipboard: new FakeClipboard(),
-    clock: new FakeClock(),
+    clock,
     database: new FakeDatabase(),
     deviceIdentity: new FakeDeviceIdentity('phone'),
     dialogs,
+    reminderScheduler: new FakeReminderScheduler(clock),
     syncStore: new FakeSyncStore(),
     TimePicker: createFakeTimePicker((initialTime) => dialogs.pickTime(initialTime)),
     ...overrides,
