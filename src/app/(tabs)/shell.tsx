@@ -1,1 +1,1 @@
-export { ExplainerScreen as default } from '@/features/explainer/explainer-screen';
+export { SandboxScreen as default } from '@/features/sandbox/sandbox-screen';

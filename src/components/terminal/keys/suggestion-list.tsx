@@ -13,7 +13,7 @@ import { Touchable } from '@/ui/touchable';
 import type { TerminalSession } from '../use-terminal-session';
 
 /** A trailing space brings up the completions for the first argument. */
-const DEFAULT_STARTER_LINES = ['ls ', 'cd ', 'cat ', 'pwd', 'less ', 'grep ', 'man ', 'help', 'clear'];
+export const DEFAULT_STARTER_LINES = ['ls ', 'cd ', 'cat ', 'pwd', 'less ', 'grep ', 'man ', 'help', 'clear'];
 const MAX_SUGGESTION_COUNT = 30;
 const SUGGESTION_COLORS: Record<Completion['kind'], ColorName> = {
   command: 'command',
