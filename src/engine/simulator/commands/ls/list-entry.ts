@@ -9,7 +9,7 @@ export interface ListEntry {
   name: string;
   quotedName: string;
   kind: Inode['kind'];
-  /** Undefined if the parent directory is readable but not searchable. */
+  /** Undefined if stat(2) was not called, or failed because the parent directory is not searchable. */
   inode: Inode | undefined;
 }
 

@@ -16,8 +16,8 @@ import { writeCells } from './write-cells';
 interface Listing extends CommandRun {
   settings: LsSettings;
   isRecursive: boolean;
-  /** True once a section has been printed, so that the next heading needs a blank line before it. */
-  hasPrintedSection: boolean;
+  /** Every heading but the first has a blank line before it. */
+  hasPrintedHeading: boolean;
 }
 
 /** The exit code for a failure below an operand. A failure of an operand itself gives 2. */
@@ -64,8 +64,8 @@ function listDirectory(path: string, listing: Listing, failureExitCode?: number)
     return;
   }
   if (isRecursive || invocation.operands.length > 1) {
-    context.stdout.write((listing.hasPrintedSection ? '\n' : '') + formatHeading(path, settings.quotingStyle));
-    listing.hasPrintedSection = true;
+    context.stdout.write((listing.hasPrintedHeading ? '\n' : '') + formatHeading(path, settings.quotingStyle));
+    listing.hasPrintedHeading = true;
   }
   const entries = sortEntries(readEntries(path, directory.value, listing), settings);
   if (settings.layout === 'verbose' || settings.shouldShowBlocks) {
@@ -107,17 +107,17 @@ function runLs(run: CommandRun): number {
     return diagnostics.exitCode;
   }
   const entries = sortEntries(readOperandEntries(run, settings), settings);
-  const shouldOpenDirectories = !hasOption(invocation, '--directory');
+  const directories = hasOption(invocation, '--directory') ? [] : entries.filter(({ kind }) => kind === 'dir');
   // Directory operands take part in the alignment of the file operands.
   const fileCells = createCells(entries, settings).filter(
-    (_cell, index) => !shouldOpenDirectories || entries[index]?.kind !== 'dir',
+    (_cell, index) => directories.length === 0 || entries[index]?.kind !== 'dir',
   );
   writeCells(fileCells, settings, context.stdout);
-  if (shouldOpenDirectories) {
-    const isRecursive = hasOption(invocation, '--recursive');
-    const listing = { ...run, settings, isRecursive, hasPrintedSection: fileCells.length > 0 };
-    entries.filter(({ kind }) => kind === 'dir').forEach(({ name }) => listDirectory(name, listing));
+  if (fileCells.length > 0 && directories.length > 0) {
+    context.stdout.write('\n');
   }
+  const listing = { ...run, settings, isRecursive: hasOption(invocation, '--recursive'), hasPrintedHeading: false };
+  directories.forEach(({ name }) => listDirectory(name, listing));
   return diagnostics.exitCode;
 }
 

@@ -1,5 +1,5 @@
 /** Decides a word assertion, given whether the characters on either side of a position belong to a word. */
-export type WordEdgeTest = (isWordBefore: boolean, isWordAfter: boolean) => boolean;
+type WordEdgeTest = (isWordBefore: boolean, isWordAfter: boolean) => boolean;
 
 export type RegexNode =
   | { kind: 'literal'; text: string }

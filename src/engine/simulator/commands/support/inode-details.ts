@@ -4,7 +4,7 @@ import { formatMode } from '../../../filesystem/permission-mode';
 /** The first character of a line of `ls -l`. */
 export const TYPE_CHARACTERS: Record<Inode['kind'], string> = { file: '-', dir: 'd', device: 'c' };
 
-export const ROOT_ACCOUNT_NAME = 'root';
+const ROOT_ACCOUNT_NAME = 'root';
 const FIRST_USER_ID = 1000;
 const DISK_BLOCK_SIZE = 4096;
 
