@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import type { TimePickerProps } from '@/services/time-picker';
+import { useIsDarkTheme } from '@/ui/theme/theme';
 
 /** The picker needs a full date. This one has no daylight saving transition, so every time of day exists on it. */
 const REFERENCE_DATE = '2025-01-15';
@@ -16,10 +17,12 @@ function formatTime(date: Date): string {
 }
 
 export function IosTimePicker({ time, onChange }: TimePickerProps): ReactElement {
+  const isDarkTheme = useIsDarkTheme();
   return (
     <DateTimePicker
       mode="time"
       display="spinner"
+      themeVariant={isDarkTheme ? 'dark' : 'light'}
       value={parseTime(time)}
       onValueChange={(_event, date) => onChange(formatTime(date))}
     />

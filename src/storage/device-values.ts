@@ -1,3 +1,5 @@
+import { EMPTY_REMINDER_HISTORY, type ReminderHistory } from '@/engine/reminder/reminder';
+
 export interface DeviceSettings {
   isOnboardingDone: boolean;
   isReminderEnabled: boolean;
@@ -26,12 +28,14 @@ export interface SyncState {
 /** The values that are stored on this device and never synced. */
 export interface DeviceValues {
   settings: DeviceSettings;
+  reminderHistory: ReminderHistory;
   shellState: ShellState;
   syncState: SyncState;
 }
 
 export const DEFAULT_DEVICE_VALUES: DeviceValues = {
   settings: { isOnboardingDone: false, isReminderEnabled: false, reminderTime: '19:00' },
+  reminderHistory: EMPTY_REMINDER_HISTORY,
   shellState: { workingDirectory: '.', environment: [], history: [] },
   syncState: {
     isEnabled: true,
