@@ -10,7 +10,7 @@ const SCENARIO_COUNT = Number(process.env.SYNC_SCENARIO_COUNT ?? 40);
 const TIMEOUT_PER_SCENARIO_MS = 3000;
 const SEED = 20270109;
 
-const FREQUENT_STEP_KINDS = ['completeLesson', 'writeFile', 'appendToFile', 'receiveAllUploads', 'clearFailures'];
+const FREQUENT_STEP_KINDS = ['completeLesson', 'writeFile', 'growFile', 'receiveAllUploads', 'clearFailures'];
 
 const pathArbitrary = fc.constantFrom('a', 'a/b', 'c', 'notes', 'notes/todo.txt');
 const stepArbitrary = fc.record({

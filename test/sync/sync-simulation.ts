@@ -15,6 +15,8 @@ export const DEVICE_IDS = ['phone', 'tablet', 'mac'];
 
 const MAX_SETTLE_ROUND_COUNT = 20;
 const STEP_DURATION_MS = 1000;
+/** A file of this size nearly fills a sync document, which spreads a device's records over several. */
+const LARGE_WRITE_BYTES = 64_000;
 
 /** Loading the library is slow, so all simulations share these stores. */
 const iCloudStores = DEVICE_IDS.map(() => createICloudTestStore());
@@ -49,6 +51,7 @@ export const STEP_RUNNERS = {
   resetProgress: ({ store }) => store.set(resetProgressAtom),
   writeFile: (device, { path, token }) => runLine(device, `mkdir -p "$(dirname ${path})"; echo ${token} > ${path}`),
   appendToFile: (device, { path, token }) => runLine(device, `echo ${token} >> ${path}`),
+  growFile: (device, { path, token }) => runLine(device, `printf '%${LARGE_WRITE_BYTES}s' ${token} >> ${path}`),
   movePath: (device, { path, targetPath }) => runLine(device, `mv ${path} ${targetPath}`),
   removePaths: (device, { path }) => runLine(device, `rm -r ${path}*`),
   resetSandbox: ({ store }) => store.set(resetSandboxAtom),
