@@ -14,10 +14,15 @@ export function listChoices(exercise: Exercise): string[] {
   }
 }
 
-/** Never returns content order. Vary `seed` with the round and the attempt, so that position cannot be memorized. */
-export function shuffleChoices(exercise: Exercise, seed: string): string[] {
-  const choices = listChoices(exercise);
-  const shuffledChoices = shuffleItems(choices, `${seed}:${exercise.id}`);
-  const isInContentOrder = shuffledChoices.every((choice, index) => choice === choices[index]);
-  return isInContentOrder ? shuffledChoices.reverse() : shuffledChoices;
+function isSameOrder(left: readonly string[], right: readonly string[]): boolean {
+  return left.every((choice, index) => choice === right[index]);
+}
+
+/** Returns neither content order nor the order of the previous attempt, so that position cannot be memorized. */
+export function shuffleChoices(exercise: Exercise, seed: string, attemptIndex = 0): string[] {
+  const contentOrder = listChoices(exercise);
+  const previousOrder = attemptIndex === 0 ? contentOrder : shuffleChoices(exercise, seed, attemptIndex - 1);
+  const choices = shuffleItems(contentOrder, `${seed}:${exercise.id}:${attemptIndex}`);
+  const rotations = choices.map((_choice, index) => [...choices.slice(index), ...choices.slice(0, index)]);
+  return rotations.find((order) => !isSameOrder(order, contentOrder) && !isSameOrder(order, previousOrder)) ?? choices;
 }

@@ -15,6 +15,8 @@ export interface ExerciseSetup {
   setupRuns: LineRun[];
   /** Absolute. The answer runs here, after `setupRuns`. */
   workingDirectory: string;
+  /** `workingDirectory` as the prompt displays it. */
+  promptPath: string;
   contextFiles: { path: string; isDirectory: boolean }[];
   /** What the broken line of a repair exercise does. It has no effect on the state in which the answer runs. */
   brokenLineRun: LineRun | undefined;
@@ -43,6 +45,7 @@ export function prepareExercise(exercise: Exercise, context: GradingContext): Ex
   return {
     setupRuns,
     workingDirectory,
+    promptPath: shell.getPromptPath(),
     contextFiles: exercise.contextPaths.map((path) => ({
       path,
       isDirectory: shell.findInode(normalizePath(workingDirectory, path))?.kind === 'dir',

@@ -1,0 +1,80 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Folder from 'lucide-react-native/icons/folder';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ExerciseSetup } from '@/engine/grading/exercise-setup';
+import { getSpokenCode } from '@/engine/text/spoken-code';
+import { Card, Divider } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { SPACING } from '@/ui/theme/metrics';
+
+type ContextFile = ExerciseSetup['contextFiles'][number];
+
+const ICON_SIZE = 16;
+
+function isOutsideDirectory({ path }: ContextFile): boolean {
+  return path.startsWith('/') || path.startsWith('../');
+}
+
+function describeFile({ path, isDirectory }: ContextFile): string {
+  return `${isDirectory ? 'Folder' : 'File'}: ${getSpokenCode(path)}`;
+}
+
+function FileItems({ files }: { files: readonly ContextFile[] }): ReactElement[] {
+  return files.map(({ path, isDirectory }) => (
+    <View key={path} style={styles.item}>
+      <Icon icon={isDirectory ? Folder : FileText} color="textMuted" size={ICON_SIZE} />
+      <Text variant="code">{path}</Text>
+    </View>
+  ));
+}
+
+/** The working directory and the files that an exercise concerns. */
+export function DirectoryCard({ setup: { workingDirectory, contextFiles } }: { setup: ExerciseSetup }): ReactElement {
+  const innerFiles = contextFiles.filter((file) => !isOutsideDirectory(file));
+  const outerFiles = contextFiles.filter(isOutsideDirectory);
+  const label = [`You are in ${getSpokenCode(workingDirectory)}`, ...contextFiles.map(describeFile)].join('. ');
+  return (
+    <Card accessible role="group" aria-label={label} style={styles.card}>
+      <View style={styles.directoryRow}>
+        <View style={styles.item}>
+          <Icon icon={FolderOpen} color="accentText" size={ICON_SIZE} />
+          <Text variant="codeStrong">{workingDirectory}</Text>
+        </View>
+        <Text variant="caption" color="textMuted">
+          You are here
+        </Text>
+      </View>
+      {innerFiles.length > 0 && (
+        <View style={[styles.files, styles.innerFiles]}>
+          <FileItems files={innerFiles} />
+        </View>
+      )}
+      {outerFiles.length > 0 && (
+        <>
+          <Divider />
+          <View style={styles.files}>
+            <FileItems files={outerFiles} />
+          </View>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, paddingVertical: SPACING.sm },
+  directoryRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  files: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
+  innerFiles: { paddingLeft: SPACING.xl },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+});

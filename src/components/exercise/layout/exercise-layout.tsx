@@ -1,0 +1,123 @@
+import Repeat2 from 'lucide-react-native/icons/repeat-2';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+
+import { Prose } from '@/components/code/prose';
+import type { Answer } from '@/engine/grading/grade-answer';
+import { getSpokenProse } from '@/engine/text/spoken-code';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { ScreenFooter, ScreenScrollView } from '@/ui/screen';
+import { SlideIn } from '@/ui/slide-in';
+import { Text } from '@/ui/text';
+import { SCREEN_MARGIN, SPACING } from '@/ui/theme/metrics';
+import { useAnnouncement } from '@/ui/use-announcement';
+
+import type { ExerciseStep } from '../exercise-step';
+import { DirectoryCard } from './directory-card';
+import { FeedbackPanel } from './feedback-panel';
+import { useExerciseMetrics } from './use-exercise-metrics';
+
+interface ExerciseLayoutProps {
+  step: ExerciseStep;
+  instruction: string;
+  /** Undefined while there is nothing to check. */
+  answer: Answer | undefined;
+  /** The right answer of an exercise that has no model line. */
+  correction?: ReactElement;
+  /** Stays above the Check button and the keyboard. */
+  keyboardAccessory?: ReactElement;
+  children: ReactNode;
+}
+
+/** The prompt, the working directory, the answer area and, below them, the Check button or the feedback. */
+export function ExerciseLayout({
+  step,
+  instruction,
+  answer,
+  correction,
+  keyboardAccessory,
+  children,
+}: ExerciseLayoutProps): ReactElement {
+  const { exercise, setup, grade, isRetry, isLastInQueue, checkAnswer, showNextStep } = step;
+  const { isCompact } = useExerciseMetrics();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const answerOffsetRef = useRef(0);
+  const viewportHeightRef = useRef(0);
+  useAnnouncement(`${instruction}. ${getSpokenProse(exercise.prompt)}`);
+
+  // ScrollView clamps the offset, so the prompt stays visible wherever there is room for both.
+  function scrollToAnswer(): void {
+    scrollViewRef.current?.scrollTo({ y: answerOffsetRef.current });
+  }
+
+  function handleViewportResize(height: number): void {
+    const isCoveredByKeyboardOrFeedback = height < viewportHeightRef.current;
+    viewportHeightRef.current = height;
+    if (isCoveredByKeyboardOrFeedback) {
+      scrollToAnswer();
+    }
+  }
+
+  return (
+    <>
+      <ScreenScrollView
+        ref={scrollViewRef}
+        testID={`exercise:${exercise.id}`}
+        style={styles.viewport}
+        alwaysBounceVertical={false}
+        onLayout={({ nativeEvent }) => handleViewportResize(nativeEvent.layout.height)}
+        onContentSizeChange={() => grade && scrollToAnswer()}
+      >
+        <SlideIn offsetX={SCREEN_MARGIN} style={[styles.section, !isCompact && styles.topPadding]}>
+          <View style={styles.heading}>
+            <View style={styles.labelRow}>
+              <Text variant="label" color="textMuted" style={styles.instruction}>
+                {instruction}
+              </Text>
+              {isRetry && (
+                <>
+                  <Icon icon={Repeat2} color="accentText" size={14} />
+                  <Text variant="label" color="accentText">
+                    Once more
+                  </Text>
+                </>
+              )}
+            </View>
+            <Prose variant={isCompact ? 'subheading' : 'heading'} role="heading">
+              {exercise.prompt}
+            </Prose>
+          </View>
+          <DirectoryCard setup={setup} />
+          <View
+            style={styles.section}
+            onLayout={({ nativeEvent }) => {
+              answerOffsetRef.current = nativeEvent.layout.y;
+            }}
+          >
+            {children}
+          </View>
+        </SlideIn>
+      </ScreenScrollView>
+      {grade ? (
+        <FeedbackPanel grade={grade} correction={correction} isLastInQueue={isLastInQueue} onContinue={showNextStep} />
+      ) : (
+        <>
+          {keyboardAccessory}
+          <ScreenFooter>
+            <Button label="Check" isDisabled={!answer} onPress={() => answer && checkAnswer(answer)} />
+          </ScreenFooter>
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+  section: { flexGrow: 1, gap: SPACING.md },
+  topPadding: { paddingTop: SPACING.sm },
+  heading: { gap: SPACING.xs },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  instruction: { flexGrow: 1 },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText } from 'react-native';
+
+import { useSyntaxStyles } from '@/components/code/syntax-styles';
+import { Text } from '@/ui/text';
+import type { TextVariant } from '@/ui/theme/typography';
+
+import type { CodeSegment } from './highlight-tokens';
+
+export function SegmentedCode({
+  segments,
+  variant,
+}: {
+  segments: readonly CodeSegment[];
+  variant: TextVariant;
+}): ReactElement {
+  const syntaxStyles = useSyntaxStyles();
+  return (
+    <Text variant={variant}>
+      {segments.map(({ text, role }, index) => (
+        <NativeText key={index} style={syntaxStyles[role]}>
+          {text}
+        </NativeText>
+      ))}
+    </Text>
+  );
+}

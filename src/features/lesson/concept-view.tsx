@@ -1,0 +1,62 @@
+import { type ReactElement, useRef } from 'react';
+import { type ScrollView, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { MacNote } from '@/components/code/mac-note';
+import { Prose } from '@/components/code/prose';
+import type { GradingContext } from '@/engine/grading/exercise-setup';
+import type { Lesson } from '@/engine/schema/course';
+import { OneShotButton } from '@/ui/one-shot-button';
+import { ScreenFooter, ScreenScrollView } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { SPACING } from '@/ui/theme/metrics';
+
+import { ConceptTerminal } from './concept-terminal';
+import { ExampleParts } from './example-parts';
+
+interface ConceptViewProps {
+  lesson: Lesson;
+  gradingContext: GradingContext;
+  onContinue(): void;
+}
+
+export function ConceptView({ lesson, gradingContext, onContinue }: ConceptViewProps): ReactElement {
+  const { openingStory, title, concept, macNote } = lesson;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+
+  function keepPromptVisible(): void {
+    if (isKeyboardVisible) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }
+
+  return (
+    <>
+      <ScreenScrollView
+        ref={scrollViewRef}
+        contentContainerStyle={styles.content}
+        onLayout={keepPromptVisible}
+        onContentSizeChange={keepPromptVisible}
+      >
+        <Prose variant="story" color="textMuted">
+          {openingStory}
+        </Prose>
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        <Prose>{concept.text}</Prose>
+        <ExampleParts concept={concept} />
+        <ConceptTerminal concept={concept} gradingContext={gradingContext} />
+        {macNote !== undefined && !isKeyboardVisible && <MacNote note={macNote} />}
+      </ScreenScrollView>
+      <ScreenFooter>
+        <OneShotButton label="Try it" onPress={onContinue} />
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useExerciseMetrics } from '@/components/exercise/layout/use-exercise-metrics';
+import { ReadOnlyNote } from '@/components/exercise/outcome/read-only-note';
+import { highlightTokens } from '@/components/exercise/tokens/highlight-tokens';
+import { SegmentedCode } from '@/components/exercise/tokens/segmented-code';
+import { joinTokens } from '@/engine/grading/exercise-lines';
+import type { ConceptCard } from '@/engine/schema/course';
+import { getSpokenCode } from '@/engine/text/spoken-code';
+import { Card } from '@/ui/card';
+import { Text } from '@/ui/text';
+import { SPACING } from '@/ui/theme/metrics';
+import { createStylesHook } from '@/ui/theme/theme';
+
+/** A label wraps at this width unless its code is wider. */
+const LABEL_WRAP_WIDTH = 84;
+
+/** The example of a concept card, with a bracket and a label under each part. */
+export function ExampleParts({ concept: { exampleParts, isReadOnly } }: { concept: ConceptCard }): ReactElement {
+  const styles = useStyles();
+  const { terminalWidth, fontScale, measureCodeWidth } = useExerciseMetrics();
+  const partTexts = exampleParts.map(({ text }) => text);
+  const partSegments = highlightTokens(partTexts);
+  const isLarge = measureCodeWidth([joinTokens(partTexts)], 'codeLargeStrong') + LABEL_WRAP_WIDTH <= terminalWidth;
+  const variant = isLarge ? 'codeLargeStrong' : 'codeStrong';
+  return (
+    <Card style={styles.card}>
+      <View style={styles.parts}>
+        {exampleParts.map(({ text, label }, partIndex) => (
+          <View
+            key={partIndex}
+            accessible
+            role="group"
+            aria-label={`${getSpokenCode(text)}: ${label}`}
+            style={styles.part}
+          >
+            <View style={styles.code}>
+              <SegmentedCode segments={partSegments[partIndex] ?? []} variant={variant} />
+              <View style={styles.bracket} />
+            </View>
+            <Text
+              variant="caption"
+              color="textMuted"
+              isCentered
+              style={{ maxWidth: Math.max(LABEL_WRAP_WIDTH * fontScale, measureCodeWidth([text], variant)) }}
+            >
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {isReadOnly && <ReadOnlyNote />}
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.xs },
+  parts: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 10 },
+  part: { alignItems: 'center', gap: SPACING.xs, maxWidth: '100%' },
+  code: { maxWidth: '100%' },
+  bracket: {
+    height: 6,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderBottomLeftRadius: 4,
+    borderBottomRightRadius: 4,
+    borderColor: colors.prompt,
+  },
+}));

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Prose } from '@/components/code/prose';
+import { ResultArch, ResultLayout } from '@/components/exercise/result/result-layout';
+import { course } from '@/content/course';
+import type { Chapter } from '@/engine/schema/course';
+import { formatCount } from '@/engine/text/prose';
+import { ArchIllustration } from '@/ui/arch/arch-illustration';
+import { getChapterArt } from '@/ui/arch/chapter-art';
+import { Card } from '@/ui/card';
+import { OneShotButton } from '@/ui/one-shot-button';
+import { Text } from '@/ui/text';
+import { TextButton } from '@/ui/text-button';
+import { SPACING } from '@/ui/theme/metrics';
+
+import { ChapterProgressRow } from './chapter-progress-row';
+
+interface ChapterViewProps {
+  chapter: Chapter;
+  onContinue(): void;
+}
+
+export function ChapterOpeningView({ chapter, onContinue }: ChapterViewProps): ReactElement {
+  const actions = (
+    <>
+      <OneShotButton label="Begin" onPress={onContinue} />
+      <TextButton label="Not now" color="textMuted" onPress={router.back} />
+    </>
+  );
+  return (
+    <ResultLayout
+      art={<ResultArch {...getChapterArt(chapter.number)} />}
+      label={`Chapter ${chapter.number} · ${formatCount(chapter.lessons.length, 'lesson')}`}
+      title={chapter.title}
+      actions={actions}
+    >
+      <Prose variant="story" isCentered>
+        {chapter.openingStory}
+      </Prose>
+      <Prose variant="secondary" color="textMuted" isCentered>
+        {chapter.description}
+      </Prose>
+    </ResultLayout>
+  );
+}
+
+function NextChapterCard({ chapter }: { chapter: Chapter }): ReactElement {
+  const art = getChapterArt(chapter.number);
+  return (
+    <Card accessible style={[styles.card, { backgroundColor: art.palette.background }]}>
+      <ArchIllustration width={64} {...art} />
+      <View style={styles.cardText}>
+        <Text variant="label" color="textMuted">
+          Now open
+        </Text>
+        <Text variant="subheading">{chapter.title}</Text>
+        <Prose variant="secondary" color="textMuted">
+          {chapter.description}
+        </Prose>
+      </View>
+    </Card>
+  );
+}
+
+export function ChapterEndingView({ chapter, onContinue }: ChapterViewProps): ReactElement {
+  const nextChapter = course.chapters.find(({ number }) => number === chapter.number + 1);
+  return (
+    <ResultLayout
+      art={<ResultArch {...getChapterArt(chapter.number)} />}
+      label={`Chapter ${chapter.number} complete`}
+      title={chapter.title}
+      actions={<OneShotButton label="Continue" onPress={onContinue} />}
+    >
+      <Prose variant="story" isCentered>
+        {chapter.closingStory}
+      </Prose>
+      <ChapterProgressRow completedCount={chapter.number} />
+      {nextChapter && <NextChapterCard chapter={nextChapter} />}
+    </ResultLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, paddingVertical: SPACING.md },
+  cardText: { flex: 1 },
+});

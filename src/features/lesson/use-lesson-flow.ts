@@ -1,0 +1,62 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import { useState } from 'react';
+
+import { course } from '@/content/course';
+import type { Chapter, Lesson } from '@/engine/schema/course';
+import { lessonProgressAtom } from '@/state/progress';
+import { completeLessonAtom, type LessonOutcome } from '@/state/progress-actions';
+
+import { returnToCourse } from './return-to-course';
+
+type LessonStage = 'chapterOpening' | 'concept' | 'exercises' | 'result' | 'chapterEnding' | 'courseEnding';
+
+export interface LessonResult extends LessonOutcome {
+  accuracy: number;
+}
+
+interface LessonFlow {
+  stage: LessonStage;
+  /** Defined from the last correct answer on. */
+  result: LessonResult | undefined;
+  completeLesson(accuracy: number): void;
+  /** After the last stage, leaves the lesson. */
+  showNextStage(): void;
+}
+
+/** A replay omits the chapter's opening and ending, except that the last lesson always ends the story. */
+function listStages(lesson: Lesson, chapter: Chapter, isReplay: boolean): [LessonStage, ...LessonStage[]] {
+  const stages: [LessonStage, ...LessonStage[]] = ['concept', 'exercises', 'result'];
+  if (!isReplay && lesson.numberInChapter === 1) {
+    stages.unshift('chapterOpening');
+  }
+  if (lesson.numberInCourse === course.lessons.length) {
+    stages.push('chapterEnding', 'courseEnding');
+  } else if (!isReplay && lesson.numberInChapter === chapter.lessons.length) {
+    stages.push('chapterEnding');
+  }
+  return stages;
+}
+
+export function useLessonFlow(lesson: Lesson, chapter: Chapter): LessonFlow {
+  const isCompleted = useAtomValue(lessonProgressAtom).has(lesson.id);
+  const saveCompletion = useSetAtom(completeLessonAtom);
+  const [stages] = useState(() => listStages(lesson, chapter, isCompleted));
+  const [stage, setStage] = useState(stages[0]);
+  const [result, setResult] = useState<LessonResult>();
+
+  function completeLesson(accuracy: number): void {
+    const outcome = saveCompletion({ lessonId: lesson.id, topicIds: lesson.topicIds, accuracy });
+    setResult({ ...outcome, accuracy });
+  }
+
+  function showNextStage(): void {
+    const nextStage = stages[stages.indexOf(stage) + 1];
+    if (nextStage) {
+      setStage(nextStage);
+    } else {
+      returnToCourse();
+    }
+  }
+
+  return { stage, result, completeLesson, showNextStage };
+}
