@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { type ReactElement, useReducer } from 'react';
+import { type ReactElement, useEffect, useReducer } from 'react';
 
 import { Button } from '@/ui/button';
 import { TextButton } from '@/ui/text-button';
@@ -8,6 +8,9 @@ import { SCENARIO_NAMES } from '../scenarios';
 import type { PreviewServices } from '../services/preview-services';
 import { ControlGroup } from './control-group';
 import { DialogFrame } from './dialog-frame';
+import { ScheduledOutput } from './scheduled-output';
+
+const REFRESH_INTERVAL_MS = 250;
 
 interface PreviewControlsProps {
   services: PreviewServices;
@@ -19,7 +22,7 @@ interface ActionGroup {
   actionsByLabel: Record<string, () => unknown>;
 }
 
-function listActionGroups({ clock, database, syncStore }: PreviewServices): ActionGroup[] {
+function listActionGroups({ clock, database, reminderScheduler, syncStore }: PreviewServices): ActionGroup[] {
   return [
     {
       title: 'Scenario (replaces the stored data)',
@@ -49,16 +52,31 @@ function listActionGroups({ clock, database, syncStore }: PreviewServices): Acti
         'Switch account': () => syncStore.switchAccount(),
       },
     },
+    {
+      title: `Notification permission: ${reminderScheduler.permission}`,
+      actionsByLabel: {
+        'Toggle notification permission': () => {
+          reminderScheduler.permission = reminderScheduler.permission === 'denied' ? 'granted' : 'denied';
+          // On a phone this happens in the system settings, after which the app returns to the foreground.
+          document.dispatchEvent(new Event('visibilitychange'));
+        },
+        'Tap a reminder': () => reminderScheduler.tapReminder(),
+      },
+    },
   ];
 }
 
 export function PreviewControls({ services, onClose }: PreviewControlsProps): ReactElement {
-  // The fakes are plain mutable objects, so each action is followed by a render.
+  // The fakes are plain mutable objects, so they are read again after each action and at an interval.
   const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   const runAction = (action: () => unknown): void => {
     action();
     forceRender();
   };
+  useEffect(() => {
+    const timer = setInterval(forceRender, REFRESH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
 
   return (
     <DialogFrame title="Preview controls">
@@ -69,6 +87,7 @@ export function PreviewControls({ services, onClose }: PreviewControlsProps): Re
           ))}
         </ControlGroup>
       ))}
+      <ScheduledOutput services={services} />
       <Button label="Close controls" onPress={onClose} />
     </DialogFrame>
   );

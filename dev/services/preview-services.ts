@@ -2,6 +2,7 @@ import { FakeAppSwitcherCover } from '@test/fakes/fake-app-switcher-cover';
 import { FakeDeviceIdentity } from '@test/fakes/fake-device-identity';
 import { FakeReminderScheduler } from '@test/fakes/fake-reminder-scheduler';
 import { createFakeTimePicker } from '@test/fakes/fake-time-picker';
+import { FakeWidgetStore } from '@test/fakes/fake-widget-store';
 
 import { systemAppLifecycle } from '@/platform/system-app-lifecycle';
 import { systemClipboard } from '@/platform/system-clipboard';
@@ -18,6 +19,7 @@ export interface PreviewServices extends Services {
   dialogs: PreviewDialogs;
   reminderScheduler: FakeReminderScheduler;
   syncStore: PreviewSyncStore;
+  widgetStore: FakeWidgetStore;
 }
 
 export function createPreviewServices(): PreviewServices {
@@ -34,5 +36,6 @@ export function createPreviewServices(): PreviewServices {
     reminderScheduler: new FakeReminderScheduler(clock),
     syncStore: new PreviewSyncStore(),
     TimePicker: createFakeTimePicker((initialTime) => dialogs.pickTime(initialTime)),
+    widgetStore: new FakeWidgetStore(),
   };
 }

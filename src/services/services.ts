@@ -8,6 +8,7 @@ import type { Dialogs } from './dialogs';
 import type { ReminderScheduler } from './reminder-scheduler';
 import type { SyncStore } from './sync-store';
 import type { TimePicker } from './time-picker';
+import type { WidgetStore } from './widget-store';
 
 /** Everything that the app needs from the device. An entry point or a test supplies the implementations. */
 export interface Services {
@@ -21,4 +22,5 @@ export interface Services {
   reminderScheduler: ReminderScheduler;
   syncStore: SyncStore;
   TimePicker: TimePicker;
+  widgetStore: WidgetStore;
 }

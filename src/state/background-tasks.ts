@@ -8,6 +8,8 @@ import { currentTimeAtom, refreshCurrentTimeAtom } from './current-time';
 import { repositoryAtom, servicesAtom, syncEngineAtom } from './dependencies';
 import { loadStatusAtom } from './load-status';
 import { reviewItemsAtom } from './progress';
+import { startReminderReconciler } from './reconcilers/reminder-reconciler';
+import { startWidgetReconciler } from './reconcilers/widget-reconciler';
 import { retrySaveAtom } from './save-status';
 
 function startTimeUpdates(store: AppStore): Unsubscribe {
@@ -31,7 +33,7 @@ function startTimeUpdates(store: AppStore): Unsubscribe {
   ]);
 }
 
-/** Once the data has loaded, keeps the time current, syncs, and retries failed writes. Returns the clean-up. */
+/** Once the data has loaded, keeps the time, reminders and widgets current, syncs, and retries failed writes. */
 export function startBackgroundTasks(store: AppStore): Unsubscribe {
   const services = store.get(servicesAtom);
   let stopTasks: Unsubscribe | undefined;
@@ -41,6 +43,8 @@ export function startBackgroundTasks(store: AppStore): Unsubscribe {
       stopTasks = combineSubscriptions([
         startTimeUpdates(store),
         startSyncScheduler(store.get(syncEngineAtom), store.get(repositoryAtom), services),
+        startReminderReconciler(store),
+        startWidgetReconciler(store),
         services.appLifecycle.subscribeToVisibility(() => void store.set(retrySaveAtom)),
       ]);
     }

@@ -1,8 +1,13 @@
 import { atom } from 'jotai';
 
+import { course } from '@/content/course';
+import { getDaySummary } from '@/engine/progress/day-summary';
+import { type LessonActivity, suggestActivity } from '@/engine/reminder/suggested-activity';
 import type { NotificationPermission } from '@/services/reminder-scheduler';
 
+import { courseProgressAtom } from './course-progress';
 import { servicesAtom } from './dependencies';
+import { progressDataAtom } from './progress';
 import { deviceSettingsAtom, updateDeviceSettingsAtom } from './settings';
 
 export interface ReminderStatus {
@@ -72,4 +77,19 @@ export const allowNotificationsAtom = atom(null, async (get, set) => {
   await get(servicesAtom)
     .dialogs.openSystemSettings()
     .catch(() => {});
+});
+
+export const lessonActivityAtom = atom((get): LessonActivity => {
+  const { nextLessonId, weakestLessonId } = get(courseProgressAtom);
+  const lesson = course.lessons.find(({ id }) => id === (nextLessonId ?? weakestLessonId));
+  if (lesson === undefined) {
+    throw new Error('courseProgressAtom has neither a nextLessonId nor a weakestLessonId.');
+  }
+  return { kind: nextLessonId === null ? 'replay' : 'lesson', lessonId: lesson.id, title: lesson.title };
+});
+
+/** Reads the clock, because a tap on a reminder can arrive before the foreground event refreshes `currentTimeAtom`. */
+export const getSuggestedActivityAtom = atom(null, (get) => {
+  const { date, dueReviews } = getDaySummary(get(progressDataAtom), get(servicesAtom).clock.getTime());
+  return suggestActivity(date, get(lessonActivityAtom), dueReviews.length);
 });

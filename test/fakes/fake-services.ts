@@ -10,6 +10,7 @@ import { FakeDialogs } from './fake-dialogs';
 import { FakeReminderScheduler } from './fake-reminder-scheduler';
 import { FakeSyncStore } from './fake-sync-store';
 import { createFakeTimePicker } from './fake-time-picker';
+import { FakeWidgetStore } from './fake-widget-store';
 
 export interface FakeServices extends Services {
   appLifecycle: FakeAppLifecycle;
@@ -20,6 +21,7 @@ export interface FakeServices extends Services {
   dialogs: FakeDialogs;
   reminderScheduler: FakeReminderScheduler;
   syncStore: FakeSyncStore;
+  widgetStore: FakeWidgetStore;
 }
 
 export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeServices {
@@ -36,6 +38,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     reminderScheduler: new FakeReminderScheduler(clock),
     syncStore: new FakeSyncStore(),
     TimePicker: createFakeTimePicker((initialTime) => dialogs.pickTime(initialTime)),
+    widgetStore: new FakeWidgetStore(),
     ...overrides,
   };
 }
