@@ -1,4 +1,5 @@
-import type { Topic, TopicDetails } from '@/engine/schema/topic';
+import type { OptionSpec } from '@/engine/schema/manual-entry';
+import type { Definition, Topic, TopicDetails } from '@/engine/schema/topic';
 
 import { manual } from './manual';
 
@@ -19,18 +20,26 @@ export function getTopic(topicId: string): Topic | undefined {
   return listTopics().find(({ id }) => id === topicId);
 }
 
+function createDefinition({ names, meaning, macNote }: OptionSpec, code = names[0] ?? ''): Definition {
+  return { code, aliases: names.filter((name) => name !== code), meaning, macNote };
+}
+
 /** For a command, this loads its manual entry. */
 export function getTopicDetails(topic: Topic): TopicDetails {
   if (topic.kind === 'syntax') {
-    return topic;
+    return { ...topic, otherDefinitions: [] };
   }
   const entry = manual.getEntry(topic.name);
   if (!entry) {
     throw new Error(`topic.name="${topic.name}" does not reference a manual entry`);
   }
+  const { summary, synopsis = topic.name, macNote, options = [] } = entry;
   const definitions = topic.optionNames.flatMap((optionName) => {
-    const option = entry.options?.find(({ names }) => names.includes(optionName));
-    return option ? { code: optionName, meaning: option.meaning } : [];
+    const option = options.find(({ names }) => names.includes(optionName));
+    return option ? createDefinition(option, optionName) : [];
   });
-  return { summary: entry.summary, synopsis: entry.synopsis ?? topic.name, definitions };
+  const otherDefinitions = options
+    .filter(({ names }) => !names.some((name) => topic.optionNames.includes(name)))
+    .map((option) => createDefinition(option));
+  return { summary, synopsis: topic.synopsis ?? synopsis, macNote, definitions, otherDefinitions };
 }

@@ -29,7 +29,13 @@ const DefinitionSchema = v.strictObject({ code: TextSchema, meaning: SentenceSch
 
 export const TopicSchema = v.variant('kind', [
   // `name` is a manual entry, which supplies the summary, the synopsis and the meanings of `optionNames`.
-  v.strictObject({ kind: v.literal('command'), ...commonEntries, optionNames: v.array(TextSchema) }),
+  v.strictObject({
+    kind: v.literal('command'),
+    ...commonEntries,
+    optionNames: v.array(TextSchema),
+    /** Replaces the manual's synopsis, which for a builtin is bash's terse usage line. */
+    synopsis: v.optional(TextSchema),
+  }),
   v.strictObject({
     kind: v.literal('syntax'),
     ...commonEntries,
@@ -41,9 +47,18 @@ export const TopicSchema = v.variant('kind', [
 
 export type Topic = v.InferOutput<typeof TopicSchema>;
 
+export interface Definition extends v.InferOutput<typeof DefinitionSchema> {
+  /** The other spellings of an option. */
+  aliases?: string[];
+  macNote?: string;
+}
+
 export interface TopicDetails {
   summary: string;
   synopsis: string;
-  /** The options of a command, or the forms of a piece of syntax. */
-  definitions: v.InferOutput<typeof DefinitionSchema>[];
+  macNote?: string;
+  /** The most useful options of a command, or the forms of a piece of syntax. */
+  definitions: Definition[];
+  /** The remaining options of a command. */
+  otherDefinitions: Definition[];
 }
