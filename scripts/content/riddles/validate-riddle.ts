@@ -15,6 +15,8 @@ import { playRoute } from './play-route';
 
 /** A path component, a search term or the literal part of a glob. */
 const NAME_PATTERN = /\w+(?:[.-]\w+)*/g;
+/** The command inside a substitution is an invocation of its own. */
+const SUBSTITUTION_PATTERN = /\$\([^)]*\)/g;
 const STORY_SPOILER_PATTERN = /edith/i;
 
 function validateSolution(steps: readonly LineStep[]): string[] {
@@ -44,7 +46,7 @@ function listTypedNames(line: string): string[] {
   walkScript(script, {
     visitCommand: ({ redirections }) => words.push(...redirections.map(({ target }) => target.text)),
   });
-  return words.flatMap((word) => word.match(NAME_PATTERN) ?? []);
+  return words.flatMap((word) => word.replace(SUBSTITUTION_PATTERN, '').match(NAME_PATTERN) ?? []);
 }
 
 function listNodeTexts({ name, content = '', children = [] }: FsNode): string[] {

@@ -19,7 +19,7 @@ export interface LineRun {
   environment: ReadonlyMap<string, string>;
 }
 
-function getRootInode(shell: Shell): Inode {
+export function getRootInode(shell: Shell): Inode {
   const rootInode = shell.findInode('/');
   if (!rootInode) {
     throw new Error('shell has no inode at path="/"');

@@ -22,6 +22,8 @@ export interface MoveContext {
   currentRoot: Inode;
 }
 
+type FileStateChecker = Extract<RiddleChecker, { kind: 'fileState' }>;
+
 const UNSOLVED: Verdict = { isSolved: false };
 
 function joinLines(lines: readonly string[]): string {
@@ -83,14 +85,17 @@ function matchesExpectedFile(path: string, expectedFile: ExpectedFile | null, co
   );
 }
 
-function checkFiles(expectedFiles: Record<string, ExpectedFile | null>, context: MoveContext): Verdict {
+function checkFiles({ expectedFiles, unprotectedPaths = [] }: FileStateChecker, context: MoveContext): Verdict {
   if (!Object.entries(expectedFiles).every(([path, file]) => matchesExpectedFile(path, file, context))) {
     return UNSOLVED;
   }
-  const expectedPaths = Object.keys(expectedFiles).map((path) => normalizePath(context.shell.getHomeDirectory(), path));
+  const homeDirectory = context.shell.getHomeDirectory();
+  const mutablePaths = [...Object.keys(expectedFiles), ...unprotectedPaths].map((path) =>
+    normalizePath(homeDirectory, path),
+  );
   const forbiddenChanges = listSuppliedFileChanges(context)
     .filter((change) => isContentChanged(change) || isModeChanged(change))
-    .filter(({ absolutePath }) => !expectedPaths.some((expectedPath) => isPathWithin(absolutePath, expectedPath)));
+    .filter(({ absolutePath }) => !mutablePaths.some((mutablePath) => isPathWithin(absolutePath, mutablePath)));
   return checkSideEffects(forbiddenChanges, context);
 }
 
@@ -104,6 +109,6 @@ export function checkMove(checker: RiddleChecker, context: MoveContext): Verdict
     case 'outputEquals':
       return checkOutput(checker.expectedLines, context);
     case 'fileState':
-      return checkFiles(checker.expectedFiles, context);
+      return checkFiles(checker, context);
   }
 }

@@ -1,10 +1,12 @@
-import { addDaysToDate, type CalendarDate, countDaysBetween } from '../progress/calendar';
+import { addDaysToDate, type CalendarDate, countDaysBetween, getNextMidnight } from '../progress/calendar';
 import type { RiddleSummary } from '../schema/riddle';
 import type { RiddleAttempt } from '../schema/user-data';
 
 /** A Monday. */
 const FIRST_RIDDLE_DATE = '2027-01-04';
 export const RIDDLES_PER_WEEK = 7;
+const MILLISECONDS_PER_MINUTE = 60_000;
+const MINUTES_PER_HOUR = 60;
 
 export type RiddleAttempts = ReadonlyMap<CalendarDate, RiddleAttempt>;
 
@@ -42,4 +44,12 @@ export function listEarlierDates(today: CalendarDate, riddleCount: number, attem
   const cycleDates = Array.from({ length: dayCount }, (_, index) => addDaysToDate(today, -index - 1));
   const attemptDates = [...attempts.keys()].filter((date) => date < today);
   return [...new Set([...cycleDates, ...attemptDates])].sort().reverse();
+}
+
+/** Returns a duration such as "14 h 19 min". It is rounded up, so it is never zero. */
+export function formatTimeUntilNextRiddle(time: number): string {
+  const totalMinutes = Math.ceil((getNextMidnight(time) - time) / MILLISECONDS_PER_MINUTE);
+  const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
+  return hours === 0 ? `${minutes} min` : `${hours} h ${minutes} min`;
 }

@@ -1,6 +1,6 @@
 import type { Inode } from '../filesystem/inode';
 import { normalizePath } from '../filesystem/path';
-import { type LineRun, recordLineRun } from '../grading/line-run';
+import { getRootInode, type LineRun, recordLineRun } from '../grading/line-run';
 import { createSnapshotShell, type SnapshotShellOptions } from '../grading/snapshot-shell';
 import type { Riddle } from '../schema/riddle';
 import type { RiddleAttempt } from '../schema/user-data';
@@ -13,7 +13,7 @@ export type LineStep = { kind: 'line'; run: LineRun; verdict: Verdict };
 /** The effect of one event. */
 export type RiddleStep = LineStep | { kind: 'hint'; hintNumber: number; text: string } | { kind: 'restore' };
 
-type GameOptions = Omit<SnapshotShellOptions, 'workingDirectory'>;
+type GameOptions = Omit<SnapshotShellOptions, 'workingDirectory' | 'history'>;
 
 /** One play of a riddle. It is deterministic, so applying the events of a stored attempt resumes that attempt. */
 export class RiddleGame {
@@ -27,9 +27,9 @@ export class RiddleGame {
     private readonly riddle: Riddle,
     private readonly options: GameOptions,
   ) {
-    this.shell = this.createShell();
+    this.shell = this.createShell([]);
     this.sourcePaths = this.createSourcePaths();
-    this.initialRoot = this.getRoot();
+    this.initialRoot = getRootInode(this.shell);
   }
 
   /** Returns a different shell after each restore. */
@@ -45,7 +45,7 @@ export class RiddleGame {
     if (hasReadSource) {
       run.inodeChanges.forEach(({ absolutePath }) => sourcePaths.add(absolutePath));
     }
-    const context = { shell, result, hasReadSource, initialRoot, currentRoot: this.getRoot() };
+    const context = { shell, result, hasReadSource, initialRoot, currentRoot: getRootInode(shell) };
     const verdict = result.moveCount > 0 ? checkMove(this.riddle.checker, context) : { isSolved: false };
     return { kind: 'line', run, verdict };
   }
@@ -69,27 +69,19 @@ export class RiddleGame {
 
   /** Resets the working directory and variables too, because a broken PATH blocks a solution as a deleted file does. */
   private restoreSnapshot(): RiddleStep {
-    this.shell = this.createShell();
+    this.shell = this.createShell(this.shell.getHistory());
     this.sourcePaths = this.createSourcePaths();
     return { kind: 'restore' };
   }
 
-  private createShell(): Shell {
+  private createShell(history: readonly string[]): Shell {
     const { snapshot, workingDirectory } = this.riddle;
-    return createSnapshotShell(snapshot, { ...this.options, workingDirectory });
+    return createSnapshotShell(snapshot, { ...this.options, workingDirectory, history });
   }
 
   private createSourcePaths(): Set<string> {
     const { checker } = this.riddle;
     const paths = checker.kind === 'outputEquals' ? checker.sourcePaths : [];
     return new Set(paths.map((path) => normalizePath(this.shell.getHomeDirectory(), path)));
-  }
-
-  private getRoot(): Inode {
-    const root = this.shell.findInode('/');
-    if (!root) {
-      throw new Error('shell has no inode at path="/"');
-    }
-    return root;
   }
 }

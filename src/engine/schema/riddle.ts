@@ -34,6 +34,8 @@ const RiddleCheckerSchema = v.variant('kind', [
     kind: v.literal('fileState'),
     /** Null means that the path must not exist. */
     expectedFiles: v.record(PathSchema, v.nullable(ExpectedFileSchema)),
+    /** Supplied paths that a solution may either keep or change. */
+    unprotectedPaths: v.optional(v.array(PathSchema)),
   }),
 ]);
 
