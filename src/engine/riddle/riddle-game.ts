@@ -9,9 +9,10 @@ import { checkMove, type Verdict } from './check-move';
 
 export type RiddleEvent = RiddleAttempt['events'][number];
 export type LineStep = { kind: 'line'; run: LineRun; verdict: Verdict };
+export type MessageStep = { kind: 'hint'; hintNumber: number; text: string } | { kind: 'restore' };
 
 /** The effect of one event. */
-export type RiddleStep = LineStep | { kind: 'hint'; hintNumber: number; text: string } | { kind: 'restore' };
+export type RiddleStep = LineStep | MessageStep;
 
 type GameOptions = Omit<SnapshotShellOptions, 'workingDirectory' | 'history'>;
 
@@ -61,14 +62,14 @@ export class RiddleGame {
     }
   }
 
-  private revealHint(): RiddleStep {
+  revealHint(): MessageStep {
     const [insightHint, commandHint] = this.riddle.hints;
     this.hintCount += 1;
     return { kind: 'hint', hintNumber: this.hintCount, text: this.hintCount === 1 ? insightHint : commandHint };
   }
 
   /** Resets the working directory and variables too, because a broken PATH blocks a solution as a deleted file does. */
-  private restoreSnapshot(): RiddleStep {
+  restoreSnapshot(): MessageStep {
     this.shell = this.createShell(this.shell.getHistory());
     this.sourcePaths = this.createSourcePaths();
     return { kind: 'restore' };

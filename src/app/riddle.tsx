@@ -1,0 +1,1 @@
+export { RiddleScreen as default } from '@/features/riddle/riddle-screen';

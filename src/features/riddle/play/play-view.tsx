@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Terminal } from '@/components/terminal/terminal';
+import { manual } from '@/content/manual';
+import { Screen } from '@/ui/screen';
+import { DarkThemeScope } from '@/ui/theme/theme';
+
+import type { ActiveAttempt } from '../use-riddle-attempt';
+import { PlayHeader } from './play-header';
+import { RulesSummary } from './rules-summary';
+import { TaskCard } from './task-card';
+import { useRiddlePlay } from './use-riddle-play';
+
+/** The same for every riddle, so that they reveal nothing about one. */
+const STARTER_LINES = ['ls', 'ls -l', 'ls -a', 'pwd'];
+/** The key bar and the prompt. */
+const MIN_TERMINAL_HEIGHT = 164;
+
+export function PlayView({ activeAttempt }: { activeAttempt: ActiveAttempt }): ReactElement {
+  const { riddle, isScored } = activeAttempt;
+  const play = useRiddlePlay(activeAttempt);
+  return (
+    <DarkThemeScope>
+      <Screen backgroundColor="terminalBackground">
+        <PlayHeader riddle={riddle} play={play} />
+        <TaskCard riddle={riddle} isScored={isScored} />
+        <View style={styles.terminal}>
+          <Terminal
+            session={play.session}
+            manual={manual}
+            starterLines={STARTER_LINES}
+            header={<RulesSummary riddle={riddle} />}
+          />
+        </View>
+      </Screen>
+    </DarkThemeScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  terminal: { flex: 1, minHeight: MIN_TERMINAL_HEIGHT },
+});

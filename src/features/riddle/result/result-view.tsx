@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { formatShareText } from '@/engine/riddle/riddle-score';
+import { daySummaryAtom } from '@/state/progress';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { ContentColumn, Screen, ScreenFooter, ScreenScrollView } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { TextButton } from '@/ui/text-button';
+import { SPACING } from '@/ui/theme/metrics';
+
+import { CloseButton } from '../close-button';
+import type { ActiveAttempt } from '../use-riddle-attempt';
+import { NextRiddleStatus } from './next-riddle-status';
+import { ResultSummary } from './result-summary';
+import { ShareButton } from './share-button';
+import { SolutionView } from './solution-view';
+
+/** In a shorter window, measured at the default text size, only the primary action is pinned. */
+const MIN_HEIGHT_FOR_PINNED_ACTIONS = 740;
+
+export function ResultView({ activeAttempt }: { activeAttempt: ActiveAttempt }): ReactElement {
+  const { riddle, attempt, isScored, hasStoredAttempt, startUnscoredAttempt, showScoredAttempt } = activeAttempt;
+  const today = useAtomValue(daySummaryAtom).date;
+  const { height, fontScale } = useWindowDimensions();
+  const shouldPinAllActions = height / fontScale >= MIN_HEIGHT_FOR_PINNED_ACTIONS;
+
+  function openArchive(): void {
+    // An earlier day is usually opened from the archive, which must not be stacked a second time.
+    if (riddle.date === today) {
+      router.navigate('/riddles');
+    } else {
+      router.dismissTo('/riddles');
+    }
+  }
+
+  const replayButton = <Button label="Play again, unscored" variant="secondary" onPress={startUnscoredAttempt} />;
+
+  return (
+    <Screen>
+      <ContentColumn style={styles.topBar}>
+        <CloseButton />
+        <TextButton label="Earlier riddles" icon={CalendarDays} onPress={openArchive} />
+      </ContentColumn>
+      <ScreenScrollView tabIndex={0}>
+        <ResultSummary activeAttempt={activeAttempt} />
+        {attempt.riddleId === riddle.id ? (
+          <SolutionView riddle={riddle} attempt={attempt} />
+        ) : (
+          <Notice tone="neutral" icon={Info} title="This day has a new riddle">
+            <Text variant="secondary">An update replaced the one you played. Your result still counts.</Text>
+          </Notice>
+        )}
+        {!shouldPinAllActions && replayButton}
+        {!shouldPinAllActions && <NextRiddleStatus />}
+      </ScreenScrollView>
+      <ScreenFooter>
+        {shouldPinAllActions && <NextRiddleStatus />}
+        {isScored && <ShareButton text={formatShareText(attempt, riddle)} />}
+        {!isScored && hasStoredAttempt && <Button label="See your scored result" onPress={showScoredAttempt} />}
+        {!isScored && !hasStoredAttempt && <Button label="Pick another riddle" onPress={openArchive} />}
+        {shouldPinAllActions && replayButton}
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  topBar: { flexDirection: 'row', justifyContent: 'space-between', paddingLeft: SPACING.sm, paddingTop: SPACING.xs },
+});

@@ -1,0 +1,37 @@
+import Share from 'lucide-react-native/icons/share';
+import { type ReactElement, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from '@/services/services-context';
+import { Button } from '@/ui/button';
+import { Text } from '@/ui/text';
+import { useExclusiveTask } from '@/ui/use-exclusive-task';
+
+const FAILURE_MESSAGE = 'Sharing did not work. Please try again.';
+
+export function ShareButton({ text }: { text: string }): ReactElement {
+  const { dialogs } = useServices();
+  const runExclusiveTask = useExclusiveTask();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  async function openShareSheet(): Promise<void> {
+    setHasFailed(false);
+    try {
+      await dialogs.shareText(text);
+    } catch {
+      setHasFailed(true);
+      AccessibilityInfo.announceForAccessibility(FAILURE_MESSAGE);
+    }
+  }
+
+  return (
+    <>
+      {hasFailed && (
+        <Text variant="secondaryStrong" color="danger" isCentered>
+          {FAILURE_MESSAGE}
+        </Text>
+      )}
+      <Button label="Share" icon={Share} onPress={() => runExclusiveTask(openShareSheet)} />
+    </>
+  );
+}
