@@ -1,1 +1,1 @@
-export { ExplainerScreen as default } from '@/features/explainer/explainer-screen';
+export { HomeScreen as default } from '@/features/home/home-screen';

@@ -1,1 +1,1 @@
-export { ExplainerScreen as default } from '@/features/explainer/explainer-screen';
+export { ReferenceScreen as default } from '@/features/reference/reference-screen';

@@ -1,1 +1,1 @@
-export { ExplainerScreen as default } from '@/features/explainer/explainer-screen';
+export { CourseScreen as default } from '@/features/course/course-screen';

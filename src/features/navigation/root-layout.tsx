@@ -6,16 +6,22 @@ import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { loadStatusAtom } from '@/state/load-status';
+import { deviceSettingsAtom } from '@/state/settings';
 import { FONT_SOURCES } from '@/ui/theme/fonts';
 import { createStylesHook } from '@/ui/theme/theme';
 
 import { LoadFailureScreen } from './load-failure-screen';
+import { ReminderTapHandler } from './reminder-tap-handler';
 import { SaveFailureBanner } from './save-failure-banner';
+
+/** The routes that are unreachable before onboarding is done. The first one opens when it is. */
+const MAIN_ROUTE_NAMES = ['(tabs)', 'lesson/[lessonId]', 'practice', 'resources', 'settings', 'topic/[topicId]'];
 
 export function RootLayout(): ReactElement {
   const styles = useStyles();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const loadStatus = useAtomValue(loadStatusAtom);
+  const { isOnboardingDone } = useAtomValue(deviceSettingsAtom);
   const isLoading = loadStatus === 'loading' || (!areFontsLoaded && !fontError);
 
   useEffect(() => {
@@ -32,7 +38,17 @@ export function RootLayout(): ReactElement {
   }
   return (
     <View style={styles.background}>
-      <Stack screenOptions={{ headerShown: false, contentStyle: styles.background }} />
+      <Stack screenOptions={{ headerShown: false, contentStyle: styles.background }}>
+        <Stack.Protected guard={isOnboardingDone}>
+          {MAIN_ROUTE_NAMES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={!isOnboardingDone}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+      <ReminderTapHandler />
       <SaveFailureBanner />
     </View>
   );

@@ -5,11 +5,12 @@ import MapIcon from 'lucide-react-native/icons/map';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/ui/icon';
+import { DARK_COLORS } from '@/ui/theme/colors';
 import { SPACING } from '@/ui/theme/metrics';
-import { createStylesHook, useColors } from '@/ui/theme/theme';
+import { useColors } from '@/ui/theme/theme';
 import { FONT_FAMILIES } from '@/ui/theme/typography';
 
 const TAB_BAR_HEIGHT = 58;
@@ -18,45 +19,51 @@ const TABS = [
   { name: 'index', title: 'Home', icon: House },
   { name: 'read', title: 'Read', icon: ScanText },
   { name: 'learn', title: 'Learn', icon: MapIcon },
-  { name: 'shell', title: 'Shell', icon: SquareTerminal },
+  { name: 'shell', title: 'Shell', icon: SquareTerminal, isAlwaysDark: true },
   { name: 'knowledge', title: 'Knowledge', icon: BookOpen },
 ];
 
 export function TabsLayout(): ReactElement {
-  const styles = useStyles();
-  const colors = useColors();
-  const { bottom } = useSafeAreaInsets();
+  const themeColors = useColors();
+  const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
-        sceneStyle: styles.scene,
-        tabBarActiveTintColor: colors.accentText,
-        tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
-        tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + bottom }],
       }}
     >
-      {TABS.map(({ name, title, icon }) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          options={{
-            title,
-            tabBarAccessibilityLabel: title,
-            tabBarIcon: ({ focused }) => <Icon icon={icon} size={24} color={focused ? 'accentText' : 'textMuted'} />,
-          }}
-        />
-      ))}
+      {TABS.map(({ name, title, icon: TabIcon, isAlwaysDark }) => {
+        // The whole bar takes the colors of the focused tab.
+        const colors = isAlwaysDark ? DARK_COLORS : themeColors;
+        return (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            options={{
+              title,
+              sceneStyle: { backgroundColor: colors.background },
+              tabBarAccessibilityLabel: title,
+              tabBarActiveTintColor: colors.accentText,
+              tabBarInactiveTintColor: colors.textMuted,
+              tabBarStyle: [styles.tabBar, { height, backgroundColor: colors.surface, borderColor: colors.border }],
+              tabBarIcon: ({ color }) => (
+                <View aria-hidden>
+                  <TabIcon color={color} size={24} />
+                </View>
+              ),
+            }}
+          />
+        );
+      })}
     </Tabs>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  scene: { backgroundColor: colors.background },
-  tabBar: { paddingTop: SPACING.xs, backgroundColor: colors.surface, borderColor: colors.border, elevation: 0 },
+const styles = StyleSheet.create({
+  tabBar: { paddingTop: SPACING.xs, elevation: 0 },
   label: {
     fontFamily: FONT_FAMILIES.sansStrong,
     fontWeight: 'normal',
@@ -65,4 +72,4 @@ const useStyles = createStylesHook((colors) => ({
     marginHorizontal: -SPACING.xs,
     maxWidth: 80,
   },
-}));
+});

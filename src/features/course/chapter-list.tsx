@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import type { ReactElement } from 'react';
+
+import { course } from '@/content/course';
+import { getChapterProgress } from '@/engine/progress/chapter-progress';
+import type { CourseProgress } from '@/engine/progress/course-progress';
+import { ListCard } from '@/ui/card';
+import { ScreenScrollView } from '@/ui/screen';
+import { ActionRow } from '@/ui/settings-row';
+
+import { ChapterCard } from './chapter-card';
+import { useOpenLessonScroll } from './use-open-lesson-scroll';
+
+export function ChapterList({ courseProgress }: { courseProgress: CourseProgress }): ReactElement {
+  const { scrollViewRef, updateMeasurements, stopScrolling } = useOpenLessonScroll();
+  return (
+    <ScreenScrollView
+      ref={scrollViewRef}
+      onLayout={({ nativeEvent }) => updateMeasurements({ viewportHeight: nativeEvent.layout.height })}
+    >
+      {course.chapters.map((chapter) => (
+        <ChapterCard
+          key={chapter.id}
+          progress={getChapterProgress(chapter, courseProgress)}
+          onMeasure={updateMeasurements}
+          onToggle={stopScrolling}
+        />
+      ))}
+      <ListCard>
+        <ActionRow
+          icon={Compass}
+          title="Where next"
+          description="Free books, games and courses"
+          onPress={() => router.navigate('/resources')}
+        />
+      </ListCard>
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,31 @@
+import { useAtom, useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+
+import { GoalPicker } from '@/components/settings/goal-picker';
+import { dailyGoalAtom } from '@/state/progress';
+import { BackBar } from '@/ui/back-bar';
+import { Screen } from '@/ui/screen';
+
+import { OnboardingBody } from './onboarding-body';
+import { NextPageButton, OnboardingFooter } from './onboarding-footer';
+import { pickedGoalAtom } from './onboarding-state';
+
+export function GoalScreen(): ReactElement {
+  const storedGoal = useAtomValue(dailyGoalAtom);
+  const [pickedGoal, setPickedGoal] = useAtom(pickedGoalAtom);
+  return (
+    <Screen>
+      <BackBar />
+      <OnboardingBody
+        symbol="check"
+        title="Pick a daily goal"
+        message="A little each day is what makes it stick. You can change this in Settings."
+      >
+        <GoalPicker selectedGoal={pickedGoal ?? storedGoal} onChange={setPickedGoal} />
+      </OnboardingBody>
+      <OnboardingFooter pageNumber={2}>
+        <NextPageButton label="Continue" href="/onboarding/reminder" />
+      </OnboardingFooter>
+    </Screen>
+  );
+}

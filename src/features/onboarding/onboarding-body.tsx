@@ -1,0 +1,51 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+
+import { ARCH_HEIGHT, ARCH_WIDTH, type ArchSymbol, FLOOR_LIGHT_HEIGHT } from '@/ui/arch/arch-geometry';
+import { LitArch } from '@/ui/arch/lit-arch';
+import { ScreenScrollView } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { SCREEN_MARGIN, SPACING } from '@/ui/theme/metrics';
+
+const ARCH_ASPECT_RATIO = ARCH_WIDTH / (ARCH_HEIGHT + FLOOR_LIGHT_HEIGHT);
+const MIN_ARCH_WIDTH = 64;
+
+interface OnboardingBodyProps {
+  symbol: ArchSymbol;
+  title: string;
+  message: string;
+  /** The page's controls. */
+  children?: ReactNode;
+}
+
+/** The arch fills the space that the text and controls leave, and is omitted if there is too little. */
+export function OnboardingBody({ symbol, title, message, children }: OnboardingBodyProps): ReactElement {
+  const [archWidth, setArchWidth] = useState(0);
+
+  function updateArchWidth({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setArchWidth(Math.min(layout.width, layout.height * ARCH_ASPECT_RATIO));
+  }
+
+  return (
+    <ScreenScrollView>
+      <View style={styles.illustrationArea} onLayout={updateArchWidth}>
+        <View style={styles.illustration}>
+          {archWidth >= MIN_ARCH_WIDTH && <LitArch width={archWidth} symbol={symbol} />}
+        </View>
+      </View>
+      <Text variant="title" role="heading" isCentered>
+        {title}
+      </Text>
+      <Text color="textMuted" isCentered>
+        {message}
+      </Text>
+      {children !== undefined && <View style={styles.controls}>{children}</View>}
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustrationArea: { flexGrow: 1, marginTop: SPACING.sm, marginHorizontal: -SCREEN_MARGIN },
+  illustration: { position: 'absolute', right: 0, bottom: 0, left: 0 },
+  controls: { gap: SPACING.md, marginTop: SPACING.sm },
+});

@@ -1,0 +1,43 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import type { ReactElement } from 'react';
+
+import { NotificationPermissionNotice } from '@/components/settings/notification-permission-notice';
+import { TimeRow } from '@/components/settings/time-row';
+import { allowNotificationsAtom, reminderStatusAtom, setReminderTimeAtom } from '@/state/reminder';
+import { BackBar } from '@/ui/back-bar';
+import { ListCard } from '@/ui/card';
+import { OneShotButton } from '@/ui/one-shot-button';
+import { Screen } from '@/ui/screen';
+
+import { OnboardingBody } from './onboarding-body';
+import { OnboardingFooter } from './onboarding-footer';
+import { acceptReminderAtom, declineReminderAtom, finishOnboardingAtom } from './onboarding-state';
+
+export function ReminderScreen(): ReactElement {
+  const { isEnabled, timeOfDay, problem } = useAtomValue(reminderStatusAtom);
+  const setReminderTime = useSetAtom(setReminderTimeAtom);
+  const allowNotifications = useSetAtom(allowNotificationsAtom);
+  const acceptReminder = useSetAtom(acceptReminderAtom);
+  const declineReminder = useSetAtom(declineReminderAtom);
+  const finishOnboarding = useSetAtom(finishOnboardingAtom);
+  return (
+    <Screen>
+      <BackBar />
+      <OnboardingBody
+        symbol="question"
+        title="Want a reminder?"
+        message="One a day at most, and none once you have met your goal."
+      >
+        {problem === 'permissionMissing' && <NotificationPermissionNotice onOpenSettings={allowNotifications} />}
+        <ListCard>
+          <TimeRow time={timeOfDay} onChange={setReminderTime} />
+        </ListCard>
+      </OnboardingBody>
+      <OnboardingFooter pageNumber={3}>
+        {isEnabled && <OneShotButton label="Start learning" onPress={finishOnboarding} />}
+        {!isEnabled && <OneShotButton label={`Remind me at ${timeOfDay}`} onPress={acceptReminder} />}
+        <OneShotButton label="No reminder" variant="secondary" onPress={declineReminder} />
+      </OnboardingFooter>
+    </Screen>
+  );
+}

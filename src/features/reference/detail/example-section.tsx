@@ -1,0 +1,53 @@
+import SquareTerminal from 'lucide-react-native/icons/square-terminal';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CommandText } from '@/components/code/command-text';
+import { Prose } from '@/components/code/prose';
+import type { Topic } from '@/engine/schema/topic';
+import { getSpokenCode, getSpokenProse } from '@/engine/text/spoken-code';
+import { ListCard } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { SectionLabel } from '@/ui/section-label';
+import { Text } from '@/ui/text';
+import { SPACING } from '@/ui/theme/metrics';
+import { Touchable } from '@/ui/touchable';
+
+interface ExampleSectionProps extends Pick<Topic, 'examples'> {
+  onSelect(line: string): void;
+}
+
+export function ExampleSection({ examples, onSelect }: ExampleSectionProps): ReactElement {
+  return (
+    <>
+      <SectionLabel>Examples</SectionLabel>
+      <ListCard>
+        {examples.map(({ line, caption }) => (
+          <Touchable
+            key={line}
+            label={`${getSpokenProse(caption)} ${getSpokenCode(line)}`}
+            accessibilityHint="Places it at the Undercroft’s prompt"
+            onPress={() => onSelect(line)}
+            style={styles.example}
+          >
+            <View style={styles.texts}>
+              <CommandText source={line} />
+              <Prose variant="secondary" color="textMuted">
+                {caption}
+              </Prose>
+            </View>
+            <Icon icon={SquareTerminal} color="accentText" />
+          </Touchable>
+        ))}
+      </ListCard>
+      <Text variant="secondary" color="textMuted">
+        Tap an example to place it at the Undercroft’s prompt. Nothing runs until you say so.
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  example: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import SquareTerminal from 'lucide-react-native/icons/square-terminal';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MacNote } from '@/components/code/mac-note';
+import { Prose } from '@/components/code/prose';
+import type { ReferenceEntry } from '@/engine/reference/reference-entry';
+import { getSpokenCode } from '@/engine/text/spoken-code';
+import { Button } from '@/ui/button';
+import { ScreenFooter, ScreenScrollView } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { SPACING } from '@/ui/theme/metrics';
+import { FONT_FAMILIES } from '@/ui/theme/typography';
+
+import { DefinitionSection } from './definition-section';
+import { ExampleSection } from './example-section';
+import { MistakeSection } from './mistake-section';
+import { ReviewBadge } from './review-badge';
+import { SynopsisCard } from './synopsis-card';
+
+/** Above the tabs, `navigate` would stack a second copy of them. */
+function openSandbox(line: string): void {
+  const href = { pathname: '/shell', params: { line } };
+  if (router.canDismiss()) {
+    router.dismissTo(href);
+  } else {
+    router.navigate(href);
+  }
+}
+
+export function TopicDetail({ entry }: { entry: ReferenceEntry }): ReactElement {
+  const { topic, details } = entry;
+  const [firstExample] = topic.examples;
+  return (
+    <>
+      <ScreenScrollView>
+        <View style={styles.titleRow}>
+          <Text
+            variant="title"
+            role="heading"
+            color="command"
+            aria-label={getSpokenCode(topic.name)}
+            style={styles.name}
+          >
+            {topic.name}
+          </Text>
+          <ReviewBadge topicId={topic.id} />
+        </View>
+        <Prose>{details.summary}</Prose>
+        <SynopsisCard entry={entry} />
+        <DefinitionSection entry={entry} />
+        {details.macNote !== undefined && <MacNote note={details.macNote} />}
+        <MistakeSection mistakes={topic.mistakes} />
+        <ExampleSection examples={topic.examples} onSelect={openSandbox} />
+      </ScreenScrollView>
+      {firstExample && (
+        <ScreenFooter>
+          <Button
+            label="Try it in the Undercroft"
+            icon={SquareTerminal}
+            onPress={() => openSandbox(firstExample.line)}
+          />
+        </ScreenFooter>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    marginBottom: -SPACING.xs,
+  },
+  name: { fontFamily: FONT_FAMILIES.monoStrong, lineHeight: 44 },
+});

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+
+import { lessonSuggestionAtom } from '@/state/lesson-suggestion';
+import { referenceEntriesAtom } from '@/state/reference';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Screen, ScreenScrollView } from '@/ui/screen';
+import { ScreenHeader } from '@/ui/screen-header';
+
+import { ReferencePanes } from './reference-panes';
+
+function EmptyReference(): ReactElement {
+  const { lesson } = useAtomValue(lessonSuggestionAtom);
+  return (
+    <>
+      <ScreenHeader title="Knowledge" />
+      <ScreenScrollView>
+        <EmptyState
+          symbol="lines"
+          title="Finish your first lesson"
+          message="Every command you learn is filed here, with its flags and common mistakes."
+        >
+          <Button label="Start the first lesson" onPress={() => router.navigate(`/lesson/${lesson.id}`)} />
+        </EmptyState>
+      </ScreenScrollView>
+    </>
+  );
+}
+
+export function ReferenceScreen(): ReactElement {
+  const hasEntries = useAtomValue(referenceEntriesAtom).length > 0;
+  return <Screen hasTabBar>{hasEntries ? <ReferencePanes /> : <EmptyReference />}</Screen>;
+}

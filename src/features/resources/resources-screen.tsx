@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { listResources } from '@/content/resources';
+import type { Resource } from '@/engine/schema/resource';
+import { useServices } from '@/services/services-context';
+import { BackBar } from '@/ui/back-bar';
+import { playResultHaptic } from '@/ui/haptics';
+import { Screen, ScreenScrollView } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { COPY_DISPLAYS, type CopyStatus, ResourceCard } from './resource-card';
+
+export function ResourcesScreen(): ReactElement {
+  const { clipboard } = useServices();
+  const [latestCopy, setLatestCopy] = useState<{ resourceId: string; status: CopyStatus } | null>(null);
+
+  async function copyName({ id, name }: Resource): Promise<void> {
+    const status = await clipboard.writeText(name).then(
+      (): CopyStatus => 'copied',
+      (): CopyStatus => 'failed',
+    );
+    setLatestCopy({ resourceId: id, status });
+    playResultHaptic(status === 'copied');
+    AccessibilityInfo.announceForAccessibility(COPY_DISPLAYS[status].label);
+  }
+
+  return (
+    <Screen>
+      <BackBar />
+      <ScreenScrollView>
+        <Text variant="title" role="heading">
+          Where next
+        </Text>
+        <Text color="textMuted">
+          All of these are free. This app never goes online, so tap one to copy its name, then search for it in your
+          browser.
+        </Text>
+        {listResources().map((resource) => (
+          <ResourceCard
+            key={resource.id}
+            resource={resource}
+            copyStatus={latestCopy?.resourceId === resource.id ? latestCopy.status : 'idle'}
+            onPress={() => copyName(resource)}
+          />
+        ))}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import SquareTerminal from 'lucide-react-native/icons/square-terminal';
+import type { ReactElement } from 'react';
+
+import { ListCard } from '@/ui/card';
+import { SectionLabel } from '@/ui/section-label';
+import { ActionRow, InfoRow } from '@/ui/settings-row';
+
+export function AboutSection(): ReactElement {
+  return (
+    <>
+      <SectionLabel>About</SectionLabel>
+      <ListCard>
+        <InfoRow
+          icon={SquareTerminal}
+          tone="neutral"
+          title="The terminal is simulated"
+          description="It behaves like bash on Linux, on invented files. The app never runs a command on your device and never touches your own files."
+        />
+        <InfoRow
+          icon={ShieldCheck}
+          tone="neutral"
+          title="Nothing is collected"
+          description="No account, ads or purchases. Nothing you paste into Read a Line is stored or sent. The app’s only connection is to your own iCloud."
+        />
+        <ActionRow
+          icon={Compass}
+          title="Where next"
+          description="Free books, games and courses"
+          onPress={() => router.navigate('/resources')}
+        />
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { useSetAtom } from 'jotai';
+import Check from 'lucide-react-native/icons/check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { type ReactElement, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import type { ConfirmationRequest } from '@/services/dialogs';
+import { useServices } from '@/services/services-context';
+import { resetProgressAtom } from '@/state/progress-actions';
+import { ListCard } from '@/ui/card';
+import { SectionLabel } from '@/ui/section-label';
+import { ActionRow, InfoRow } from '@/ui/settings-row';
+
+const FIRST_CONFIRMATION: ConfirmationRequest = {
+  title: 'Reset your progress?',
+  message:
+    'Your lessons, practice, streak and riddle scores will be erased on all your devices. Your settings and your files in the Undercroft stay.',
+  confirmLabel: 'Reset',
+  cancelLabel: 'Cancel',
+  isDestructive: true,
+};
+const SECOND_CONFIRMATION: ConfirmationRequest = {
+  title: 'There is no undo',
+  message: 'You will start again from the first lesson, on all your devices.',
+  confirmLabel: 'Erase my progress',
+  cancelLabel: 'Keep my progress',
+  isDestructive: true,
+};
+const SUCCESS_TITLE = 'Your progress was reset';
+
+export function ResetSection(): ReactElement {
+  const { dialogs } = useServices();
+  const resetProgress = useSetAtom(resetProgressAtom);
+  const isConfirmingRef = useRef(false);
+  const [isReset, setIsReset] = useState(false);
+
+  async function requestReset(): Promise<void> {
+    if (isConfirmingRef.current) {
+      return;
+    }
+    isConfirmingRef.current = true;
+    const isConfirmed =
+      (await dialogs.requestConfirmation(FIRST_CONFIRMATION)) &&
+      (await dialogs.requestConfirmation(SECOND_CONFIRMATION));
+    isConfirmingRef.current = false;
+    if (isConfirmed) {
+      resetProgress();
+      setIsReset(true);
+      AccessibilityInfo.announceForAccessibility(SUCCESS_TITLE);
+    }
+  }
+
+  return (
+    <>
+      <SectionLabel>Start again</SectionLabel>
+      <ListCard>
+        {isReset ? (
+          <InfoRow icon={Check} tone="success" title={SUCCESS_TITLE} description="The first lesson is waiting." />
+        ) : (
+          <ActionRow icon={RotateCcw} tone="danger" title="Reset progress" onPress={requestReset} />
+        )}
+      </ListCard>
+    </>
+  );
+}
