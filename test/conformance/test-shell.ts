@@ -11,7 +11,7 @@ import fixture from './fixture.json';
 export const FIXTURE_MTIME = '2021-03-14T09:30:00Z';
 export const FIXTURE_TREE = v.parse(FsNodeSchema, { ...fixture, mtime: FIXTURE_MTIME });
 export const FIXTURE_USER_NAME = 'learner';
-export const TEST_TIME = Date.parse('2026-03-21T10:00:00Z');
+const TEST_TIME = Date.parse('2026-03-21T10:00:00Z');
 
 /** Creates a shell in the environment in which the conformance cases were recorded. */
 export function createTestShell(overrides: Partial<ShellOptions> = {}): Shell {

@@ -38,11 +38,13 @@ function parseBracketExpression(pattern: string, start: number): { token: GlobTo
 
 function tokenizeGlob(pattern: string): GlobToken[] {
   const tokens: GlobToken[] = [];
-  const lastBracketOffset = pattern.lastIndexOf(']');
+  let hasUnclosedBracket = false;
   let offset = 0;
   while (offset < pattern.length) {
-    const canOpenBracket = pattern[offset] === '[' && offset < lastBracketOffset;
+    const canOpenBracket: boolean = pattern[offset] === '[' && !hasUnclosedBracket;
     const bracketExpression = canOpenBracket ? parseBracketExpression(pattern, offset) : undefined;
+    // Searching again from each later bracket would take quadratic time.
+    hasUnclosedBracket ||= canOpenBracket && !bracketExpression;
     if (bracketExpression) {
       tokens.push(bracketExpression.token);
       offset = bracketExpression.end;

@@ -3,8 +3,11 @@ import type { VariableStore } from './variable-store';
 
 export const DEFAULT_SEPARATORS = ' \t\n';
 
+/** Bounds the cost of testing one character. */
+const MAX_SEPARATOR_COUNT = 256;
+
 export function getFieldSeparators(variables: VariableStore): string {
-  return variables.getValue('IFS') ?? DEFAULT_SEPARATORS;
+  return variables.getValue('IFS')?.slice(0, MAX_SEPARATOR_COUNT) ?? DEFAULT_SEPARATORS;
 }
 
 /**

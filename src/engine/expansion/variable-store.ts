@@ -1,3 +1,5 @@
+import { sortByHashOrder } from './hash-order';
+
 export type VariableAttribute = 'associative' | 'exported' | 'integer' | 'lowercase' | 'readonly' | 'uppercase';
 
 /** The keys of an indexed array are decimal numbers in ascending order. */
@@ -17,6 +19,10 @@ export function isIdentifier(text: string): boolean {
   return IDENTIFIER_PATTERN.test(text);
 }
 
+function sortByIndex(elements: ArrayValue): ArrayValue {
+  return new Map([...elements].sort(([left], [right]) => Number(left) - Number(right)));
+}
+
 /** Shell variables with dynamic scope. A scalar and the first element of an array are interchangeable. */
 export class VariableStore {
   private readonly variables: Map<string, Variable>;
@@ -33,6 +39,10 @@ export class VariableStore {
       new Map(this.variables),
       this.scopes.map((scope) => new Map(scope)),
     );
+  }
+
+  getVariableCount(): number {
+    return this.variables.size;
   }
 
   getVariable(name: string): Variable | undefined {
@@ -83,11 +93,8 @@ export class VariableStore {
   /** Replaces the whole value. It keeps the attributes but does not enforce them. */
   setValue(name: string, value: string | ArrayValue): void {
     const { attributes } = this.variables.get(name) ?? UNSET_VARIABLE;
-    const isIndexedArray = typeof value === 'object' && !attributes.includes('associative');
-    this.variables.set(name, {
-      value: isIndexedArray ? new Map([...value].sort(([left], [right]) => Number(left) - Number(right))) : value,
-      attributes,
-    });
+    const sortElements = attributes.includes('associative') ? sortByHashOrder : sortByIndex;
+    this.variables.set(name, { value: typeof value === 'string' ? value : sortElements(value), attributes });
   }
 
   /** Replaces the whole value with an indexed array of `values`. */

@@ -1,14 +1,8 @@
 import { isPermitted, type Permission } from './access';
-import { createFailure, createSuccess, type Errno, type FsResult, SUCCESS } from './errno';
-import {
-  appendContent,
-  getInodeSize,
-  type Inode,
-  type InodeMetadata,
-  listChildNames,
-  replaceDescendant,
-} from './inode';
-import { locatePath, type Location, UNLINKED_DIRECTORY } from './locate-path';
+import { addEntry, checkParentWritable, moveEntry, removeEntry, storeInode } from './directory-entries';
+import { createFailure, createSuccess, type FsResult, SUCCESS } from './errno';
+import { appendContent, getInodeSize, type Inode, type InodeMetadata, listChildNames } from './inode';
+import { type ExistingLocation, getAbsolutePath, locatePath, type Location } from './locate-path';
 import { getBaseName, isPathWithin, splitPath } from './path';
 import type { Volume } from './volume';
 
@@ -20,27 +14,13 @@ interface WriteOptions {
   mode?: number;
 }
 
-const STEPS_PER_PATH_CHARACTER = 0.01;
+const STEPS_PER_PATH_CHARACTER = 0.02;
+const STEPS_PER_DIRECTORY_LEVEL = 0.05;
 const STEPS_PER_READ_CHARACTER = 0.002;
 const STEPS_PER_LOOKUP = 0.2;
 const DEFAULT_UMASK = 0o022;
 const FILE_CREATION_MODE = 0o666;
 const DIRECTORY_CREATION_MODE = 0o777;
-
-function getAbsolutePath({ segments }: Pick<Location, 'segments'>): string {
-  return `/${segments.join('/')}`;
-}
-
-/** Returns the error of rename(2) for putting `source` in the position of the existing `target`. */
-function checkReplacement(source: Inode, target: Inode | undefined): Errno | undefined {
-  if (target?.kind !== 'dir') {
-    return target && source.kind === 'dir' ? 'ENOTDIR' : undefined;
-  }
-  if (source.kind !== 'dir') {
-    return 'EISDIR';
-  }
-  return target.children.size > 0 ? 'ENOTEMPTY' : undefined;
-}
 
 /**
  * One process's view of a volume. Each method checks permissions and fails as the Linux system call that it names
@@ -138,7 +118,7 @@ export class Filesystem {
     if (!location.ok) {
       return location;
     }
-    const { inode, segments } = location.value;
+    const { inode } = location.value;
     if (inode?.kind === 'dir' || path.endsWith('/')) {
       return createFailure('EISDIR');
     }
@@ -153,7 +133,7 @@ export class Filesystem {
     if (getInodeSize(file) > this.volume.limits.maxFileBytes) {
       return createFailure('ENOSPC');
     }
-    return inode ? this.storeInode(segments, file) : this.addEntry(location.value, file);
+    return inode ? storeInode(location.value, file, this.volume) : addEntry(location.value, file, this.volume);
   }
 
   /** mkdir(2). The umask is applied to `mode`. */
@@ -164,7 +144,7 @@ export class Filesystem {
     }
     return location.value.inode
       ? createFailure('EEXIST')
-      : this.addEntry(location.value, { kind: 'dir', ...this.createMetadata(mode), children: new Map() });
+      : addEntry(location.value, { kind: 'dir', ...this.createMetadata(mode), children: new Map() }, this.volume);
   }
 
   /** unlink(2) */
@@ -173,8 +153,8 @@ export class Filesystem {
     if (!location.ok) {
       return location;
     }
-    const errno = location.value.inode.kind === 'dir' ? 'EISDIR' : this.checkParentWritable(location.value);
-    return errno ? createFailure(errno) : this.removeEntry(location.value);
+    const errno = location.value.inode.kind === 'dir' ? 'EISDIR' : checkParentWritable(location.value, this.volume);
+    return errno ? createFailure(errno) : removeEntry(location.value, this.volume);
   }
 
   /** rmdir(2) */
@@ -187,11 +167,11 @@ export class Filesystem {
     if (!parent && segments.length > 0) {
       return createFailure(getBaseName(path) === '.' ? 'EINVAL' : 'ENOTEMPTY');
     }
-    const errno = this.checkParentWritable(location.value);
+    const errno = checkParentWritable(location.value, this.volume);
     if (errno || inode.kind !== 'dir') {
       return createFailure(errno ?? 'ENOTDIR');
     }
-    return inode.children.size > 0 ? createFailure('ENOTEMPTY') : this.removeEntry(location.value);
+    return inode.children.size > 0 ? createFailure('ENOTEMPTY') : removeEntry(location.value, this.volume);
   }
 
   /** rename(2). EINVAL means that `targetPath` is inside `sourcePath`. */
@@ -207,9 +187,14 @@ export class Filesystem {
     if (!source.value.parent || !target.value.parent) {
       return createFailure('EBUSY');
     }
-    return source.value.inode.kind !== 'dir' && targetPath.endsWith('/')
-      ? createFailure('ENOTDIR')
-      : this.moveEntry(source.value, target.value);
+    if (source.value.inode.kind !== 'dir' && targetPath.endsWith('/')) {
+      return createFailure('ENOTDIR');
+    }
+    const result = moveEntry(source.value, target.value, this.volume);
+    if (result.ok) {
+      this.followRename(getAbsolutePath(source.value), getAbsolutePath(target.value));
+    }
+    return result;
   }
 
   /** chmod(2) */
@@ -218,9 +203,9 @@ export class Filesystem {
     if (!location.ok) {
       return location;
     }
-    const { inode, segments } = location.value;
+    const { inode } = location.value;
     return inode.owner === this.volume.userName
-      ? this.storeInode(segments, { ...inode, mode })
+      ? storeInode(location.value, { ...inode, mode }, this.volume)
       : createFailure('EPERM');
   }
 
@@ -230,19 +215,20 @@ export class Filesystem {
     if (!location.ok) {
       return location;
     }
-    const { inode, segments } = location.value;
+    const { inode } = location.value;
     if (inode.owner !== this.volume.userName && (mtime !== undefined || !this.hasPermission(inode, 'write'))) {
       return createFailure(mtime === undefined ? 'EACCES' : 'EPERM');
     }
-    return this.storeInode(segments, { ...inode, mtime: mtime ?? this.volume.getCurrentTime() });
+    return storeInode(location.value, { ...inode, mtime: mtime ?? this.volume.getCurrentTime() }, this.volume);
   }
 
   private locateEntry(path: string): FsResult<Location> {
-    this.volume.consumeSteps(STEPS_PER_LOOKUP + path.length * STEPS_PER_PATH_CHARACTER);
+    const depthCost = this.workingSegments.length * STEPS_PER_DIRECTORY_LEVEL + path.length * STEPS_PER_PATH_CHARACTER;
+    this.volume.consumeSteps(STEPS_PER_LOOKUP + depthCost);
     return locatePath(path, this.volume.root, this.workingSegments, this.volume.userName);
   }
 
-  private locateExisting(path: string): FsResult<Location & { inode: Inode }> {
+  private locateExisting(path: string): FsResult<ExistingLocation> {
     const location = this.locateEntry(path);
     if (!location.ok) {
       return location;
@@ -259,50 +245,6 @@ export class Filesystem {
     return { mode: mode & ~this.umask, mtime: getCurrentTime(), owner: userName, group: userName };
   }
 
-  private checkParentWritable({ parent }: Location): Errno | undefined {
-    if (!parent || parent === UNLINKED_DIRECTORY) {
-      return parent ? 'ENOENT' : 'EBUSY';
-    }
-    return this.hasPermission(parent, 'write') ? undefined : 'EACCES';
-  }
-
-  private addEntry(location: Location, inode: Inode): FsResult {
-    const errno = this.checkParentWritable(location);
-    if (errno || this.volume.nodeCount >= this.volume.limits.maxNodeCount) {
-      return createFailure(errno ?? 'ENOSPC');
-    }
-    this.volume.nodeCount += 1;
-    return this.storeInode(location.segments, inode);
-  }
-
-  private removeEntry({ segments }: Location): FsResult {
-    this.volume.nodeCount -= 1;
-    return this.storeInode(segments, undefined);
-  }
-
-  private moveEntry(source: Location & { inode: Inode }, target: Location): FsResult {
-    const sourcePath = getAbsolutePath(source);
-    const targetPath = getAbsolutePath(target);
-    if (isPathWithin(targetPath, sourcePath)) {
-      return targetPath === sourcePath ? SUCCESS : createFailure('EINVAL');
-    }
-    const errno =
-      this.checkParentWritable(source) ??
-      this.checkParentWritable(target) ??
-      checkReplacement(source.inode, target.inode);
-    // A directory that changes its parent has its `..` entry rewritten.
-    const needsOwnWritePermission = source.inode.kind === 'dir' && source.parent !== target.parent;
-    if (errno || (needsOwnWritePermission && !this.hasPermission(source.inode, 'write'))) {
-      return createFailure(errno ?? 'EACCES');
-    }
-    this.followRename(sourcePath, targetPath);
-    if (target.inode) {
-      this.removeEntry(target);
-    }
-    this.storeInode(source.segments, undefined);
-    return this.storeInode(target.segments, source.inode);
-  }
-
   /** A process stays in its working directory when that is renamed, also by a child process. */
   private followRename(sourcePath: string, targetPath: string): void {
     const workingDirectory = this.getWorkingDirectory();
@@ -310,10 +252,5 @@ export class Filesystem {
       this.workingSegments = splitPath(targetPath + workingDirectory.slice(sourcePath.length));
     }
     this.parentView?.followRename(sourcePath, targetPath);
-  }
-
-  private storeInode(segments: readonly string[], inode: Inode | undefined): FsResult {
-    this.volume.root = replaceDescendant(this.volume.root, segments, inode, this.volume.getCurrentTime());
-    return SUCCESS;
   }
 }

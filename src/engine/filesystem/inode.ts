@@ -89,17 +89,18 @@ export function findDescendant(root: Inode, segments: readonly string[]): Inode 
  */
 export function replaceDescendant(
   directory: DirectoryInode,
-  [name = '', ...remainingSegments]: readonly string[],
+  segments: readonly string[],
   inode: Inode | undefined,
   mtime: number,
 ): DirectoryInode {
+  const name = segments[0] ?? '';
   const children = new Map(directory.children);
   const child = children.get(name);
-  if (remainingSegments.length > 0) {
+  if (segments.length > 1) {
     if (child?.kind !== 'dir') {
       throw new Error(`path segment "${name}" is not a directory`);
     }
-    children.set(name, replaceDescendant(child, remainingSegments, inode, mtime));
+    children.set(name, replaceDescendant(child, segments.slice(1), inode, mtime));
   } else if (inode) {
     children.set(name, inode);
   } else {

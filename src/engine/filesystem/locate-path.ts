@@ -6,11 +6,15 @@ import { getByteLength } from './utf8';
 /** The result of path resolution. Every component but the last exists. */
 export interface Location {
   /** The components of the canonical absolute path. */
-  segments: string[];
+  segments: readonly string[];
   /** Undefined if the last component does not exist. */
   inode: Inode | undefined;
   /** Undefined if the path is `/` or its last component is `.` or `..`. */
   parent: DirectoryInode | undefined;
+}
+
+export interface ExistingLocation extends Location {
+  inode: Inode;
 }
 
 const MAX_NAME_BYTES = 255;
@@ -25,6 +29,10 @@ export const UNLINKED_DIRECTORY: DirectoryInode = {
   group: 'root',
   children: new Map(),
 };
+
+export function getAbsolutePath({ segments }: Pick<Location, 'segments'>): string {
+  return `/${segments.join('/')}`;
+}
 
 function isNameTooLong(name: string): boolean {
   return name.length * MAX_BYTES_PER_CODE_UNIT > MAX_NAME_BYTES && getByteLength(name) > MAX_NAME_BYTES;

@@ -18,6 +18,7 @@ it.each([
   ["printf '%999999999s'", 'expansionLimit'],
   ["printf '%99999s\\n' {1..99}", 'outputLimit'],
   ['f() { f; }; f', 'recursionLimit'],
+  ['eval "echo \\$(($(seq -s + 9000)))"', 'recursionLimit'],
   [':(){ :|:& };:', 'recursionLimit'],
   ["x='eval $x'; eval $x", 'recursionLimit'],
   ['echo ./s > s; chmod +x s; ./s', 'recursionLimit'],

@@ -9,6 +9,9 @@ interface UnbashWord extends UnbashRange {
   parts?: readonly Unbash.WordPart[] | undefined;
 }
 
+/** A chain such as `1+1+1` nests one level for each operator, without any bracket. */
+const MAX_ARITHMETIC_DEPTH = 200;
+
 function getOperationOperands(operation: Unbash.ParameterOperation): (Unbash.Word | undefined)[] {
   switch (operation.type) {
     case 'Replace':
@@ -133,8 +136,17 @@ function getOperandParts(
   return isSimpleExpansion ? [{ type: 'SimpleExpansion', pos, end, text: operand.value }] : operand.parts;
 }
 
-export function convertArithmetic(node: Unbash.ArithmeticExpression, context: ConversionContext): ArithmeticExpression {
-  const convertChild = (child: Unbash.ArithmeticExpression): ArithmeticExpression => convertArithmetic(child, context);
+export function convertArithmetic(
+  node: Unbash.ArithmeticExpression,
+  context: ConversionContext,
+  depth = 0,
+): ArithmeticExpression {
+  if (depth > MAX_ARITHMETIC_DEPTH) {
+    context.errors.push({ kind: 'nesting-limit', position: context.mapOffset(node.pos) });
+    return { kind: 'operand', word: convertWord({ pos: node.pos, end: node.end }, context) };
+  }
+  const convertChild = (child: Unbash.ArithmeticExpression): ArithmeticExpression =>
+    convertArithmetic(child, context, depth + 1);
   switch (node.type) {
     case 'ArithmeticGroup':
       return convertChild(node.expression);

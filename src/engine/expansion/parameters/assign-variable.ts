@@ -22,7 +22,12 @@ export function resolveSubscript(name: string, subscript: string, context: Expan
     return subscript;
   }
   const index = Number(evaluateArithmeticOrAbort(subscript, context));
-  const absoluteIndex = index < 0 ? index + getNextArrayIndex(context.variables.getElements(name)) : index;
+  if (index >= 0) {
+    return String(index);
+  }
+  const elements = context.variables.getElements(name);
+  context.consumeSteps(elements.size * STEPS_PER_COPIED_ELEMENT);
+  const absoluteIndex = index + getNextArrayIndex(elements);
   return absoluteIndex < 0 ? context.abortCommand(`${name}: bad array subscript`) : String(absoluteIndex);
 }
 

@@ -20,6 +20,7 @@ interface ParameterExpansion {
 
 const PARAMETER_NAME_PATTERN = /^(?:[A-Za-z_]\w*|\d+|[-@*#?$!])$/;
 const DEFAULT_OPERATOR_PATTERN = /^:?[-=+?]$/;
+const STEPS_PER_CHARACTER = 0.005;
 const TRANSFORMS = new Map<string, (value: string) => string>([
   ['Q', wrapInSingleQuotes],
   ['U', (value) => value.toUpperCase()],
@@ -123,6 +124,7 @@ export function expandParameter(expansion: ParameterExpansion): Segment[] {
   }
   const parameter = lookUpParameter(part, context, expandParts);
   const { values, listOperator } = parameter;
+  context.consumeSteps(values.reduce((length, value) => length + value.length + 1, 0) * STEPS_PER_CHARACTER);
   const operator = isNameListing(part) ? undefined : part.operation?.operator;
   if (operator !== undefined && DEFAULT_OPERATOR_PATTERN.test(operator)) {
     return expandDefault(operator, parameter, expansion);

@@ -10,7 +10,7 @@ import { USAGE_EXIT_CODE } from '../process/exit-codes';
 import type { ShellProcess } from '../process/shell-process';
 
 const STEPS_PER_REGULAR_EXPRESSION = 20;
-const STEPS_PER_SEARCHED_CHARACTER = 0.1;
+const STEPS_PER_SEARCHED_CHARACTER = 0.02;
 
 function compileRegularExpression(pattern: string): RE2JS | undefined {
   try {
@@ -25,11 +25,13 @@ function compileRegularExpression(pattern: string): RE2JS | undefined {
 
 function runRegularExpressionTest(text: string, patternWord: Word, shell: ShellProcess): number {
   const pattern = joinPatternSegments(expandParts(patternWord.parts, false, shell), RE2JS.quote);
-  shell.consumeSteps(STEPS_PER_REGULAR_EXPRESSION + pattern.length + text.length * STEPS_PER_SEARCHED_CHARACTER);
-  const matcher = compileRegularExpression(pattern)?.matcher(text);
-  if (!matcher) {
+  shell.consumeSteps(STEPS_PER_REGULAR_EXPRESSION + pattern.length);
+  const expression = compileRegularExpression(pattern);
+  if (!expression) {
     return USAGE_EXIT_CODE;
   }
+  shell.consumeSteps(expression.programSize() * (1 + text.length * STEPS_PER_SEARCHED_CHARACTER));
+  const matcher = expression.matcher(text);
   const isMatch = matcher.find();
   const groups = Array.from(
     { length: isMatch ? matcher.groupCount() + 1 : 0 },

@@ -6,6 +6,7 @@ import { LimitStop, LineStop } from './control-flow';
 import { INTERRUPTED_EXIT_CODE } from './exit-codes';
 
 const RESERVE_STEP_COUNT = 1000;
+const STEPS_PER_PAGED_CHARACTER = 0.01;
 
 /** The output and the remaining budgets of the line that is running. */
 export class LineState {
@@ -78,6 +79,11 @@ export class LineState {
     if (!this.chunks.some(({ stream, text }) => stream === 'note' && text === prose)) {
       this.chunks.push({ stream: 'note', text: prose });
     }
+  }
+
+  openPager(text: string): void {
+    this.consumeSteps(text.length * STEPS_PER_PAGED_CHARACTER);
+    this.pagerText = text;
   }
 
   clearScreen(): void {

@@ -49,6 +49,21 @@ export function createTerminalDescriptors(terminal: Terminal): DescriptorTable {
   ]);
 }
 
+function consumeWriteSteps(text: string, { line }: Terminal): void {
+  line.consumeSteps(STEPS_PER_FILE_WRITE + text.length * STEPS_PER_WRITTEN_CHARACTER);
+}
+
+export function createClosedOutput(terminal: Terminal): FallibleOutputStream {
+  const output: FallibleOutputStream = {
+    isTerminal: false,
+    write(text) {
+      consumeWriteSteps(text, terminal);
+      output.errno = 'EBADF';
+    },
+  };
+  return output;
+}
+
 /** Collects the output for a pipe or a command substitution. */
 export function createOutputBuffer({ line, limits }: Terminal): OutputStream & { getText(): string } {
   let bufferedText = '';
@@ -142,7 +157,7 @@ export function openOutputFile(
     isTerminal: false,
     path: getRegularFilePath(path, filesystem),
     write(text) {
-      terminal.line.consumeSteps(STEPS_PER_FILE_WRITE + text.length * STEPS_PER_WRITTEN_CHARACTER);
+      consumeWriteSteps(text, terminal);
       if (output.path !== undefined && output.errno === undefined) {
         const result = writeAtOffset(output.path, offset, text, filesystem);
         output.errno = result.ok ? undefined : result.errno;

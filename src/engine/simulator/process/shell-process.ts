@@ -7,7 +7,14 @@ import { createTextInput, type InputStream } from '../streams';
 import { addPipeFile } from '../system-tree';
 import { CommandAbort, LineStop } from './control-flow';
 import { INTERRUPTED_EXIT_CODE, NOT_FOUND_EXIT_CODE } from './exit-codes';
-import { type DescriptorTable, type FallibleOutputStream, STDERR, STDIN, STDOUT } from './open-files';
+import {
+  createClosedOutput,
+  type DescriptorTable,
+  type FallibleOutputStream,
+  STDERR,
+  STDIN,
+  STDOUT,
+} from './open-files';
 import { computeSpecialParameter } from './special-parameters';
 import type { Terminal } from './terminal';
 
@@ -46,6 +53,9 @@ interface HashedCommand {
   readonly pathVariable: Variable | undefined;
 }
 
+const STEPS_PER_COPIED_VARIABLE = 0.03;
+const STEPS_PER_SCANNED_CHARACTER = 0.002;
+
 /** One shell, subshell or script. */
 export class ShellProcess implements ExpansionContext, ProcessResources {
   readonly terminal: Terminal;
@@ -83,12 +93,7 @@ export class ShellProcess implements ExpansionContext, ProcessResources {
   isTestingExitCode = false;
   /** The position of `getopts` inside a cluster such as `-ab`. */
   optionLetterIndex = 1;
-  private readonly closedOutput: FallibleOutputStream = {
-    isTerminal: false,
-    write() {
-      this.errno = 'EBADF';
-    },
-  };
+  private readonly closedOutput: FallibleOutputStream;
 
   constructor({ terminal, interpreter, filesystem, descriptors }: ProcessResources, variables: VariableStore) {
     this.terminal = terminal;
@@ -96,7 +101,9 @@ export class ShellProcess implements ExpansionContext, ProcessResources {
     this.filesystem = filesystem.forkView();
     this.descriptors = descriptors;
     this.variables = variables;
+    this.closedOutput = createClosedOutput(terminal);
     this.logicalDirectory = filesystem.getWorkingDirectory();
+    this.consumeSteps(1 + variables.getVariableCount() * STEPS_PER_COPIED_VARIABLE);
   }
 
   get stdin(): InputStream {
@@ -108,11 +115,10 @@ export class ShellProcess implements ExpansionContext, ProcessResources {
   }
 
   get stderr(): FallibleOutputStream {
-    return this.descriptors.get(STDERR)?.output ?? { ...this.closedOutput };
+    return this.descriptors.get(STDERR)?.output ?? createClosedOutput(this.terminal);
   }
 
   forkSubshell(): ShellProcess {
-    this.consumeSteps(1);
     const subshell = new ShellProcess(this, this.variables.cloneStore());
     return Object.assign(subshell, this, {
       filesystem: subshell.filesystem,
@@ -138,6 +144,7 @@ export class ShellProcess implements ExpansionContext, ProcessResources {
   }
 
   getLineNumber(offset = this.sourceOffset): number {
+    this.consumeSteps(offset * STEPS_PER_SCANNED_CHARACTER);
     return this.source.text.slice(0, offset).split('\n').length;
   }
 

@@ -67,9 +67,7 @@ function createCommandContext(process: ShellProcess): CommandContext {
     getCurrentTime: volume.getCurrentTime,
     runCommand: (args, options = {}) => runChildCommand(args, options, process),
     consumeSteps: (stepCount) => line.consumeSteps(stepCount),
-    openPager: (text) => {
-      line.pagerText = text;
-    },
+    openPager: (text) => line.openPager(text),
     clearScreen: () => line.clearScreen(),
     showNote: (prose) => line.showNote(prose),
     reportNotSimulated: (feature) => process.reportNotSimulated(feature),

@@ -1,3 +1,4 @@
+import { sortByHashOrder } from '../../expansion/hash-order';
 import { describeErrno, type Errno } from '../../filesystem/errno';
 import { BUILTINS } from '../builtins/builtins';
 import { findCommandFiles } from '../path-lookup';
@@ -50,7 +51,7 @@ function reportExecutionError(path: string, errno: Errno, shell: ShellProcess): 
 }
 
 function runProgramFile(path: string, args: readonly string[], shell: ShellProcess): number {
-  const child = createProcess(shell, shell.variables.getEnvironment().set('_', path));
+  const child = createProcess(shell, sortByHashOrder(shell.variables.getEnvironment()).set('_', path));
   shell.functions.forEach((shellFunction, name) => {
     if (shellFunction.isExported) {
       child.functions.set(name, shellFunction);
