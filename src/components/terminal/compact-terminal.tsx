@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TerminalCard } from '@/ui/card';
 import { SPACING } from '@/ui/theme/metrics';
@@ -26,7 +26,7 @@ export function CompactTerminal({ session, footer, starterLines }: CompactTermin
   const [hasBeenFocused, setHasBeenFocused] = useState(false);
   return (
     <TerminalCard style={styles.card}>
-      <Pressable accessible={false} tabIndex={-1} onPress={session.field.focusInput} style={styles.transcript}>
+      <View style={styles.transcript}>
         <View onLayout={measureWidth}>
           <FoldedRows rows={session.rows} columnCount={columnCount} maxLineCount={MAX_VISIBLE_LINE_COUNT} />
         </View>
@@ -37,7 +37,7 @@ export function CompactTerminal({ session, footer, starterLines }: CompactTermin
           onFocus={() => setHasBeenFocused(true)}
         />
         {footer}
-      </Pressable>
+      </View>
       {hasBeenFocused && <KeyBar session={session} starterLines={starterLines} />}
     </TerminalCard>
   );
@@ -45,5 +45,5 @@ export function CompactTerminal({ session, footer, starterLines }: CompactTermin
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
-  transcript: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg, cursor: 'auto' },
+  transcript: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
 });

@@ -1,6 +1,6 @@
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/ui/icon';
 import { RADII, SPACING } from '@/ui/theme/metrics';
@@ -19,7 +19,7 @@ interface SessionPromptProps {
   onFocus?(): void;
 }
 
-/** The live prompt of `session`, with its Run button and the pager that a line can open. */
+/** The live prompt of `session`, with its Run button and its pager. A tap in the space around it focuses it. */
 export function SessionPrompt({ session, columnCount, ...props }: SessionPromptProps): ReactElement {
   const styles = useStyles();
   const { shell, field, pagerContent, submitLine, closePager } = session;
@@ -31,6 +31,14 @@ export function SessionPrompt({ session, columnCount, ...props }: SessionPromptP
     field.focusInput();
   }
 
+  function showKeyboard(): void {
+    // Android's back button hides the keyboard without blurring the input, and focusing it again would do nothing.
+    if (!Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+    field.focusInput();
+  }
+
   function returnFromPager(): void {
     closePager();
     // An input behind a modal cannot take the focus until the modal has unmounted.
@@ -39,6 +47,7 @@ export function SessionPrompt({ session, columnCount, ...props }: SessionPromptP
 
   return (
     <View style={styles.row}>
+      <Pressable aria-hidden tabIndex={-1} onPress={showKeyboard} style={StyleSheet.absoluteFill} />
       <View style={styles.prompt}>
         <PromptInput field={field} promptPath={shell.getPromptPath()} onSubmit={submitText} {...props} />
       </View>
@@ -55,7 +64,7 @@ export function SessionPrompt({ session, columnCount, ...props }: SessionPromptP
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-start' },
   prompt: { flex: 1 },
   runButton: { alignItems: 'flex-end', marginTop: -2 },
   runFace: {

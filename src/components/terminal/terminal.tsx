@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Manual } from '@/engine/schema/manual-entry';
 import { SPACING } from '@/ui/theme/metrics';
@@ -47,13 +47,7 @@ export function Terminal({ session, manual, header, starterLines }: TerminalProp
 
   return (
     <View onLayout={measureWidth} style={styles.fill}>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={field.focusInput}
-        onLayout={handleResize}
-        style={styles.transcript}
-      >
+      <View onLayout={handleResize} style={styles.fill}>
         <FlashList
           ref={listRef}
           data={rows}
@@ -77,7 +71,7 @@ export function Terminal({ session, manual, header, starterLines }: TerminalProp
             />
           }
         />
-      </Pressable>
+      </View>
       <KeyBar session={session} starterLines={starterLines} />
       {explainedLine !== undefined && (
         <ExplanationSheet line={explainedLine} manual={manual} onClose={() => setExplainedLine(undefined)} />
@@ -88,7 +82,6 @@ export function Terminal({ session, manual, header, starterLines }: TerminalProp
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  transcript: { flex: 1, cursor: 'auto' },
-  content: { paddingHorizontal: TERMINAL_PADDING },
-  prompt: { paddingTop: COMMAND_LINE_GAP },
+  content: { flexGrow: 1, paddingHorizontal: TERMINAL_PADDING },
+  prompt: { flexGrow: 1, paddingTop: COMMAND_LINE_GAP },
 });

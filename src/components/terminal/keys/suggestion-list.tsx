@@ -59,7 +59,8 @@ export function SuggestionList({ session, starterLines = DEFAULT_STARTER_LINES }
       {suggestions.map((suggestion) => (
         <Touchable
           key={suggestion.label}
-          label={`Insert ${getSpokenCode(suggestion.label)}`}
+          label={`Insert ${suggestion.label}`}
+          accessibilityHint={getSpokenCode(suggestion.label)}
           onPress={() => acceptSuggestion(suggestion)}
           style={styles.chip}
         >

@@ -28,7 +28,7 @@ interface CommandLineProps {
 /** A line that was entered, after its prompt. */
 export function CommandLine({ promptPath, line, onExplain }: CommandLineProps): ReactElement {
   const isTooLong = checkLength(line) !== undefined;
-  const visibleLine = isTooLong ? abbreviateText(line) : line;
+  const visibleLine = isTooLong ? abbreviateText(line) : line.trimEnd();
   const spokenLine = getSpokenCode(visibleLine);
   const text = (
     <Text variant="code" aria-label={spokenLine || undefined} textBreakStrategy="simple">
@@ -36,11 +36,16 @@ export function CommandLine({ promptPath, line, onExplain }: CommandLineProps): 
       <HighlightedSpans source={visibleLine} />
     </Text>
   );
-  if (!onExplain || isTooLong || line.trim() === '') {
+  if (!onExplain || isTooLong || visibleLine === '') {
     return text;
   }
   return (
-    <Touchable label={`Explain ${spokenLine}`} onPress={() => onExplain(line)} style={styles.button}>
+    <Touchable
+      label={`Explain ${promptPath} $ ${visibleLine}`}
+      accessibilityHint={spokenLine}
+      onPress={() => onExplain(line)}
+      style={styles.button}
+    >
       {text}
       <View style={styles.icon}>
         <Icon icon={ScanText} color="prompt" size={16} />

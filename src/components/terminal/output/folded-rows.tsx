@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/ui/icon';
@@ -55,7 +55,10 @@ function FoldedOutput({ lines, columnCount, maxLineCount }: FoldingProps & { lin
 }
 
 /** Displays `rows` without virtualization. Each command's output is folded after `maxLineCount` lines. */
-export function FoldedRows({ rows, ...folding }: FoldingProps & { rows: readonly TranscriptRow[] }): ReactElement[] {
+export const FoldedRows = memo(function FoldedRows({
+  rows,
+  ...folding
+}: FoldingProps & { rows: readonly TranscriptRow[] }): ReactElement[] {
   return mergeOutputRows(rows).map((row, index) =>
     row.kind === 'output' ? (
       <FoldedOutput key={index} lines={row.lines} {...folding} />
@@ -63,7 +66,7 @@ export function FoldedRows({ rows, ...folding }: FoldingProps & { rows: readonly
       <TranscriptRowView key={index} row={row} columnCount={folding.columnCount} />
     ),
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -5,7 +5,7 @@ import { MAX_FONT_SCALE } from '@/ui/text';
 import { TEXT_VARIANTS } from '@/ui/theme/typography';
 
 /** The advance width of every IBM Plex Mono glyph, relative to the font size. */
-const CHARACTER_WIDTH_RATIO = 0.6;
+export const CHARACTER_WIDTH_RATIO = 0.6;
 
 interface ColumnMeasurement {
   columnCount: number;
