@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { Stack } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +9,7 @@ import { IconButton } from '@/ui/icon-button';
 import { ProgressBar } from '@/ui/progress-bar';
 import { ContentColumn, Screen } from '@/ui/screen';
 import { SPACING } from '@/ui/theme/metrics';
+import { useCloseScreen } from '@/ui/use-close-screen';
 
 import { BankExerciseView } from './bank/bank-exercise-view';
 import type { ExerciseStep } from './exercise-step';
@@ -20,6 +21,8 @@ import { useLeaveConfirmation } from './use-leave-confirmation';
 
 /** The bar starts with a short fill, so that it is recognizable as a progress bar. */
 const INITIAL_PROGRESS_FRACTION = 0.08;
+/** From iOS 26, a back swipe may start anywhere, where it would compete with dragging a token. */
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 interface ExerciseRunnerProps<Item extends { exercise: Exercise }> extends ExerciseSessionOptions<Item> {
   leaveConfirmation: ConfirmationRequest;
@@ -48,11 +51,13 @@ export function ExerciseRunner<Item extends { exercise: Exercise }>({
   ...sessionOptions
 }: ExerciseRunnerProps<Item>): ReactElement {
   const { step, progressFraction, isComplete } = useExerciseSession(sessionOptions);
+  const closeScreen = useCloseScreen();
   useLeaveConfirmation(!introduction && !isComplete, leaveConfirmation);
   return (
     <Screen>
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <ContentColumn style={styles.header}>
-        <IconButton label="Close" icon={X} onPress={router.back} />
+        <IconButton label="Close" icon={X} onPress={closeScreen} />
         <View style={styles.progress}>
           <ProgressBar label="Progress" fraction={Math.max(INITIAL_PROGRESS_FRACTION, progressFraction)} height={12} />
         </View>

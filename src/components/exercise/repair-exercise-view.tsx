@@ -1,12 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
-import { TranscriptView } from '@/components/terminal/transcript-view';
 import type { Answer } from '@/engine/grading/grade-answer';
-import type { LineRun } from '@/engine/grading/line-run';
 import type { RepairExercise } from '@/engine/schema/exercise';
-import { Divider } from '@/ui/card';
 import { playSelectionHaptic } from '@/ui/haptics';
+import { ContentColumn } from '@/ui/screen';
 import { SlideIn } from '@/ui/slide-in';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme/metrics';
@@ -14,28 +12,14 @@ import { SPACING } from '@/ui/theme/metrics';
 import type { ExerciseViewProps } from './exercise-step';
 import { ExerciseLayout } from './layout/exercise-layout';
 import { AnswerTerminal } from './outcome/answer-terminal';
-import { RunEffectList } from './outcome/run-effect-list';
+import { BrokenLineOutcome } from './outcome/broken-line-outcome';
 import { highlightTokens } from './tokens/highlight-tokens';
 import { TokenButton } from './tokens/token-button';
 import { TokenPlaceholder } from './tokens/token-key';
 import { ChoiceRow, PromptRow } from './tokens/token-rows';
 import { useTokenSize } from './tokens/use-token-size';
 
-const MAX_OUTPUT_LINE_COUNT = 3;
 const REPLACEMENT_INSTRUCTION = 'Pick what should replace it.';
-
-function BrokenLineOutcome({ run }: { run: LineRun }): ReactElement {
-  return (
-    <>
-      <Divider />
-      <Text variant="label" color="textMuted">
-        Before your repair
-      </Text>
-      <TranscriptView entries={[run]} maxLineCount={MAX_OUTPUT_LINE_COUNT} shouldShowHints={false} />
-      <RunEffectList run={run} />
-    </>
-  );
-}
 
 export function RepairExerciseView({ exercise, step }: ExerciseViewProps<RepairExercise>): ReactElement {
   const { setup, choices, grade } = step;
@@ -61,8 +45,34 @@ export function RepairExerciseView({ exercise, step }: ExerciseViewProps<RepairE
     playSelectionHaptic();
   }
 
+  const replacementPicker = (
+    <ContentColumn style={styles.replacements}>
+      <Text variant="secondaryStrong" color="textMuted" isCentered>
+        {hasSelection ? REPLACEMENT_INSTRUCTION : 'Tap the part of the line that is wrong.'}
+      </Text>
+      {hasSelection && (
+        <SlideIn offsetY={SPACING.lg}>
+          <ChoiceRow>
+            {choices.map((text) =>
+              text === replacement ? (
+                <TokenPlaceholder key={text} text={text} size={tokenSize} />
+              ) : (
+                <TokenButton
+                  key={text}
+                  text={text}
+                  size={tokenSize}
+                  hint="Puts it in your line"
+                  onPress={() => selectReplacement(text)}
+                />
+              ),
+            )}
+          </ChoiceRow>
+        </SlideIn>
+      )}
+    </ContentColumn>
+  );
   return (
-    <ExerciseLayout step={step} instruction="Repair the command" answer={answer}>
+    <ExerciseLayout step={step} instruction="Repair the command" answer={answer} inputAccessory={replacementPicker}>
       <AnswerTerminal step={step}>
         <PromptRow>
           {tokens.map((text, index) => (
@@ -81,33 +91,10 @@ export function RepairExerciseView({ exercise, step }: ExerciseViewProps<RepairE
         </PromptRow>
         {setup.brokenLineRun && <BrokenLineOutcome run={setup.brokenLineRun} />}
       </AnswerTerminal>
-      {!grade && (
-        <View style={styles.replacements}>
-          <Text variant="secondaryStrong" color="textMuted" isCentered>
-            {hasSelection ? REPLACEMENT_INSTRUCTION : 'Tap the part of the line that is wrong.'}
-          </Text>
-          <ChoiceRow>
-            {choices.map((text) =>
-              hasSelection && text !== replacement ? (
-                <SlideIn key={text}>
-                  <TokenButton
-                    text={text}
-                    size={tokenSize}
-                    hint="Puts it in your line"
-                    onPress={() => selectReplacement(text)}
-                  />
-                </SlideIn>
-              ) : (
-                <TokenPlaceholder key={text} text={text} size={tokenSize} />
-              ),
-            )}
-          </ChoiceRow>
-        </View>
-      )}
     </ExerciseLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  replacements: { gap: SPACING.md, marginTop: 'auto' },
+  replacements: { gap: SPACING.md, paddingVertical: SPACING.sm },
 });

@@ -35,13 +35,15 @@ export function TypeExerciseView({ step }: { step: ExerciseStep }): ReactElement
     </ContentColumn>
   );
   return (
-    <ExerciseLayout step={step} instruction="Type the command" answer={answer} keyboardAccessory={symbolRow}>
+    <ExerciseLayout step={step} instruction="Type the command" answer={answer} inputAccessory={symbolRow}>
       <AnswerTerminal step={step}>
         <PromptInput
           field={field}
           promptPath={step.setup.promptPath}
           // In a short window the keyboard would cover the prompt before it has been read.
           autoFocus={!isCompact}
+          editable={!step.grade}
+          placeholder="Type here"
           onSubmit={() => answer && step.checkAnswer(answer)}
         />
       </AnswerTerminal>

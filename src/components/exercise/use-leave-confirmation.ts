@@ -1,25 +1,21 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
 
 import type { ConfirmationRequest } from '@/services/dialogs';
 import { useServices } from '@/services/services-context';
+import { useExclusiveTask } from '@/ui/use-exclusive-task';
 
 /** While `isEnabled`, shows `request` before the route is removed by a button, Android's back or the iOS swipe. */
 export function useLeaveConfirmation(isEnabled: boolean, request: ConfirmationRequest): void {
   const { dialogs } = useServices();
   const navigation = useNavigation();
-  const isDialogOpenRef = useRef(false);
+  const runExclusively = useExclusiveTask();
 
-  usePreventRemove(isEnabled, async ({ data }) => {
-    if (isDialogOpenRef.current) {
-      return;
-    }
-    isDialogOpenRef.current = true;
-    const isConfirmed = await dialogs.requestConfirmation(request);
-    isDialogOpenRef.current = false;
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
-  });
+  usePreventRemove(isEnabled, ({ data }) =>
+    runExclusively(async () => {
+      if (await dialogs.requestConfirmation(request)) {
+        navigation.dispatch(data.action);
+      }
+    }),
+  );
 }

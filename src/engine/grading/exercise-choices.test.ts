@@ -23,3 +23,9 @@ it('reaches every other order as the seed varies', () => {
 
   expect(new Set(orders).size).toBe(5);
 });
+
+it('never repeats the order of the previous attempt', () => {
+  const getOrder = (seed, attemptIndex) => shuffleChoices(MATCH_EXERCISE, seed, attemptIndex).join();
+
+  expect(SEEDS.filter((seed) => getOrder(seed, 1) === getOrder(seed, 0))).toEqual([]);
+});

@@ -21,6 +21,8 @@ const commonEntries = {
   setupLines: v.optional(v.array(TextSchema)),
   /** The files to show, absolute or relative to the working directory after `setupLines`. */
   contextPaths: v.array(TextSchema),
+  /** Marks an exercise that asks for the working directory, which is then shown only after the answer. */
+  isDirectoryHidden: v.optional(v.literal(true)),
   /** Marks a "Read" exercise, whose lines and answers are never run. */
   isReadOnly: v.optional(v.literal(true)),
   correctFeedback: FeedbackSchema,

@@ -1,6 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CompactTerminal } from '@/components/terminal/compact-terminal';
@@ -9,51 +9,58 @@ import { createLessonShell, type GradingContext } from '@/engine/grading/exercis
 import { type LineRun, recordLineRun } from '@/engine/grading/line-run';
 import type { ConceptCard } from '@/engine/schema/course';
 import type { Shell } from '@/engine/simulator/shell-types';
-import { playSelectionHaptic } from '@/ui/haptics';
-import { SlideIn } from '@/ui/slide-in';
 import { TextButton } from '@/ui/text-button';
+
+const LINE_INTERVAL_MS = 280;
 
 interface ConceptTerminalProps {
   concept: ConceptCard;
   gradingContext: GradingContext;
 }
 
-function runExample({ concept, gradingContext }: ConceptTerminalProps): { shell: Shell; runs: LineRun[] } {
-  const shell = createLessonShell(concept, gradingContext);
-  return { shell, runs: concept.terminalLines.map((line) => recordLineRun(shell, line)) };
+function runExample(concept: ConceptCard, context: GradingContext): { initialShell: Shell; initialRuns: LineRun[] } {
+  const initialShell = createLessonShell(concept, context);
+  return { initialShell, initialRuns: concept.terminalLines.map((line) => recordLineRun(initialShell, line)) };
 }
 
-function ExampleSession({ onRestart, ...props }: ConceptTerminalProps & { onRestart(): void }): ReactElement {
-  const [{ shell, runs }] = useState(() => runExample(props));
-  const session = useTerminalSession({ shell, runLine: (line) => shell.runLine(line), initialEntries: runs });
-  // A pager covers the screen, so it opens on request and not with the card.
-  const pagerLine = runs.find(({ result }) => result.pagerText !== undefined)?.line;
-  const footer = (
-    <View style={styles.footer}>
-      {pagerLine === undefined ? (
-        <TextButton label="Run again" icon={RotateCcw} onPress={onRestart} />
-      ) : (
-        <TextButton label="Run it" icon={Play} onPress={() => session.submitLine(pagerLine)} />
-      )}
-    </View>
-  );
-  return <CompactTerminal session={session} footer={footer} starterLines={props.concept.terminalLines} />;
-}
+/** A live terminal that has run the card's example. Its button replays the example, line by line, in a new shell. */
+export function ConceptTerminal({ concept, gradingContext }: ConceptTerminalProps): ReactElement {
+  const [{ initialShell, initialRuns }] = useState(() => runExample(concept, gradingContext));
+  const [shell, setShell] = useState(initialShell);
+  const [pendingLines, setPendingLines] = useState<string[]>([]);
+  const session = useTerminalSession({ shell, runLine: (line) => shell.runLine(line), initialEntries: initialRuns });
+  const submitLine = useEffectEvent(session.submitLine);
 
-/** A live terminal that has run the card's example. Run again repeats the example in a new shell. */
-export function ConceptTerminal(props: ConceptTerminalProps): ReactElement {
-  const [restartCount, setRestartCount] = useState(0);
+  useEffect(() => {
+    const [nextLine, ...laterLines] = pendingLines;
+    if (nextLine === undefined) {
+      return undefined;
+    }
+    const timer = setTimeout(() => {
+      submitLine(nextLine);
+      setPendingLines(laterLines);
+    }, LINE_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [pendingLines]);
 
-  function restartExample(): void {
-    setRestartCount(restartCount + 1);
-    playSelectionHaptic();
+  function replayExample(): void {
+    setShell(createLessonShell(concept, gradingContext));
+    session.replaceEntries([]);
+    setPendingLines(concept.terminalLines);
   }
 
-  return (
-    <SlideIn key={restartCount}>
-      <ExampleSession {...props} onRestart={restartExample} />
-    </SlideIn>
+  // A pager covers the screen, so the initial run does not open it.
+  const hasPager = initialRuns.some(({ result }) => result.pagerText !== undefined);
+  const footer = (
+    <View style={styles.footer}>
+      <TextButton
+        label={hasPager ? 'Run it' : 'Run again'}
+        icon={hasPager ? Play : RotateCcw}
+        onPress={replayExample}
+      />
+    </View>
   );
+  return <CompactTerminal session={session} footer={footer} starterLines={concept.terminalLines} />;
 }
 
 const styles = StyleSheet.create({

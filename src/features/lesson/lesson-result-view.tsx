@@ -27,7 +27,7 @@ function getTitle({ accuracy, isFirstCompletion, isGoalNewlyMet }: LessonResult)
   if (accuracy === 1) {
     return 'Not a foot wrong';
   }
-  return isFirstCompletion ? 'Another door open' : 'Worth a second look';
+  return isFirstCompletion ? 'Another door open' : 'Fresh in the mind';
 }
 
 function isIntroducedBy(lesson: Lesson, topicId: string): boolean {

@@ -6,11 +6,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Topic } from '@/engine/schema/topic';
 import { getSpokenCode } from '@/engine/text/spoken-code';
-import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme/metrics';
-import { Touchable } from '@/ui/touchable';
+import { TouchableCard } from '@/ui/touchable-card';
 
 interface TopicCardProps {
   topic: Topic;
@@ -20,20 +19,22 @@ interface TopicCardProps {
 export function TopicCard({ topic: { id, name }, isNew }: TopicCardProps): ReactElement {
   const status = isNew ? 'Added to Knowledge' : 'Look it up in Knowledge';
   return (
-    <Touchable label={`${getSpokenCode(name)}. ${status}`} onPress={() => router.navigate(`/topic/${id}`)}>
-      <Card style={styles.card}>
-        <Icon icon={BookOpen} color="textMuted" size={24} />
-        <View style={styles.text}>
-          <Text variant="codeLargeStrong" color="command">
-            {name}
-          </Text>
-          <Text variant="secondary" color="textMuted">
-            {status}
-          </Text>
-        </View>
-        <Icon icon={ChevronRight} color="textMuted" />
-      </Card>
-    </Touchable>
+    <TouchableCard
+      style={styles.card}
+      label={`${getSpokenCode(name)}. ${status}`}
+      onPress={() => router.navigate(`/topic/${id}`)}
+    >
+      <Icon icon={BookOpen} color="textMuted" size={24} />
+      <View style={styles.text}>
+        <Text variant="codeLargeStrong" color="command">
+          {name}
+        </Text>
+        <Text variant="secondary" color="textMuted">
+          {status}
+        </Text>
+      </View>
+      <Icon icon={ChevronRight} color="textMuted" />
+    </TouchableCard>
   );
 }
 

@@ -11,9 +11,13 @@ import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme/metrics';
 
+import { useExerciseMetrics } from './use-exercise-metrics';
+
 type ContextFile = ExerciseSetup['contextFiles'][number];
 
 const ICON_SIZE = 16;
+/** Includes the icon and the gaps beside the path. */
+const CAPTION_WIDTH = 104;
 
 function isOutsideDirectory({ path }: ContextFile): boolean {
   return path.startsWith('/') || path.startsWith('../');
@@ -32,21 +36,34 @@ function FileItems({ files }: { files: readonly ContextFile[] }): ReactElement[]
   ));
 }
 
+interface DirectoryCardProps {
+  setup: ExerciseSetup;
+  isDirectoryHidden?: boolean;
+}
+
 /** The working directory and the files that an exercise concerns. */
-export function DirectoryCard({ setup: { workingDirectory, contextFiles } }: { setup: ExerciseSetup }): ReactElement {
+export function DirectoryCard({
+  setup: { workingDirectory, contextFiles },
+  isDirectoryHidden,
+}: DirectoryCardProps): ReactElement {
+  const { terminalWidth, fontScale, measureCodeWidth } = useExerciseMetrics();
+  const directoryText = isDirectoryHidden ? 'somewhere…' : workingDirectory;
+  const hasCaption = measureCodeWidth([directoryText], 'codeStrong') + CAPTION_WIDTH * fontScale <= terminalWidth;
   const innerFiles = contextFiles.filter((file) => !isOutsideDirectory(file));
   const outerFiles = contextFiles.filter(isOutsideDirectory);
-  const label = [`You are in ${getSpokenCode(workingDirectory)}`, ...contextFiles.map(describeFile)].join('. ');
+  const label = [`You are in ${getSpokenCode(directoryText)}`, ...contextFiles.map(describeFile)].join('. ');
   return (
     <Card accessible role="group" aria-label={label} style={styles.card}>
       <View style={styles.directoryRow}>
         <View style={styles.item}>
           <Icon icon={FolderOpen} color="accentText" size={ICON_SIZE} />
-          <Text variant="codeStrong">{workingDirectory}</Text>
+          <Text variant="codeStrong">{directoryText}</Text>
         </View>
-        <Text variant="caption" color="textMuted">
-          You are here
-        </Text>
+        {hasCaption && (
+          <Text variant="caption" color="textMuted">
+            You are here
+          </Text>
+        )}
       </View>
       {innerFiles.length > 0 && (
         <View style={[styles.files, styles.innerFiles]}>
@@ -67,13 +84,7 @@ export function DirectoryCard({ setup: { workingDirectory, contextFiles } }: { s
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingVertical: SPACING.sm },
-  directoryRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
+  directoryRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   files: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
   innerFiles: { paddingLeft: SPACING.xl },
   item: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },

@@ -18,6 +18,8 @@ import { DirectoryCard } from './directory-card';
 import { FeedbackPanel } from './feedback-panel';
 import { useExerciseMetrics } from './use-exercise-metrics';
 
+const MAX_LARGE_PROMPT_LENGTH = 70;
+
 interface ExerciseLayoutProps {
   step: ExerciseStep;
   instruction: string;
@@ -26,7 +28,7 @@ interface ExerciseLayoutProps {
   /** The right answer of an exercise that has no model line. */
   correction?: ReactElement;
   /** Stays above the Check button and the keyboard. */
-  keyboardAccessory?: ReactElement;
+  inputAccessory?: ReactElement;
   children: ReactNode;
 }
 
@@ -36,11 +38,12 @@ export function ExerciseLayout({
   instruction,
   answer,
   correction,
-  keyboardAccessory,
+  inputAccessory,
   children,
 }: ExerciseLayoutProps): ReactElement {
-  const { exercise, setup, grade, isRetry, isLastInQueue, checkAnswer, showNextStep } = step;
+  const { exercise, setup, grade, isRetry, checkAnswer } = step;
   const { isCompact } = useExerciseMetrics();
+  const isPromptSmall = isCompact || exercise.prompt.length > MAX_LARGE_PROMPT_LENGTH;
   const scrollViewRef = useRef<ScrollView>(null);
   const answerOffsetRef = useRef(0);
   const viewportHeightRef = useRef(0);
@@ -51,10 +54,11 @@ export function ExerciseLayout({
     scrollViewRef.current?.scrollTo({ y: answerOffsetRef.current });
   }
 
+  // The keyboard, the accessory and the feedback each take their height from the viewport.
   function handleViewportResize(height: number): void {
-    const isCoveredByKeyboardOrFeedback = height < viewportHeightRef.current;
+    const hasShrunk = height < viewportHeightRef.current;
     viewportHeightRef.current = height;
-    if (isCoveredByKeyboardOrFeedback) {
+    if (hasShrunk) {
       scrollToAnswer();
     }
   }
@@ -65,6 +69,7 @@ export function ExerciseLayout({
         ref={scrollViewRef}
         testID={`exercise:${exercise.id}`}
         style={styles.viewport}
+        contentContainerStyle={styles.content}
         alwaysBounceVertical={false}
         onLayout={({ nativeEvent }) => handleViewportResize(nativeEvent.layout.height)}
         onContentSizeChange={() => grade && scrollToAnswer()}
@@ -84,11 +89,11 @@ export function ExerciseLayout({
                 </>
               )}
             </View>
-            <Prose variant={isCompact ? 'subheading' : 'heading'} role="heading">
+            <Prose variant={isPromptSmall ? 'subheading' : 'heading'} role="heading">
               {exercise.prompt}
             </Prose>
           </View>
-          <DirectoryCard setup={setup} />
+          <DirectoryCard setup={setup} isDirectoryHidden={exercise.isDirectoryHidden && !grade} />
           <View
             style={styles.section}
             onLayout={({ nativeEvent }) => {
@@ -100,10 +105,10 @@ export function ExerciseLayout({
         </SlideIn>
       </ScreenScrollView>
       {grade ? (
-        <FeedbackPanel grade={grade} correction={correction} isLastInQueue={isLastInQueue} onContinue={showNextStep} />
+        <FeedbackPanel step={step} grade={grade} correction={correction} />
       ) : (
         <>
-          {keyboardAccessory}
+          {inputAccessory}
           <ScreenFooter>
             <Button label="Check" isDisabled={!answer} onPress={() => answer && checkAnswer(answer)} />
           </ScreenFooter>
@@ -115,6 +120,7 @@ export function ExerciseLayout({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
+  content: { paddingBottom: SPACING.md },
   section: { flexGrow: 1, gap: SPACING.md },
   topPadding: { paddingTop: SPACING.sm },
   heading: { gap: SPACING.xs },

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CommandText } from '@/components/code/command-text';
 import { Prose } from '@/components/code/prose';
 import type { Grade } from '@/engine/grading/grade-answer';
+import { shuffleItems } from '@/engine/grading/shuffle';
 import { getSpokenProse } from '@/engine/text/spoken-code';
 import { Icon } from '@/ui/icon';
 import { OneShotButton } from '@/ui/one-shot-button';
@@ -19,28 +20,37 @@ import { RADII, SPACING } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme';
 import { useAnnouncement } from '@/ui/use-announcement';
 
+import type { ExerciseStep } from '../exercise-step';
 import { useExerciseMetrics } from './use-exercise-metrics';
 
 const MAX_HEIGHT_FRACTION = 0.55;
 const SLIDE_DISTANCE = 120;
 
-const CORRECT_DISPLAY = { ...TONE_COLORS.success, icon: CircleCheck, title: 'That’s right', buttonLabel: 'Continue' };
-const WRONG_DISPLAY = { ...TONE_COLORS.danger, icon: CircleX, title: 'Not quite', buttonLabel: 'Got it' };
+const CORRECT_TITLES = ['That’s right', 'Exactly', 'Spot on', 'Neatly done', 'Just so'];
+const CORRECT_DISPLAY = { ...TONE_COLORS.success, icon: CircleCheck, buttonLabel: 'Continue' };
+const WRONG_DISPLAY = { ...TONE_COLORS.danger, icon: CircleX, buttonLabel: 'Got it' };
 
 interface FeedbackPanelProps {
+  step: ExerciseStep;
   grade: Grade;
   /** Shown after a wrong answer if `grade` has no model line. */
   correction: ReactElement | undefined;
-  isLastInQueue: boolean;
-  onContinue(): void;
 }
 
-export function FeedbackPanel({ grade, correction, isLastInQueue, onContinue }: FeedbackPanelProps): ReactElement {
+function getTitle({ id, isRetry }: ExerciseStep, { isCorrect }: Grade): string | undefined {
+  if (!isCorrect) {
+    return 'Not quite';
+  }
+  return isRetry ? 'Right this time' : shuffleItems(CORRECT_TITLES, id)[0];
+}
+
+export function FeedbackPanel({ step, grade, correction }: FeedbackPanelProps): ReactElement {
   const colors = useColors();
   const { isCompact } = useExerciseMetrics();
   const { bottom } = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
-  const { foreground, background, icon, title, buttonLabel } = grade.isCorrect ? CORRECT_DISPLAY : WRONG_DISPLAY;
+  const { foreground, background, icon, buttonLabel } = grade.isCorrect ? CORRECT_DISPLAY : WRONG_DISPLAY;
+  const title = getTitle(step, grade);
   useAnnouncement(`${title}. ${getSpokenProse(grade.feedback)}`);
 
   // The negative margin extends the background under the home indicator.
@@ -67,7 +77,7 @@ export function FeedbackPanel({ grade, correction, isLastInQueue, onContinue }: 
               <View style={styles.row}>
                 <Icon icon={Repeat2} color="textMuted" size={16} />
                 <Text variant="secondary" color="textMuted">
-                  {isLastInQueue ? 'Have another go at this one.' : 'This one comes back at the end.'}
+                  {step.isLastInQueue ? 'Have another go at this one.' : 'This one comes back at the end.'}
                 </Text>
               </View>
             </>
@@ -75,7 +85,7 @@ export function FeedbackPanel({ grade, correction, isLastInQueue, onContinue }: 
         </ContentColumn>
       </ScrollView>
       <ScreenFooter>
-        <OneShotButton label={buttonLabel} onPress={onContinue} />
+        <OneShotButton label={buttonLabel} onPress={step.showNextStep} />
       </ScreenFooter>
     </SlideIn>
   );

@@ -6,8 +6,9 @@ import { useExerciseMetrics } from '../layout/use-exercise-metrics';
 
 const TILE_INSET = 24;
 const MIN_CODE_COLUMN_FRACTION = 0.38;
-const MAX_CODE_COLUMN_FRACTION = 0.58;
-const COLUMN_TILE_HEIGHT = 76;
+/** Includes the gap between the columns. */
+const MIN_EFFECT_COLUMN_WIDTH = 144;
+const COLUMN_TILE_HEIGHT = 68;
 const STACKED_TILE_HEIGHT = 64;
 
 type MatchLayout = Record<'groups' | 'codeGroup' | 'codeTile' | 'effectGroup' | 'effectTile', ViewStyle>;
@@ -17,14 +18,14 @@ type MatchLayout = Record<'groups' | 'codeGroup' | 'codeTile' | 'effectGroup' | 
  * would hide a space, which is all that distinguishes some codes.
  */
 export function useMatchLayout(codes: readonly string[]): MatchLayout {
-  const { contentWidth, isCompact, measureCodeWidth } = useExerciseMetrics();
+  const { contentWidth, isCompact, fontScale, measureCodeWidth } = useExerciseMetrics();
   const gap = isCompact ? SPACING.sm : SPACING.md;
   const codeWidth = Math.max(
     measureCodeWidth(codes, 'codeStrong') + TILE_INSET,
     contentWidth * MIN_CODE_COLUMN_FRACTION,
   );
 
-  if (codeWidth <= contentWidth * MAX_CODE_COLUMN_FRACTION) {
+  if (codeWidth + MIN_EFFECT_COLUMN_WIDTH * fontScale <= contentWidth) {
     return {
       groups: { flexDirection: 'row', gap: SPACING.md },
       codeGroup: { width: codeWidth, gap },

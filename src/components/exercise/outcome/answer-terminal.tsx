@@ -4,6 +4,7 @@ import { StyleSheet, type ViewProps } from 'react-native';
 import { TranscriptView } from '@/components/terminal/transcript-view';
 import { TerminalCard } from '@/ui/card';
 import { SlideIn } from '@/ui/slide-in';
+import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme/metrics';
 
 import type { ExerciseStep } from '../exercise-step';
@@ -20,6 +21,9 @@ export function AnswerTerminal({ step, style, children, ...props }: ViewProps & 
       {setup.setupRuns.length > 0 && <TranscriptView entries={setup.setupRuns} shouldShowHints={false} />}
       {grade?.run ? (
         <SlideIn style={styles.outcome}>
+          <Text variant="label" color="textMuted">
+            What your line did
+          </Text>
           <TranscriptView entries={[grade.run]} maxLineCount={MAX_OUTPUT_LINE_COUNT} shouldShowHints={false} />
           <RunEffectList run={grade.run} />
         </SlideIn>
@@ -33,5 +37,5 @@ export function AnswerTerminal({ step, style, children, ...props }: ViewProps & 
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingVertical: SPACING.md },
-  outcome: { gap: SPACING.sm },
+  outcome: { gap: SPACING.xs, paddingVertical: SPACING.xs },
 });

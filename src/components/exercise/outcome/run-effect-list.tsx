@@ -8,14 +8,14 @@ import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Prose } from '@/components/code/prose';
 import type { LineRun } from '@/engine/grading/line-run';
-import { Divider } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import type { ColorName } from '@/ui/theme/colors';
-import { SPACING } from '@/ui/theme/metrics';
+import { RADII, SPACING } from '@/ui/theme/metrics';
+import { createStylesHook } from '@/ui/theme/theme';
 
 import { listRunEffects, type RunEffect } from './run-effects';
 
@@ -31,30 +31,27 @@ const EFFECT_DISPLAYS: Record<RunEffect['kind'], { icon: LucideIcon; color: Colo
 };
 
 /** How `run` changed the files, the working directory and the variables. */
-export function RunEffectList({ run }: { run: LineRun }): ReactElement | null {
-  const effects = listRunEffects(run);
-  if (effects.length === 0) {
-    return null;
-  }
-  return (
-    <View style={styles.list}>
-      <Divider />
-      {effects.map(({ kind, description }) => {
-        const { icon, color } = EFFECT_DISPLAYS[kind];
-        return (
-          <View key={description} style={styles.row}>
-            <Icon icon={icon} color={color} size={18} />
-            <Prose variant="secondary" color={color}>
-              {description}
-            </Prose>
-          </View>
-        );
-      })}
-    </View>
-  );
+export function RunEffectList({ run }: { run: LineRun }): ReactElement[] {
+  const styles = useStyles();
+  return listRunEffects(run).map(({ kind, description }) => {
+    const { icon, color } = EFFECT_DISPLAYS[kind];
+    return (
+      <View key={description} style={styles.row}>
+        <Icon icon={icon} color={color} size={18} />
+        <Prose variant="secondary" color={color}>
+          {description}
+        </Prose>
+      </View>
+    );
+  });
 }
 
-const styles = StyleSheet.create({
-  list: { gap: SPACING.sm },
-  row: { flexDirection: 'row', gap: SPACING.sm },
-});
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+    borderRadius: RADII.chip,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -14,7 +14,7 @@ import { useExerciseMetrics } from '../layout/use-exercise-metrics';
 const MIN_ARCH_WIDTH = 104;
 const MAX_ARCH_WIDTH = 260;
 /** The window height that everything but the arch needs. */
-const RESERVED_HEIGHT = 590;
+const RESERVED_HEIGHT = 610;
 
 interface ResultLayoutProps {
   art: ReactElement;

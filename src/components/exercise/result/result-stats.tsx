@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { DaySummary } from '@/engine/progress/day-summary';
+import { formatCount } from '@/engine/text/prose';
 import { type Stat, StatTileRow } from '@/ui/stat-tile-row';
+import { Text } from '@/ui/text';
 
 interface ResultStatsProps {
   /** From 0 to 1. */
@@ -9,7 +11,19 @@ interface ResultStatsProps {
   daySummary: DaySummary;
 }
 
-export function ResultStats({ accuracy, daySummary: { goal, streak } }: ResultStatsProps): ReactElement {
+function describeStreak({ date, goal, streak }: DaySummary): string {
+  if (!goal.isMet) {
+    const remainingLessons = formatCount(goal.remainingLessonCount, 'more lesson');
+    return `${remainingLessons} today to ${streak.current === 0 ? 'start a' : 'add to your'} streak.`;
+  }
+  if (streak.freezeUsedOn === date) {
+    return 'Yesterday is forgiven. Your streak goes on.';
+  }
+  return streak.current === 1 ? 'Your streak starts today.' : 'Today is added to your streak.';
+}
+
+export function ResultStats({ accuracy, daySummary }: ResultStatsProps): ReactElement {
+  const { goal, streak } = daySummary;
   const goalColor = goal.isMet ? 'accentText' : 'text';
   const stats: Stat[] = [
     { label: 'Accuracy', value: `${Math.round(accuracy * 100)}%`, valueColor: accuracy === 1 ? 'success' : 'text' },
@@ -20,5 +34,12 @@ export function ResultStats({ accuracy, daySummary: { goal, streak } }: ResultSt
     },
     { label: 'Day streak', value: String(streak.current), valueColor: goalColor },
   ];
-  return <StatTileRow stats={stats} />;
+  return (
+    <>
+      <StatTileRow stats={stats} />
+      <Text variant="secondary" color={goal.isMet ? 'accentText' : 'textMuted'} isCentered>
+        {describeStreak(daySummary)}
+      </Text>
+    </>
+  );
 }

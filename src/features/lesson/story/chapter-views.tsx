@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +13,7 @@ import { OneShotButton } from '@/ui/one-shot-button';
 import { Text } from '@/ui/text';
 import { TextButton } from '@/ui/text-button';
 import { SPACING } from '@/ui/theme/metrics';
+import { useCloseScreen } from '@/ui/use-close-screen';
 
 import { ChapterProgressRow } from './chapter-progress-row';
 
@@ -23,10 +23,11 @@ interface ChapterViewProps {
 }
 
 export function ChapterOpeningView({ chapter, onContinue }: ChapterViewProps): ReactElement {
+  const closeScreen = useCloseScreen();
   const actions = (
     <>
       <OneShotButton label="Begin" onPress={onContinue} />
-      <TextButton label="Not now" color="textMuted" onPress={router.back} />
+      <TextButton label="Not now" color="textMuted" onPress={closeScreen} />
     </>
   );
   return (

@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+
+import { lessonProgressAtom } from '@/state/progress';
+
+import {
+  checkAnswer,
+  completeExercise,
+  completeExercisesUntil,
+  completeRemainingExercises,
+  findCurrentExercise,
+  startLesson,
+} from '../drivers/lesson-driver';
+
+function startFirstLesson() {
+  return startLesson('you-are-here', { scenario: 'first-day' });
+}
+
+describe('acceptance check 6: requeue', () => {
+  it('explains a wrong answer', async () => {
+    await startFirstLesson();
+    await completeExercise('correct');
+    const [{ feedback }] = findCurrentExercise().wrongAnswers;
+
+    await checkAnswer('wrong');
+
+    expect(screen.getByText(feedback.replaceAll('`', ''))).toBeOnTheScreen();
+  });
+
+  it('serves the exercise again after the others', async () => {
+    await startFirstLesson();
+    const { prompt } = findCurrentExercise();
+
+    await completeExercise('wrong');
+    await completeExercisesUntil('you-are-here-4');
+    await completeExercise('correct');
+
+    expect(screen.getByRole('heading', { name: prompt })).toBeOnTheScreen();
+  });
+
+  it('lets the lesson be finished after any number of wrong answers', async () => {
+    const { store } = await startFirstLesson();
+
+    for (let answerCount = 0; answerCount < 6; answerCount += 1) {
+      await completeExercise('wrong');
+    }
+    await completeRemainingExercises();
+
+    expect(store.get(lessonProgressAtom).get('you-are-here')).toMatchObject({ bestAccuracy: 0 });
+  });
+});
