@@ -10,12 +10,12 @@ export const SANDBOX_FLOWS: ScreenFlow[] = [
     async run(page, capture) {
       await getCommandLine(page).waitFor();
       await capture('welcome');
-      for (const line of ['ls', 'grep -h umbrella intake/* | head -n 2', 'cd Logs']) {
+      for (const line of ['ls', 'cat intake/* | grep Item', 'cd Logs']) {
         await runTerminalLine(page, line);
       }
       await getCommandLine(page).fill('cd s');
       await capture('session');
-      await tapButton(page, /^Explain .* grep/);
+      await tapButton(page, /^Explain .* cat/);
       await capture('explanation');
       await tapButton(page, 'Close');
       for (const line of ['clear', 'cd shelves', 'ls -l Puffin', 'echo "hi']) {

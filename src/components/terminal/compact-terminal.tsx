@@ -18,12 +18,20 @@ interface CompactTerminalProps {
   footer?: ReactNode;
   /** Suggested while the line is empty. */
   starterLines?: readonly string[];
+  /** From this call on, the enclosing scroll view should keep the end of the card visible. */
+  onFocus?(): void;
 }
 
 /** A live terminal in a card that grows with its content, for use in a scroll view. Its keys appear on first focus. */
-export function CompactTerminal({ session, footer, starterLines }: CompactTerminalProps): ReactElement {
+export function CompactTerminal({ session, footer, starterLines, onFocus }: CompactTerminalProps): ReactElement {
   const { columnCount, measureWidth } = useColumnCount();
   const [hasBeenFocused, setHasBeenFocused] = useState(false);
+
+  function handleFocus(): void {
+    setHasBeenFocused(true);
+    onFocus?.();
+  }
+
   return (
     <TerminalCard style={styles.card}>
       <View style={styles.transcript}>
@@ -34,7 +42,7 @@ export function CompactTerminal({ session, footer, starterLines }: CompactTermin
           session={session}
           columnCount={columnCount}
           placeholder={hasBeenFocused ? undefined : 'Tap to try your own'}
-          onFocus={() => setHasBeenFocused(true)}
+          onFocus={handleFocus}
         />
         {footer}
       </View>

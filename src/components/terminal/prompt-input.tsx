@@ -6,11 +6,11 @@ import { HighlightedSpans } from '@/components/code/command-text';
 import { checkLength } from '@/engine/explainer/limits';
 import { findInsertedSpan } from '@/engine/text/inserted-span';
 import { Text } from '@/ui/text';
-import { MIN_TOUCH_SIZE } from '@/ui/theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 import { TEXT_VARIANTS } from '@/ui/theme/typography';
 
-import { PromptText } from './output/command-line';
+import { PromptRow } from './output/prompt-row';
 import type { CommandField } from './use-command-field';
 
 interface PromptInputProps extends Pick<TextInputProps, 'autoFocus' | 'editable' | 'placeholder' | 'onFocus'> {
@@ -46,8 +46,7 @@ export function PromptInput({
   }
 
   return (
-    <View style={styles.row}>
-      <PromptText promptPath={promptPath} />
+    <PromptRow promptPath={promptPath}>
       <View style={styles.field}>
         <CommandInput
           {...inputProps}
@@ -70,14 +69,12 @@ export function PromptInput({
           </Text>
         </View>
       </View>
-    </View>
+    </PromptRow>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
-  // The field moves below a prompt that would leave it less than half of the row.
-  field: { flexGrow: 1, width: '50%', minHeight: MIN_TOUCH_SIZE },
+  field: { minHeight: MIN_TOUCH_SIZE },
   input: {
     ...TEXT_VARIANTS.code,
     position: 'absolute',
@@ -86,5 +83,5 @@ const useStyles = createStylesHook((colors) => ({
     overflow: 'hidden',
     color: colors.terminalBackground,
   },
-  highlight: { pointerEvents: 'none' },
+  highlight: { paddingBottom: SPACING.xl, pointerEvents: 'none' },
 }));

@@ -27,14 +27,21 @@ const TRUNCATION_NOTE: MessageEntry = {
   text: 'This is only the end of a very long output. Add `| less` to the line to read it from the top.',
 };
 
-/** Returns the chunks that hold the last `MAX_OUTPUT_LENGTH` characters of `chunks`. */
+function sumTextLengths(chunks: readonly OutputChunk[]): number {
+  return chunks.reduce((length, { text }) => length + text.length, 0);
+}
+
+/** Returns the end of `chunks`, within `MAX_OUTPUT_LENGTH` characters and `MAX_OUTPUT_LINE_COUNT` newlines. */
 function takeLastChunks(chunks: readonly OutputChunk[]): OutputChunk[] {
   const lastChunks: OutputChunk[] = [];
   let remainingLength = MAX_OUTPUT_LENGTH;
+  let remainingNewlineCount = MAX_OUTPUT_LINE_COUNT;
   for (const chunk of [...chunks].reverse()) {
-    lastChunks.push({ ...chunk, text: chunk.text.slice(-remainingLength) });
+    const parts = chunk.text.slice(-remainingLength).split('\n');
+    lastChunks.push({ ...chunk, text: parts.slice(-(remainingNewlineCount + 1)).join('\n') });
     remainingLength -= chunk.text.length;
-    if (remainingLength <= 0) {
+    remainingNewlineCount -= parts.length - 1;
+    if (remainingLength <= 0 || remainingNewlineCount < 0) {
       break;
     }
   }
@@ -42,12 +49,12 @@ function takeLastChunks(chunks: readonly OutputChunk[]): OutputChunk[] {
 }
 
 function listOutputRows(chunks: readonly OutputChunk[]): TranscriptRow[] {
-  const outputLength = chunks.reduce((length, { text }) => length + text.length, 0);
-  const allLines = splitOutputLines(takeLastChunks(chunks));
-  const blocks = groupOutputLines(allLines.slice(-MAX_OUTPUT_LINE_COUNT));
-  const rows = blocks.map((lines): TranscriptRow => ({ kind: 'output', lines }));
-  const isTruncated = outputLength > MAX_OUTPUT_LENGTH || allLines.length > MAX_OUTPUT_LINE_COUNT;
-  return isTruncated ? [TRUNCATION_NOTE, ...rows] : rows;
+  const lastChunks = takeLastChunks(chunks);
+  const rows = groupOutputLines(splitOutputLines(lastChunks)).map((lines): TranscriptRow => ({
+    kind: 'output',
+    lines,
+  }));
+  return sumTextLengths(lastChunks) < sumTextLengths(chunks) ? [TRUNCATION_NOTE, ...rows] : rows;
 }
 
 export function listEntryRows(entry: TranscriptEntry): TranscriptRow[] {

@@ -2,21 +2,18 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HighlightedSpans } from '@/components/code/command-text';
+import { CommandText } from '@/components/code/command-text';
 import { checkLength } from '@/engine/explainer/limits';
 import { abbreviateText } from '@/engine/text/prose';
 import { getSpokenCode } from '@/engine/text/spoken-code';
 import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme/metrics';
 import { Touchable } from '@/ui/touchable';
 
+import { PromptRow } from './prompt-row';
+
 /** The space above a tappable line, which makes it as high as a touch target. */
 export const COMMAND_LINE_GAP = SPACING.xl;
-
-export function PromptText({ promptPath }: { promptPath: string }): ReactElement {
-  return <Text variant="code" color="prompt">{`${promptPath} $ `}</Text>;
-}
 
 interface CommandLineProps {
   promptPath: string;
@@ -29,24 +26,22 @@ interface CommandLineProps {
 export function CommandLine({ promptPath, line, onExplain }: CommandLineProps): ReactElement {
   const isTooLong = checkLength(line) !== undefined;
   const visibleLine = isTooLong ? abbreviateText(line) : line.trimEnd();
-  const spokenLine = getSpokenCode(visibleLine);
-  const text = (
-    <Text variant="code" aria-label={spokenLine || undefined} textBreakStrategy="simple">
-      <PromptText promptPath={promptPath} />
-      <HighlightedSpans source={visibleLine} />
-    </Text>
+  const promptRow = (
+    <PromptRow promptPath={promptPath}>
+      {visibleLine !== '' && <CommandText source={visibleLine} textBreakStrategy="simple" />}
+    </PromptRow>
   );
   if (!onExplain || isTooLong || visibleLine === '') {
-    return text;
+    return promptRow;
   }
   return (
     <Touchable
       label={`Explain ${promptPath} $ ${visibleLine}`}
-      accessibilityHint={spokenLine}
+      accessibilityHint={getSpokenCode(visibleLine)}
       onPress={() => onExplain(line)}
       style={styles.button}
     >
-      {text}
+      <View style={styles.line}>{promptRow}</View>
       <View style={styles.icon}>
         <Icon icon={ScanText} color="prompt" size={16} />
       </View>
@@ -55,6 +50,7 @@ export function CommandLine({ promptPath, line, onExplain }: CommandLineProps): 
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm, paddingTop: COMMAND_LINE_GAP },
+  button: { flexDirection: 'row', gap: SPACING.sm, paddingTop: COMMAND_LINE_GAP },
+  line: { flex: 1 },
   icon: { padding: 3 },
 });
