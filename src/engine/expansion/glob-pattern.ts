@@ -9,6 +9,11 @@ const STAR = Symbol('star');
 /** A string is one literal character. */
 type GlobToken = string | CharacterTest | typeof STAR;
 
+interface ParsedToken {
+  token: GlobToken;
+  end: number;
+}
+
 const BRACKET_MEMBER_PATTERN = /\[:(\w+):\]|\\?([^])(?:-(?!\])\\?([^]))?/uy;
 const LITERAL_CHARACTER_PATTERN = /\\?([^])/uy;
 
@@ -19,7 +24,7 @@ function createMemberTest([, className, first = '', last = first]: RegExpExecArr
 }
 
 /** Returns undefined if the `[` at `start` is never closed. */
-function parseBracketExpression(pattern: string, start: number): { token: GlobToken; end: number } | undefined {
+function parseBracketExpression(pattern: string, start: number): ParsedToken | undefined {
   const isNegated = pattern[start + 1] === '!' || pattern[start + 1] === '^';
   const memberTests: CharacterTest[] = [];
   let offset = start + (isNegated ? 2 : 1);
@@ -41,10 +46,11 @@ function tokenizeGlob(pattern: string): GlobToken[] {
   let hasUnclosedBracket = false;
   let offset = 0;
   while (offset < pattern.length) {
-    const canOpenBracket: boolean = pattern[offset] === '[' && !hasUnclosedBracket;
-    const bracketExpression = canOpenBracket ? parseBracketExpression(pattern, offset) : undefined;
+    const isBracket = pattern[offset] === '[';
+    const bracketExpression: ParsedToken | undefined =
+      isBracket && !hasUnclosedBracket ? parseBracketExpression(pattern, offset) : undefined;
     // Searching again from each later bracket would take quadratic time.
-    hasUnclosedBracket ||= canOpenBracket && !bracketExpression;
+    hasUnclosedBracket ||= isBracket && !bracketExpression;
     if (bracketExpression) {
       tokens.push(bracketExpression.token);
       offset = bracketExpression.end;

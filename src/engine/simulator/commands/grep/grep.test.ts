@@ -55,6 +55,21 @@ describe('nested quantifiers', () => {
   });
 });
 
+it('stops at the step limit before searching a long line for a large pattern', () => {
+  const result = createTestShell().runLine("printf '%60000s' | grep -E ' .{200}[a-z]'");
+
+  expect(result.status).toBe('stopped');
+});
+
+it('completes a long pattern on a full-size file of short lines', () => {
+  const shell = createTestShell();
+  shell.runLine("printf '2021-03-14 08:00:00 INFO user ada took %d ms\\n' {1..1300} > big.log");
+
+  const result = shell.runLine("grep -cE '^[0-9]{4}-[0-9]{2}-[0-9]{2} .*(INFO|WARN|ERROR).* ms$' big.log");
+
+  expect(getOutputText(result)).toBe('1300\n');
+});
+
 it('shows a note for Perl syntax that is not simulated', () => {
   const result = createTestShell().runLine(String.raw`grep -P 'pine\K.*' fruits.txt`);
 

@@ -6,6 +6,9 @@ import { formatRe2Source, type RegexNode } from './regex-node';
 const TESTED_CHARACTERS_PER_STEP = 256;
 /** Locating a match takes RE2 several times as long as testing for one. */
 const SEARCHED_CHARACTERS_PER_STEP = 64;
+const STATE_UPDATES_PER_STEP = 50;
+/** The line length from which every state of a pattern is assumed to be active at once. */
+const SATURATING_LINE_LENGTH = 400;
 
 function compileLiteral(literal: string): Pattern {
   const isMatch = (text: string): boolean => text.includes(literal);
@@ -55,6 +58,17 @@ function compileFixedLengthBranches(branches: readonly RegexNode[], shouldIgnore
   return { mayMatch: (text) => textRegExp.test(text), isMatch: (line) => findMatch(line, 0) !== undefined, findMatch };
 }
 
+/**
+ * RE2 cannot be interrupted, so its work is charged in advance. Each character updates every active state, and the
+ * number of active states can grow along a line up to `programSize`.
+ */
+function estimateStateSteps(text: string, programSize: number): number {
+  const weightedLength = text
+    .split('\n')
+    .reduce((total, { length }) => total + length * Math.min(1, length / SATURATING_LINE_LENGTH), 0);
+  return (weightedLength * programSize) / STATE_UPDATES_PER_STEP;
+}
+
 /** Returns undefined if RE2 rejects `source`. */
 function compileRe2(
   source: string,
@@ -70,15 +84,19 @@ function compileRe2(
     }
     throw error;
   }
+  const programSize = regex.programSize();
+  consumeSteps(programSize);
   const isMatch = (text: string): boolean => {
-    consumeSteps(text.length / TESTED_CHARACTERS_PER_STEP);
+    consumeSteps(text.length / TESTED_CHARACTERS_PER_STEP + estimateStateSteps(text, programSize));
     return regex.test(text);
   };
   return {
     mayMatch: flags & RE2JS.MULTILINE ? isMatch : () => true,
     isMatch,
     findMatch: (line, offset) => {
-      consumeSteps((line.length - offset) / SEARCHED_CHARACTERS_PER_STEP);
+      consumeSteps(
+        (line.length - offset) / SEARCHED_CHARACTERS_PER_STEP + estimateStateSteps(line.slice(offset), programSize),
+      );
       const matcher = regex.matcher(line);
       return matcher.find(offset) ? { start: matcher.start(), end: matcher.end() } : undefined;
     },
