@@ -5,7 +5,7 @@ import { getChildScope, type OptionScope, ROOT_SCOPE } from './option-scope';
 import { type OptionMatch, splitDashlessCluster, splitOptionWord } from './split-option-word';
 
 /** The spec of `--` for every command whose entry does not list its own. */
-export const END_OF_OPTIONS_SPEC: OptionSpec = {
+const END_OF_OPTIONS_SPEC: OptionSpec = {
   names: ['--'],
   meaning: 'Ends the flags. What follows is passed on as it is, even if it starts with a dash.',
 };

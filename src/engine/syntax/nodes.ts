@@ -86,7 +86,7 @@ export interface CaseCommand extends CommandBase {
   items: { patterns: Word[]; body: Script; terminator: ';;' | ';&' | ';;&' }[];
 }
 
-export interface GroupCommand extends CommandBase {
+interface GroupCommand extends CommandBase {
   kind: 'subshell' | 'group' | 'coprocess';
   body: Script;
 }
@@ -98,13 +98,13 @@ export interface FunctionDefinition extends CommandBase {
 }
 
 /** `[[ expression ]]` */
-export interface ConditionalCommand extends CommandBase {
+interface ConditionalCommand extends CommandBase {
   kind: 'conditional';
   expression: ConditionalExpression;
 }
 
 /** `(( expression ))` */
-export interface ArithmeticCommand extends CommandBase {
+interface ArithmeticCommand extends CommandBase {
   kind: 'arithmetic';
   expressionText: string;
   expression: ArithmeticExpression | undefined;
@@ -186,13 +186,13 @@ export interface TildePart extends Token {
 }
 
 /** An unquoted `*`, `?`, bracket expression or extended glob. `parts` covers the text between its brackets. */
-export interface GlobPart extends Token {
+interface GlobPart extends Token {
   kind: 'glob';
   parts: WordPart[];
 }
 
 /** `{a,b}` or `{1..5}`. `parts` covers the text between the outer braces, commas and inner braces included. */
-export interface BracePart extends Token {
+interface BracePart extends Token {
   kind: 'brace';
   parts: WordPart[];
 }
@@ -206,18 +206,18 @@ export interface ParameterPart extends Token {
   operation: { operator: string; operands: Word[] } | undefined;
 }
 
-export interface CommandSubstitutionPart extends Token {
+interface CommandSubstitutionPart extends Token {
   kind: 'command-substitution';
   script: Script;
 }
 
-export interface ProcessSubstitutionPart extends Token {
+interface ProcessSubstitutionPart extends Token {
   kind: 'process-substitution';
   operator: '<' | '>';
   script: Script;
 }
 
-export interface ArithmeticPart extends Token {
+interface ArithmeticPart extends Token {
   kind: 'arithmetic';
   expression: ArithmeticExpression | undefined;
 }

@@ -21,7 +21,7 @@ export interface ScriptVisitor {
   visitWord?(word: Word, depth: number): void;
 }
 
-export function listArithmeticWords(expression: ArithmeticExpression | undefined): Word[] {
+function listArithmeticWords(expression: ArithmeticExpression | undefined): Word[] {
   const words: Word[] = [];
   const pendingExpressions = [expression];
   for (let current = pendingExpressions.pop(); current; current = pendingExpressions.pop()) {
@@ -141,7 +141,7 @@ function walkParts(parts: WordPart[], visitor: ScriptVisitor, depth: number): vo
   }
 }
 
-export function walkCommand(command: Command, visitor: ScriptVisitor, depth = 0): void {
+function walkCommand(command: Command, visitor: ScriptVisitor, depth = 0): void {
   visitor.visitCommand?.(command, depth);
   for (const word of listCommandWords(command)) {
     visitor.visitWord?.(word, depth);
