@@ -51,7 +51,7 @@ export function applyScenario(name: ScenarioName, store: AppStore, clock: FakeCl
     clock.advanceDays(1);
     store.set(refreshCurrentTimeAtom);
     if (dayIndex === 0) {
-      store.set(completeOnboardingAtom, { dailyGoal: null, reminderTime: null });
+      store.set(completeOnboardingAtom, null);
     }
     if (lessonCount > 0 && dayIndex < dailyLessonCounts.length - unreviewedDayCount) {
       answerDueReviews(store);

@@ -9,23 +9,19 @@ beforeEach(async () => {
   device = await launchDevice();
 });
 
-it('saves the device settings of onboarding', async () => {
-  device.store.set(completeOnboardingAtom, { dailyGoal: null, reminderTime: '08:30' });
+it('saves that onboarding is done', async () => {
+  device.store.set(completeOnboardingAtom, null);
 
   const { store } = await relaunchDevice(device);
 
-  expect(store.get(deviceSettingsAtom)).toEqual({
-    isOnboardingDone: true,
-    isReminderEnabled: true,
-    reminderTime: '08:30',
-  });
+  expect(store.get(deviceSettingsAtom).isOnboardingDone).toBe(true);
 });
 
 it.each([
   [5, 5],
   [null, 3],
 ])('saves the onboarding choice %s as the goal %d', async (dailyGoal, expectedGoal) => {
-  device.store.set(completeOnboardingAtom, { dailyGoal, reminderTime: null });
+  device.store.set(completeOnboardingAtom, dailyGoal);
 
   const { store } = await relaunchDevice(device);
 

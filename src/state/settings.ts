@@ -9,13 +9,6 @@ import { repositoryAtom, servicesAtom } from './dependencies';
 import { PROFILE_ID } from './progress';
 import { deviceValuesAtom } from './stored-data';
 
-interface OnboardingChoices {
-  /** Null if the user did not touch the picker, so that a goal chosen on another device stays. */
-  dailyGoal: DailyGoal | null;
-  /** `HH:mm`, or null for no reminder. */
-  reminderTime: string | null;
-}
-
 export const deviceSettingsAtom = atom((get) => get(deviceValuesAtom).settings);
 
 export const updateDeviceSettingsAtom = atom(null, (get, _set, changes: Partial<DeviceSettings>) => {
@@ -32,13 +25,13 @@ export const setDailyGoalAtom = atom(null, (get, _set, dailyGoal: DailyGoal) => 
   ]);
 });
 
-export const completeOnboardingAtom = atom(null, (get, set, { dailyGoal, reminderTime }: OnboardingChoices) => {
+/** `dailyGoal` is null if the user did not touch the picker, so that a goal chosen on another device stays. */
+export const completeOnboardingAtom = atom(null, (get, set, dailyGoal: DailyGoal | null) => {
   if (dailyGoal === null) {
     const body = { dailyGoal: DEFAULT_DAILY_GOAL, createdAt: get(servicesAtom).clock.getTime() };
     get(repositoryAtom).saveDefault({ entity: 'profile', id: PROFILE_ID, body });
   } else {
     set(setDailyGoalAtom, dailyGoal);
   }
-  const reminderSettings = reminderTime === null ? {} : { isReminderEnabled: true, reminderTime };
-  set(updateDeviceSettingsAtom, { isOnboardingDone: true, ...reminderSettings });
+  set(updateDeviceSettingsAtom, { isOnboardingDone: true });
 });

@@ -1,6 +1,11 @@
 import { dailyGoalAtom, lessonProgressAtom } from '@/state/progress';
 import { resetProgressAtom } from '@/state/progress-actions';
-import { completeOnboardingAtom, deviceSettingsAtom, setDailyGoalAtom } from '@/state/settings';
+import {
+  completeOnboardingAtom,
+  deviceSettingsAtom,
+  setDailyGoalAtom,
+  updateDeviceSettingsAtom,
+} from '@/state/settings';
 
 import {
   completeLesson,
@@ -133,13 +138,14 @@ it.each(['solved', 'inProgress'])(
 it('never replaces a chosen goal with an untouched picker', async () => {
   phone.store.set(setDailyGoalAtom, 5);
   tablet.clock.advanceDays(30);
-  tablet.store.set(completeOnboardingAtom, { dailyGoal: null, reminderTime: null });
+  tablet.store.set(completeOnboardingAtom, null);
 
   await expectAfterSync(getDailyGoal, 5);
 });
 
 it('keeps device settings on their device', async () => {
-  phone.store.set(completeOnboardingAtom, { dailyGoal: 5, reminderTime: '08:30' });
+  phone.store.set(completeOnboardingAtom, 5);
+  phone.store.set(updateDeviceSettingsAtom, { isReminderEnabled: true });
 
   await syncDevices(phone, tablet);
 

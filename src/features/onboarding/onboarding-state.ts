@@ -8,7 +8,7 @@ import { completeOnboardingAtom } from '@/state/settings';
 export const pickedGoalAtom = atom<DailyGoal | null>(null);
 
 export const finishOnboardingAtom = atom(null, (get, set) => {
-  set(completeOnboardingAtom, { dailyGoal: get(pickedGoalAtom), reminderTime: null });
+  set(completeOnboardingAtom, get(pickedGoalAtom));
 });
 
 /** Finishes onboarding, unless the page has to report that the permission is missing. */
