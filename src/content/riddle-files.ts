@@ -44,7 +44,7 @@ export const RIDDLE_LOADERS = new Map<string, () => RiddleFile>([
   ['barnacles', () => require('../../content/riddles/friday/barnacles.json')],
   ['last-seen', () => require('../../content/riddles/saturday/last-seen.json')],
   ['where-does-it-all-go', () => require('../../content/riddles/sunday/where-does-it-all-go.json')],
-  ['hundred-and-two-steps', () => require('../../content/riddles/monday/hundred-and-two-steps.json')],
+  ['tea-for-the-top', () => require('../../content/riddles/monday/tea-for-the-top.json')],
   ['and-another-thing', () => require('../../content/riddles/tuesday/and-another-thing.json')],
   ['before-the-intern', () => require('../../content/riddles/wednesday/before-the-intern.json')],
   ['the-silent-bell', () => require('../../content/riddles/thursday/the-silent-bell.json')],

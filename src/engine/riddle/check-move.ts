@@ -26,6 +26,11 @@ type FileStateChecker = Extract<RiddleChecker, { kind: 'fileState' }>;
 
 const UNSOLVED: Verdict = { isSolved: false };
 
+/** Returns the absolute form of a checker's `path`. */
+export function resolvePath(path: string, shell: Shell): string {
+  return normalizePath(shell.getHomeDirectory(), path);
+}
+
 function joinLines(lines: readonly string[]): string {
   return lines.map((line) => `${line}\n`).join('');
 }
@@ -47,13 +52,23 @@ function listSuppliedFileChanges({ initialRoot, currentRoot }: MoveContext): Ino
   return listInodeChanges(initialRoot, currentRoot).filter(({ before }) => before);
 }
 
+function formatPath(path: string, shell: Shell): string {
+  return formatCode(abbreviateHomePath(resolvePath(path, shell), shell.getHomeDirectory()));
+}
+
 /** Decides a move that has met the goal. */
 function checkSideEffects([forbiddenChange]: readonly InodeChange[], { shell }: MoveContext): Verdict {
   if (!forbiddenChange) {
     return { isSolved: true };
   }
-  const path = formatCode(abbreviateHomePath(forbiddenChange.absolutePath, shell.getHomeDirectory()));
+  const path = formatPath(forbiddenChange.absolutePath, shell);
   return { isSolved: false, feedback: `Nearly, but ${path} had to stay as it was. Put it back, or restore the files.` };
+}
+
+/** A count can occur in any log by chance, so it must be the first word, as in the output of `wc -l FILE`. */
+function containsAnswer(output: string, expectedOutput: string): boolean {
+  const isCount = /^\d+\n$/.test(expectedOutput);
+  return isCount ? output.trimStart().startsWith(`${expectedOutput.trim()} `) : output.includes(expectedOutput);
 }
 
 function checkOutput(expectedLines: readonly string[], context: MoveContext): Verdict {
@@ -61,8 +76,9 @@ function checkOutput(expectedLines: readonly string[], context: MoveContext): Ve
   const output = ensureFinalNewline(result.pagerText ?? getOutputText(result, 'stdout'));
   const expectedOutput = joinLines(expectedLines);
   if (output !== expectedOutput) {
-    const containsAnswer = hasReadSource && `\n${output}`.includes(`\n${expectedOutput}`);
-    return containsAnswer ? { isSolved: false, feedback: 'The answer is in there. Now print it alone.' } : UNSOLVED;
+    return hasReadSource && containsAnswer(output, expectedOutput)
+      ? { isSolved: false, feedback: 'The answer is in there. Now print it alone.' }
+      : UNSOLVED;
   }
   if (!hasReadSource) {
     return { isSolved: false, feedback: 'Right answer. Now make the files give it.' };
@@ -70,14 +86,11 @@ function checkOutput(expectedLines: readonly string[], context: MoveContext): Ve
   return checkSideEffects(listSuppliedFileChanges(context).filter(isContentChanged), context);
 }
 
-function matchesExpectedFile(path: string, expectedFile: ExpectedFile | null, context: MoveContext): boolean {
+function matchesExpectedFile(path: string, expectedFile: ExpectedFile, context: MoveContext): boolean {
   const { shell, initialRoot } = context;
   const inode = shell.findInode(path);
-  if (expectedFile === null) {
-    return inode === undefined;
-  }
   const { lines, copyOf = path, mode } = expectedFile;
-  const initialInode = findDescendant(initialRoot, splitPath(normalizePath(shell.getHomeDirectory(), copyOf)));
+  const initialInode = findDescendant(initialRoot, splitPath(resolvePath(copyOf, shell)));
   return (
     inode?.kind === 'file' &&
     ensureFinalNewline(inode.content) === (lines ? joinLines(lines) : getContent(initialInode)) &&
@@ -86,13 +99,20 @@ function matchesExpectedFile(path: string, expectedFile: ExpectedFile | null, co
 }
 
 function checkFiles({ expectedFiles, unprotectedPaths = [] }: FileStateChecker, context: MoveContext): Verdict {
-  if (!Object.entries(expectedFiles).every(([path, file]) => matchesExpectedFile(path, file, context))) {
+  const { shell } = context;
+  const entries = Object.entries(expectedFiles);
+  if (entries.some(([path, file]) => file && !matchesExpectedFile(path, file, context))) {
     return UNSOLVED;
   }
-  const homeDirectory = context.shell.getHomeDirectory();
-  const mutablePaths = [...Object.keys(expectedFiles), ...unprotectedPaths].map((path) =>
-    normalizePath(homeDirectory, path),
-  );
+  const [remainingPath] = entries.find(([path, file]) => !file && shell.findInode(path)) ?? [];
+  if (remainingPath !== undefined) {
+    // If the task is only to remove something, its path is the answer and must not be revealed.
+    const isRemovalOnly = entries.every(([, file]) => !file);
+    return isRemovalOnly
+      ? UNSOLVED
+      : { isSolved: false, feedback: `Nearly. ${formatPath(remainingPath, shell)} is still there.` };
+  }
+  const mutablePaths = [...Object.keys(expectedFiles), ...unprotectedPaths].map((path) => resolvePath(path, shell));
   const forbiddenChanges = listSuppliedFileChanges(context)
     .filter((change) => isContentChanged(change) || isModeChanged(change))
     .filter(({ absolutePath }) => !mutablePaths.some((mutablePath) => isPathWithin(absolutePath, mutablePath)));
@@ -103,9 +123,7 @@ export function checkMove(checker: RiddleChecker, context: MoveContext): Verdict
   const { shell } = context;
   switch (checker.kind) {
     case 'cwdEquals':
-      return {
-        isSolved: shell.getWorkingDirectory() === normalizePath(shell.getHomeDirectory(), checker.expectedPath),
-      };
+      return { isSolved: shell.getWorkingDirectory() === resolvePath(checker.expectedPath, shell) };
     case 'outputEquals':
       return checkOutput(checker.expectedLines, context);
     case 'fileState':

@@ -1,11 +1,10 @@
 import type { Inode } from '../filesystem/inode';
-import { normalizePath } from '../filesystem/path';
 import { getRootInode, type LineRun, recordLineRun } from '../grading/line-run';
 import { createSnapshotShell, type SnapshotShellOptions } from '../grading/snapshot-shell';
 import type { Riddle } from '../schema/riddle';
 import type { RiddleAttempt } from '../schema/user-data';
 import type { Shell } from '../simulator/shell-types';
-import { checkMove, type Verdict } from './check-move';
+import { checkMove, resolvePath, type Verdict } from './check-move';
 
 export type RiddleEvent = RiddleAttempt['events'][number];
 export type LineStep = { kind: 'line'; run: LineRun; verdict: Verdict };
@@ -83,6 +82,6 @@ export class RiddleGame {
   private createSourcePaths(): Set<string> {
     const { checker } = this.riddle;
     const paths = checker.kind === 'outputEquals' ? checker.sourcePaths : [];
-    return new Set(paths.map((path) => normalizePath(this.shell.getHomeDirectory(), path)));
+    return new Set(paths.map((path) => resolvePath(path, this.shell)));
   }
 }

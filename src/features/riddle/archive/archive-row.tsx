@@ -1,6 +1,9 @@
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Flag from 'lucide-react-native/icons/flag';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,9 +20,12 @@ import { SPACING } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme';
 import { Touchable } from '@/ui/touchable';
 
-import { OUTCOME_DISPLAYS } from '../outcome-display';
-
 const MARKER_WIDTH = 40;
+const OUTCOME_DISPLAYS = {
+  inProgress: { icon: Hourglass, tone: 'accent' },
+  solved: { icon: Check, tone: 'success' },
+  gaveUp: { icon: Flag, tone: 'neutral' },
+} as const;
 
 interface ArchiveRowProps {
   riddle: DailyRiddle;

@@ -25,9 +25,7 @@ function ArchiveHeader(): ReactElement {
     <>
       <ScreenHeader title="Earlier riddles" />
       <ContentColumn>
-        <Text color="textMuted">
-          Mondays are gentle and Sundays are not. A day you missed is still yours to play, unscored.
-        </Text>
+        <Text color="textMuted">Mondays are gentle and Sundays are not. Play any day you missed, unscored.</Text>
       </ContentColumn>
     </>
   );

@@ -12,8 +12,6 @@ import { RulesSummary } from './rules-summary';
 import { TaskCard } from './task-card';
 import { useRiddlePlay } from './use-riddle-play';
 
-/** The same for every riddle, so that they reveal nothing about one. */
-const STARTER_LINES = ['ls', 'ls -l', 'ls -a', 'pwd'];
 /** The key bar and the prompt. */
 const MIN_TERMINAL_HEIGHT = 164;
 
@@ -26,12 +24,7 @@ export function PlayView({ activeAttempt }: { activeAttempt: ActiveAttempt }): R
         <PlayHeader riddle={riddle} play={play} />
         <TaskCard riddle={riddle} isScored={isScored} />
         <View style={styles.terminal}>
-          <Terminal
-            session={play.session}
-            manual={manual}
-            starterLines={STARTER_LINES}
-            header={<RulesSummary riddle={riddle} />}
-          />
+          <Terminal session={play.session} manual={manual} header={<RulesSummary riddle={riddle} />} />
         </View>
       </Screen>
     </DarkThemeScope>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Prose } from '@/components/code/prose';
 import { Text } from '@/ui/text';
@@ -8,13 +9,19 @@ import { createStylesHook } from '@/ui/theme/theme';
 
 import type { ActiveAttempt } from '../use-riddle-attempt';
 
-/** Below this window height, the keyboard leaves too few terminal rows for the task to use the body size. */
+/** In a shorter window, the task uses smaller text and margins. */
 const MIN_REGULAR_WINDOW_HEIGHT = 740;
+/** With less height than this above the keyboard, the text is smaller still and a scored riddle has no title. */
+const MIN_TITLED_VISIBLE_HEIGHT = 380;
 
 /** Shrinks and scrolls when large text would otherwise push the terminal off the screen. */
 export function TaskCard({ riddle, isScored }: Pick<ActiveAttempt, 'riddle' | 'isScored'>): ReactElement {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const windowHeight = useWindowDimensions().height;
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const isCompact = windowHeight < MIN_REGULAR_WINDOW_HEIGHT;
+  const isMinimal = windowHeight - keyboardHeight < MIN_TITLED_VISIBLE_HEIGHT;
+  const compactVariant = isMinimal ? 'caption' : 'secondary';
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -23,10 +30,12 @@ export function TaskCard({ riddle, isScored }: Pick<ActiveAttempt, 'riddle' | 'i
       style={styles.card}
       contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
     >
-      <Text variant="label" color={isScored ? 'success' : 'accentText'} role="heading">
-        {isScored ? `Riddle ${riddle.number}` : 'Unscored'} · {riddle.title}
-      </Text>
-      <Prose variant={isCompact ? 'secondary' : 'body'}>{riddle.task}</Prose>
+      {(!isMinimal || !isScored) && (
+        <Text variant="label" color={isScored ? 'success' : 'accentText'} role="heading">
+          {isScored ? `Riddle ${riddle.number}` : 'Unscored'} · {riddle.title}
+        </Text>
+      )}
+      <Prose variant={isCompact ? compactVariant : 'body'}>{riddle.task}</Prose>
     </ScrollView>
   );
 }
@@ -36,6 +45,7 @@ const useStyles = createStylesHook((colors) => ({
     flexGrow: 0,
     maxHeight: '40%',
     marginHorizontal: SPACING.sm,
+    marginBottom: SPACING.xs,
     borderRadius: RADII.button,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,4 +1,6 @@
 import { useAtomValue } from 'jotai';
+import Flag from 'lucide-react-native/icons/flag';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +16,6 @@ import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme/metrics';
 import { useAnnouncement } from '@/ui/use-announcement';
 
-import { OUTCOME_DISPLAYS } from '../outcome-display';
 import type { ActiveAttempt } from '../use-riddle-attempt';
 import { ScoreSquares } from './score-squares';
 
@@ -27,19 +28,18 @@ export function ResultSummary({ activeAttempt }: { activeAttempt: ActiveAttempt 
   const { riddle, attempt, isScored } = activeAttempt;
   const statistics = getRiddleStatistics(riddleSchedule, useAtomValue(riddleAttemptsAtom));
   const score = scoreAttempt(attempt, riddle.par);
+  const isSolved = attempt.outcome === 'solved';
   const attemptStats = [
-    { label: 'Moves', value: String(attempt.moveCount) },
+    { label: attempt.moveCount === 1 ? 'Move' : 'Moves', value: String(attempt.moveCount) },
     { label: 'Par', value: String(riddle.par) },
   ];
 
-  useAnnouncement(
-    attempt.outcome === 'solved' ? `Solved in ${formatCount(attempt.moveCount, 'move')}. ${score.label}` : score.label,
-  );
+  useAnnouncement(isSolved ? `Solved in ${formatCount(attempt.moveCount, 'move')}. ${score.label}` : score.label);
 
   return (
     <>
       <View style={styles.heading}>
-        <ArchIcon width={76} {...OUTCOME_DISPLAYS[attempt.outcome]} />
+        <ArchIcon width={76} icon={isSolved ? KeyRound : Flag} tone={isSolved ? 'success' : 'accent'} />
         <View style={styles.titles}>
           <Text variant="label" color="textMuted" isCentered>
             Riddle {riddle.number} · {riddle.title}

@@ -8,6 +8,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { formatShareText } from '@/engine/riddle/riddle-score';
 import { daySummaryAtom } from '@/state/progress';
 import { Button } from '@/ui/button';
+import { Divider } from '@/ui/card';
 import { Notice } from '@/ui/notice';
 import { ContentColumn, Screen, ScreenFooter, ScreenScrollView } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -59,6 +60,7 @@ export function ResultView({ activeAttempt }: { activeAttempt: ActiveAttempt }):
         {!shouldPinAllActions && replayButton}
         {!shouldPinAllActions && <NextRiddleStatus />}
       </ScreenScrollView>
+      <Divider />
       <ScreenFooter>
         {shouldPinAllActions && <NextRiddleStatus />}
         {isScored && <ShareButton text={formatShareText(attempt, riddle)} />}

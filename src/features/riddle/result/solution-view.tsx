@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CommandText } from '@/components/code/command-text';
 import { Prose } from '@/components/code/prose';
 import { TranscriptView } from '@/components/terminal/transcript-view';
+import type { LineRun } from '@/engine/grading/line-run';
 import type { AttemptState } from '@/engine/riddle/riddle-attempt';
 import type { RiddleEvent } from '@/engine/riddle/riddle-game';
 import type { Riddle } from '@/engine/schema/riddle';
@@ -16,21 +17,37 @@ import { useReplayedGame } from '../use-replayed-game';
 
 const TRANSCRIPT_INSET = SCREEN_MARGIN + SPACING.lg;
 
-interface ReplayCardProps {
+interface SolutionViewProps {
   riddle: Riddle;
-  events: readonly RiddleEvent[];
-  /** The number of final lines to display. */
-  visibleRunCount: number;
+  attempt: AttemptState;
 }
 
-function ReplayCard({ riddle, events, visibleRunCount }: ReplayCardProps): ReactElement {
+function useLineRuns(riddle: Riddle, events: readonly RiddleEvent[]): LineRun[] {
   const { steps } = useReplayedGame(riddle, events, TRANSCRIPT_INSET);
-  const runs = steps.flatMap((step) => (step.kind === 'line' ? step.run : []));
+  return steps.flatMap((step) => (step.kind === 'line' ? step.run : []));
+}
+
+function TranscriptSection({ title, runs }: { title: string; runs: readonly LineRun[] }): ReactElement {
   return (
-    <TerminalCard>
-      <TranscriptView entries={runs.slice(-visibleRunCount)} shouldShowHints={false} />
-    </TerminalCard>
+    <>
+      <SectionLabel>{title}</SectionLabel>
+      <TerminalCard>
+        <TranscriptView entries={runs} shouldShowHints={false} />
+      </TerminalCard>
+    </>
   );
+}
+
+/** The result replaces the terminal before the solving line's output can be read, so that output is repeated. */
+function FinalOutput({ riddle, attempt }: SolutionViewProps): ReactElement | null {
+  const runs = useLineRuns(riddle, attempt.events).slice(-1);
+  const hasOutput = runs.some(({ result }) => result.chunks.length > 0 || result.pagerText !== undefined);
+  return hasOutput ? <TranscriptSection title="Your last move" runs={runs} /> : null;
+}
+
+function RouteTranscript({ riddle }: { riddle: Riddle }): ReactElement {
+  const events = riddle.route.map((line): RiddleEvent => ({ kind: 'line', line }));
+  return <TranscriptSection title="The solution" runs={useLineRuns(riddle, events)} />;
 }
 
 function RouteCard({ route }: Pick<Riddle, 'route'>): ReactElement {
@@ -49,25 +66,19 @@ function RouteCard({ route }: Pick<Riddle, 'route'>): ReactElement {
 }
 
 /** A player who gave up has not seen the output that the reference route depends on, so it is included. */
-export function SolutionView({ riddle, attempt }: { riddle: Riddle; attempt: AttemptState }): ReactElement {
-  const { route, explanation } = riddle;
-  const routeEvents = route.map((line): RiddleEvent => ({ kind: 'line', line }));
+export function SolutionView({ riddle, attempt }: SolutionViewProps): ReactElement {
   return (
     <>
       {attempt.outcome === 'solved' ? (
         <>
-          <SectionLabel>Your last move</SectionLabel>
-          <ReplayCard riddle={riddle} events={attempt.events} visibleRunCount={1} />
-          <SectionLabel>The setter’s route</SectionLabel>
-          <RouteCard route={route} />
+          <FinalOutput riddle={riddle} attempt={attempt} />
+          <SectionLabel>How we did it</SectionLabel>
+          <RouteCard route={riddle.route} />
         </>
       ) : (
-        <>
-          <SectionLabel>The solution</SectionLabel>
-          <ReplayCard riddle={riddle} events={routeEvents} visibleRunCount={route.length} />
-        </>
+        <RouteTranscript riddle={riddle} />
       )}
-      <Prose>{explanation}</Prose>
+      <Prose>{riddle.explanation}</Prose>
     </>
   );
 }
