@@ -20,7 +20,7 @@ beforeEach(async () => {
 it.each([
   'mkdir projects',
   'rm -r shelves welcome.txt',
-  'mv notes logs/notes',
+  'mv desk logs/desk',
   'rm -r logs; echo replaced > logs',
   'chmod 000 intake',
   "echo 'é 🎺' > __proto__; mkdir constructor 'two words'",
@@ -32,8 +32,8 @@ it.each([
 
 it.each([
   ['ls -R', []],
-  ['echo more >> notes/todo.txt', ['notes/todo.txt']],
-  ['rm notes/todo.txt', ['notes', 'notes/todo.txt']],
+  ['echo more >> desk/todo.txt', ['desk/todo.txt']],
+  ['rm desk/todo.txt', ['desk', 'desk/todo.txt']],
 ])('stores only the paths that %s changes', async (line, expectedPaths) => {
   runLine(device, line);
 
@@ -50,7 +50,7 @@ it('saves a line in one transaction', async () => {
 });
 
 it.each([
-  ['working directory', 'cd notes', 'pwd', '/home/keeper/notes\n'],
+  ['working directory', 'cd desk', 'pwd', '/home/keeper/desk\n'],
   ['environment', 'export BOAT=Puffin', 'echo $BOAT', 'Puffin\n'],
 ])('restores the %s', async (_name, setupLine, line, expectedOutput) => {
   runLine(device, setupLine);
@@ -78,7 +78,7 @@ it('keeps its files when progress is reset', async () => {
 describe('a reset', () => {
   it('restores the bundled files', async () => {
     const bundledNodes = listSandboxNodes(device);
-    runLine(device, 'rm -r notes; mkdir -p a/b; echo changed > welcome.txt');
+    runLine(device, 'rm -r desk; mkdir -p a/b; echo changed > welcome.txt');
 
     device.store.set(resetSandboxAtom);
 
@@ -86,7 +86,7 @@ describe('a reset', () => {
   });
 
   it('starts a new shell', () => {
-    runLine(device, 'cd notes; export BOAT=Puffin');
+    runLine(device, 'cd desk; export BOAT=Puffin');
 
     device.store.set(resetSandboxAtom);
 

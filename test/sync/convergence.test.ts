@@ -12,7 +12,7 @@ const SEED = 20270109;
 
 const FREQUENT_STEP_KINDS = ['completeLesson', 'writeFile', 'growFile', 'receiveAllUploads', 'clearFailures'];
 
-const pathArbitrary = fc.constantFrom('a', 'a/b', 'c', 'notes', 'notes/todo.txt');
+const pathArbitrary = fc.constantFrom('a', 'a/b', 'c', 'desk', 'desk/todo.txt');
 const stepArbitrary = fc.record({
   kind: fc.oneof(fc.constantFrom(...Object.keys(STEP_RUNNERS)), fc.constantFrom(...FREQUENT_STEP_KINDS)),
   deviceIndex: fc.nat(DEVICE_IDS.length - 1),

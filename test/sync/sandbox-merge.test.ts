@@ -63,9 +63,9 @@ it('keeps an edit to a file that the other device removed', async () => {
 });
 
 it('keeps a new file whose directory the other device removed', async () => {
-  await runConcurrently('touch notes/new.txt', 'rm -r notes');
+  await runConcurrently('touch desk/new.txt', 'rm -r desk');
 
-  expectOutputOnBoth('echo notes/*', 'notes/new.txt\n');
+  expectOutputOnBoth('echo desk/*', 'desk/new.txt\n');
 });
 
 it('saves the removal of a file that a directory displaced', async () => {
@@ -83,7 +83,7 @@ it('never lets an untouched sandbox overwrite synced files', async () => {
 });
 
 it("keeps the shell's state on its device", async () => {
-  await runConcurrently('cd notes; export BOAT=Puffin; touch a', 'cd logs');
+  await runConcurrently('cd desk; export BOAT=Puffin; touch a', 'cd logs');
 
   expect(runLine(tablet, 'echo "$PWD:$BOAT"')).toBe('/home/keeper/logs:\n');
 });
@@ -100,7 +100,7 @@ it('notifies an open screen of a merge', async () => {
 
 it('applies a reset on the other device', async () => {
   const bundledNodes = listSandboxNodes(tablet);
-  await runConcurrently('rm -r notes', 'mkdir a');
+  await runConcurrently('rm -r desk', 'mkdir a');
 
   phone.store.set(resetSandboxAtom);
   await syncDevices(phone, tablet);
