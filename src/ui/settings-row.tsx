@@ -58,8 +58,7 @@ export function ActionRow({ onPress, ...props }: RowContentProps & { onPress(): 
   const { title, value, description } = props;
   return (
     <Touchable
-      label={value === undefined ? title : `${title}, ${value}`}
-      accessibilityHint={description}
+      label={[title, description, value].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={styles.row}
     >

@@ -24,6 +24,7 @@ function GoalOption({ goal, selectedGoal, onChange }: GoalPickerProps & { goal: 
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const isSelected = goal === selectedGoal;
+  const duration = `${goal * MINUTES_PER_LESSON} min`;
 
   function selectGoal(): void {
     playSelectionHaptic();
@@ -33,7 +34,7 @@ function GoalOption({ goal, selectedGoal, onChange }: GoalPickerProps & { goal: 
   return (
     <RaisedPressable
       role="radio"
-      label={`${formatCount(goal, 'lesson')} a day`}
+      label={`${formatCount(goal, 'lesson')}, ${duration} a day`}
       aria-checked={isSelected}
       onPress={selectGoal}
       colorNames={isSelected ? SELECTED_COLORS : UNSELECTED_COLORS}
@@ -48,7 +49,7 @@ function GoalOption({ goal, selectedGoal, onChange }: GoalPickerProps & { goal: 
       </ArchMarker>
       <Text variant="bodyStrong">{goal === 1 ? 'lesson' : 'lessons'}</Text>
       <Text variant="secondary" color={isSelected ? 'accentText' : 'textMuted'}>
-        {goal * MINUTES_PER_LESSON} min
+        {duration}
       </Text>
     </RaisedPressable>
   );

@@ -2,8 +2,10 @@ import type { Definition } from '../schema/topic';
 import type { ReferenceEntry } from './reference-entry';
 import { listSearchTerms, splitQuery } from './search-terms';
 
-const WEIGHTS = { exactName: 100, name: 20, keyword: 10, code: 8, summary: 4, otherCode: 2, meaning: 1 };
+const WEIGHTS = { exactName: 100, name: 20, exactCode: 10, keyword: 10, code: 8, summary: 4, otherCode: 2, meaning: 1 };
 const OPTION_CLUSTER_PATTERN = /^-[A-Za-z]{2,}$/;
+/** Captures `--color` in `--color=auto`, and `-n` in `-n5`. */
+const OPTION_WITH_VALUE_PATTERN = /^(--[a-z-]+(?==)|-[A-Za-z](?=\d))/;
 
 export interface SearchResult {
   entry: ReferenceEntry;
@@ -28,23 +30,25 @@ function listSpellings({ code, aliases = [] }: Definition): string[] {
   return [code, ...aliases];
 }
 
-function createCodeField(code: string, weight: number, definition?: Definition): SearchField {
-  return { text: ` ${code.toLowerCase()}`, weight, definition };
+/** The content says "folder" where a user may type "directory". */
+function createField(text: string, weight: number, definition?: Definition): SearchField {
+  const words = ` ${text.toLowerCase()}`;
+  return { text: words.includes(' folder') ? `${words} directory directories` : words, weight, definition };
 }
 
 function createProseField(prose: string, weight: number, definition?: Definition): SearchField {
-  return createCodeField(prose.replace(/[^A-Za-z\d]+/g, ' '), weight, definition);
+  return createField(prose.replace(/[^A-Za-z\d]+/g, ' '), weight, definition);
 }
 
 function listFields({ topic, details }: ReferenceEntry): SearchField[] {
   const { summary, definitions, otherDefinitions } = details;
   const joinSpellings = (definition: Definition): string => listSpellings(definition).join(' ');
   return [
-    createCodeField(topic.name, WEIGHTS.name),
-    createProseField(topic.keywords.join(' '), WEIGHTS.keyword),
-    ...definitions.map((item) => createCodeField(joinSpellings(item), WEIGHTS.code, item)),
+    createField(topic.name, WEIGHTS.name),
+    createField(topic.keywords.join(' '), WEIGHTS.keyword),
+    ...definitions.map((item) => createField(joinSpellings(item), WEIGHTS.code, item)),
     createProseField(summary, WEIGHTS.summary),
-    ...otherDefinitions.map((item) => createCodeField(joinSpellings(item), WEIGHTS.otherCode, item)),
+    ...otherDefinitions.map((item) => createField(joinSpellings(item), WEIGHTS.otherCode, item)),
     ...definitions.map((item) => createProseField(`${joinSpellings(item)} ${item.meaning}`, WEIGHTS.meaning, item)),
   ];
 }
@@ -53,10 +57,10 @@ export function createSearchIndex(entries: readonly ReferenceEntry[]): IndexedEn
   return entries.map((entry) => ({ entry, fields: listFields(entry) }));
 }
 
-/** Splits `-rf` into `-r` and `-f` if each is one of `definitions`. */
-function splitOptionCluster(word: string, definitions: readonly Definition[]): string[] {
+/** Drops an option's attached value, and splits `-rf` into `-r` and `-f` if each is one of `definitions`. */
+function splitOptionWord(word: string, definitions: readonly Definition[]): string[] {
   if (!OPTION_CLUSTER_PATTERN.test(word)) {
-    return [word];
+    return [word.match(OPTION_WITH_VALUE_PATTERN)?.[1] ?? word];
   }
   const options = Array.from(word.slice(1), (letter) => `-${letter}`);
   return options.every((option) => definitions.some(({ code }) => code === option)) ? options : [word];
@@ -73,21 +77,28 @@ function findBestField(
   const exactField = matchingFields.find(
     ({ definition }) => definition && listSpellings(definition).some((spelling) => words.includes(spelling)),
   );
-  return exactField ?? matchingFields[0];
+  return exactField ? { ...exactField, weight: exactField.weight + WEIGHTS.exactCode } : matchingFields[0];
+}
+
+/** A name that ends in a symbol needs no space after it, as in `*.txt`. */
+function startsWithName(queryWords: readonly string[], topicName: string): boolean {
+  const name = topicName.replaceAll(' ', '').toLowerCase();
+  const compactQuery = queryWords.join('').toLowerCase();
+  return /[a-z]$/.test(name)
+    ? [compactQuery, queryWords[0]?.toLowerCase()].includes(name)
+    : compactQuery.startsWith(name);
 }
 
 /** The score is 0 unless every term matches or the query starts with the entry's name. */
 function scoreEntry({ entry, fields }: IndexedEntry, queryWords: readonly string[]): SearchResult & { score: number } {
-  const name = entry.topic.name.replaceAll(' ', '').toLowerCase();
-  const isNamed = [queryWords[0], queryWords.join('')].some((text) => text?.toLowerCase() === name);
-  const words = queryWords.flatMap((word) => splitOptionCluster(word, entry.details.definitions));
+  const words = queryWords.flatMap((word) => splitOptionWord(word, entry.details.definitions));
   const terms = listSearchTerms(words);
   const matches = terms.flatMap((term) => findBestField(fields, term, words) ?? []);
   const termScore = matches.length === terms.length ? matches.reduce((sum, { weight }) => sum + weight, 0) : 0;
   return {
     entry,
     matchedDefinitions: [...new Set(matches.flatMap(({ definition }) => definition ?? []))],
-    score: termScore + (isNamed ? WEIGHTS.exactName : 0),
+    score: termScore + (startsWithName(queryWords, entry.topic.name) ? WEIGHTS.exactName : 0),
   };
 }
 

@@ -2,8 +2,8 @@ import { revertSmartPunctuation } from '../text/smart-punctuation';
 
 const MAX_TERM_COUNT = 12;
 const STOP_WORDS = new Set('a an can command do does how i is my of the to what'.split(' '));
-/** The stem keeps at least three letters, so that `ls` is not reduced to `l`. */
-const INFLECTED_WORD_PATTERN = /^([a-z]{3,20}?)(?:ing|ed|es|s)$/;
+/** Captures `run` in `running`. The stem keeps at least three letters, so that `ls` is not reduced to `l`. */
+const INFLECTED_WORD_PATTERN = /^([a-z]{2,20}?([a-z]))\2?(?:ing|ed|es|s)$/;
 /** A word between quotes, or before sentence punctuation. */
 const PUNCTUATED_WORD_PATTERN = /^["'`]?([a-z][a-z']*?)["'`?!.,]{0,3}$/;
 

@@ -12,6 +12,8 @@ import { CollapsedChapterHeader, ExpandedChapterHeader } from './chapter-headers
 import { LessonRow } from './lesson-row';
 import type { ScrollMeasurements } from './use-open-lesson-scroll';
 
+const STATUS_DESCRIPTIONS = { done: 'done', open: 'in progress', locked: 'locked' };
+
 interface ChapterCardProps {
   progress: ChapterProgress;
   /** Called only by the chapter that holds the open lesson. */
@@ -19,9 +21,12 @@ interface ChapterCardProps {
   onToggle(): void;
 }
 
-function describeChapter({ chapter, status, lessons, completedLessonCount }: ChapterProgress): string {
-  const state = status === 'locked' ? 'locked' : `${completedLessonCount} of ${lessons.length} lessons done`;
-  return `Chapter ${chapter.number}: ${chapter.title}, ${state}`;
+/** Repeats the header's texts in their visible order, so that voice control can match them. */
+function describeChapter(progress: ChapterProgress, isExpanded: boolean): string {
+  const { chapter, status, lessons, completedLessonCount } = progress;
+  const lessonRatio = `${completedLessonCount}/${lessons.length}`;
+  const texts = isExpanded ? [lessonRatio, chapter.title] : [chapter.title, lessonRatio];
+  return [`Chapter ${chapter.number}`, ...texts, STATUS_DESCRIPTIONS[status]].join(', ');
 }
 
 /** A locked chapter withholds its story, which would reveal the outcome of earlier chapters. */
@@ -50,7 +55,7 @@ export function ChapterCard({ progress, onMeasure, onToggle }: ChapterCardProps)
 
   return (
     <Card onLayout={isOpen ? measureChapter : undefined} style={[styles.card, isExpanded && styles.expandedCard]}>
-      <Touchable label={describeChapter(progress)} aria-expanded={isExpanded} onPress={toggleExpansion}>
+      <Touchable label={describeChapter(progress, isExpanded)} aria-expanded={isExpanded} onPress={toggleExpansion}>
         {isExpanded ? <ExpandedChapterHeader progress={progress} /> : <CollapsedChapterHeader progress={progress} />}
       </Touchable>
       {isExpanded && (

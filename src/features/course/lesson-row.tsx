@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { LessonStatus } from '@/engine/progress/course-progress';
 import type { LessonSummary } from '@/engine/schema/course';
@@ -16,6 +16,9 @@ import type { ColorName } from '@/ui/theme/colors';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook, useColors } from '@/ui/theme/theme';
 import { Touchable } from '@/ui/touchable';
+
+/** At the default font scale. With less room than this, the lesson's label moves below its title. */
+const MIN_TITLE_WIDTH = 96;
 
 interface StatusDisplay {
   description: string;
@@ -33,12 +36,13 @@ const STATUS_DISPLAYS: Record<LessonStatus, StatusDisplay> = {
 export function LessonRow({ lesson, status }: { lesson: LessonSummary; status: LessonStatus }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const titleStyle = { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH * useWindowDimensions().fontScale };
   const { description, icon, iconColor, markerColor } = STATUS_DISPLAYS[status];
   const isLocked = status === 'locked';
   const isOpen = status === 'open';
   return (
     <Touchable
-      label={`${lesson.title}, ${description}`}
+      label={`${lesson.title}, ${lesson.label}, ${description}`}
       accessibilityHint={`A lesson on ${getSpokenCode(lesson.label)}`}
       disabled={isLocked}
       onPress={() => router.navigate(`/lesson/${lesson.id}`)}
@@ -48,7 +52,7 @@ export function LessonRow({ lesson, status }: { lesson: LessonSummary; status: L
         <Icon icon={icon} color={iconColor} size={18} isFilled={isOpen} />
       </ArchMarker>
       <View style={styles.texts}>
-        <Text variant="bodyStrong" color={isLocked ? 'textMuted' : 'text'}>
+        <Text variant="bodyStrong" color={isLocked ? 'textMuted' : 'text'} style={titleStyle}>
           {lesson.title}
         </Text>
         <Text variant={isLocked ? 'code' : 'codeStrong'} color={isLocked ? 'textMuted' : 'command'}>
@@ -75,7 +79,6 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
 }));

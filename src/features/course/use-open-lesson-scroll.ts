@@ -1,8 +1,9 @@
 import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
-/** How much of the neighboring content stays visible above the chapter and below the lesson. */
-const CONTEXT_HEIGHT = 84;
+/** A collapsed chapter and the gap below it. */
+const COLLAPSED_CHAPTER_HEIGHT = 84;
+const LESSON_BOTTOM_MARGIN = 24;
 
 export interface ScrollMeasurements {
   viewportHeight: number;
@@ -20,12 +21,12 @@ interface OpenLessonScroll {
 }
 
 function getScrollOffset({ viewportHeight, chapterTop, lessonBottom }: ScrollMeasurements): number {
-  const chapterOffset = chapterTop - CONTEXT_HEIGHT;
-  const lessonOffset = chapterTop + lessonBottom + CONTEXT_HEIGHT - viewportHeight;
-  return Math.max(0, chapterOffset, lessonOffset);
+  const previousChapterTop = Math.max(0, chapterTop - COLLAPSED_CHAPTER_HEIGHT);
+  const minOffset = chapterTop + lessonBottom + LESSON_BOTTOM_MARGIN - viewportHeight;
+  return minOffset <= previousChapterTop ? previousChapterTop : Math.max(chapterTop, minOffset);
 }
 
-/** Scrolls to the open chapter, and further if its open lesson would be below the viewport. */
+/** Scrolls the open lesson into view, with the top of its chapter and the previous chapter if they fit. */
 export function useOpenLessonScroll(): OpenLessonScroll {
   const scrollViewRef = useRef<ScrollView>(null);
   const isStoppedRef = useRef(false);

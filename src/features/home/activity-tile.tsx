@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Prose } from '@/components/code/prose';
-import { getSpokenProse } from '@/engine/text/spoken-code';
+import { getPlainText } from '@/engine/text/plain-text';
 import { ArchIcon } from '@/ui/arch/arch-icon';
 import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/theme/colors';
@@ -37,7 +37,7 @@ export function ActivityTile({ icon, tone, label, title, status, href }: Activit
   const hasTwoColumns = useHasTwoColumns();
   return (
     <TouchableCard
-      label={`${label}: ${getSpokenProse(title)}. ${status}`}
+      label={`${label}: ${getPlainText(title)}. ${status}`}
       onPress={() => router.navigate(href)}
       style={hasTwoColumns ? styles.halfWidthTile : styles.fullWidthTile}
     >

@@ -11,15 +11,20 @@ import { currentTimeAtom } from '@/state/current-time';
 
 import { ActivityTile } from './activity-tile';
 
-const MAX_TOPIC_NAME_COUNT = 3;
+const MAX_COMMAND_COUNT = 3;
 const REVIEWS_PER_MINUTE = 4;
 
+/** Lists commands or names one piece of syntax, because a mix such as `chmod ./ sudo` reads as a command line. */
 function describeSubjects(dueReviews: readonly ReviewItem[]): string {
-  const topicNames = dueReviews
+  const topics = dueReviews
     .filter(({ kind }) => kind === 'command')
-    .slice(0, MAX_TOPIC_NAME_COUNT)
-    .flatMap(({ subjectId }) => getTopic(subjectId)?.name ?? []);
-  return topicNames.length > 0 ? formatCode(topicNames.join(' ')) : formatCount(dueReviews.length, 'past mistake');
+    .flatMap(({ subjectId }) => getTopic(subjectId) ?? []);
+  if (topics.length === 0) {
+    return formatCount(dueReviews.length, 'past mistake');
+  }
+  const commands = topics.filter(({ kind }) => kind === 'command');
+  const listedTopics = commands.length > 0 ? commands.slice(0, MAX_COMMAND_COUNT) : topics.slice(0, 1);
+  return formatCode(listedTopics.map(({ name }) => name).join(' '));
 }
 
 function describeDuration(reviewCount: number): string {

@@ -33,7 +33,7 @@ describe('a database that cannot be opened', () => {
 
     await pressButton('Try again');
 
-    expect(screen.getByRole('button', { name: 'Home' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Step inside' })).toBeOnTheScreen();
   });
 });
 

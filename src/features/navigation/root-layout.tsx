@@ -15,7 +15,16 @@ import { ReminderTapHandler } from './reminder-tap-handler';
 import { SaveFailureBanner } from './save-failure-banner';
 
 /** The routes that are unreachable before onboarding is done. The first one opens when it is. */
-const MAIN_ROUTE_NAMES = ['(tabs)', 'lesson/[lessonId]', 'practice', 'resources', 'settings', 'topic/[topicId]'];
+const MAIN_ROUTE_NAMES = [
+  '(tabs)',
+  'lesson/[lessonId]',
+  'practice',
+  'resources',
+  'riddle',
+  'riddles',
+  'settings',
+  'topic/[topicId]',
+];
 
 export function RootLayout(): ReactElement {
   const styles = useStyles();

@@ -3,12 +3,15 @@ import type { ReactElement } from 'react';
 
 import { GoalPicker } from '@/components/settings/goal-picker';
 import { dailyGoalAtom } from '@/state/progress';
+import { getChapterArt } from '@/ui/arch/chapter-art';
 import { BackBar } from '@/ui/back-bar';
 import { Screen } from '@/ui/screen';
 
 import { OnboardingBody } from './onboarding-body';
 import { NextPageButton, OnboardingFooter } from './onboarding-footer';
 import { pickedGoalAtom } from './onboarding-state';
+
+const ARCH_PALETTE = getChapterArt(5).palette;
 
 export function GoalScreen(): ReactElement {
   const storedGoal = useAtomValue(dailyGoalAtom);
@@ -18,6 +21,7 @@ export function GoalScreen(): ReactElement {
       <BackBar />
       <OnboardingBody
         symbol="check"
+        palette={ARCH_PALETTE}
         title="Pick a daily goal"
         message="A little each day is what makes it stick. You can change this in Settings."
       >

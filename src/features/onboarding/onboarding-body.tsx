@@ -5,13 +5,17 @@ import { ARCH_HEIGHT, ARCH_WIDTH, type ArchSymbol, FLOOR_LIGHT_HEIGHT } from '@/
 import { LitArch } from '@/ui/arch/lit-arch';
 import { ScreenScrollView } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import type { ArchPalette } from '@/ui/theme/arch-palettes';
 import { SCREEN_MARGIN, SPACING } from '@/ui/theme/metrics';
 
 const ARCH_ASPECT_RATIO = ARCH_WIDTH / (ARCH_HEIGHT + FLOOR_LIGHT_HEIGHT);
 const MIN_ARCH_WIDTH = 64;
+const MAX_ARCH_WIDTH = 440;
+const MAX_ARCH_WIDTH_WITH_CONTROLS = 280;
 
 interface OnboardingBodyProps {
   symbol: ArchSymbol;
+  palette?: ArchPalette;
   title: string;
   message: string;
   /** The page's controls. */
@@ -19,18 +23,20 @@ interface OnboardingBodyProps {
 }
 
 /** The arch fills the space that the text and controls leave, and is omitted if there is too little. */
-export function OnboardingBody({ symbol, title, message, children }: OnboardingBodyProps): ReactElement {
+export function OnboardingBody({ symbol, palette, title, message, children }: OnboardingBodyProps): ReactElement {
   const [archWidth, setArchWidth] = useState(0);
+  const hasControls = children !== undefined;
 
   function updateArchWidth({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setArchWidth(Math.min(layout.width, layout.height * ARCH_ASPECT_RATIO));
+    const maxWidth = hasControls ? MAX_ARCH_WIDTH_WITH_CONTROLS : MAX_ARCH_WIDTH;
+    setArchWidth(Math.min(maxWidth, layout.width, layout.height * ARCH_ASPECT_RATIO));
   }
 
   return (
     <ScreenScrollView>
       <View style={styles.illustrationArea} onLayout={updateArchWidth}>
         <View style={styles.illustration}>
-          {archWidth >= MIN_ARCH_WIDTH && <LitArch width={archWidth} symbol={symbol} />}
+          {archWidth >= MIN_ARCH_WIDTH && <LitArch width={archWidth} symbol={symbol} palette={palette} />}
         </View>
       </View>
       <Text variant="title" role="heading" isCentered>
@@ -39,7 +45,7 @@ export function OnboardingBody({ symbol, title, message, children }: OnboardingB
       <Text color="textMuted" isCentered>
         {message}
       </Text>
-      {children !== undefined && <View style={styles.controls}>{children}</View>}
+      {hasControls && <View style={styles.controls}>{children}</View>}
     </ScreenScrollView>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { NotificationPermissionNotice } from '@/components/settings/notification-permission-notice';
 import { TimeRow } from '@/components/settings/time-row';
 import { allowNotificationsAtom, reminderStatusAtom, setReminderTimeAtom } from '@/state/reminder';
+import { getChapterArt } from '@/ui/arch/chapter-art';
 import { BackBar } from '@/ui/back-bar';
 import { ListCard } from '@/ui/card';
 import { OneShotButton } from '@/ui/one-shot-button';
@@ -12,6 +13,8 @@ import { Screen } from '@/ui/screen';
 import { OnboardingBody } from './onboarding-body';
 import { OnboardingFooter } from './onboarding-footer';
 import { acceptReminderAtom, declineReminderAtom, finishOnboardingAtom } from './onboarding-state';
+
+const ARCH_PALETTE = getChapterArt(2).palette;
 
 export function ReminderScreen(): ReactElement {
   const { isEnabled, timeOfDay, problem } = useAtomValue(reminderStatusAtom);
@@ -24,7 +27,8 @@ export function ReminderScreen(): ReactElement {
     <Screen>
       <BackBar />
       <OnboardingBody
-        symbol="question"
+        symbol="bell"
+        palette={ARCH_PALETTE}
         title="Want a reminder?"
         message="One a day at most, and none once you have met your goal."
       >

@@ -26,7 +26,7 @@ export function ReferencePanes(): ReactElement {
   const deferredQuery = useDeferredValue(query);
   const results = useMemo(() => searchEntries(searchIndex, deferredQuery), [searchIndex, deferredQuery]);
 
-  const listedEntries = results?.map(({ entry }) => entry) ?? entries;
+  const listedEntries = results?.length ? results.map(({ entry }) => entry) : entries;
   const pickedEntry = listedEntries.find(({ topic }) => topic.id === pickedTopicId) ?? listedEntries[0];
   const selectedEntry = hasTwoPanes ? pickedEntry : undefined;
 

@@ -5,14 +5,16 @@ import { useWindowDimensions, View } from 'react-native';
 import { Prose } from '@/components/code/prose';
 import type { ReferenceEntry } from '@/engine/reference/reference-entry';
 import type { Definition } from '@/engine/schema/topic';
-import { getSpokenCode, getSpokenProse } from '@/engine/text/spoken-code';
+import { getPlainText } from '@/engine/text/plain-text';
+import { getSpokenCode } from '@/engine/text/spoken-code';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
+import { DARK_COLORS } from '@/ui/theme/colors';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 import { Touchable } from '@/ui/touchable';
 
-const NAME_COLUMN_WIDTH = 64;
+const NAME_WIDTH = 72;
 /** Above this font scale, the name stands over the summary instead of beside it. */
 const MAX_INLINE_FONT_SCALE = 1.3;
 
@@ -28,6 +30,10 @@ interface TopicRowProps extends Pick<TopicSelection, 'onSelect'> {
   isSelected: boolean;
 }
 
+function getFirstSentence(prose: string): string {
+  return prose.replace(/\. [A-Z].*/, '.');
+}
+
 export const TopicRow = memo(function TopicRow({
   entry: { topic, details },
   matchedDefinitions = [],
@@ -36,25 +42,29 @@ export const TopicRow = memo(function TopicRow({
 }: TopicRowProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const spokenLines = [{ code: topic.name, meaning: details.summary }, ...matchedDefinitions].map(
-    ({ code, meaning }) => `${getSpokenCode(code)}: ${getSpokenProse(meaning)}`,
-  );
+  const summary = getFirstSentence(details.summary);
+  const optionNames = topic.kind === 'command' && matchedDefinitions.length === 0 ? topic.optionNames : [];
+  const definitionTexts = matchedDefinitions.map(({ code, meaning }) => `${code}: ${meaning}`);
+  const description = getPlainText([summary, ...optionNames, ...definitionTexts].join(' '));
+  const spokenName = [...new Set([getSpokenCode(topic.name), topic.name])].join(', ');
   return (
     <Touchable
-      label={spokenLines.join(' ')}
+      label={`${spokenName}: ${description}`}
       accessibilityState={{ selected: isSelected }}
       onPress={() => onSelect(topic.id)}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       <View style={[styles.content, fontScale <= MAX_INLINE_FONT_SCALE && styles.inlineContent]}>
-        <Text variant="codeLargeStrong" color="command" style={{ minWidth: NAME_COLUMN_WIDTH * fontScale }}>
-          {topic.name}
-        </Text>
+        <View style={[styles.nameChip, { minWidth: NAME_WIDTH * Math.min(fontScale, MAX_INLINE_FONT_SCALE) }]}>
+          <Text variant="codeLargeStrong" style={styles.name}>
+            {topic.name}
+          </Text>
+        </View>
         <View style={styles.texts}>
-          <Prose variant="secondary">{details.summary}</Prose>
-          {topic.kind === 'command' && matchedDefinitions.length === 0 && (
+          <Prose variant="secondary">{summary}</Prose>
+          {optionNames.length > 0 && (
             <Text variant="codeStrong" color="option">
-              {topic.optionNames.join(' ')}
+              {optionNames.join(' ')}
             </Text>
           )}
           {matchedDefinitions.map(({ code, meaning }) => (
@@ -85,7 +95,16 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.button,
   },
   selectedRow: { backgroundColor: colors.accentBackground },
-  content: { flex: 1, columnGap: SPACING.sm },
+  content: { flex: 1, columnGap: SPACING.md, rowGap: SPACING.xs },
+  nameChip: {
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.key,
+    backgroundColor: colors.terminalBackground,
+  },
+  name: { color: DARK_COLORS.command },
   inlineContent: { flexDirection: 'row' },
-  texts: { flexGrow: 1, flexShrink: 1, gap: 2, paddingTop: 3 },
+  texts: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: 2 },
 }));

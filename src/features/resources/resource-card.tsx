@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Prose } from '@/components/code/prose';
 import type { Resource } from '@/engine/schema/resource';
-import { getSpokenProse } from '@/engine/text/spoken-code';
+import { getPlainText } from '@/engine/text/plain-text';
 import { ArchIcon } from '@/ui/arch/arch-icon';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -49,8 +49,7 @@ export function ResourceCard({ resource, copyStatus, onPress }: ResourceCardProp
   const { label, icon, color } = COPY_DISPLAYS[copyStatus];
   return (
     <TouchableCard
-      label={`${name}, ${kind}. ${getSpokenProse(description)}`}
-      accessibilityHint="Copies the name"
+      label={`${kind}. ${label}: ${name}. ${getPlainText(description)} ${address}`}
       onPress={onPress}
       style={[styles.card, copyStatus !== 'idle' && { borderColor: colors[color] }]}
     >

@@ -33,7 +33,7 @@ export function ResourcesScreen(): ReactElement {
           Where next
         </Text>
         <Text color="textMuted">
-          All of these are free. This app never goes online, so tap one to copy its name, then search for it in your
+          All of these are free. The app opens no links, so tap one to copy its name, then search for it in your
           browser.
         </Text>
         {listResources().map((resource) => (

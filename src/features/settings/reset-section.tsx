@@ -1,11 +1,11 @@
 import { useSetAtom } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { useConfirmations } from '@/components/dialogs/use-confirmations';
 import type { ConfirmationRequest } from '@/services/dialogs';
-import { useServices } from '@/services/services-context';
 import { resetProgressAtom } from '@/state/progress-actions';
 import { ListCard } from '@/ui/card';
 import { SectionLabel } from '@/ui/section-label';
@@ -29,21 +29,12 @@ const SECOND_CONFIRMATION: ConfirmationRequest = {
 const SUCCESS_TITLE = 'Your progress was reset';
 
 export function ResetSection(): ReactElement {
-  const { dialogs } = useServices();
+  const requestConfirmations = useConfirmations();
   const resetProgress = useSetAtom(resetProgressAtom);
-  const isConfirmingRef = useRef(false);
   const [isReset, setIsReset] = useState(false);
 
   async function requestReset(): Promise<void> {
-    if (isConfirmingRef.current) {
-      return;
-    }
-    isConfirmingRef.current = true;
-    const isConfirmed =
-      (await dialogs.requestConfirmation(FIRST_CONFIRMATION)) &&
-      (await dialogs.requestConfirmation(SECOND_CONFIRMATION));
-    isConfirmingRef.current = false;
-    if (isConfirmed) {
+    if (await requestConfirmations(FIRST_CONFIRMATION, SECOND_CONFIRMATION)) {
       resetProgress();
       setIsReset(true);
       AccessibilityInfo.announceForAccessibility(SUCCESS_TITLE);

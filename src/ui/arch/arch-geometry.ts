@@ -48,6 +48,7 @@ export const SYMBOL_PATHS = {
   check: 'M103 150l12 12 22-25',
   question: 'M109 139c0-14 22-14 22 0 0 8-11 8-11 17M120 168h.1',
   exclamation: 'M120 130v25M120 168h.1',
+  bell: 'M103 159c4-4 5-8 5-17a12 12 0 0 1 24 0c0 9 1 13 5 17ZM117 168h6',
 };
 
 export type ArchSymbol = keyof typeof SYMBOL_PATHS;

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { CommandText } from '@/components/code/command-text';
 import { Prose } from '@/components/code/prose';
 import type { Topic } from '@/engine/schema/topic';
-import { getSpokenCode, getSpokenProse } from '@/engine/text/spoken-code';
+import { getPlainText } from '@/engine/text/plain-text';
+import { getSpokenCode } from '@/engine/text/spoken-code';
 import { ListCard } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { SectionLabel } from '@/ui/section-label';
@@ -25,8 +26,8 @@ export function ExampleSection({ examples, onSelect }: ExampleSectionProps): Rea
         {examples.map(({ line, caption }) => (
           <Touchable
             key={line}
-            label={`${getSpokenProse(caption)} ${getSpokenCode(line)}`}
-            accessibilityHint="Places it at the Undercroft’s prompt"
+            label={`${line}: ${getPlainText(caption)}`}
+            accessibilityHint={`Places this at the Undercroft’s prompt: ${getSpokenCode(line)}`}
             onPress={() => onSelect(line)}
             style={styles.example}
           >
