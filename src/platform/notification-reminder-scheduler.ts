@@ -1,5 +1,22 @@
 import dayjs from 'dayjs';
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  type NotificationBehavior,
+  type NotificationPermissionsStatus,
+  requestPermissionsAsync,
+  type SchedulableNotificationTriggerInput,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 
 import { getTriggerTime, type ReminderTrigger } from '@/engine/reminder/reminder';
 import type { Unsubscribe } from '@/services/emitter';
@@ -7,20 +24,20 @@ import type { NotificationPermission, ReminderScheduler } from '@/services/remin
 
 const CHANNEL_ID = 'daily-reminder';
 
-const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
+const FOREGROUND_BEHAVIOR: NotificationBehavior = {
   shouldShowBanner: true,
   shouldShowList: true,
   shouldPlaySound: false,
   shouldSetBadge: false,
 };
 
-type TriggerFactory = (trigger: ReminderTrigger) => Notifications.SchedulableNotificationTriggerInput;
+type TriggerFactory = (trigger: ReminderTrigger) => SchedulableNotificationTriggerInput;
 
 /**
  * Android 13 reports the `status` "denied" before its first prompt. It also keeps `granted` true if the runtime
  * permission is held while the app's notifications are turned off, which no prompt can change.
  */
-function parsePermission(response: Notifications.NotificationPermissionsStatus): NotificationPermission {
+function parsePermission(response: NotificationPermissionsStatus): NotificationPermission {
   if (response.status === 'granted') {
     return 'granted';
   }
@@ -31,7 +48,7 @@ function parsePermission(response: Notifications.NotificationPermissionsStatus):
 const createCalendarTrigger: TriggerFactory = (trigger) => {
   const localTime = dayjs(getTriggerTime(trigger));
   return {
-    type: Notifications.SchedulableTriggerInputTypes.CALENDAR,
+    type: SchedulableTriggerInputTypes.CALENDAR,
     year: localTime.year(),
     month: localTime.month() + 1,
     day: localTime.date(),
@@ -41,7 +58,7 @@ const createCalendarTrigger: TriggerFactory = (trigger) => {
 };
 
 const createDateTrigger: TriggerFactory = (trigger) => ({
-  type: Notifications.SchedulableTriggerInputTypes.DATE,
+  type: SchedulableTriggerInputTypes.DATE,
   date: getTriggerTime(trigger),
   channelId: CHANNEL_ID,
 });
@@ -49,12 +66,12 @@ const createDateTrigger: TriggerFactory = (trigger) => ({
 /** A tap that launches the app precedes every listener. The library keeps the last tap until it is cleared. */
 function subscribeToTaps(listener: () => void): Unsubscribe {
   function handleTap(): void {
-    Notifications.clearLastNotificationResponse();
+    clearLastNotificationResponse();
     listener();
   }
 
-  const subscription = Notifications.addNotificationResponseReceivedListener(handleTap);
-  if (Notifications.getLastNotificationResponse()) {
+  const subscription = addNotificationResponseReceivedListener(handleTap);
+  if (getLastNotificationResponse()) {
     handleTap();
   }
   return () => subscription.remove();
@@ -62,22 +79,21 @@ function subscribeToTaps(listener: () => void): Unsubscribe {
 
 function createScheduler(createTrigger: TriggerFactory): ReminderScheduler {
   // Without a handler, a reminder that falls due while the app is open is dropped.
-  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+  setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
   return {
-    getPermission: async () => parsePermission(await Notifications.getPermissionsAsync()),
+    getPermission: async () => parsePermission(await getPermissionsAsync()),
     requestPermission: async () =>
-      parsePermission(await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })),
-    listPendingIds: async () =>
-      (await Notifications.getAllScheduledNotificationsAsync()).map((request) => request.identifier),
+      parsePermission(await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })),
+    listPendingIds: async () => (await getAllScheduledNotificationsAsync()).map((request) => request.identifier),
     scheduleReminder: async (reminder) => {
-      await Notifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         identifier: reminder.id,
         content: { title: reminder.title, body: reminder.body, sound: true },
         trigger: createTrigger(reminder),
       });
     },
-    cancelReminder: (id) => Notifications.cancelScheduledNotificationAsync(id),
-    dismissDeliveredReminders: () => Notifications.dismissAllNotificationsAsync(),
+    cancelReminder: (id) => cancelScheduledNotificationAsync(id),
+    dismissDeliveredReminders: () => dismissAllNotificationsAsync(),
     subscribeToTaps,
   };
 }
@@ -85,12 +101,12 @@ function createScheduler(createTrigger: TriggerFactory): ReminderScheduler {
 /** Android's settings can turn off one channel while the app keeps its permission. */
 async function runWithChannel(readPermission: () => Promise<NotificationPermission>): Promise<NotificationPermission> {
   // The channel must exist before the prompt. Setting it again keeps the user's changes.
-  const channel = await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  const channel = await setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Daily reminder',
-    importance: Notifications.AndroidImportance.DEFAULT,
+    importance: AndroidImportance.DEFAULT,
   });
   const permission = await readPermission();
-  const isChannelBlocked = channel?.importance === Notifications.AndroidImportance.NONE;
+  const isChannelBlocked = channel?.importance === AndroidImportance.NONE;
   return permission === 'granted' && isChannelBlocked ? 'denied' : permission;
 }
 

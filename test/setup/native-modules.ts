@@ -13,3 +13,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 50 }),
   };
 });
+
+// jest-expo poses as Expo Go, in which expo-notifications warns while it loads. The app runs in a development build.
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  ...jest.requireActual('expo/src/environment/ExpoGo'),
+  isRunningInExpoGo: () => false,
+}));

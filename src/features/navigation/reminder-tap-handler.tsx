@@ -6,7 +6,7 @@ import { useServices } from '@/services/services-context';
 import { getSuggestedActivityAtom } from '@/state/reminder';
 
 /** The routes on which the user is already in the middle of something. */
-const BUSY_PATH_PATTERN = /^\/(lesson\/.+|practice|riddle|onboarding)$/;
+const BUSY_PATH_PATTERN = /^\/(lesson|practice|riddle|onboarding)(\/|$)/;
 
 /** Opens what a tapped reminder proposes. Mount it after the root navigator. */
 export function ReminderTapHandler(): null {
