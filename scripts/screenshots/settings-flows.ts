@@ -25,7 +25,7 @@ export const SETTINGS_FLOWS: ScreenFlow[] = [
     async run(page, capture) {
       await runPreviewControl(page, 'Toggle sync failure');
       await page.getByRole('radio', { name: /^5 lessons/ }).tap();
-      await page.getByText('Try again now').scrollIntoViewIfNeeded();
+      await page.getByRole('button', { name: 'Try again now' }).scrollIntoViewIfNeeded();
       await capture('failure');
       await runPreviewControl(page, 'Switch account');
       await page.getByRole('button', { name: 'Keep sync off' }).scrollIntoViewIfNeeded();

@@ -12,12 +12,19 @@ const MAX_INLINE_CODE_LENGTH = 6;
 interface DefinitionRowProps {
   code: string;
   syntaxRole: SyntaxRole;
+  /** The length of the longest code in a list whose rows should share one layout. */
+  longestCodeLength?: number;
   children: ReactNode;
 }
 
 /** A piece of code with its meaning: side by side if the code is short, and stacked otherwise. */
-export function DefinitionRow({ code, syntaxRole, children }: DefinitionRowProps): ReactElement {
-  const isInline = code.length * useWindowDimensions().fontScale <= MAX_INLINE_CODE_LENGTH;
+export function DefinitionRow({
+  code,
+  syntaxRole,
+  longestCodeLength = code.length,
+  children,
+}: DefinitionRowProps): ReactElement {
+  const isInline = longestCodeLength * useWindowDimensions().fontScale <= MAX_INLINE_CODE_LENGTH;
   return (
     <View style={[styles.row, isInline && styles.inlineRow]}>
       <View style={isInline && styles.codeColumn}>

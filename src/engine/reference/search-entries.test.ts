@@ -24,6 +24,7 @@ it.each(topics)('finds $id by each of its keywords', ({ id, keywords }) => {
 
 it.each([
   ['the start of a name', 'chm', 'chmod'],
+  ['the title of a symbol', 'pipe to a shell', 'pipe-to-shell'],
   ['a purpose', 'delete', 'rm'],
   ['an inflected word', 'renaming', 'mv'],
   ['a question', 'How do I delete a folder?', 'rm'],

@@ -45,7 +45,7 @@ function listFields({ topic, details }: ReferenceEntry): SearchField[] {
   const joinSpellings = (definition: Definition): string => listSpellings(definition).join(' ');
   return [
     createField(topic.name, WEIGHTS.name),
-    createField(topic.keywords.join(' '), WEIGHTS.keyword),
+    createField([topic.title, ...topic.keywords].join(' '), WEIGHTS.keyword),
     ...definitions.map((item) => createField(joinSpellings(item), WEIGHTS.code, item)),
     createProseField(summary, WEIGHTS.summary),
     ...otherDefinitions.map((item) => createField(joinSpellings(item), WEIGHTS.otherCode, item)),

@@ -15,6 +15,8 @@ const commonEntries = {
   id: IdSchema,
   /** Short monospaced text: `grep`, `..` or `paths`. */
   name: TextSchema,
+  /** What the topic is called, if `name` is a symbol. */
+  title: v.optional(TextSchema),
   /** Lowercase search terms that say what the topic is for, such as "delete". */
   keywords: v.pipe(v.array(TextSchema), v.nonEmpty()),
   mistakes: v.pipe(

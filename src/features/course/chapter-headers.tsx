@@ -11,7 +11,7 @@ import { Icon } from '@/ui/icon';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import { RADII, SPACING } from '@/ui/theme/metrics';
-import { DarkThemeScope } from '@/ui/theme/theme';
+import { DarkThemeScope, useIsDarkTheme } from '@/ui/theme/theme';
 
 const ARCH_WIDTH_RATIO = 0.37;
 const MAX_ARCH_WIDTH = 160;
@@ -28,6 +28,8 @@ function ChapterProgressBar({ progress, fillColor }: ChapterHeaderProps & { fill
 export function CollapsedChapterHeader({ progress }: ChapterHeaderProps): ReactElement {
   const { chapter, status, completedLessonCount, lessons } = progress;
   const isLocked = status === 'locked';
+  const { ramp } = getChapterArt(chapter.number).palette;
+  const fillColor = useIsDarkTheme() ? ramp[4] : ramp[2];
   return (
     <View style={styles.row}>
       <ChapterMarker chapterNumber={chapter.number} width={40} isLocked={isLocked} />
@@ -38,7 +40,7 @@ export function CollapsedChapterHeader({ progress }: ChapterHeaderProps): ReactE
             {completedLessonCount}/{lessons.length}
           </Text>
         </View>
-        <ChapterProgressBar progress={progress} fillColor={getChapterArt(chapter.number).palette.ramp[2]} />
+        <ChapterProgressBar progress={progress} fillColor={fillColor} />
       </View>
       <Icon icon={isLocked ? Lock : ChevronDown} color="textMuted" />
     </View>

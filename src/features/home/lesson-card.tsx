@@ -13,8 +13,8 @@ import { DARK_COLORS } from '@/ui/theme/colors';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { DarkThemeScope } from '@/ui/theme/theme';
 
-/** The width of the margins and of the text beside the arch, at the default font scale. */
-const RESERVED_WIDTH = 228;
+/** The width of the margins and of the longest word in a lesson title, at the default font scale. */
+const RESERVED_WIDTH = 244;
 const MIN_ARCH_WIDTH = 72;
 const MAX_ARCH_WIDTH = 180;
 

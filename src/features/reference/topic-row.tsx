@@ -6,7 +6,6 @@ import { Prose } from '@/components/code/prose';
 import type { ReferenceEntry } from '@/engine/reference/reference-entry';
 import type { Definition } from '@/engine/schema/topic';
 import { getPlainText } from '@/engine/text/plain-text';
-import { getSpokenCode } from '@/engine/text/spoken-code';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { DARK_COLORS } from '@/ui/theme/colors';
@@ -46,10 +45,10 @@ export const TopicRow = memo(function TopicRow({
   const optionNames = topic.kind === 'command' && matchedDefinitions.length === 0 ? topic.optionNames : [];
   const definitionTexts = matchedDefinitions.map(({ code, meaning }) => `${code}: ${meaning}`);
   const description = getPlainText([summary, ...optionNames, ...definitionTexts].join(' '));
-  const spokenName = [...new Set([getSpokenCode(topic.name), topic.name])].join(', ');
+  const fullName = [topic.name, topic.title].filter(Boolean).join(' ');
   return (
     <Touchable
-      label={`${spokenName}: ${description}`}
+      label={`${fullName}: ${description}`}
       accessibilityState={{ selected: isSelected }}
       onPress={() => onSelect(topic.id)}
       style={[styles.row, isSelected && styles.selectedRow]}
@@ -61,6 +60,7 @@ export const TopicRow = memo(function TopicRow({
           </Text>
         </View>
         <View style={styles.texts}>
+          {topic.title !== undefined && <Text variant="secondaryStrong">{topic.title}</Text>}
           <Prose variant="secondary">{summary}</Prose>
           {optionNames.length > 0 && (
             <Text variant="codeStrong" color="option">

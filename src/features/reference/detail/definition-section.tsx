@@ -7,34 +7,46 @@ import { MacNote } from '@/components/code/mac-note';
 import { Prose } from '@/components/code/prose';
 import type { ReferenceEntry } from '@/engine/reference/reference-entry';
 import type { Definition } from '@/engine/schema/topic';
+import type { SyntaxRole } from '@/engine/syntax/highlight';
 import { formatCodeList, formatCount } from '@/engine/text/prose';
 import { ListCard } from '@/ui/card';
 import { SectionLabel } from '@/ui/section-label';
 import { TextButton } from '@/ui/text-button';
 
-function DefinitionView({ definition, isOption }: { definition: Definition; isOption: boolean }): ReactElement {
-  const { code, meaning, aliases = [], macNote } = definition;
+function DefinitionMeaning({ meaning, aliases = [], macNote }: Definition): ReactElement {
   return (
-    <DefinitionRow code={code} syntaxRole={isOption ? 'option' : 'plain'}>
+    <>
       <Prose variant="secondary">{meaning}</Prose>
       {aliases.length > 0 && <Prose variant="caption" color="textMuted">{`Also ${formatCodeList(aliases)}`}</Prose>}
       {macNote !== undefined && <MacNote note={macNote} />}
-    </DefinitionRow>
+    </>
   );
+}
+
+/** Returns an array, because `ListCard` divides its direct children. */
+function renderRows(definitions: readonly Definition[], syntaxRole: SyntaxRole): ReactElement[] {
+  const longestCodeLength = Math.max(...definitions.map(({ code }) => code.length));
+  return definitions.map((definition) => (
+    <DefinitionRow
+      key={definition.code}
+      code={definition.code}
+      syntaxRole={syntaxRole}
+      longestCodeLength={longestCodeLength}
+    >
+      <DefinitionMeaning {...definition} />
+    </DefinitionRow>
+  ));
 }
 
 export function DefinitionSection({ entry: { topic, details } }: { entry: ReferenceEntry }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const { definitions, otherDefinitions } = details;
   const isCommand = topic.kind === 'command';
-  const renderDefinition = (definition: Definition): ReactElement => (
-    <DefinitionView key={definition.code} definition={definition} isOption={isCommand} />
-  );
   return (
     <>
       <SectionLabel>{isCommand ? 'Flags' : 'How to read it'}</SectionLabel>
       <ListCard>
-        {definitions.map(renderDefinition)}
+        {renderRows(definitions, isCommand ? 'option' : 'plain')}
         {otherDefinitions.length > 0 && (
           <TextButton
             label={isExpanded ? 'Show fewer flags' : `Show ${formatCount(otherDefinitions.length, 'more flag')}`}
@@ -42,7 +54,7 @@ export function DefinitionSection({ entry: { topic, details } }: { entry: Refere
             onPress={() => startTransition(() => setIsExpanded(!isExpanded))}
           />
         )}
-        {isExpanded && otherDefinitions.map(renderDefinition)}
+        {isExpanded && renderRows(otherDefinitions, 'option')}
       </ListCard>
     </>
   );

@@ -36,15 +36,18 @@ export function TopicDetail({ entry }: { entry: ReferenceEntry }): ReactElement 
     <>
       <ScreenScrollView>
         <View style={styles.titleRow}>
-          <Text
-            variant="title"
-            role="heading"
-            color="command"
-            aria-label={getSpokenCode(topic.name)}
-            style={styles.name}
-          >
-            {topic.name}
-          </Text>
+          <View style={styles.names}>
+            <Text
+              variant="title"
+              role="heading"
+              color="command"
+              aria-label={getSpokenCode(topic.name)}
+              style={styles.name}
+            >
+              {topic.name}
+            </Text>
+            {topic.title !== undefined && <Text variant="heading">{topic.title}</Text>}
+          </View>
           <ReviewBadge topicId={topic.id} />
         </View>
         <Prose>{details.summary}</Prose>
@@ -76,5 +79,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginBottom: -SPACING.xs,
   },
+  names: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   name: { fontFamily: FONT_FAMILIES.monoStrong, lineHeight: 44 },
 });
