@@ -10,6 +10,7 @@ import type { Tone } from './theme/colors';
 import { SPACING } from './theme/metrics';
 import { useColors } from './theme/theme';
 import { Touchable } from './touchable';
+import { useHasLargeText } from './use-has-large-text';
 
 interface RowContentProps {
   icon: LucideIcon;
@@ -26,9 +27,10 @@ interface SwitchRowProps extends Omit<RowContentProps, 'value'> {
 }
 
 function RowContent({ icon, title, description, value, tone = 'accent' }: RowContentProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <>
-      <ArchIcon icon={icon} tone={tone} width={32} />
+      {!hasLargeText && <ArchIcon icon={icon} tone={tone} width={32} />}
       <View style={styles.texts}>
         <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}

@@ -1,5 +1,5 @@
 import type { ManualEntry, OperandSpec, OptionSpec } from '../schema/manual-entry';
-import { parseProse } from '../text/prose';
+import { getPlainText } from '../text/plain-text';
 
 interface Definition {
   term: string;
@@ -10,12 +10,6 @@ interface Definition {
 const MIN_WIDE_COLUMN_COUNT = 60;
 const WIDE_INDENT = 7;
 const NARROW_INDENT = 2;
-
-function convertToPlainText(prose: string): string {
-  return parseProse(prose)
-    .map(({ text }) => text)
-    .join('');
-}
 
 function wrapParagraph(text: string, indent: number, columnCount: number): string {
   const width = Math.max(1, Math.floor(columnCount) - indent);
@@ -33,7 +27,7 @@ function wrapParagraph(text: string, indent: number, columnCount: number): strin
 }
 
 export function wrapProse(prose: string, indent: number, columnCount: number): string {
-  return wrapParagraph(convertToPlainText(prose), indent, columnCount);
+  return wrapParagraph(getPlainText(prose), indent, columnCount);
 }
 
 function formatOperand({ name, isOptional, isRepeated }: OperandSpec): string {

@@ -82,7 +82,13 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   rowTexts: { flex: 1, gap: SPACING.xs },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: SPACING.sm },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   count: { flexShrink: 0 },
   // The negative margin covers the card's border.
   banner: { flexDirection: 'row', margin: -1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },

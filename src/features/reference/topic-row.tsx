@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Prose } from '@/components/code/prose';
 import type { ReferenceEntry } from '@/engine/reference/reference-entry';
@@ -12,10 +12,9 @@ import { DARK_COLORS } from '@/ui/theme/colors';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 import { Touchable } from '@/ui/touchable';
+import { useHasLargeText } from '@/ui/use-has-large-text';
 
 const NAME_WIDTH = 72;
-/** Above this font scale, the name stands over the summary instead of beside it. */
-const MAX_INLINE_FONT_SCALE = 1.3;
 
 export interface TopicSelection {
   /** The topic in the detail pane, if there is one. */
@@ -40,7 +39,7 @@ export const TopicRow = memo(function TopicRow({
   onSelect,
 }: TopicRowProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const summary = getFirstSentence(details.summary);
   const optionNames = topic.kind === 'command' && matchedDefinitions.length === 0 ? topic.optionNames : [];
   const definitionTexts = matchedDefinitions.map(({ code, meaning }) => `${code}: ${meaning}`);
@@ -53,8 +52,8 @@ export const TopicRow = memo(function TopicRow({
       onPress={() => onSelect(topic.id)}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <View style={[styles.content, fontScale <= MAX_INLINE_FONT_SCALE && styles.inlineContent]}>
-        <View style={[styles.nameChip, { minWidth: NAME_WIDTH * Math.min(fontScale, MAX_INLINE_FONT_SCALE) }]}>
+      <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
+        <View style={styles.nameChip}>
           <Text variant="codeLargeStrong" style={styles.name}>
             {topic.name}
           </Text>
@@ -63,9 +62,13 @@ export const TopicRow = memo(function TopicRow({
           {topic.title !== undefined && <Text variant="secondaryStrong">{topic.title}</Text>}
           <Prose variant="secondary">{summary}</Prose>
           {optionNames.length > 0 && (
-            <Text variant="codeStrong" color="option">
-              {optionNames.join(' ')}
-            </Text>
+            <View style={styles.options}>
+              {optionNames.map((optionName) => (
+                <Text key={optionName} variant="codeStrong" color="option">
+                  {optionName}
+                </Text>
+              ))}
+            </View>
           )}
           {matchedDefinitions.map(({ code, meaning }) => (
             <View key={code}>
@@ -97,6 +100,7 @@ const useStyles = createStylesHook((colors) => ({
   selectedRow: { backgroundColor: colors.accentBackground },
   content: { flex: 1, columnGap: SPACING.md, rowGap: SPACING.xs },
   nameChip: {
+    minWidth: NAME_WIDTH,
     alignSelf: 'flex-start',
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,
@@ -105,6 +109,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.terminalBackground,
   },
   name: { color: DARK_COLORS.command },
+  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   inlineContent: { flexDirection: 'row' },
   texts: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: 2 },
 }));
