@@ -1,6 +1,5 @@
-import { getSpokenLabel } from '@/engine/grading/spoken-label';
 import type { Exercise, LineExercise } from '@/engine/schema/exercise';
-import { getSpokenProse } from '@/engine/text/spoken-code';
+import { getPlainText } from '@/engine/text/plain-text';
 
 import { splitLineIntoTokens } from '../content/course/split-line';
 
@@ -22,16 +21,16 @@ export function listAnswerLabels(exercise: Exercise, answerKind: AnswerKind): st
   switch (exercise.type) {
     case 'bank':
     case 'type':
-      return listAnswerTokens(exercise, answerKind).map(getSpokenLabel);
+      return listAnswerTokens(exercise, answerKind);
     case 'repair': {
       const faultyToken = exercise.tokens[exercise.faultyTokenIndex]?.text ?? '';
       const wrongReplacement = exercise.wrongReplacements[0]?.text ?? '';
-      return [faultyToken, isWrong ? wrongReplacement : exercise.correctReplacement].map(getSpokenLabel);
+      return [faultyToken, isWrong ? wrongReplacement : exercise.correctReplacement];
     }
     case 'match':
       return exercise.pairs.flatMap(({ code, effect }, index) => [
-        getSpokenLabel(code),
-        getSpokenProse(isWrong && index === 0 ? exercise.spareEffect : effect),
+        code,
+        getPlainText(isWrong && index === 0 ? exercise.spareEffect : effect),
       ]);
   }
 }

@@ -52,7 +52,7 @@ it('plays a lesson with every exercise type', async () => {
 
 it('reorders the answer when a token is dragged', async () => {
   const page = await openBankExercise();
-  await tapButton(page, 'capital Madeira');
+  await tapButton(page, 'Madeira');
   await tapButton(page, 'echo');
 
   await dragTo(page, getAnswerTokens(page).last(), getAnswerTokens(page).first());

@@ -48,9 +48,9 @@ describe('bank', () => {
   it('keeps the second of two equal tokens in the bank', async () => {
     await openExercise('the-complaints-box-4');
 
-    await pressButtons(['greater than']);
+    await pressButtons(['>']);
 
-    expect(listButtonLabels('Choices').filter((label) => label === 'greater than')).toHaveLength(1);
+    expect(listButtonLabels('Choices').filter((label) => label === '>')).toHaveLength(1);
   });
 
   it.each(['accessibilityTap', 'accessibilityAction'])('returns a token to the bank on %s', async (eventName) => {
@@ -62,6 +62,12 @@ describe('bank', () => {
 
     expect(listButtonLabels('Your line')).toEqual(['echo, in your line']);
     expect(listButtonLabels('Choices')).toContain('cat');
+  });
+
+  it('spells the letter case of a token for a screen reader', async () => {
+    await openExercise('you-are-here-2');
+
+    expect(screen.getByRole('button', { name: 'PWD' })).toHaveAccessibilityValue({ text: 'all capitals PWD' });
   });
 
   it('shuffles the tokens again on a requeue', async () => {
@@ -85,13 +91,13 @@ describe('repair', () => {
   it('shows what the broken line does', async () => {
     await openExercise('postscript-3');
 
-    expect(screen.getByText('report.txt: contents replaced, now 1 line')).toBeOnTheScreen();
+    expect(screen.getByText('contents replaced, now 1 line')).toBeOnTheScreen();
   });
 
   it('explains why a token that was replaced was not at fault', async () => {
     await openExercise('postscript-3');
 
-    await pressButtons(['cleared', 'greater than, greater than', 'Check']);
+    await pressButtons(['cleared', '>>', 'Check']);
 
     expect(screen.getByText(/^That is the right word/)).toBeOnTheScreen();
   });
@@ -137,7 +143,7 @@ describe('type', () => {
   it('can be answered from its token bank', async () => {
     await pressButton('Tap the words instead');
 
-    await pressButtons(['cat', 'statement, dot, txt', 'greater than, greater than', 'report, dot, txt', 'Check']);
+    await pressButtons(['cat', 'statement.txt', '>>', 'report.txt', 'Check']);
 
     expect(getContinueButton()).toBeOnTheScreen();
   });
@@ -154,7 +160,7 @@ describe('type', () => {
 describe('feedback', () => {
   it.each([
     ['cat nothing.txt', /cat: nothing.txt: No such file or directory/],
-    ['rm report.txt', 'report.txt: removed'],
+    ['rm report.txt', 'removed'],
     ['cd ..', 'You are now in /home/keeper'],
   ])('shows what %j did', async (line, expectedText) => {
     await openExercise('postscript-4');

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
-import type { Answer } from '@/engine/grading/grade-answer';
+import type { Answer, Grade } from '@/engine/grading/grade-answer';
 import type { RepairExercise } from '@/engine/schema/exercise';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { ContentColumn } from '@/ui/screen';
@@ -15,11 +15,18 @@ import { AnswerTerminal } from './outcome/answer-terminal';
 import { BrokenLineOutcome } from './outcome/broken-line-outcome';
 import { highlightTokens } from './tokens/highlight-tokens';
 import { TokenButton } from './tokens/token-button';
-import { TokenPlaceholder } from './tokens/token-key';
+import { type KeyState, TokenPlaceholder } from './tokens/token-key';
 import { ChoiceRow, PromptRow } from './tokens/token-rows';
 import { useTokenSize } from './tokens/use-token-size';
 
 const REPLACEMENT_INSTRUCTION = 'Pick what should replace it.';
+
+function getSelectionState(grade: Grade | undefined): KeyState {
+  if (!grade) {
+    return 'selected';
+  }
+  return grade.isCorrect ? 'correct' : 'wrong';
+}
 
 export function RepairExerciseView({ exercise, step }: ExerciseViewProps<RepairExercise>): ReactElement {
   const { setup, choices, grade } = step;
@@ -45,35 +52,38 @@ export function RepairExerciseView({ exercise, step }: ExerciseViewProps<RepairE
     playSelectionHaptic();
   }
 
-  const replacementPicker = (
+  const replacementPicker = hasSelection && (
     <ContentColumn style={styles.replacements}>
       <Text variant="secondaryStrong" color="textMuted" isCentered>
-        {hasSelection ? REPLACEMENT_INSTRUCTION : 'Tap the part of the line that is wrong.'}
+        {REPLACEMENT_INSTRUCTION}
       </Text>
-      {hasSelection && (
-        <SlideIn offsetY={SPACING.lg}>
-          <ChoiceRow>
-            {choices.map((text) =>
-              text === replacement ? (
-                <TokenPlaceholder key={text} text={text} size={tokenSize} />
-              ) : (
-                <TokenButton
-                  key={text}
-                  text={text}
-                  size={tokenSize}
-                  hint="Puts it in your line"
-                  onPress={() => selectReplacement(text)}
-                />
-              ),
-            )}
-          </ChoiceRow>
-        </SlideIn>
-      )}
+      <SlideIn offsetY={SPACING.lg}>
+        <ChoiceRow>
+          {choices.map((text) =>
+            text === replacement ? (
+              <TokenPlaceholder key={text} text={text} size={tokenSize} />
+            ) : (
+              <TokenButton
+                key={text}
+                text={text}
+                size={tokenSize}
+                hint="Puts it in your line"
+                onPress={() => selectReplacement(text)}
+              />
+            ),
+          )}
+        </ChoiceRow>
+      </SlideIn>
     </ContentColumn>
   );
   return (
     <ExerciseLayout step={step} instruction="Repair the command" answer={answer} inputAccessory={replacementPicker}>
       <AnswerTerminal step={step}>
+        {!grade && brokenTokens.length > 1 && (
+          <Text variant="label" color={hasSelection ? 'textMuted' : 'accentText'}>
+            Tap the part that is wrong
+          </Text>
+        )}
         <PromptRow>
           {tokens.map((text, index) => (
             <SlideIn key={`${index}:${text}`} offsetY={text === brokenTokens[index] ? 0 : SPACING.xxl}>
@@ -81,7 +91,7 @@ export function RepairExerciseView({ exercise, step }: ExerciseViewProps<RepairE
                 text={text}
                 size={tokenSize}
                 segments={tokenSegments[index]}
-                state={index === tokenIndex ? 'selected' : 'idle'}
+                state={index === tokenIndex ? getSelectionState(grade) : 'idle'}
                 hint="Marks it as the part to replace"
                 isDisabled={grade !== undefined}
                 onPress={() => selectToken(index)}

@@ -1,4 +1,4 @@
-import { MATCH_EXERCISE } from '@test/fixtures/grading-fixtures';
+import { createTypeExercise, MATCH_EXERCISE } from '@test/fixtures/grading-fixtures';
 
 import { shuffleChoices } from './exercise-choices';
 
@@ -28,4 +28,12 @@ it('never repeats the order of the previous attempt', () => {
   const getOrder = (seed, attemptIndex) => shuffleChoices(MATCH_EXERCISE, seed, attemptIndex).join();
 
   expect(SEEDS.filter((seed) => getOrder(seed, 1) === getOrder(seed, 0))).toEqual([]);
+});
+
+it('never starts with the first two tokens of the answer', () => {
+  const exercise = createTypeExercise('ls logs', { tokens: ['ls', 'logs', 'cd', 'pwd'] });
+
+  const prefixes = SEEDS.map((seed) => shuffleChoices(exercise, seed).slice(0, 2).join(' '));
+
+  expect(prefixes).not.toContain('ls logs');
 });

@@ -14,15 +14,16 @@ export function listChoices(exercise: Exercise): string[] {
   }
 }
 
-function isSameOrder(left: readonly string[], right: readonly string[]): boolean {
-  return left.every((choice, index) => choice === right[index]);
+function hasPrefix(order: readonly string[], prefix: readonly string[]): boolean {
+  return prefix.every((choice, index) => choice === order[index]);
 }
 
-/** Returns neither content order nor the order of the previous attempt, so that position cannot be memorized. */
+/** The order neither starts as content order does nor repeats the previous attempt, so position reveals nothing. */
 export function shuffleChoices(exercise: Exercise, seed: string, attemptIndex = 0): string[] {
   const contentOrder = listChoices(exercise);
+  const answerPrefix = contentOrder.slice(0, 2);
   const previousOrder = attemptIndex === 0 ? contentOrder : shuffleChoices(exercise, seed, attemptIndex - 1);
   const choices = shuffleItems(contentOrder, `${seed}:${exercise.id}:${attemptIndex}`);
   const rotations = choices.map((_choice, index) => [...choices.slice(index), ...choices.slice(0, index)]);
-  return rotations.find((order) => !isSameOrder(order, contentOrder) && !isSameOrder(order, previousOrder)) ?? choices;
+  return rotations.find((order) => !hasPrefix(order, answerPrefix) && !hasPrefix(order, previousOrder)) ?? choices;
 }

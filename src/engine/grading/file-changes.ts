@@ -61,7 +61,7 @@ function describeModification(before: Inode, after: Inode): string {
   if (contentAfter === contentBefore) {
     return before.mode === after.mode
       ? 'time updated, same contents'
-      : `was ${formatCode(formatMode(before.mode))}, now ${formatCode(formatMode(after.mode))}`;
+      : `was ${formatCode(formatMode(before.mode))}\nnow ${formatCode(formatMode(after.mode))}`;
   }
   if (contentAfter.startsWith(contentBefore)) {
     return `${formatLineCount(contentAfter.slice(contentBefore.length))} added`;

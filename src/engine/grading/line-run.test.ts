@@ -21,7 +21,7 @@ it.each([
   ['echo plum > fruit.txt', 'modified', 'fruit.txt', 'contents replaced, now 1 line'],
   ['true > fruit.txt', 'modified', 'fruit.txt', 'emptied'],
   ['touch fruit.txt', 'modified', 'fruit.txt', 'time updated, same contents'],
-  ['chmod 700 logs', 'modified', 'logs', 'was `rwxr-xr-x`, now `rwx------`'],
+  ['chmod 700 logs', 'modified', 'logs', 'was `rwxr-xr-x`\nnow `rwx------`'],
 ])('describes %s as one file change', (line, kind, path, description) => {
   expect(runLine(line).fileChanges).toMatchObject([{ kind, path, description }]);
 });

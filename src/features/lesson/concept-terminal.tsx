@@ -16,6 +16,7 @@ const LINE_INTERVAL_MS = 280;
 interface ConceptTerminalProps {
   concept: ConceptCard;
   gradingContext: GradingContext;
+  onFocus(): void;
 }
 
 function runExample(concept: ConceptCard, context: GradingContext): { initialShell: Shell; initialRuns: LineRun[] } {
@@ -24,7 +25,7 @@ function runExample(concept: ConceptCard, context: GradingContext): { initialShe
 }
 
 /** A live terminal that has run the card's example. Its button replays the example, line by line, in a new shell. */
-export function ConceptTerminal({ concept, gradingContext }: ConceptTerminalProps): ReactElement {
+export function ConceptTerminal({ concept, gradingContext, onFocus }: ConceptTerminalProps): ReactElement {
   const [{ initialShell, initialRuns }] = useState(() => runExample(concept, gradingContext));
   const [shell, setShell] = useState(initialShell);
   const [pendingLines, setPendingLines] = useState<string[]>([]);
@@ -60,7 +61,7 @@ export function ConceptTerminal({ concept, gradingContext }: ConceptTerminalProp
       />
     </View>
   );
-  return <CompactTerminal session={session} footer={footer} starterLines={concept.terminalLines} />;
+  return <CompactTerminal session={session} footer={footer} starterLines={concept.terminalLines} onFocus={onFocus} />;
 }
 
 const styles = StyleSheet.create({

@@ -23,12 +23,18 @@ interface ConceptViewProps {
 export function ConceptView({ lesson, gradingContext, onContinue }: ConceptViewProps): ReactElement {
   const { openingStory, title, concept, macNote } = lesson;
   const scrollViewRef = useRef<ScrollView>(null);
+  const hasUsedTerminalRef = useRef(false);
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
 
   function keepPromptVisible(): void {
-    if (isKeyboardVisible) {
+    if (hasUsedTerminalRef.current) {
       scrollViewRef.current?.scrollToEnd();
     }
+  }
+
+  function handleTerminalFocus(): void {
+    hasUsedTerminalRef.current = true;
+    keepPromptVisible();
   }
 
   return (
@@ -47,7 +53,7 @@ export function ConceptView({ lesson, gradingContext, onContinue }: ConceptViewP
         </Text>
         <Prose>{concept.text}</Prose>
         <ExampleParts concept={concept} />
-        <ConceptTerminal concept={concept} gradingContext={gradingContext} />
+        <ConceptTerminal concept={concept} gradingContext={gradingContext} onFocus={handleTerminalFocus} />
         {macNote !== undefined && !isKeyboardVisible && <MacNote note={macNote} />}
       </ScreenScrollView>
       <ScreenFooter>

@@ -13,8 +13,8 @@ import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 
-/** A label wraps at this width unless its code is wider. */
-const LABEL_WRAP_WIDTH = 84;
+/** The width that labels wider than their code add to the row. */
+const LABEL_OVERHANG = 84;
 
 /** The example of a concept card, with a bracket and a label under each part. */
 export function ExampleParts({ concept: { exampleParts, isReadOnly } }: { concept: ConceptCard }): ReactElement {
@@ -22,8 +22,9 @@ export function ExampleParts({ concept: { exampleParts, isReadOnly } }: { concep
   const { terminalWidth, fontScale, measureCodeWidth } = useExerciseMetrics();
   const partTexts = exampleParts.map(({ text }) => text);
   const partSegments = highlightTokens(partTexts);
-  const isLarge = measureCodeWidth([joinTokens(partTexts)], 'codeLargeStrong') + LABEL_WRAP_WIDTH <= terminalWidth;
+  const isLarge = measureCodeWidth([joinTokens(partTexts)], 'codeLargeStrong') + LABEL_OVERHANG <= terminalWidth;
   const variant = isLarge ? 'codeLargeStrong' : 'codeStrong';
+  const labelWrapWidth = (terminalWidth * fontScale) / (exampleParts.length + 1);
   return (
     <Card style={styles.card}>
       <View style={styles.parts}>
@@ -43,7 +44,7 @@ export function ExampleParts({ concept: { exampleParts, isReadOnly } }: { concep
               variant="caption"
               color="textMuted"
               isCentered
-              style={{ maxWidth: Math.max(LABEL_WRAP_WIDTH * fontScale, measureCodeWidth([text], variant)) }}
+              style={{ maxWidth: Math.max(labelWrapWidth, measureCodeWidth([text], variant)) }}
             >
               {label}
             </Text>

@@ -2,7 +2,8 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { Prose } from '@/components/code/prose';
-import { ResultArch, ResultLayout } from '@/components/exercise/result/result-layout';
+import { ResultArch } from '@/components/exercise/result/result-arch';
+import { ResultLayout } from '@/components/exercise/result/result-layout';
 import { ResultStats } from '@/components/exercise/result/result-stats';
 import { course } from '@/content/course';
 import { getTopic } from '@/content/topics';
@@ -47,7 +48,7 @@ export function LessonResultView({ lesson, result, onContinue }: LessonResultVie
       <Prose variant="story" color="textMuted" isCentered>
         {lesson.closingStory}
       </Prose>
-      <ResultStats accuracy={result.accuracy} daySummary={daySummary} />
+      <ResultStats accuracy={result.accuracy} daySummary={daySummary} goalUnit="lesson" />
       {topics.map((topic) => (
         <TopicCard key={topic.id} topic={topic} isNew={result.isFirstCompletion && isIntroducedBy(lesson, topic.id)} />
       ))}

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { ResultArch, ResultLayout } from '@/components/exercise/result/result-layout';
+import { ResultArch } from '@/components/exercise/result/result-arch';
+import { ResultLayout } from '@/components/exercise/result/result-layout';
 import { ResultStats } from '@/components/exercise/result/result-stats';
 import { getRoundSize } from '@/engine/progress/practice-round';
 import { formatCount } from '@/engine/text/prose';
@@ -44,7 +45,7 @@ export function RoundResultView({ reviewCount, accuracy, dueCount, onNextRound }
           ? `${formatCount(dueCount, 'review is', 'reviews are')} still due, and will keep until you are ready.`
           : describeNextReview(daySummary.nextReviewTime, currentTime)}
       </Text>
-      <ResultStats accuracy={accuracy} daySummary={daySummary} />
+      <ResultStats accuracy={accuracy} daySummary={daySummary} goalUnit={hasNextRound ? 'review' : 'lesson'} />
     </ResultLayout>
   );
 }

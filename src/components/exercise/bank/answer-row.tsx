@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { getSpokenLabel } from '@/engine/grading/spoken-label';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { ANIMATION_DURATION_MS } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 
 import { useExerciseMetrics } from '../layout/use-exercise-metrics';
 import { type CodeSegment, highlightTokens } from '../tokens/highlight-tokens';
+import { getSpellingValue } from '../tokens/spelling-value';
 import { TokenKey } from '../tokens/token-key';
 import { PromptRow } from '../tokens/token-rows';
 import { TOKEN_GAP } from '../tokens/use-token-size';
@@ -42,7 +42,8 @@ function AnswerToken({
     <Sortable.Touchable
       accessible
       role="button"
-      aria-label={`${getSpokenLabel(token.text)}, in your line`}
+      aria-label={`${token.text}, in your line`}
+      accessibilityValue={getSpellingValue(token.text)}
       aria-disabled={isDisabled}
       accessibilityHint="Takes it out"
       // VoiceOver sends an accessibility tap, and TalkBack the activate action.
@@ -50,8 +51,9 @@ function AnswerToken({
       onAccessibilityAction={removeToken}
       onAccessibilityTap={removeToken}
       onTap={removeToken}
-      onTouchesDown={() => setIsPressed(!isDisabled)}
-      onTouchesUp={() => setIsPressed(false)}
+      onTouchStart={() => setIsPressed(!isDisabled)}
+      onTouchEnd={() => setIsPressed(false)}
+      onTouchCancel={() => setIsPressed(false)}
     >
       <MovingToken token={token} bank={bank}>
         <TokenKey text={token.text} size={bank.tokenSize} segments={segments} isPressed={isPressed} />

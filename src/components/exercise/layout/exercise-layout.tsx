@@ -28,7 +28,7 @@ interface ExerciseLayoutProps {
   /** The right answer of an exercise that has no model line. */
   correction?: ReactElement;
   /** Stays above the Check button and the keyboard. */
-  inputAccessory?: ReactElement;
+  inputAccessory?: ReactNode;
   children: ReactNode;
 }
 

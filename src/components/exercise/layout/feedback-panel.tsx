@@ -26,7 +26,7 @@ import { useExerciseMetrics } from './use-exercise-metrics';
 const MAX_HEIGHT_FRACTION = 0.55;
 const SLIDE_DISTANCE = 120;
 
-const CORRECT_TITLES = ['That’s right', 'Exactly', 'Spot on', 'Neatly done', 'Just so'];
+const CORRECT_TITLES = ['That’s right', 'Exactly', 'Spot on', 'Neatly done', 'Quite right'];
 const CORRECT_DISPLAY = { ...TONE_COLORS.success, icon: CircleCheck, buttonLabel: 'Continue' };
 const WRONG_DISPLAY = { ...TONE_COLORS.danger, icon: CircleX, buttonLabel: 'Got it' };
 

@@ -1,14 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CHARACTER_WIDTH_RATIO } from '@/components/terminal/output/use-column-count';
 import { MAX_FONT_SCALE } from '@/ui/text';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '@/ui/theme/metrics';
 import { TEXT_VARIANTS } from '@/ui/theme/typography';
 
 const MAX_COMPACT_HEIGHT = 700;
 const CARD_BORDER_WIDTH = 1;
-/** The advance width of IBM Plex Mono, in ems. */
-const MONOSPACE_ADVANCE = 0.6;
 
 interface ExerciseMetrics {
   /** The width between the screen margins. */
@@ -34,7 +33,7 @@ export function useExerciseMetrics(): ExerciseMetrics {
     fontScale,
     measureCodeWidth(codes, variant) {
       const characterCount = Math.max(...codes.flatMap((code) => code.split('\n')).map((line) => line.length));
-      return characterCount * TEXT_VARIANTS[variant].fontSize * MONOSPACE_ADVANCE * fontScale;
+      return characterCount * TEXT_VARIANTS[variant].fontSize * CHARACTER_WIDTH_RATIO * fontScale;
     },
   };
 }

@@ -6,7 +6,7 @@ import { Prose } from '@/components/code/prose';
 import { shuffleItems } from '@/engine/grading/shuffle';
 import { getSpokenLabel } from '@/engine/grading/spoken-label';
 import type { MatchExercise } from '@/engine/schema/exercise';
-import { getSpokenProse } from '@/engine/text/spoken-code';
+import { getPlainText } from '@/engine/text/plain-text';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme/metrics';
@@ -14,6 +14,7 @@ import { SPACING } from '@/ui/theme/metrics';
 import type { ExerciseViewProps } from '../exercise-step';
 import { ExerciseLayout } from '../layout/exercise-layout';
 import { AnswerTerminal } from '../outcome/answer-terminal';
+import { getSpellingValue } from '../tokens/spelling-value';
 import type { KeyState } from '../tokens/token-key';
 import { INITIAL_MATCH_STATE, isTileSelected, type MatchTileId, type Pairing, pressTile } from './match-state';
 import { MatchTile, type MatchTileProps } from './match-tile';
@@ -84,7 +85,8 @@ export function MatchExerciseView({ exercise, step }: ExerciseViewProps<MatchExe
             {codes.map((code) => (
               <MatchTile
                 key={code}
-                label={getSpokenLabel(code)}
+                label={code}
+                accessibilityValue={getSpellingValue(code)}
                 style={layout.codeTile}
                 {...getTileProps({ side: 'code', text: code })}
               >
@@ -96,7 +98,7 @@ export function MatchExerciseView({ exercise, step }: ExerciseViewProps<MatchExe
             {step.choices.map((effect) => (
               <MatchTile
                 key={effect}
-                label={getSpokenProse(effect)}
+                label={getPlainText(effect)}
                 style={layout.effectTile}
                 {...getTileProps({ side: 'effect', text: effect })}
               >
@@ -109,7 +111,7 @@ export function MatchExerciseView({ exercise, step }: ExerciseViewProps<MatchExe
         </View>
         {!isChecked && (
           <Text variant="secondary" color="textMuted" isCentered>
-            Tap two to pair them. One is left over.
+            Tap each, then its match. One is spare.
           </Text>
         )}
       </View>

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type AccessibilityValue, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/ui/icon';
 import { type RaisedColors, RaisedPressable } from '@/ui/raised-pressable';
@@ -17,6 +17,7 @@ const SPOKEN_STATES: Record<KeyState, string> = { idle: '', selected: '', correc
 
 export interface MatchTileProps {
   label: string;
+  accessibilityValue?: AccessibilityValue;
   state: KeyState;
   /** Starts at 1, and is the same on both tiles of a pairing. Undefined if the tile is not paired. */
   pairNumber: number | undefined;
@@ -33,6 +34,7 @@ function getTileColors(state: KeyState, pairNumber: number | undefined): RaisedC
 
 export function MatchTile({
   label,
+  accessibilityValue,
   state,
   pairNumber,
   isDisabled,
@@ -44,32 +46,37 @@ export function MatchTile({
   const colorNames = getTileColors(state, pairNumber);
   const isPaired = pairNumber !== undefined;
   return (
-    <RaisedPressable
-      label={isPaired ? `${label}, pair ${pairNumber}${SPOKEN_STATES[state]}` : label}
-      accessibilityState={{ selected: state === 'selected' }}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      colorNames={colorNames}
-      style={style}
-      faceStyle={styles.face}
-    >
-      {children}
+    <View style={style}>
+      <RaisedPressable
+        label={isPaired ? `${label}, pair ${pairNumber}${SPOKEN_STATES[state]}` : label}
+        accessibilityValue={accessibilityValue}
+        accessibilityState={{ selected: state === 'selected' }}
+        disabled={isDisabled}
+        onPress={() => onPress()}
+        colorNames={colorNames}
+        style={styles.button}
+        faceStyle={styles.face}
+      >
+        {children}
+      </RaisedPressable>
       {isPaired && (
-        <View style={[styles.badge, { backgroundColor: colors[colorNames.edge] }]}>
+        <View aria-hidden style={[styles.badge, { backgroundColor: colors[colorNames.edge] }]}>
           <Text variant="captionStrong" color="surface" maxFontSizeMultiplier={1.3}>
             {pairNumber}
           </Text>
           {isDisabled && <Icon icon={state === 'correct' ? Check : X} color="surface" size={14} />}
         </View>
       )}
-    </RaisedPressable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
   face: { paddingHorizontal: SPACING.sm },
   badge: {
     position: 'absolute',
+    pointerEvents: 'none',
     top: -7,
     left: -6,
     flexDirection: 'row',

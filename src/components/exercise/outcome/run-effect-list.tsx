@@ -12,6 +12,7 @@ import { View } from 'react-native';
 
 import { Prose } from '@/components/code/prose';
 import type { LineRun } from '@/engine/grading/line-run';
+import { formatCode } from '@/engine/text/prose';
 import { Icon } from '@/ui/icon';
 import type { ColorName } from '@/ui/theme/colors';
 import { RADII, SPACING } from '@/ui/theme/metrics';
@@ -33,14 +34,17 @@ const EFFECT_DISPLAYS: Record<RunEffect['kind'], { icon: LucideIcon; color: Colo
 /** How `run` changed the files, the working directory and the variables. */
 export function RunEffectList({ run }: { run: LineRun }): ReactElement[] {
   const styles = useStyles();
-  return listRunEffects(run).map(({ kind, description }) => {
+  return listRunEffects(run).map(({ kind, subject, description }, index) => {
     const { icon, color } = EFFECT_DISPLAYS[kind];
     return (
-      <View key={description} style={styles.row}>
+      <View key={index} accessible style={styles.row}>
         <Icon icon={icon} color={color} size={18} />
-        <Prose variant="secondary" color={color}>
-          {description}
-        </Prose>
+        <View style={styles.text}>
+          {subject !== undefined && <Prose variant="secondary">{formatCode(subject)}</Prose>}
+          <Prose variant="secondary" color={color}>
+            {description}
+          </Prose>
+        </View>
       </View>
     );
   });
@@ -54,4 +58,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.chip,
     backgroundColor: colors.surface,
   },
+  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 }));

@@ -6,14 +6,14 @@ const MAX_FILE_ROW_COUNT = 4;
 
 export interface RunEffect {
   kind: FileChange['kind'] | 'directory' | 'variable' | 'omitted' | 'none';
+  /** The path or variable name that `description` follows. */
+  subject?: string;
   /** Prose. */
   description: string;
 }
 
 function listFileEffects(fileChanges: readonly FileChange[]): RunEffect[] {
-  const effects = fileChanges.map(({ kind, path, description }): RunEffect => {
-    return { kind, description: `${formatCode(path)}: ${description}` };
-  });
+  const effects = fileChanges.map(({ kind, path, description }): RunEffect => ({ kind, subject: path, description }));
   if (effects.length <= MAX_FILE_ROW_COUNT) {
     return effects;
   }
@@ -29,8 +29,8 @@ export function listRunEffects({ result, fileChanges, newWorkingDirectory, chang
     effects.push({ kind: 'directory', description: `You are now in ${formatCode(newWorkingDirectory)}` });
   }
   for (const { name, value } of changedVariables) {
-    const state = value === '' ? 'is now empty' : `now holds ${formatCode(value)}`;
-    effects.push({ kind: 'variable', description: `${formatCode(name)} ${state}` });
+    const description = value === '' ? 'is now empty' : `now holds ${formatCode(value)}`;
+    effects.push({ kind: 'variable', subject: name, description });
   }
   const isSilent = result.chunks.length === 0 && result.pagerText === undefined;
   return isSilent && effects.length === 0

@@ -1,7 +1,6 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { LitArch } from '@/ui/arch/lit-arch';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/ui/screen';
 import { SlideIn } from '@/ui/slide-in';
 import { Text } from '@/ui/text';
@@ -11,11 +10,6 @@ import { useAnnouncement } from '@/ui/use-announcement';
 
 import { useExerciseMetrics } from '../layout/use-exercise-metrics';
 
-const MIN_ARCH_WIDTH = 104;
-const MAX_ARCH_WIDTH = 260;
-/** The window height that everything but the arch needs. */
-const RESERVED_HEIGHT = 610;
-
 interface ResultLayoutProps {
   art: ReactElement;
   /** Small text above the title. */
@@ -24,12 +18,6 @@ interface ResultLayoutProps {
   /** The buttons at the bottom of the screen. */
   actions: ReactNode;
   children: ReactNode;
-}
-
-/** The arch of a `ResultLayout`, as large as the window leaves room for. */
-export function ResultArch(props: Omit<ComponentProps<typeof LitArch>, 'width'>): ReactElement {
-  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
-  return <LitArch width={Math.max(MIN_ARCH_WIDTH, Math.min(availableHeight, MAX_ARCH_WIDTH))} {...props} />;
 }
 
 /** A screen of art, a title and details, which is dark in both themes. */

@@ -9,12 +9,15 @@ interface ResultStatsProps {
   /** From 0 to 1. */
   accuracy: number;
   daySummary: DaySummary;
+  /** The unit in which the rest of the daily goal is stated. */
+  goalUnit: 'lesson' | 'review';
 }
 
-function describeStreak({ date, goal, streak }: DaySummary): string {
+function describeStreak({ date, goal, streak }: DaySummary, goalUnit: ResultStatsProps['goalUnit']): string {
   if (!goal.isMet) {
-    const remainingLessons = formatCount(goal.remainingLessonCount, 'more lesson');
-    return `${remainingLessons} today to ${streak.current === 0 ? 'start a' : 'add to your'} streak.`;
+    const remainingCount = goalUnit === 'lesson' ? goal.remainingLessonCount : goal.remainingReviewCount;
+    const remainingWork = formatCount(remainingCount, `more ${goalUnit}`);
+    return `${remainingWork} today to ${streak.current === 0 ? 'start a' : 'add to your'} streak.`;
   }
   if (streak.freezeUsedOn === date) {
     return 'Yesterday is forgiven. Your streak goes on.';
@@ -22,7 +25,7 @@ function describeStreak({ date, goal, streak }: DaySummary): string {
   return streak.current === 1 ? 'Your streak starts today.' : 'Today is added to your streak.';
 }
 
-export function ResultStats({ accuracy, daySummary }: ResultStatsProps): ReactElement {
+export function ResultStats({ accuracy, daySummary, goalUnit }: ResultStatsProps): ReactElement {
   const { goal, streak } = daySummary;
   const goalColor = goal.isMet ? 'accentText' : 'text';
   const stats: Stat[] = [
@@ -38,7 +41,7 @@ export function ResultStats({ accuracy, daySummary }: ResultStatsProps): ReactEl
     <>
       <StatTileRow stats={stats} />
       <Text variant="secondary" color={goal.isMet ? 'accentText' : 'textMuted'} isCentered>
-        {describeStreak(daySummary)}
+        {describeStreak(daySummary, goalUnit)}
       </Text>
     </>
   );

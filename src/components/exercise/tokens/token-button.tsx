@@ -1,8 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
-import { getSpokenLabel } from '@/engine/grading/spoken-label';
-
+import { getSpellingValue } from './spelling-value';
 import { TokenKey } from './token-key';
 
 interface TokenButtonProps extends Omit<ComponentProps<typeof TokenKey>, 'isPressed'> {
@@ -16,7 +15,8 @@ export function TokenButton({ hint, isDisabled = false, onPress, ...keyProps }: 
   return (
     <Pressable
       role="button"
-      aria-label={getSpokenLabel(keyProps.text)}
+      aria-label={keyProps.text}
+      accessibilityValue={getSpellingValue(keyProps.text)}
       accessibilityHint={hint}
       accessibilityState={{ selected: keyProps.state === 'selected' }}
       disabled={isDisabled}

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CodeChip } from '@/components/code/code-chip';
 import { Prose } from '@/components/code/prose';
-import { ResultArch, ResultLayout } from '@/components/exercise/result/result-layout';
+import { ResultArch } from '@/components/exercise/result/result-arch';
+import { ResultLayout } from '@/components/exercise/result/result-layout';
 import { course } from '@/content/course';
 import type { Chapter } from '@/engine/schema/course';
 import { formatCount } from '@/engine/text/prose';
@@ -47,6 +49,16 @@ export function ChapterOpeningView({ chapter, onContinue }: ChapterViewProps): R
   );
 }
 
+function LearnedCodeChips({ chapter }: { chapter: Chapter }): ReactElement {
+  return (
+    <View role="group" aria-label="What you learned" style={styles.chips}>
+      {chapter.lessons.map(({ id, label }) => (
+        <CodeChip key={id} code={label} syntaxRole="command" />
+      ))}
+    </View>
+  );
+}
+
 function NextChapterCard({ chapter }: { chapter: Chapter }): ReactElement {
   const art = getChapterArt(chapter.number);
   return (
@@ -69,15 +81,16 @@ export function ChapterEndingView({ chapter, onContinue }: ChapterViewProps): Re
   const nextChapter = course.chapters.find(({ number }) => number === chapter.number + 1);
   return (
     <ResultLayout
-      art={<ResultArch {...getChapterArt(chapter.number)} />}
+      art={<ResultArch palette={getChapterArt(chapter.number).palette} symbol="check" />}
       label={`Chapter ${chapter.number} complete`}
       title={chapter.title}
       actions={<OneShotButton label="Continue" onPress={onContinue} />}
     >
+      <ChapterProgressRow completedCount={chapter.number} />
       <Prose variant="story" isCentered>
         {chapter.closingStory}
       </Prose>
-      <ChapterProgressRow completedCount={chapter.number} />
+      <LearnedCodeChips chapter={chapter} />
       {nextChapter && <NextChapterCard chapter={nextChapter} />}
     </ResultLayout>
   );
@@ -85,5 +98,6 @@ export function ChapterEndingView({ chapter, onContinue }: ChapterViewProps): Re
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, paddingVertical: SPACING.md },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
   cardText: { flex: 1 },
 });

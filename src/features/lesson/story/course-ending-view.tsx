@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Prose } from '@/components/code/prose';
-import { useExerciseMetrics } from '@/components/exercise/layout/use-exercise-metrics';
 import { ResultLayout } from '@/components/exercise/result/result-layout';
 import { course, getEpilogue } from '@/content/course';
 import { OneShotButton } from '@/ui/one-shot-button';
@@ -16,11 +15,10 @@ function openResources(): void {
 }
 
 export function CourseEndingView(): ReactElement {
-  const { isCompact } = useExerciseMetrics();
   const { title, paragraphs } = getEpilogue();
   return (
     <ResultLayout
-      art={<FerryIllustration width={isCompact ? 200 : 260} />}
+      art={<FerryIllustration />}
       label={`All ${course.lessons.length} lessons complete`}
       title={title}
       actions={<OneShotButton label="Where next" onPress={openResources} />}

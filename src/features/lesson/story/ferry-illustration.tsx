@@ -10,6 +10,12 @@ import { useColors } from '@/ui/theme/theme';
 import { FONT_FAMILIES } from '@/ui/theme/typography';
 
 const SCENE_HEIGHT = ARCH_HEIGHT + 32;
+const SCALE = 0.9;
+const SVG_PROPS = {
+  width: SCALE * ARCH_WIDTH,
+  height: SCALE * SCENE_HEIGHT,
+  viewBox: `0 0 ${ARCH_WIDTH} ${SCENE_HEIGHT}`,
+};
 
 // Every path uses the coordinate system of the arch.
 const HULL_PATH = 'M40 172h118l50-7-19 35H48Z';
@@ -23,13 +29,12 @@ const BUNTING_PATH = 'M137 113l8 6-9 4ZM152 124l8 6-9 4ZM167 135.5l8 6-9 4ZM182 
 const RIPPLE_PATHS = ['M8 206h44m12 0h108m12 0h48', 'M36 214h62m14 0h40m12 0h42', 'M72 222h36m12 0h52'];
 
 /** The ferry of the epilogue, in front of the arch. */
-export function FerryIllustration({ width }: { width: number }): ReactElement {
+export function FerryIllustration(): ReactElement {
   const colors = useColors();
   const { background, ramp } = MAIN_ARCH_PALETTE;
-  const svgProps = { width, height: (width * SCENE_HEIGHT) / ARCH_WIDTH, viewBox: `0 0 ${ARCH_WIDTH} ${SCENE_HEIGHT}` };
   return (
     <View aria-hidden style={styles.scene}>
-      <Svg {...svgProps}>
+      <Svg {...SVG_PROPS}>
         {ramp.map((color, ringIndex) => (
           <Path key={color} d={createRingPath(ringIndex)} fill={color} />
         ))}
@@ -39,7 +44,7 @@ export function FerryIllustration({ width }: { width: number }): ReactElement {
         ))}
       </Svg>
       <SlideIn offsetX={-2 * SPACING.xxl} delayMs={ANIMATION_DURATION_MS} style={StyleSheet.absoluteFill}>
-        <Svg {...svgProps}>
+        <Svg {...SVG_PROPS}>
           <Path d={RIGGING_PATH} fill="none" stroke={background} strokeWidth={1.5} strokeLinecap="round" />
           <Path d={BUNTING_PATH} fill={colors.text} />
           <Path d={FUNNEL_PATH} fill={background} />
