@@ -54,13 +54,13 @@ describe('file tree', () => {
 
     await pressButton('Show files');
 
-    expect(screen.getByRole('button', { name: 'bin, You are here' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'bin, You are here, folder' })).toBeOnTheScreen();
   });
 
   it('starts a cat line for a tapped file', async () => {
     await renderApp('/shell');
     await pressButton('Show files');
-    await pressButton(/^bin, folder/);
+    await pressButton('bin, 2 items, folder');
 
     await pressButton('kettle, file');
 
@@ -91,7 +91,7 @@ describe('file tree', () => {
 
     await runTerminalLine('mkdir attic');
 
-    expect(screen.getByRole('button', { name: /^attic, folder/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'attic, 0 items, folder' })).toBeOnTheScreen();
   });
 });
 

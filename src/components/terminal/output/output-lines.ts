@@ -1,7 +1,7 @@
 import type { OutputChunk } from '@/engine/simulator/shell-types';
 import type { TextStyle } from '@/engine/simulator/streams';
 
-export interface OutputSegment {
+interface OutputSegment {
   text: string;
   style: TextStyle | 'error' | undefined;
 }
