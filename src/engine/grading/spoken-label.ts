@@ -1,28 +1,6 @@
-const SYMBOL_NAMES = new Map([
-  ['-', 'dash'],
-  ['.', 'dot'],
-  ['/', 'slash'],
-  ['\\', 'backslash'],
-  ['~', 'tilde'],
-  ['*', 'star'],
-  ['|', 'pipe'],
-  ['>', 'greater than'],
-  ['<', 'less than'],
-  ['&', 'ampersand'],
-  ['$', 'dollar'],
-  ['=', 'equals'],
-  ['+', 'plus'],
-  [':', 'colon'],
-  [',', 'comma'],
-  ['"', 'double quote'],
-  ["'", 'single quote'],
-  ['(', 'open bracket'],
-  [')', 'close bracket'],
-  ['[', 'open square bracket'],
-  [']', 'close square bracket'],
-  [' ', 'space'],
-  ['\n', 'new line'],
-]);
+import { SYMBOL_NAMES } from '../text/spoken-code';
+
+const CHARACTER_NAMES = new Map([...SYMBOL_NAMES, [' ', 'space'], ['\n', 'new line']]);
 
 function describeSegment(segment: string): string {
   if (/^[a-z]$/.test(segment)) {
@@ -31,7 +9,7 @@ function describeSegment(segment: string): string {
   if (/^[A-Z]{2,}$/.test(segment)) {
     return `all capitals ${segment}`;
   }
-  return /^[A-Z]/.test(segment) ? `capital ${segment}` : (SYMBOL_NAMES.get(segment) ?? segment);
+  return /^[A-Z]/.test(segment) ? `capital ${segment}` : (CHARACTER_NAMES.get(segment) ?? segment);
 }
 
 /** Names the punctuation and letter case in `token`, which screen readers skip: `-r` is "dash, lowercase r". */

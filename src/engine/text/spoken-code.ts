@@ -1,6 +1,6 @@
 import { parseProse } from './prose';
 
-const SYMBOL_NAMES = new Map(
+export const SYMBOL_NAMES = new Map(
   Object.entries({
     '-': 'dash',
     '.': 'dot',

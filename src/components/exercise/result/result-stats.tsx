@@ -17,7 +17,7 @@ function describeStreak({ date, goal, streak }: DaySummary, goalUnit: ResultStat
   if (!goal.isMet) {
     const remainingCount = goalUnit === 'lesson' ? goal.remainingLessonCount : goal.remainingReviewCount;
     const remainingWork = formatCount(remainingCount, `more ${goalUnit}`);
-    return `${remainingWork} today to ${streak.current === 0 ? 'start a' : 'add to your'} streak.`;
+    return `${remainingWork} to ${streak.current === 0 ? 'start a' : 'extend your'} streak.`;
   }
   if (streak.freezeUsedOn === date) {
     return 'Yesterday is forgiven. Your streak goes on.';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { useSyntaxStyles } from '@/components/code/syntax-styles';
 import { Text } from '@/ui/text';
@@ -16,7 +16,7 @@ export function SegmentedCode({
 }): ReactElement {
   const syntaxStyles = useSyntaxStyles();
   return (
-    <Text variant={variant}>
+    <Text variant={variant} style={styles.code}>
       {segments.map(({ text, role }, index) => (
         <NativeText key={index} style={syntaxStyles[role]}>
           {text}
@@ -25,3 +25,7 @@ export function SegmentedCode({
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  code: { maxWidth: '100%' },
+});
