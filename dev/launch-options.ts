@@ -23,11 +23,18 @@ async function replaceStoredData(scenarioName: ScenarioName, services: PreviewSe
   await store.set(retrySaveAtom);
 }
 
-/** Applies the query parameters `time`, `scenario` and `fail-open`, then removes them so that they apply only once. */
+/** The router keeps the query in the address bar, and applying it again on a reload would erase the stored data. */
+function readLaunchParameters(): URLSearchParams {
+  const [navigation] = performance.getEntriesByType('navigation');
+  const isReload = navigation instanceof PerformanceNavigationTiming && navigation.type === 'reload';
+  return new URLSearchParams(isReload ? '' : location.search);
+}
+
+/** Applies the query parameters `time`, `scenario` and `fail-open`, except on a reload. */
 export async function applyLaunchOptions(services: PreviewServices): Promise<void> {
-  const url = new URL(location.href);
-  const time = url.searchParams.get('time');
-  const scenarioName = SCENARIO_NAMES.find((name) => name === url.searchParams.get('scenario'));
+  const parameters = readLaunchParameters();
+  const time = parameters.get('time');
+  const scenarioName = SCENARIO_NAMES.find((name) => name === parameters.get('scenario'));
 
   persistClockOffset(services);
   if (time !== null) {
@@ -36,8 +43,5 @@ export async function applyLaunchOptions(services: PreviewServices): Promise<voi
   if (scenarioName) {
     await replaceStoredData(scenarioName, services);
   }
-  services.database.shouldFailOpen = url.searchParams.has('fail-open');
-
-  ['time', 'scenario', 'fail-open'].forEach((name) => url.searchParams.delete(name));
-  history.replaceState(null, '', url);
+  services.database.shouldFailOpen = parameters.has('fail-open');
 }
