@@ -17,7 +17,7 @@ export const RIDDLE_FLOWS: ScreenFlow[] = [
       await capture('solved');
       await tapButton(page, 'Earlier riddles');
       await capture('archive');
-      await tapButton(page, /^Last Words/);
+      await tapButton(page, /Last Words/);
       await runTerminalLine(page, 'ls; ls -l');
       await runTerminalLine(page, 'tail -n 3 freezer-3.log');
       await capture('unscored-near-miss');

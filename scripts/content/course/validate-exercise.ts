@@ -9,18 +9,12 @@ import type { LineResult } from '@/engine/simulator/shell-types';
 
 import { checkCondition, findDuplicates } from '../validation-checks';
 import { GRADING_CONTEXT } from './grading-context';
+import { splitLineIntoTokens } from './split-line';
 
 /** The simulator emits a note when a line needs something that it does not implement. */
 export function checkFullySimulated(line: string, result: LineResult): string[] {
   const note = getOutputText(result, 'note');
   return checkCondition(note === '', `line "${line}" is not fully simulated: ${note}`);
-}
-
-function canBuildLine(line: string, tokens: readonly string[]): boolean {
-  return tokens.some((token, index) => {
-    const otherTokens = tokens.filter((_, otherIndex) => otherIndex !== index);
-    return line === token || (line.startsWith(`${token} `) && canBuildLine(line.slice(token.length + 1), otherTokens));
-  });
 }
 
 /** Checks that `answer` reaches its own feedback, which a wrong answer that is graded correct does not. */
@@ -50,7 +44,7 @@ function validateLineExercise(exercise: LineExercise): string[] {
   const wrongLines = exercise.type === 'bank' ? wrongAnswers.map(({ line }) => line) : [];
   return [
     ...[acceptedLines[0], ...wrongLines]
-      .filter((line) => !canBuildLine(line, tokens))
+      .filter((line) => splitLineIntoTokens(line, tokens) === undefined)
       .map((line) => `line "${line}" cannot be built from tokens`),
     ...acceptedLines.flatMap((line) => checkCorrectAnswer(exercise, { kind: 'line', line })),
     ...wrongAnswers.flatMap(({ line, feedback }) => checkFeedback(exercise, { kind: 'line', line }, feedback)),

@@ -9,7 +9,7 @@ const SQUARES_PER_SHARED_ROW = 10;
 const SQUARE_EMOJI = { green: '🟩', yellow: '🟨', gray: '⬜' };
 const NUMBER_WORDS = ['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight', 'Nine'];
 
-export type SquareColor = keyof typeof SQUARE_EMOJI;
+type SquareColor = keyof typeof SQUARE_EMOJI;
 type AttemptResult = Pick<AttemptState, 'moveCount' | 'outcome'>;
 
 export interface RiddleScore {

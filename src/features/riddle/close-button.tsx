@@ -1,12 +1,11 @@
-import { useNavigation } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/ui/icon-button';
+import { useCloseScreen } from '@/ui/use-close-screen';
 
 /** Needs no confirmation, because a scored attempt is saved after every move. */
 export function CloseButton(): ReactElement {
-  const navigation = useNavigation();
-  // The screen has lost focus by the second half of a double tap.
-  return <IconButton label="Close" icon={X} onPress={() => navigation.isFocused() && navigation.goBack()} />;
+  const closeScreen = useCloseScreen();
+  return <IconButton label="Close" icon={X} onPress={closeScreen} />;
 }

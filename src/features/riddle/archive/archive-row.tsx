@@ -47,7 +47,7 @@ export function ArchiveRow({ riddle: { date, number, title, par }, attempt }: Ar
   const status = formatStatus(attempt, par);
   return (
     <Touchable
-      label={`${title}, ${dateLabel}, ${status}`}
+      label={`Riddle ${number}, ${dateLabel}, ${title}, ${status}`}
       onPress={() => router.navigate({ pathname: '/riddle', params: { date } })}
       style={styles.row}
     >

@@ -9,14 +9,14 @@ import { riddleAttemptsAtom } from '@/state/progress';
 it('opens a missed day as unscored', async () => {
   await renderApp('/riddles');
 
-  await pressButton('Off the Plan, Monday 4 January, Play unscored · par 3');
+  await pressButton('Riddle 1, Monday 4 January, Off the Plan, Play unscored · par 3');
 
   expect(screen.getByText('Unscored · Off the Plan')).toBeOnTheScreen();
 });
 
 it('stores nothing for a missed day', async () => {
   const { store } = await renderApp('/riddles');
-  await pressButton(/^Off the Plan/);
+  await pressButton(/Off the Plan/);
 
   await runTerminalLine('cd .brandy-store');
 
@@ -27,14 +27,14 @@ it('stores nothing for a missed day', async () => {
 it('opens the result of a played day', async () => {
   await renderApp('/riddles', { arrangeState: arrangeAttempt({ date: '2027-01-08', riddleId: 'misfiled' }) });
 
-  await pressButton('Misfiled, Friday 8 January, One under par · 2 moves');
+  await pressButton('Riddle 5, Friday 8 January, Misfiled, One under par · 2 moves');
 
   expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
 });
 
 it('stays on the stack once after a return from a result', async () => {
   const { router } = await renderApp('/riddles');
-  await pressButton(/^Off the Plan/);
+  await pressButton(/Off the Plan/);
   await pressButton('Give up');
 
   await pressButton('Pick another riddle');

@@ -27,6 +27,14 @@ it("shows the checker's feedback on a near miss", async () => {
   expect(screen.getByText('The answer is in there. Now print it alone.')).toBeOnTheScreen();
 });
 
+it('links to the archive before the riddle is finished', async () => {
+  const { router } = await renderApp('/riddle');
+
+  await pressButton('Earlier riddles');
+
+  expect(router.getPathname()).toBe('/riddles');
+});
+
 describe('hints', () => {
   it('shows the first hint in the transcript', async () => {
     await renderApp('/riddle');

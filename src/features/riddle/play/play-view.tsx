@@ -24,7 +24,11 @@ export function PlayView({ activeAttempt }: { activeAttempt: ActiveAttempt }): R
         <PlayHeader riddle={riddle} play={play} />
         <TaskCard riddle={riddle} isScored={isScored} />
         <View style={styles.terminal}>
-          <Terminal session={play.session} manual={manual} header={<RulesSummary riddle={riddle} />} />
+          <Terminal
+            session={play.session}
+            manual={manual}
+            header={<RulesSummary riddle={riddle} hasArchiveLink={isScored} />}
+          />
         </View>
       </Screen>
     </DarkThemeScope>

@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
@@ -9,8 +11,20 @@ import type { Riddle } from '@/engine/schema/riddle';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme/metrics';
+import { Touchable } from '@/ui/touchable';
 
-export function RulesSummary({ riddle: { par, chapterNumber } }: { riddle: Riddle }): ReactElement {
+interface RulesSummaryProps {
+  riddle: Riddle;
+  /** Offers easier days to a player who has not reached the chapter that this riddle needs. */
+  hasArchiveLink: boolean;
+}
+
+/** Removes this screen from the stack, so that an attempt is never open on two screens with different events. */
+function openArchive(): void {
+  router.dismissTo('/riddles');
+}
+
+export function RulesSummary({ riddle: { par, chapterNumber }, hasArchiveLink }: RulesSummaryProps): ReactElement {
   const chapterTitle = course.chapters[chapterNumber - 1]?.title;
   const rules = [
     { icon: Footprints, text: `Each command is a move. Aim for ${par} or fewer.` },
@@ -27,6 +41,14 @@ export function RulesSummary({ riddle: { par, chapterNumber } }: { riddle: Riddl
           </Text>
         </View>
       ))}
+      {hasArchiveLink && (
+        <Touchable label="Earlier riddles" onPress={openArchive} style={[styles.rule, styles.link]}>
+          <Icon icon={CalendarDays} color="accentText" size={14} />
+          <Text variant="captionStrong" color="accentText">
+            Earlier riddles
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -34,4 +56,5 @@ export function RulesSummary({ riddle: { par, chapterNumber } }: { riddle: Riddl
 const styles = StyleSheet.create({
   list: { gap: SPACING.xs, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   rule: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  link: { alignSelf: 'flex-start', marginVertical: -SPACING.sm },
 });

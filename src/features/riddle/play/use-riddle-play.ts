@@ -1,16 +1,15 @@
 import { useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { useConfirmations } from '@/components/dialogs/use-confirmations';
 import { type TerminalSession, useTerminalSession } from '@/components/terminal/use-terminal-session';
 import { type AttemptState, countHints, giveUpAttempt, recordStep } from '@/engine/riddle/riddle-attempt';
 import type { MessageStep } from '@/engine/riddle/riddle-game';
 import type { LineResult } from '@/engine/simulator/shell-types';
 import { getSpokenProse } from '@/engine/text/spoken-code';
 import type { ConfirmationRequest } from '@/services/dialogs';
-import { useServices } from '@/services/services-context';
 import { playResultHaptic } from '@/ui/haptics';
 import { SPACING } from '@/ui/theme/metrics';
-import { useExclusiveTask } from '@/ui/use-exclusive-task';
 
 import { useReplayedGame } from '../use-replayed-game';
 import type { ActiveAttempt } from '../use-riddle-attempt';
@@ -29,8 +28,7 @@ export interface RiddlePlay {
 
 /** Keeps its own copy of the attempt, so that a sync cannot separate the events from the shell that ran them. */
 export function useRiddlePlay({ riddle, attempt: initialAttempt, isScored, updateAttempt }: ActiveAttempt): RiddlePlay {
-  const { dialogs } = useServices();
-  const runExclusiveTask = useExclusiveTask();
+  const requestConfirmations = useConfirmations();
   const { game, steps } = useReplayedGame(riddle, initialAttempt.events, SPACING.lg);
   const [attempt, setAttempt] = useState(initialAttempt);
   // A confirmation resolves after later renders, so handlers read the attempt through a ref.
@@ -71,17 +69,15 @@ export function useRiddlePlay({ riddle, attempt: initialAttempt, isScored, updat
     showMessages([step]);
   }
 
-  function confirmAction(request: ConfirmationRequest, runAction: () => void): void {
-    void runExclusiveTask(async () => {
-      if (await dialogs.requestConfirmation(request)) {
-        runAction();
-      }
-    });
+  async function confirmAction(request: ConfirmationRequest, runAction: () => void): Promise<void> {
+    if (await requestConfirmations(request)) {
+      runAction();
+    }
   }
 
   function requestHint(): void {
     if (remainingHintCount > 0) {
-      confirmAction(createHintConfirmation(usedHintCount), () => commitStep(game.revealHint()));
+      void confirmAction(createHintConfirmation(usedHintCount), () => commitStep(game.revealHint()));
     } else {
       showMessages(riddle.hints.map((text, index) => ({ kind: 'hint', hintNumber: index + 1, text })));
     }
