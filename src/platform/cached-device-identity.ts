@@ -5,6 +5,7 @@ import type { DeviceIdentity } from '@/services/device-identity';
 const FILE_NAME = 'device-id';
 const ID_LENGTH = 12;
 const ID_RADIX = 36;
+const ID_PATTERN = new RegExp(`^[a-z\\d]{${ID_LENGTH}}$`);
 
 function generateDeviceId(): string {
   return Array.from({ length: ID_LENGTH }, () => Math.floor(Math.random() * ID_RADIX).toString(ID_RADIX)).join('');
@@ -15,7 +16,7 @@ async function getDeviceId(): Promise<string> {
   try {
     const file = new File(Paths.cache, FILE_NAME);
     const storedId = file.exists ? await file.text() : '';
-    if (storedId.length === ID_LENGTH) {
+    if (ID_PATTERN.test(storedId)) {
       return storedId;
     }
     file.write(newId);

@@ -1,4 +1,4 @@
-type SqlValue = string | number | null;
+export type SqlValue = string | number | null;
 
 export interface SqlStatement {
   sql: string;

@@ -18,7 +18,7 @@ describe('completing a lesson', () => {
   it('saves its three records with their queue entries in one transaction', async () => {
     device.database.committedBatches.length = 0;
 
-    completeLesson(device, 'pwd');
+    completeLesson(device, 'you-are-here');
     await device.store.set(retrySaveAtom);
 
     expect(device.database.committedBatches).toHaveLength(1);
@@ -27,17 +27,17 @@ describe('completing a lesson', () => {
   });
 
   it('counts a double tap once', () => {
-    completeLesson(device, 'pwd');
-    completeLesson(device, 'pwd');
+    completeLesson(device, 'you-are-here');
+    completeLesson(device, 'you-are-here');
 
     expect(getSummary(device).goal.completedCount).toBe(1);
   });
 
   it('counts a replay on a later day', () => {
-    completeLesson(device, 'pwd');
+    completeLesson(device, 'you-are-here');
     device.clock.advanceDays(1);
 
-    completeLesson(device, 'pwd');
+    completeLesson(device, 'you-are-here');
 
     expect(getSummary(device).goal.completedCount).toBe(1);
   });
@@ -46,23 +46,25 @@ describe('completing a lesson', () => {
     [0.5, 0.75],
     [0.75, 0.5],
   ])('keeps the best of the accuracies %d and %d', (firstAccuracy, secondAccuracy) => {
-    completeLesson(device, 'pwd', firstAccuracy);
-    completeLesson(device, 'pwd', secondAccuracy);
+    completeLesson(device, 'you-are-here', firstAccuracy);
+    completeLesson(device, 'you-are-here', secondAccuracy);
 
-    expect(device.store.get(lessonProgressAtom).get('pwd').bestAccuracy).toBe(0.75);
+    expect(device.store.get(lessonProgressAtom).get('you-are-here').bestAccuracy).toBe(0.75);
   });
 
   it('keeps the review schedule on a replay', () => {
-    completeLesson(device, 'pwd');
+    completeLesson(device, 'you-are-here');
     device.clock.advanceDays(1);
 
-    completeLesson(device, 'pwd');
+    completeLesson(device, 'you-are-here');
 
     expect(getSummary(device).dueReviews).toMatchObject([{ id: 'command:pwd' }]);
   });
 
   it('reports the one lesson that meets the goal', () => {
-    const outcomes = ['pwd', 'ls', 'cd', 'cat'].map((lessonId) => completeLesson(device, lessonId));
+    const outcomes = ['you-are-here', 'lights-on', 'step-inside', 'back-out'].map((lessonId) =>
+      completeLesson(device, lessonId),
+    );
 
     expect(outcomes.map((outcome) => outcome.isGoalNewlyMet)).toEqual([false, false, true, false]);
   });
@@ -70,26 +72,26 @@ describe('completing a lesson', () => {
 
 describe('a first answer in a lesson', () => {
   it('creates no review item if it is correct', () => {
-    device.store.set(recordFirstAnswerAtom, { exerciseId: 'pwd-1', isCorrect: true });
+    device.store.set(recordFirstAnswerAtom, { exerciseId: 'you-are-here-1', isCorrect: true });
 
     expect(device.store.get(reviewItemsAtom)).toEqual([]);
   });
 
   it('creates one mistake item if it is wrong, even on a double tap', () => {
-    device.store.set(recordFirstAnswerAtom, { exerciseId: 'pwd-1', isCorrect: false });
-    device.store.set(recordFirstAnswerAtom, { exerciseId: 'pwd-1', isCorrect: false });
+    device.store.set(recordFirstAnswerAtom, { exerciseId: 'you-are-here-1', isCorrect: false });
+    device.store.set(recordFirstAnswerAtom, { exerciseId: 'you-are-here-1', isCorrect: false });
 
-    expect(device.store.get(reviewItemsAtom)).toMatchObject([{ id: 'mistake:pwd-1', lapses: 0 }]);
+    expect(device.store.get(reviewItemsAtom)).toMatchObject([{ id: 'mistake:you-are-here-1', lapses: 0 }]);
   });
 });
 
 describe('answering a review', () => {
   function answerReview(isCorrect) {
-    device.store.set(answerReviewAtom, { reviewId: 'command:pwd', exerciseId: 'pwd-1', isCorrect });
+    device.store.set(answerReviewAtom, { reviewId: 'command:pwd', exerciseId: 'you-are-here-1', isCorrect });
   }
 
   beforeEach(() => {
-    completeLesson(device, 'pwd');
+    completeLesson(device, 'you-are-here');
     device.clock.advanceDays(1);
   });
 
@@ -105,7 +107,7 @@ describe('answering a review', () => {
   it('creates a mistake item for a wrong answer', () => {
     answerReview(false);
 
-    expect(device.store.get(reviewItemsAtom).map((item) => item.id)).toEqual(['command:pwd', 'mistake:pwd-1']);
+    expect(device.store.get(reviewItemsAtom).map((item) => item.id)).toEqual(['command:pwd', 'mistake:you-are-here-1']);
   });
 
   it('does not reschedule a requeued item', () => {
@@ -178,11 +180,11 @@ describe('the streak', () => {
     device.store.set(setDailyGoalAtom, 1);
     setTimeZone(firstZone);
     device.clock.setTime(Date.parse(firstTime));
-    completeLesson(device, 'pwd');
+    completeLesson(device, 'you-are-here');
 
     setTimeZone(secondZone);
     device.clock.setTime(Date.parse(secondTime));
-    completeLesson(device, 'ls');
+    completeLesson(device, 'lights-on');
 
     expect(getSummary(device).streak.current).toBe(expectedLength);
   });
@@ -190,7 +192,7 @@ describe('the streak', () => {
 
 it('returns to the first day after a reset', async () => {
   const initialSummary = getSummary(device);
-  ['pwd', 'ls', 'cd'].forEach((lessonId) => completeLesson(device, lessonId));
+  ['you-are-here', 'lights-on', 'step-inside'].forEach((lessonId) => completeLesson(device, lessonId));
   saveRiddleAttempt(device, { outcome: 'solved' });
 
   device.store.set(resetProgressAtom);

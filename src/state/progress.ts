@@ -1,5 +1,7 @@
 import { atom } from 'jotai';
 
+import { course } from '@/content/course';
+import { isReviewAvailable } from '@/engine/grading/review-exercises';
 import { sumActivitiesByDate } from '@/engine/progress/day-activity';
 import { getDaySummary, type ProgressData } from '@/engine/progress/day-summary';
 import { DEFAULT_DAILY_GOAL } from '@/engine/progress/goal';
@@ -21,7 +23,11 @@ export const lessonProgressAtom = createBodiesAtom('lessonProgress');
 /** The scored attempts, by the date on which they began. */
 export const riddleAttemptsAtom = createBodiesAtom('riddleAttempt');
 
-export const reviewItemsAtom = atom((get) => [...get(reviewItemsByIdAtom).values()]);
+/** Omits the stored items that Practice cannot serve, such as those of another release, which would stay due forever. */
+export const reviewItemsAtom = atom((get) => {
+  const completedLessons = get(lessonProgressAtom);
+  return [...get(reviewItemsByIdAtom).values()].filter((item) => isReviewAvailable(item, course, completedLessons));
+});
 
 export const daysAtom = atom((get) => sumActivitiesByDate(get(deviceActivitiesAtom).values()));
 

@@ -1,6 +1,7 @@
 import { manual } from '@/content/manual';
 import { loadSandboxHome, SANDBOX_USER_NAME } from '@/content/sandbox-home';
 import { convertRecordsToTree, convertTreeToRecords, diffInodes, type FsChanges } from '@/engine/filesystem/fs-records';
+import { getDirectoryName } from '@/engine/filesystem/path';
 import { convertSnapshotToInode } from '@/engine/filesystem/snapshot';
 import type { FsNode, FsRecord } from '@/engine/schema/fs-node';
 import type { RecordBodies, RecordChange } from '@/engine/schema/user-record';
@@ -8,7 +9,20 @@ import { createShell } from '@/engine/simulator/shell';
 import type { LineResult, Shell } from '@/engine/simulator/shell-types';
 import type { Clock } from '@/services/clock';
 import { DEFAULT_DEVICE_VALUES } from '@/storage/device-values';
+import type { RecordCache } from '@/storage/record-cache';
 import type { Repository } from '@/storage/repository';
+
+/** A later release can add bundled files to a directory that the user has removed or replaced. They stay hidden. */
+function hasRemovedAncestor(path: string, records: RecordCache): boolean {
+  if (!path.includes('/')) {
+    return false;
+  }
+  const parentPath = getDirectoryName(path);
+  const parent = records.getRecord('sandboxNode', parentPath);
+  const isParentRemoved =
+    (parent?.lastDeletedAt ?? 0) > 0 || records.getBody('sandboxNode', parentPath)?.kind === 'file';
+  return isParentRemoved || hasRemovedAncestor(parentPath, records);
+}
 
 /** The persistent shell. Only its differences from the bundled home directory are stored. */
 export class SandboxSession {
@@ -68,7 +82,7 @@ export class SandboxSession {
   private loadHomeTree(): FsNode {
     const { records } = this.repository;
     const untouchedNodes = convertTreeToRecords(loadSandboxHome(), SANDBOX_USER_NAME).filter(
-      ({ path }) => !records.getRecord('sandboxNode', path),
+      ({ path }) => !records.getRecord('sandboxNode', path) && !hasRemovedAncestor(path, records),
     );
     const storedNodes = [...records.getBodies('sandboxNode')].map(([path, body]) => ({ path, ...body }));
     const nodes = [...untouchedNodes, ...storedNodes];

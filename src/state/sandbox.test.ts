@@ -1,6 +1,7 @@
 import { completeLesson, launchDevice, listCompletedLessons, relaunchDevice } from '@test/sync/test-device';
 import { listSandboxNodes, runLine } from '@test/sync/test-sandbox';
 
+import { repositoryAtom } from './dependencies';
 import { resetProgressAtom } from './progress-actions';
 import { resetSandboxAtom, sandboxAtom } from './sandbox';
 import { retrySaveAtom } from './save-status';
@@ -10,7 +11,7 @@ let device;
 async function listStoredPaths() {
   await device.store.set(retrySaveAtom);
   const rows = await device.database.queryRows('SELECT id FROM records ORDER BY id');
-  return rows.map((row) => row.id);
+  return rows.map((row) => JSON.parse(row.id));
 }
 
 beforeEach(async () => {
@@ -73,6 +74,34 @@ it('keeps its files when progress is reset', async () => {
   device.store.set(resetProgressAtom);
 
   expect(runLine(await relaunchDevice(device), 'cat mine.txt')).toBe('kept\n');
+});
+
+describe('bundled files that a later release added to a directory', () => {
+  /** Stores what a release with an empty `desk` directory would store: a record for the directory alone. */
+  async function launchWithDeskRecord(body) {
+    device.store.get(repositoryAtom).saveChanges([{ entity: 'sandboxNode', id: 'desk', body }]);
+    return relaunchDevice(device);
+  }
+
+  it('do not restore the directory if the user removed it', async () => {
+    const updatedDevice = await launchWithDeskRecord(null);
+
+    expect(runLine(updatedDevice, 'ls desk')).toContain('No such file');
+  });
+
+  it("do not displace the user's file of that name", async () => {
+    const updatedDevice = await launchWithDeskRecord({ kind: 'file', content: 'mine\n' });
+
+    expect(runLine(updatedDevice, 'cat desk')).toBe('mine\n');
+  });
+
+  it('do not appear in a directory that the user made again', async () => {
+    const updatedDevice = await launchWithDeskRecord(null);
+
+    runLine(updatedDevice, 'mkdir desk');
+
+    expect(runLine(await relaunchDevice(updatedDevice), 'ls desk')).toBe('');
+  });
 });
 
 describe('a reset', () => {

@@ -1,3 +1,5 @@
+import { FakeDeviceIdentity } from '@test/fakes/fake-device-identity';
+import { FakeSyncStore } from '@test/fakes/fake-sync-store';
 import {
   completeLesson,
   launchDevice,
@@ -33,6 +35,18 @@ describe('after a failed write', () => {
     await syncDevices(device);
 
     expect(device.syncStore.pushes.flat()).toEqual([]);
+  });
+
+  it('merges a document again if the app quit before the merge was saved', async () => {
+    const deviceIdentity = new FakeDeviceIdentity('tablet');
+    const tablet = await launchDevice({ deviceIdentity, syncStore: new FakeSyncStore(device.syncStore.account) });
+    completeLesson(tablet, 'ls');
+    await syncDevices(tablet, device);
+    const relaunchedDevice = await relaunchDevice(device);
+
+    await syncDevices(relaunchedDevice);
+
+    expect(listCompletedLessons(relaunchedDevice)).toEqual(['ls']);
   });
 
   it('clears the failure when a retry succeeds', async () => {

@@ -46,3 +46,9 @@ export const DEFAULT_DEVICE_VALUES: DeviceValues = {
     mergedRevisions: [],
   },
 };
+
+/** Each replaces a corrupt row. Sync is off, because the user may have turned it off. */
+export const FALLBACK_DEVICE_VALUES: DeviceValues = {
+  ...DEFAULT_DEVICE_VALUES,
+  syncState: { ...DEFAULT_DEVICE_VALUES.syncState, isEnabled: false },
+};

@@ -2,12 +2,10 @@ import type { Entity, RecordBodies, UserRecord } from '@/engine/schema/user-reco
 
 /** Every record in memory, tombstones included. */
 export class RecordCache {
-  highestUpdatedAt = 0;
   private readonly recordsByEntity = new Map<Entity, Map<string, UserRecord>>();
 
   setRecord(record: UserRecord): void {
     this.getEntityRecords(record.entity).set(record.id, record);
-    this.highestUpdatedAt = Math.max(this.highestUpdatedAt, record.updatedAt);
   }
 
   getRecord(entity: Entity, id: string): UserRecord | undefined {

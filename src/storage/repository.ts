@@ -6,7 +6,7 @@ import { DEFAULT_DEVICE_VALUES, type DeviceValues } from './device-values';
 import { migrateDatabase, type MigrationResult } from './migrations';
 import { RecordCache } from './record-cache';
 import { createRecord } from './record-versions';
-import { createStatements, readDeviceValues, readQueuedKeys, readRecords, type Transaction } from './tables';
+import { createStatements, readStoredData, type Transaction } from './tables';
 import { WriteQueue } from './write-queue';
 
 /** Older than every edit, so a default loses every merge against one. */
@@ -38,14 +38,9 @@ export class Repository {
     if ((await migrateDatabase(database)) === 'newerVersion') {
       return 'newerVersion';
     }
-    const [deviceId, records, enqueuedKeys, deviceValues] = await Promise.all([
-      deviceIdentity.getDeviceId(),
-      readRecords(database),
-      readQueuedKeys(database),
-      readDeviceValues(database),
-    ]);
+    const [deviceId, storedData] = await Promise.all([deviceIdentity.getDeviceId(), readStoredData(database)]);
     this.deviceId = deviceId;
-    this.applyInMemory({ records, enqueuedKeys, deviceValues });
+    this.applyInMemory(storedData);
     return 'ready';
   }
 
@@ -65,13 +60,19 @@ export class Repository {
     return this.queuedKeys;
   }
 
-  /** Saves the user's `changes`, their sync queue entries and `deviceValues` in one transaction. */
+  /**
+   * Saves the user's `changes`, their sync queue entries and `deviceValues` in one transaction. A change is newer than
+   * the version that it replaces, whatever the clock says. Other records do not affect its time, so that a clock set to
+   * the future distorts the order of only the records that it wrote.
+   */
   saveChanges(changes: RecordChange[], deviceValues?: Partial<DeviceValues>): void {
     const deviceId = this.getDeviceId();
-    const firstUpdatedAt = Math.max(this.services.clock.getTime(), this.records.highestUpdatedAt + 1);
+    const time = this.services.clock.getTime();
     const records = changes.map((change, index) => {
-      const version = { updatedAt: firstUpdatedAt + index, deviceId };
-      return createRecord(change, version, this.records.getRecord(change.entity, change.id));
+      const previousRecord = this.records.getRecord(change.entity, change.id);
+      // The index keeps the conflict copies of two long names apart after the names are truncated.
+      const updatedAt = Math.max(time + index, (previousRecord?.updatedAt ?? 0) + 1);
+      return createRecord(change, { updatedAt, deviceId }, previousRecord);
     });
     this.commitTransaction({ records, enqueuedKeys: records.map(getRecordKey), deviceValues });
   }

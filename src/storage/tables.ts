@@ -1,7 +1,7 @@
 import type { UserRecord } from '@/engine/schema/user-record';
 import type { Database, SqlStatement } from '@/services/database';
 
-import { DEFAULT_DEVICE_VALUES, type DeviceValues } from './device-values';
+import { DEFAULT_DEVICE_VALUES, type DeviceValues, FALLBACK_DEVICE_VALUES } from './device-values';
 
 /** The records that one of this device's sync documents holds. */
 export interface DocumentLayout {
@@ -20,18 +20,22 @@ export interface Transaction {
   shouldClearDocumentLayouts?: boolean;
 }
 
+/** Ids and keys are stored as JSON, which escapes the lone surrogates that conversion to UTF-8 would replace. */
 export function createStatements(transaction: Transaction): SqlStatement[] {
   const { records = [], enqueuedKeys = [], dequeuedKeys = [], deviceValues = {}, documentLayouts = [] } = transaction;
   return [
     ...records.map((record) => ({
       sql: 'INSERT OR REPLACE INTO records (entity, id, json) VALUES (?, ?, ?)',
-      parameters: [record.entity, record.id, JSON.stringify(record)],
+      parameters: [record.entity, JSON.stringify(record.id), JSON.stringify(record)],
     })),
     ...enqueuedKeys.map((key) => ({
       sql: 'INSERT OR IGNORE INTO sync_queue (record_key) VALUES (?)',
-      parameters: [key],
+      parameters: [JSON.stringify(key)],
     })),
-    ...dequeuedKeys.map((key) => ({ sql: 'DELETE FROM sync_queue WHERE record_key = ?', parameters: [key] })),
+    ...dequeuedKeys.map((key) => ({
+      sql: 'DELETE FROM sync_queue WHERE record_key = ?',
+      parameters: [JSON.stringify(key)],
+    })),
     ...Object.entries(deviceValues).map(([name, value]) => ({
       sql: 'INSERT OR REPLACE INTO device_values (name, json) VALUES (?, ?)',
       parameters: [name, JSON.stringify(value)],
@@ -44,26 +48,48 @@ export function createStatements(transaction: Transaction): SqlStatement[] {
   ];
 }
 
-/** The app wrote or validated every stored value, so none is validated again. */
-async function queryJsonValues<Value>(database: Database, sql: string): Promise<Value[]> {
+/** Returns null for a corrupt row. The app wrote or validated every stored value, so none is validated again. */
+function parseRow<Value>(json: string): Value | null {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return null;
+  }
+}
+
+async function queryJsonValues<Value>(database: Database, sql: string): Promise<(Value | null)[]> {
   const rows = await database.queryRows<{ json: string }>(sql);
-  return rows.map((row) => JSON.parse(row.json));
+  return rows.map((row) => parseRow<Value>(row.json));
 }
 
-export function readRecords(database: Database): Promise<UserRecord[]> {
-  return queryJsonValues(database, 'SELECT json FROM records');
+async function readDeviceValues(database: Database): Promise<DeviceValues> {
+  const rows = await database.queryRows<{ name: keyof DeviceValues; json: string }>(
+    'SELECT name, json FROM device_values',
+  );
+  const storedValues = rows.map(({ name, json }) => [name, parseRow(json) ?? FALLBACK_DEVICE_VALUES[name]]);
+  return { ...DEFAULT_DEVICE_VALUES, ...Object.fromEntries(storedValues) };
 }
 
-export function readDocumentLayouts(database: Database): Promise<DocumentLayout[]> {
-  return queryJsonValues(database, 'SELECT json FROM sync_documents ORDER BY document_index');
+/** Reads everything that is kept in memory. A corrupt record is skipped, and the next sync can restore it. */
+export async function readStoredData(database: Database): Promise<Transaction> {
+  const [records, queuedKeys, deviceValues] = await Promise.all([
+    queryJsonValues<UserRecord>(database, 'SELECT json FROM records'),
+    queryJsonValues<string>(database, 'SELECT record_key AS json FROM sync_queue'),
+    readDeviceValues(database),
+  ]);
+  if (records.includes(null)) {
+    deviceValues.syncState = { ...deviceValues.syncState, mergedRevisions: [] };
+  }
+  return {
+    records: records.filter((record) => record !== null),
+    enqueuedKeys: queuedKeys.filter((key) => key !== null),
+    deviceValues,
+  };
 }
 
-export async function readQueuedKeys(database: Database): Promise<string[]> {
-  const rows = await database.queryRows<{ record_key: string }>('SELECT record_key FROM sync_queue');
-  return rows.map((row) => row.record_key);
-}
-
-export async function readDeviceValues(database: Database): Promise<DeviceValues> {
-  const rows = await database.queryRows<{ name: string; json: string }>('SELECT name, json FROM device_values');
-  return { ...DEFAULT_DEVICE_VALUES, ...Object.fromEntries(rows.map((row) => [row.name, JSON.parse(row.json)])) };
+/** Returns null if a row is corrupt. */
+export async function readDocumentLayouts(database: Database): Promise<DocumentLayout[] | null> {
+  const sql = 'SELECT json FROM sync_documents ORDER BY document_index';
+  const layouts = await queryJsonValues<DocumentLayout>(database, sql);
+  return layouts.every((layout) => layout !== null) ? layouts : null;
 }

@@ -106,8 +106,12 @@ export class SyncEngine {
       this.merges.emit(mergeDocuments(this.repository, documents));
     }
     this.report.isUpdateNeeded = documents.some(hasNewerRecords);
-    await pushChanges(this.repository, this.services, { writerId: writer.id, revisions: ownRevisions });
-    if (pendingDocumentCount > 0) {
+    const result = await pushChanges(this.repository, this.services, { writerId: writer.id, revisions: ownRevisions });
+    // The next sync pulls the documents of the retired writer, which restores what the database lost.
+    if (result === 'databaseIncomplete') {
+      await this.registerWriter();
+    }
+    if (result === 'databaseIncomplete' || pendingDocumentCount > 0) {
       this.report.isRetryNeeded = true;
     } else {
       this.updateState({ lastSyncedAt: this.services.clock.getTime() });
@@ -115,11 +119,16 @@ export class SyncEngine {
   }
 
   /** Starts an empty set of documents in the current account, and queues every record for it. */
-  private async registerWriter(): Promise<Writer> {
+  private async registerWriter(registrationCount = this.getState().registrationCount + 1): Promise<Writer> {
+    const { syncStore } = this.services;
     const deviceId = this.repository.getDeviceId();
-    const registrationCount = this.getState().registrationCount + 1;
     const writer = { id: `${deviceId}-${registrationCount}`, deviceId };
-    await this.services.syncStore.pushRecords({ writerId: writer.id, revisions: [] }, []);
+    // An id is in use only if the database has lost its `registrationCount`.
+    const { ownRevisions } = await syncStore.pullRecords({ writerId: writer.id, mergedRevisions: new Map() });
+    if (ownRevisions !== null && ownRevisions.length > 0) {
+      return this.registerWriter(registrationCount + 1);
+    }
+    await syncStore.pushRecords({ writerId: writer.id, revisions: [] }, []);
     this.updateState(
       { writer, registrationCount, mergedRevisions: [] },
       { enqueuedKeys: this.repository.records.listRecords().map(getRecordKey), shouldClearDocumentLayouts: true },

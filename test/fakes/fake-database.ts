@@ -1,7 +1,12 @@
 import type { Database as Connection } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
-import type { Database, SqlStatement } from '@/services/database';
+import type { Database, SqlStatement, SqlValue } from '@/services/database';
+
+/** op-sqlite converts text to UTF-8, which replaces a lone surrogate with U+FFFD. */
+function convertParameter(value: SqlValue): SqlValue {
+  return typeof value === 'string' ? value.replace(/\p{Surrogate}/gu, '\ufffd') : value;
+}
 
 /** Real SQLite in memory. Hand one instance to a second app store to simulate a relaunch. */
 export class FakeDatabase implements Database {
@@ -37,7 +42,7 @@ export class FakeDatabase implements Database {
     connection.run('BEGIN');
     try {
       for (const { sql, parameters } of statements) {
-        connection.run(sql, parameters);
+        connection.run(sql, parameters?.map(convertParameter));
       }
       if (this.shouldFailWrites) {
         throw new Error('database or disk is full');

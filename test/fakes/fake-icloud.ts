@@ -64,8 +64,14 @@ export class FakeICloudDevice {
 
   switchAccount(account: FakeICloudAccount): void {
     this.account = account;
-    [this.files, this.keyValues, this.directories].forEach((replica) => replica.clear());
+    this.deleteFiles();
+    this.keyValues.clear();
     this.keyValueChanges.emit({ reason: 'account_change', changedKeys: [] });
+  }
+
+  deleteFiles(): void {
+    this.files.clear();
+    this.directories.clear();
   }
 
   clearFailures(): void {

@@ -52,12 +52,12 @@ describe.each([
   });
 
   it('restores lesson progress', () => {
-    expect(device.store.get(lessonProgressAtom).get('pwd').bestAccuracy).toBe(0.75);
+    expect(device.store.get(lessonProgressAtom).get('you-are-here').bestAccuracy).toBe(0.75);
   });
 
   it('restores review items', () => {
     expect(device.store.get(reviewItemsAtom)).toContainEqual(
-      expect.objectContaining({ kind: 'mistake', subjectId: 'pwd-1' }),
+      expect.objectContaining({ kind: 'mistake', subjectId: 'you-are-here-1' }),
     );
   });
 

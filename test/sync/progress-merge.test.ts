@@ -164,6 +164,14 @@ describe('a progress reset', () => {
     await expectAfterSync(listCompletedLessons, []);
   });
 
+  it('keeps a lesson done after a reset on both devices', async () => {
+    tablet.store.set(resetProgressAtom);
+    phone.clock.advanceDays(1);
+    completeLesson(phone, 'pwd', 0.5);
+
+    await expectAfterSync(getBestAccuracy, 0.5);
+  });
+
   it('keeps the goal', async () => {
     await expectAfterSync(getDailyGoal, 5);
   });

@@ -108,6 +108,21 @@ it('applies a reset on the other device', async () => {
   expect(listSandboxNodes(tablet)).toEqual(bundledNodes);
 });
 
+it.each([
+  ['a lone surrogate in a name', 'touch a\ud800 a\ud801'],
+  ['a lone surrogate in a file', 'echo \ud800 > a'],
+  ['a NUL byte in a file', "printf 'a\\0b' > a"],
+  ['a file of the largest size', "printf '%65536s' '' | tr ' ' '\\1' > a"],
+  ['a time after the year 9999', 'touch -d @999999999999 a'],
+  ['a time before the year 0', 'touch -d @-99999999999 a'],
+])('delivers %s after a relaunch', async (_description, line) => {
+  runLine(phone, line);
+
+  await syncDevices(await relaunchDevice(phone), tablet);
+
+  expect(listSandboxNodes(tablet)).toEqual(listSandboxNodes(phone));
+});
+
 describe('a merge past 500 nodes', () => {
   beforeEach(() => runConcurrently('touch scratch/a{1..300}', 'touch scratch/b{1..300}'));
 

@@ -2,6 +2,7 @@ import { FakeDeviceIdentity } from '@test/fakes/fake-device-identity';
 import { createFakeServices } from '@test/fakes/fake-services';
 import { FakeSyncAccount, FakeSyncStore } from '@test/fakes/fake-sync-store';
 
+import { course } from '@/content/course';
 import { createAppStore } from '@/state/app-store';
 import { refreshCurrentTimeAtom } from '@/state/current-time';
 import { loadAppDataAtom } from '@/state/load-status';
@@ -42,8 +43,10 @@ export async function syncDevices(...devices) {
   }
 }
 
+/** A `lessonId` that is not in the course stores one review item of the same name, which never falls due. */
 export function completeLesson({ store }, lessonId, accuracy = 1) {
-  return store.set(completeLessonAtom, { lessonId, topicIds: [lessonId], accuracy });
+  const topicIds = course.lessons.find(({ id }) => id === lessonId)?.topicIds ?? [lessonId];
+  return store.set(completeLessonAtom, { lessonId, topicIds, accuracy });
 }
 
 export function saveRiddleAttempt({ store }, overrides) {

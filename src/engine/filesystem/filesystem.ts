@@ -21,6 +21,9 @@ const STEPS_PER_LOOKUP = 0.2;
 const DEFAULT_UMASK = 0o022;
 const FILE_CREATION_MODE = 0o666;
 const DIRECTORY_CREATION_MODE = 0o777;
+/** Linux clamps a time to this range on ext4. It also keeps the year at the four digits that a record requires. */
+const MIN_MTIME = Date.parse('1901-12-13T20:45:52Z');
+const MAX_MTIME = Date.parse('2446-05-10T22:38:55Z');
 
 /**
  * One process's view of a volume. Each method checks permissions and fails as the Linux system call that it names
@@ -219,7 +222,8 @@ export class Filesystem {
     if (inode.owner !== this.volume.userName && (mtime !== undefined || !this.hasPermission(inode, 'write'))) {
       return createFailure(mtime === undefined ? 'EACCES' : 'EPERM');
     }
-    return storeInode(location.value, { ...inode, mtime: mtime ?? this.volume.getCurrentTime() }, this.volume);
+    const storedMtime = Math.min(Math.max(mtime ?? this.volume.getCurrentTime(), MIN_MTIME), MAX_MTIME);
+    return storeInode(location.value, { ...inode, mtime: storedMtime }, this.volume);
   }
 
   private locateEntry(path: string): FsResult<Location> {

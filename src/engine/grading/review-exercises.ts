@@ -1,4 +1,4 @@
-import type { Course } from '../schema/course';
+import type { Course, LessonSummary } from '../schema/course';
 import type { Exercise } from '../schema/exercise';
 import type { ReviewItem } from '../schema/user-data';
 
@@ -19,6 +19,21 @@ export function findExercise(exerciseId: string, course: Course): Exercise | und
   return course.getLesson(lessonId)?.exercises.find(({ id }) => id === exerciseId);
 }
 
+function listCompletedLessons(topicId: string, course: Course, completedLessonIds: LessonIdSet): LessonSummary[] {
+  return course.lessons.filter(({ id, topicIds }) => topicIds.includes(topicId) && completedLessonIds.has(id));
+}
+
+/** Returns true if `course` has an exercise that can serve the item. */
+export function isReviewAvailable(
+  { kind, subjectId }: ReviewItem,
+  course: Course,
+  completedLessonIds: LessonIdSet,
+): boolean {
+  return kind === 'mistake'
+    ? findExercise(subjectId, course) !== undefined
+    : listCompletedLessons(subjectId, course, completedLessonIds).length > 0;
+}
+
 /** Returns the exercises that can serve `reviewItem`, starting with the one whose turn it is. */
 function listCandidates(reviewItem: ReviewItem, course: Course, completedLessonIds: LessonIdSet): Exercise[] {
   const { kind, subjectId, answerCount } = reviewItem;
@@ -26,9 +41,9 @@ function listCandidates(reviewItem: ReviewItem, course: Course, completedLessonI
     const exercise = findExercise(subjectId, course);
     return exercise ? [exercise] : [];
   }
-  const exercises = course.lessons
-    .filter(({ id, topicIds }) => topicIds.includes(subjectId) && completedLessonIds.has(id))
-    .flatMap(({ id }) => course.getLesson(id)?.exercises ?? []);
+  const exercises = listCompletedLessons(subjectId, course, completedLessonIds).flatMap(
+    ({ id }) => course.getLesson(id)?.exercises ?? [],
+  );
   const startIndex = (answerCount + FIRST_REVIEW_INDEX) % exercises.length;
   return [...exercises.slice(startIndex), ...exercises.slice(0, startIndex)];
 }

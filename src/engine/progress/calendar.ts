@@ -5,7 +5,7 @@ export type CalendarDate = string;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const DAYS_PER_WEEK = 7;
-const MILLISECONDS_PER_UTC_DAY = 86_400_000;
+export const MILLISECONDS_PER_UTC_DAY = 86_400_000;
 
 export function getCalendarDate(time: number): CalendarDate {
   return dayjs(time).format(DATE_FORMAT);

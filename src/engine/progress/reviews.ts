@@ -1,5 +1,5 @@
 import { MIN_EASE, type ReviewItem } from '../schema/user-data';
-import { addDaysToTime } from './calendar';
+import { addDaysToTime, MILLISECONDS_PER_UTC_DAY } from './calendar';
 
 const DEFAULT_EASE = 2.5;
 const EASE_PENALTY = 0.2;
@@ -7,6 +7,7 @@ const FIRST_INTERVAL_DAYS = 1;
 /** The intervals after the first and second consecutive correct answers. */
 const FIXED_INTERVALS_DAYS = [FIRST_INTERVAL_DAYS, 3];
 const MAX_INTERVAL_DAYS = 365;
+const CLOCK_TOLERANCE_DAYS = 7;
 
 export function getReviewId(kind: ReviewItem['kind'], subjectId: string): string {
   return `${kind}:${subjectId}`;
@@ -56,8 +57,10 @@ export function scheduleMistake(exerciseId: string, existingItem: ReviewItem | n
   return isAlreadyScheduled ? null : scheduleReview(existingItem, false, time);
 }
 
-export function isReviewDue(item: ReviewItem, time: number): boolean {
-  return item.dueAt <= time;
+/** An item that is further away than its interval allows was scheduled by a wrong clock, and is due at once. */
+export function isReviewDue({ dueAt, intervalDays }: ReviewItem, time: number): boolean {
+  const remainingDays = (dueAt - time) / MILLISECONDS_PER_UTC_DAY;
+  return remainingDays <= 0 || remainingDays > intervalDays + CLOCK_TOLERANCE_DAYS;
 }
 
 /** Returns the due items, longest overdue first. */

@@ -56,6 +56,12 @@ it('recognizes a writer whose manifest was discarded', async () => {
   expect((await pullRecords(phone, 'phone-1')).ownRevisions).toEqual([]);
 });
 
+it('reports no stored revisions after the user deleted the files from iCloud', async () => {
+  phone.iCloud.deleteFiles();
+
+  expect((await pullRecords(phone, 'phone-1')).ownRevisions).toEqual([]);
+});
+
 it('rejects when the key-value store cannot synchronize', async () => {
   tablet.iCloud.nativeModules.CloudStorageKVStore.kvSync = async () => false;
 

@@ -75,13 +75,17 @@ export class ICloudSyncStore implements SyncStore {
     }
   }
 
-  /** iCloud discards key-value writes made before its first download, so the directory also identifies a writer. */
+  /**
+   * The manifest and the directory each identify a writer, because either can vanish: iCloud discards key-value writes
+   * made before its first download, and the user can delete the files. The writer must then push everything again.
+   */
   private async findRevisions(writerId: string, manifests: SyncManifest[]): Promise<number[] | null> {
     const manifest = manifests.find((candidate) => candidate.writerId === writerId);
-    if (manifest) {
+    const hasDirectory = await this.fileStorage.exists(getWriterDirectory(writerId));
+    if (manifest && hasDirectory) {
       return manifest.revisions;
     }
-    return (await this.fileStorage.exists(getWriterDirectory(writerId))) ? [] : null;
+    return manifest || hasDirectory ? [] : null;
   }
 
   private readNewDocuments(manifest: SyncManifest, mergedRevisions: number[]): Promise<SyncDocument | null>[] {
