@@ -2,7 +2,7 @@ import { basename } from 'node:path';
 
 import { manual } from '@/content/manual';
 import { explainSource } from '@/engine/explainer/explain-source';
-import type { CommandCard } from '@/engine/explainer/explanation';
+import type { CommandCard, Explanation } from '@/engine/explainer/explanation';
 
 import { processJsonLines } from './json-lines';
 
@@ -21,6 +21,15 @@ function createCommandRow({ name, invocation: { entry, options, args } }: Comman
   return { name: entry ? basename(name) : name, isKnown: entry !== undefined, explainedOptions };
 }
 
+/** `time` is a keyword of the shell, so the screen explains it in a step instead of a card. */
+function listCommandRows({ cards, stepGroups }: Explanation): CommandRow[] {
+  const keywordRows = stepGroups
+    .flatMap(({ steps }) => steps)
+    .filter((step) => step.kind === 'syntax' && step.role === 'operator' && step.code === 'time')
+    .map(() => ({ name: 'time', isKnown: true, explainedOptions: [] }));
+  return [...keywordRows, ...cards.map(createCommandRow)];
+}
+
 void processJsonLines(({ text }: { text: string }) => {
   const result = explainSource(text, manual);
   if (result.kind === 'too-long') {
@@ -28,7 +37,7 @@ void processJsonLines(({ text }: { text: string }) => {
   }
   return {
     parseError: result.kind === 'parse-failure' ? { position: result.position } : null,
-    commands: result.kind === 'explanation' ? result.cards.map(createCommandRow) : [],
+    commands: result.kind === 'explanation' ? listCommandRows(result) : [],
     risks: result.risks.map(({ severity }) => ({ severity })),
   };
 });

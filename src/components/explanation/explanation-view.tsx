@@ -67,8 +67,8 @@ export function ExplanationView({ result }: { result: Explanation | ParseFailure
         <ContentColumn>
           <EmptyState
             symbol="question"
-            title="No guessing"
-            message="The app explains a line once the shell could read all of it."
+            title="Not checked for risks"
+            message="The app checks a line once the shell could read all of it. A terminal may still run part of this text."
           />
         </ContentColumn>
       }

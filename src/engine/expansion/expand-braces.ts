@@ -4,6 +4,8 @@ import type { ExpansionContext } from './expansion-context';
 /** Unquoted text, in which each brace and comma is a string of its own, or a part that braces do not affect. */
 type BraceToken = string | WordPart;
 
+type ExpansionLimits = Pick<ExpansionContext, 'consumeSteps' | 'checkExpansionSize'>;
+
 const SEQUENCE_PATTERN = /^(?:([+-]?\d+)\.\.([+-]?\d+)|([A-Za-z])\.\.([A-Za-z]))(?:\.\.([+-]?\d+))?$/;
 const ZERO_PADDED_PATTERN = /^-?0\d/;
 
@@ -17,7 +19,7 @@ function tokenizeParts(parts: readonly WordPart[]): BraceToken[] {
 }
 
 /** Returns the items of `1..9..2` or `a..e`, or undefined if `text` is not a sequence. */
-function expandSequence(text: string, context: ExpansionContext): string[] | undefined {
+function expandSequence(text: string, context: ExpansionLimits): string[] | undefined {
   const match = SEQUENCE_PATTERN.exec(text);
   if (!match) {
     return undefined;
@@ -44,7 +46,7 @@ function expandSequence(text: string, context: ExpansionContext): string[] | und
 function parseGroup(
   tokens: readonly BraceToken[],
   start: number,
-  context: ExpansionContext,
+  context: ExpansionLimits,
 ): { alternatives: BraceToken[][]; end: number } | undefined {
   const alternatives: BraceToken[][] = [];
   let alternativeStart = start + 1;
@@ -68,7 +70,7 @@ function parseGroup(
   return undefined;
 }
 
-function expandTokens(tokens: BraceToken[], context: ExpansionContext): BraceToken[][] {
+function expandTokens(tokens: BraceToken[], context: ExpansionLimits): BraceToken[][] {
   let prefixes: BraceToken[][] = [[]];
   let expandedEnd = 0;
   for (let start = tokens.indexOf('{'); start !== -1; start = tokens.indexOf('{', Math.max(start + 1, expandedEnd))) {
@@ -96,7 +98,7 @@ function expandTokens(tokens: BraceToken[], context: ExpansionContext): BraceTok
 }
 
 /** Returns the parts of each word that `word` stands for. */
-export function expandBraces(word: Word, context: ExpansionContext): WordPart[][] {
+export function expandBraces(word: Word, context: ExpansionLimits): WordPart[][] {
   const { parts, span } = word;
   if (!word.text.includes('{')) {
     return [parts];

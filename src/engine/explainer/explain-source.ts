@@ -1,16 +1,34 @@
 import { analyzeScript } from '../invocation/analyze-script';
+import { createUnparsedInvocation } from '../invocation/parse-invocation';
+import type { LocatedInvocation } from '../invocation/script-analysis';
 import { findRisks } from '../risk/find-risks';
 import type { Manual } from '../schema/manual-entry';
+import { compareBySpanStart } from '../syntax/span';
 import { annotateSource } from './annotate-source';
 import { createCommandCard } from './cards/create-command-card';
 import { describeParseError } from './describe-parse-error';
 import type { ExplainResult } from './explanation';
 import { checkLength, MAX_EXPLAINED_DEPTH } from './limits';
+import { findVerbatimRisks } from './paste/find-verbatim-risks';
 import { listPasteNotes } from './paste/list-paste-notes';
 import { parsePaste } from './paste/parse-paste';
 import { createSeverityMap } from './severity-map';
 import { listStepGroups } from './steps/list-step-groups';
 import { listUncheckedItems } from './unchecked-items';
+import { isWindowsBuiltin } from './windows-commands';
+
+/** The entry of `RM` or `rmdir /s` applies only on some systems. That is enough for a warning, but not for a card. */
+function removeUncertainEntry(invocation: LocatedInvocation): LocatedInvocation {
+  const { resolution, nameWord, args } = invocation;
+  if (resolution !== 'case-variant' && !isWindowsBuiltin(invocation)) {
+    return invocation;
+  }
+  return {
+    ...invocation,
+    ...createUnparsedInvocation(nameWord.text, args),
+    resolution: resolution === 'manual' ? 'unknown' : resolution,
+  };
+}
 
 /** Explains `text` as bash would read it, without running anything. */
 export function explainSource(text: string, manual: Manual): ExplainResult {
@@ -23,7 +41,8 @@ export function explainSource(text: string, manual: Manual): ExplainResult {
   const source = text.replace(/\r\n?/g, '\n');
   const paste = parsePaste(source);
   const analysis = analyzeScript(source, paste.script, manual);
-  const risks = findRisks(analysis);
+  const explainedRisks = findRisks(analysis);
+  const risks = [...explainedRisks, ...findVerbatimRisks(paste, manual, explainedRisks)].sort(compareBySpanStart);
   const severityMap = createSeverityMap(source.length, risks);
   const tokens = annotateSource(paste, analysis, severityMap);
   const annotatedSource = { source, tokens, notes: listPasteNotes(paste, analysis), risks };
@@ -32,13 +51,14 @@ export function explainSource(text: string, manual: Manual): ExplainResult {
     return { kind: 'parse-failure', ...annotatedSource, position, ...describeParseError(paste.error, source) };
   }
 
+  const invocations = analysis.invocations.map(removeUncertainEntry);
   return {
     kind: 'explanation',
     ...annotatedSource,
     stepGroups: listStepGroups(analysis),
-    cards: analysis.invocations
+    cards: invocations
       .filter(({ depth }) => depth <= MAX_EXPLAINED_DEPTH)
-      .map((invocation) => createCommandCard(invocation, manual, severityMap)),
-    uncheckedItems: listUncheckedItems(analysis),
+      .map((invocation) => createCommandCard(invocation, severityMap)),
+    uncheckedItems: listUncheckedItems({ ...analysis, invocations }),
   };
 }

@@ -6,6 +6,7 @@ import { MAX_EXPLAINED_DEPTH } from './limits';
 
 const KINDS_BY_RESOLUTION: Partial<Record<NameResolution, UncheckedKind>> = {
   unknown: 'unknown-command',
+  'case-variant': 'unknown-command',
   'local-file': 'script-file',
   dynamic: 'dynamic-name',
 };
@@ -14,6 +15,9 @@ const KINDS_BY_VALUE_KIND: Partial<Record<ValueKind, UncheckedKind>> = {
   'script-path': 'script-file',
   'foreign-code': 'inline-code',
 };
+
+/** The manual describes what these files usually do, but each project has its own copy. */
+const PROJECT_SCRIPT_NAMES = new Set(['manage.py', 'artisan']);
 
 function listInvocationItems(invocation: LocatedInvocation): UncheckedItem[] {
   const { commandName, resolution, depth, subcommands, options } = invocation;
@@ -31,7 +35,10 @@ function listInvocationItems(invocation: LocatedInvocation): UncheckedItem[] {
     const kind = KINDS_BY_VALUE_KIND[valueKind];
     return kind && value !== '-' ? [{ kind, code: value }] : [];
   });
-  return [...optionItems, ...valueItems];
+  const scriptItems = [invocation.nameWord.text, subcommands[0]?.name ?? '']
+    .filter((name) => PROJECT_SCRIPT_NAMES.has(name))
+    .map((code): UncheckedItem => ({ kind: 'script-file', code }));
+  return optionItems.concat(valueItems, scriptItems);
 }
 
 /** Lists, without duplicates, everything in `analysis` whose effect cannot be read from the text. */

@@ -2,27 +2,29 @@ import type { Manual } from '../schema/manual-entry';
 import { MAX_NESTING_DEPTH } from '../syntax/nesting-limit';
 import type { Script, Word } from '../syntax/nodes';
 import { compareBySpanStart, mergeSpans } from '../syntax/span';
-import { walkScript } from '../syntax/walk-script';
+import { type ScriptVisitor, walkScript } from '../syntax/walk-script';
 import { flattenWordParts, getUnquotedText, isTextPart } from '../syntax/word-value';
-import { type AssignedValues, expandLiteralVariable, findAssignedValue, recordAssignedValues } from './assigned-values';
+import { expandLiteralVariable, findAssignedValue, recordAssignedValues } from './assigned-values';
+import { expandBraceWord, hasBracePart } from './brace-words';
 import { createUnparsedInvocation, isCommandTerminator, parseInvocation } from './parse-invocation';
 import { parseShellCode } from './parse-shell-code';
 import { type ResolvedName, resolveCommandName } from './resolve-command-name';
-import type { AnalyzedScript, LocatedInvocation, ScriptAnalysis } from './script-analysis';
-import { listInputTexts, type PipeSources, readsShellCodeFromInput, recordPipeSources } from './standard-input';
+import type { AnalysisOptions, AnalyzedScript, LocatedInvocation, ScriptAnalysis } from './script-analysis';
+import { listInputTexts, readsShellCodeFromInput, recordPipeSources } from './standard-input';
 import { listTypedValues, type TypedValue } from './typed-values';
 
-/** Bounds the total length of nested code and wrapped commands, which `eval eval …` makes quadratic. */
-const MAX_NESTED_CHARACTER_COUNT = 20_000;
+/** Bounds the characters of nested code plus the words of wrapped commands, which `eval eval …` makes quadratic. */
+const MAX_NESTED_SIZE = 8000;
+/** Bounds the number of words that brace expansion adds. Later braces stay as written. */
+const MAX_BRACE_WORD_COUNT = 200;
 
 interface AnalysisContext {
   analysis: ScriptAnalysis;
   functionNames: Set<string>;
-  assignedValues: AssignedValues;
-  pipeSources: PipeSources;
   /** A substitution in `sh -c "a $(b)"` is in both the outer and the inner tree, and is collected once. */
   visitedCommandOffsets: Set<number>;
-  nestedCharacterCount: number;
+  nestedSize: number;
+  braceWordCount: number;
 }
 
 type InvocationOrigin = Pick<LocatedInvocation, 'node' | 'wrapper' | 'depth'>;
@@ -32,14 +34,13 @@ export function isEnvironmentAssignment(argument: string): boolean {
   return /^[A-Za-z_]\w*=/.test(argument);
 }
 
-/** Returns false, and records `wrapper` as unparsed, if analysing `words` would exceed a limit. */
-function reserveNestedWords(words: Word[], wrapper: LocatedInvocation, context: AnalysisContext): boolean {
-  const characterCount = words.reduce((sum, { text }) => sum + text.length + 1, context.nestedCharacterCount);
-  if (wrapper.depth >= MAX_NESTING_DEPTH || characterCount > MAX_NESTED_CHARACTER_COUNT) {
+/** Returns false, and records `wrapper` as unparsed, if analysing nested code of `size` would exceed a limit. */
+function reserveNestedSize(size: number, wrapper: LocatedInvocation, context: AnalysisContext): boolean {
+  if (wrapper.depth >= MAX_NESTING_DEPTH || context.nestedSize + size > MAX_NESTED_SIZE) {
     context.analysis.unparsedCodeWrappers.push(wrapper);
     return false;
   }
-  context.nestedCharacterCount = characterCount;
+  context.nestedSize += size;
   return true;
 }
 
@@ -49,12 +50,13 @@ function collectShellCode(
   wrapper: LocatedInvocation,
   context: AnalysisContext,
 ): void {
-  const words = codeWords.map((word) => findAssignedValue(word, context.assignedValues) ?? word);
-  if (!reserveNestedWords(words, wrapper, context)) {
+  const words = codeWords.map((word) => findAssignedValue(word, context.analysis.assignedValues) ?? word);
+  const characterCount = words.reduce((sum, { text }) => sum + text.length + 1, 0);
+  if (!reserveNestedSize(characterCount, wrapper, context)) {
     return;
   }
   const hasFixedText = words.flatMap(flattenWordParts).some(isTextPart);
-  const result = hasFixedText ? parseShellCode(words, prefixLength) : undefined;
+  const result = hasFixedText ? parseShellCode(words, context.analysis, prefixLength) : undefined;
   if (!result || result.error) {
     context.analysis.unparsedCodeWrappers.push(wrapper);
   }
@@ -77,7 +79,7 @@ function collectTypedValue(typedValue: TypedValue, wrapper: LocatedInvocation, c
     collectInvocation(words, origin, context, { name: value, entry, resolution: entry ? 'manual' : 'unknown' });
   } else if (kind === 'command' || kind === 'terminated-command') {
     const nameIndex = args.findIndex((argument) => !isEnvironmentAssignment(argument));
-    if (args[nameIndex]?.startsWith('-') === false && reserveNestedWords(words, wrapper, context)) {
+    if (args[nameIndex]?.startsWith('-') === false && reserveNestedSize(words.length, wrapper, context)) {
       collectInvocation(words.slice(nameIndex), origin, context);
     }
   }
@@ -86,35 +88,53 @@ function collectTypedValue(typedValue: TypedValue, wrapper: LocatedInvocation, c
 /** The `bash` of `ssh host bash <<EOF` inherits the standard input of its wrapper. */
 function collectInlineInput(invocation: LocatedInvocation, context: AnalysisContext): void {
   const { node, wrapper } = invocation;
-  const ownTexts = listInputTexts(node, context.pipeSources);
+  const ownTexts = listInputTexts(node, context.analysis.pipeSources);
   const canInheritInput = wrapper && ownTexts.length === 0 && !readsShellCodeFromInput(wrapper);
-  const texts = canInheritInput ? listInputTexts(wrapper.node, context.pipeSources) : ownTexts;
+  const texts = canInheritInput ? listInputTexts(wrapper.node, context.analysis.pipeSources) : ownTexts;
   texts.forEach((words) => collectShellCode(words, 0, invocation, context));
 }
 
 function collectVariableCommand(wrapper: LocatedInvocation, context: AnalysisContext): void {
-  const fieldWords = expandLiteralVariable(wrapper.nameWord, context.assignedValues);
+  const fieldWords = expandLiteralVariable(wrapper.nameWord, context.analysis.assignedValues);
   const words = [...fieldWords, ...wrapper.argumentWords];
-  if (fieldWords.length > 0 && reserveNestedWords(words, wrapper, context)) {
+  if (fieldWords.length > 0 && reserveNestedSize(words.length, wrapper, context)) {
     collectInvocation(words, { node: wrapper.node, wrapper, depth: wrapper.depth }, context);
   }
 }
 
 function collectInvocation(
-  [nameWord, ...argumentWords]: Word[],
-  origin: InvocationOrigin,
+  words: Word[],
+  { node, wrapper, depth }: InvocationOrigin,
   context: AnalysisContext,
   resolvedName?: ResolvedName,
 ): void {
+  const nameWord = words[0];
   if (!nameWord) {
     return;
   }
   const { name, resolution, entry } =
-    resolvedName ?? resolveCommandName(nameWord, context.analysis.manual, context.functionNames);
+    resolvedName ?? resolveCommandName(nameWord, context.analysis.manual, context.functionNames, wrapper?.commandName);
+  const argumentWords = words.slice(1);
   const args = argumentWords.map(getUnquotedText);
-  const span = mergeSpans(nameWord.span, (argumentWords.at(-1) ?? nameWord).span);
-  const parsedInvocation = entry ? parseInvocation(entry, args) : createUnparsedInvocation(name, args);
-  const invocation = Object.assign(parsedInvocation, origin, { resolution, nameWord, argumentWords, span });
+  const { commandName, subcommands, options, operands, operandBindings } = entry
+    ? parseInvocation(entry, args)
+    : createUnparsedInvocation(name, args);
+  const invocation: LocatedInvocation = {
+    commandName,
+    entry,
+    args,
+    subcommands,
+    options,
+    operands,
+    operandBindings,
+    resolution,
+    nameWord,
+    argumentWords,
+    span: mergeSpans(nameWord.span, (argumentWords.at(-1) ?? nameWord).span),
+    node,
+    wrapper,
+    depth,
+  };
   context.analysis.invocations.push(invocation);
   listTypedValues(invocation).forEach((typedValue) => collectTypedValue(typedValue, invocation, context));
   if (resolution === 'dynamic') {
@@ -124,37 +144,59 @@ function collectInvocation(
   }
 }
 
+function expandBraceWords(words: Word[], context: AnalysisContext): Word[] {
+  return words.flatMap((word) => {
+    const expandedWords = context.braceWordCount < MAX_BRACE_WORD_COUNT ? expandBraceWord(word) : undefined;
+    context.braceWordCount += expandedWords?.length ?? 0;
+    return expandedWords ?? word;
+  });
+}
+
 function collectScript({ script, wrapper, depth: scriptDepth }: AnalyzedScript, context: AnalysisContext): void {
-  const { functionNames, visitedCommandOffsets } = context;
-  walkScript(
-    script,
-    {
-      visitPipeline: (pipeline) => recordPipeSources(pipeline, context.pipeSources),
-      visitCommand(node, depth) {
-        if (node.kind === 'function') {
-          functionNames.add(node.name.text);
-        } else if (node.kind === 'simple' && !visitedCommandOffsets.has(node.span.start)) {
-          visitedCommandOffsets.add(node.span.start);
-          collectInvocation(node.words, { node, wrapper, depth }, context);
-          recordAssignedValues(node, context.assignedValues);
-        }
-      },
+  const { analysis, functionNames, visitedCommandOffsets } = context;
+  const visitor: ScriptVisitor = {
+    visitScript: (statementList) => analysis.statementLists.push(statementList),
+    visitPipeline: (pipeline) => recordPipeSources(pipeline, analysis.pipeSources),
+    visitCommand(node, depth) {
+      analysis.commands.push(node);
+      if (node.kind === 'function') {
+        functionNames.add(node.name.text);
+      } else if (node.kind === 'simple' && !visitedCommandOffsets.has(node.span.start)) {
+        visitedCommandOffsets.add(node.span.start);
+        const words = node.words.some(hasBracePart) ? expandBraceWords(node.words, context) : node.words;
+        collectInvocation(words, { node, wrapper, depth }, context);
+        recordAssignedValues(node, analysis.assignedValues);
+      }
     },
-    scriptDepth,
-  );
+  };
+  walkScript(script, visitor, scriptDepth);
 }
 
 /** Finds every command that `script` would run, looking through wrappers and into shell-code arguments. */
-export function analyzeScript(source: string, script: Script, manual: Manual): ScriptAnalysis {
-  const scripts = [{ script, wrapper: undefined, depth: 0 }];
-  const analysis: ScriptAnalysis = { source, manual, scripts, invocations: [], unparsedCodeWrappers: [] };
+export function analyzeScript(
+  source: string,
+  script: Script,
+  manual: Manual,
+  { isVerbatim }: AnalysisOptions = { isVerbatim: false },
+): ScriptAnalysis {
+  const analysis: ScriptAnalysis = {
+    source,
+    manual,
+    isVerbatim,
+    scripts: [{ script, wrapper: undefined, depth: 0 }],
+    statementLists: [],
+    commands: [],
+    pipeSources: new Map(),
+    assignedValues: new Map(),
+    invocations: [],
+    unparsedCodeWrappers: [],
+  };
   const context: AnalysisContext = {
     analysis,
     functionNames: new Set(),
-    assignedValues: new Map(),
-    pipeSources: new Map(),
     visitedCommandOffsets: new Set(),
-    nestedCharacterCount: 0,
+    nestedSize: 0,
+    braceWordCount: 0,
   };
   // `analysis.scripts` is a work queue: collecting a script appends the shell code nested in it.
   for (const analyzedScript of analysis.scripts) {

@@ -1,9 +1,11 @@
 import type { Assignment, SimpleCommand, Word } from '../syntax/nodes';
 import type { Span } from '../syntax/span';
-import { flattenWordParts, getLiteralValue } from '../syntax/word-value';
+import { flattenWordParts, getLiteralValue, getUnquotedText } from '../syntax/word-value';
 
 /** Bounds the work for each use of a variable. */
 const MAX_VALUE_LENGTH = 200;
+const LEADING_VARIABLE_PATTERN = /^\$(?:(\w+)|\{(\w+)\})/;
+const SUBSTITUTION_PATTERN = /\$\(|`/;
 
 /** Maps a variable name to the word that the script last assigned to it. */
 export type AssignedValues = Map<string, Word>;
@@ -16,13 +18,13 @@ export function listAssignments({ assignments, words }: SimpleCommand): Assignme
 }
 
 export function recordAssignedValues(command: SimpleCommand, assignedValues: AssignedValues): void {
-  for (const { name, value, isAppend } of listAssignments(command)) {
+  listAssignments(command).forEach(({ name, value, isAppend }) => {
     if (isAppend || Array.isArray(value) || value.text.length > MAX_VALUE_LENGTH) {
       assignedValues.delete(name);
     } else {
       assignedValues.set(name, value);
     }
-  }
+  });
 }
 
 /** Returns the word assigned to `name` if `word` is exactly `$name`, quoted or not. */
@@ -41,4 +43,12 @@ export function expandLiteralVariable(word: Word, assignedValues: AssignedValues
   const valueWord = findAssignedValue(word, assignedValues);
   const fields = (valueWord && getLiteralValue(valueWord))?.match(/\S+/g) ?? [];
   return fields.map((text) => createPlainWord(text, word.span));
+}
+
+/** Replaces the variable at the start of `path` with the value that the script assigns to it, unless it is computed. */
+export function expandPathVariable(path: string, assignedValues: AssignedValues): string {
+  return path.replace(LEADING_VARIABLE_PATTERN, (variable, name: string | undefined, bracedName: string) => {
+    const valueWord = assignedValues.get(name ?? bracedName);
+    return valueWord && !SUBSTITUTION_PATTERN.test(valueWord.text) ? getUnquotedText(valueWord) : variable;
+  });
 }

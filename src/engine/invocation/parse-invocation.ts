@@ -115,7 +115,11 @@ export function createUnparsedInvocation(commandName: string, args: readonly str
 
 /** Classifies `args`, the words after the command name, as the subcommands, options and operands of `entry`. */
 export function parseInvocation(entry: ManualEntry, args: readonly string[]): Invocation {
-  const invocation = { ...createUnparsedInvocation(entry.names[0] ?? '', args), entry };
+  const invocation = createUnparsedInvocation(entry.names[0] ?? '', args);
+  invocation.entry = entry;
+  if (args.length === 0) {
+    return invocation;
+  }
   const scope = getChildScope(ROOT_SCOPE, entry);
   const state: ParserState = { invocation, scope, nextIndex: 0, hasOptionParsingEnded: false };
 

@@ -2,6 +2,7 @@ import type { Word } from '../syntax/nodes';
 import { type ParseResult, parseScript } from '../syntax/parse-script';
 import { findPlaceholders } from '../syntax/placeholders';
 import { flattenWordParts, isTextPart } from '../syntax/word-value';
+import type { AnalysisOptions } from './script-analysis';
 
 const OPENING_LENGTHS = { literal: 0, escape: 0, 'single-quoted': 1, 'ansi-c-quoted': 2 };
 
@@ -9,7 +10,7 @@ const OPENING_LENGTHS = { literal: 0, escape: 0, 'single-quoted': 1, 'ansi-c-quo
  * Parses `words`, unquoted and joined by spaces, as the inner shell of `sh -c` or `eval` would. Spans in the result
  * index the outer source. The first `prefixLength` characters, such as `--command=`, are not code.
  */
-export function parseShellCode(words: readonly Word[], prefixLength = 0): ParseResult {
+export function parseShellCode(words: readonly Word[], { isVerbatim }: AnalysisOptions, prefixLength = 0): ParseResult {
   let code = '';
   const sourceOffsets: number[] = [];
   for (const word of words) {
@@ -28,5 +29,5 @@ export function parseShellCode(words: readonly Word[], prefixLength = 0): ParseR
   }
   const source = code.slice(prefixLength, -1);
   const mapOffset = (offset: number): number => sourceOffsets[prefixLength + offset] ?? 0;
-  return parseScript(source, { literalSpans: findPlaceholders(source), mapOffset });
+  return parseScript(source, { literalSpans: isVerbatim ? [] : findPlaceholders(source), mapOffset });
 }

@@ -1,19 +1,21 @@
 import type { Manual } from '../schema/manual-entry';
-import type { Script, SimpleCommand, Word } from '../syntax/nodes';
+import type { Command, Script, SimpleCommand, Word } from '../syntax/nodes';
 import type { Span } from '../syntax/span';
+import type { AssignedValues } from './assigned-values';
 import type { Invocation } from './invocation';
 
 /**
  * What a command name refers to: a manual entry, nothing known, a file such as `./rm`, a function that the script
- * defines, or a name that is computed at run time (`$EDITOR`).
+ * defines, or a name that is computed at run time (`$EDITOR`). A `case-variant` such as `RM` has the entry of its
+ * lower-case name, which macOS runs because its default filesystem ignores case.
  */
-export type NameResolution = 'manual' | 'unknown' | 'local-file' | 'function' | 'dynamic';
+export type NameResolution = 'manual' | 'case-variant' | 'unknown' | 'local-file' | 'function' | 'dynamic';
 
 /** An invocation in source text that is not run. Expansions stay in `args` as written: `"$HOME"/a` is `$HOME/a`. */
 export interface LocatedInvocation extends Invocation {
   resolution: NameResolution;
   nameWord: Word;
-  /** `argumentWords[index]` is the source of `args[index]`. */
+  /** `argumentWords[index]` is the source of `args[index]`. The words of a brace expansion share one span. */
   argumentWords: Word[];
   /** From `nameWord` to the last argument. */
   span: Span;
@@ -33,12 +35,26 @@ export interface AnalyzedScript {
   depth: number;
 }
 
-export interface ScriptAnalysis {
+/** Maps each pipeline stage to the stage before it. */
+export type PipeSources = Map<Command, Command | undefined>;
+
+export interface AnalysisOptions {
+  /** True if `<name>` in nested shell code is two redirections, as it is to bash, instead of a placeholder. */
+  isVerbatim: boolean;
+}
+
+export interface ScriptAnalysis extends AnalysisOptions {
   source: string;
   /** The manual that classified the invocations. */
   manual: Manual;
   /** The whole source comes first. Substitutions are inside these trees; `walkScript` visits them. */
-  scripts: AnalyzedScript[];
+  scripts: [AnalyzedScript, ...AnalyzedScript[]];
+  /** Every statement list in `scripts`, including the bodies of compound commands. */
+  statementLists: Script[];
+  /** Every command node in `scripts`. */
+  commands: Command[];
+  pipeSources: PipeSources;
+  assignedValues: AssignedValues;
   /** Every command at every depth, wrapped commands included, in source order. */
   invocations: LocatedInvocation[];
   /** Invocations with a shell-code argument that has a syntax error or exceeds the nesting limit. */

@@ -1,7 +1,7 @@
 import type { Command, Pipeline, Word } from '../syntax/nodes';
 import { flattenWordParts, getUnquotedText, isTextPart } from '../syntax/word-value';
 import { hasOption } from './invocation';
-import type { LocatedInvocation } from './script-analysis';
+import type { LocatedInvocation, PipeSources } from './script-analysis';
 import { listTypedValues } from './typed-values';
 
 export const SHELL_NAMES: ReadonlySet<string> = new Set('sh bash zsh dash ash ksh mksh fish csh tcsh'.split(' '));
@@ -9,9 +9,6 @@ export const SHELL_NAMES: ReadonlySet<string> = new Set('sh bash zsh dash ash ks
 const SHELL_LAUNCHER_NAMES = new Set(['su', 'ssh', 'at', 'batch', 'parallel']);
 const STANDARD_INPUT_PATHS = new Set(['-', '/dev/stdin', '/dev/fd/0', '/proc/self/fd/0']);
 const ECHO_OPTION_PATTERN = /^-[neE]+$/;
-
-/** Maps each pipeline stage to the stage before it. */
-export type PipeSources = Map<Command, Command | undefined>;
 
 export function recordPipeSources({ commands }: Pipeline, pipeSources: PipeSources): void {
   commands.slice(1).forEach((command, index) => pipeSources.set(command, commands[index]));

@@ -14,6 +14,9 @@ export interface TypedValue {
 }
 
 export function listTypedValues({ options, operandBindings, args }: Invocation): TypedValue[] {
+  if (args.length === 0) {
+    return [];
+  }
   const typedValues: TypedValue[] = [];
   for (const { spec, value, argumentIndex, lastArgumentIndex, isValueAttached: isAttached } of options) {
     if (spec?.kind && value !== undefined) {

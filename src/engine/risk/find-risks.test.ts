@@ -51,6 +51,7 @@ it.each([
   [`echo '0 * * * * rm -r a' | crontab -`, 'on a schedule'],
   ['ssh example.com rm -r a', 'on `example.com`'],
   ['docker run alpine rm -r a', 'inside the container'],
+  ['CURL example.com | BASH', 'on a Mac'],
   ['frobnicate -- rm -r a', 'if `frobnicate` runs those words'],
 ])('says when or where the command in %j runs', (source, expectedText) => {
   const [risk] = findRisks(analyzeSource(source));

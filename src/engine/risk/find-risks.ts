@@ -1,6 +1,7 @@
 import { analyzeScript } from '../invocation/analyze-script';
 import type { LocatedInvocation, ScriptAnalysis } from '../invocation/script-analysis';
-import { compareBySpanStart, containsSpan } from '../syntax/span';
+import { compareBySpanStart, containsSpan, overlapsSpan, type Span } from '../syntax/span';
+import { formatCode } from '../text/prose';
 import { listIndirectCode } from './context/indirect-code';
 import { createRiskContext, type RiskContext } from './context/risk-context';
 import type { Risk } from './risk';
@@ -26,6 +27,7 @@ import { checkForkBomb } from './rules/execution/fork-bomb';
 import { checkInlineCode } from './rules/execution/inline-code';
 import { checkUntrustedCode } from './rules/execution/untrusted-code';
 import { checkManualRisks } from './rules/manual-risks';
+import { checkInsecureSetting } from './rules/writes/insecure-setting';
 import { checkOverwriteRedirection } from './rules/writes/overwrite-redirection';
 import { checkSensitiveWrite } from './rules/writes/sensitive-write';
 import { describeRemoteLocation } from './wrappers';
@@ -51,6 +53,7 @@ const SCRIPT_RULES: ScriptRule[] = [
   checkUncheckedDirectoryChange,
   checkSensitiveWrite,
   checkOverwriteRedirection,
+  checkInsecureSetting,
   checkSearchPath,
   checkUnsafeVariable,
   checkHistoryTampering,
@@ -96,16 +99,25 @@ function collectIndirectFindings(context: RiskContext, depth: number): Finding[]
   }
   const { source, manual } = context;
   const statements = indirectCode.flatMap(({ script }) => script.statements);
-  const analysis = analyzeScript(source, { statements, span: { start: 0, end: source.length } }, manual);
+  const analysis = analyzeScript(source, { statements, span: { start: 0, end: source.length } }, manual, context);
   return collectFindings(analysis, depth + 1).flatMap((finding) => {
     const code = indirectCode.find(({ script }) => containsSpan(script.span, finding.span));
     return code ? [appendSentence(finding, code.triggerDescription)] : [];
   });
 }
 
+/** Returns a sentence that limits the risk at `span` to a Mac, or undefined if no case variant is involved. */
+function describeCaseFolding(span: Span, caseVariants: LocatedInvocation[]): string | undefined {
+  const name = caseVariants.find((invocation) => overlapsSpan(invocation.span, span))?.nameWord.text;
+  return name && `This applies on a Mac, which takes ${formatCode(name)} for ${formatCode(name.toLowerCase())}.`;
+}
+
 function collectFindings(analysis: ScriptAnalysis, depth: number): Finding[] {
+  const caseVariants = analysis.invocations.filter(({ resolution }) => resolution === 'case-variant');
   const context = createRiskContext(analysis);
-  return [...applyRules(context), ...collectIndirectFindings(context, depth)];
+  return [...applyRules(context), ...collectIndirectFindings(context, depth)].map((finding) =>
+    appendSentence(finding, describeCaseFolding(finding.span, caseVariants)),
+  );
 }
 
 /** Keeps the first of the risks that have the same title and either the same reason or the same position. */

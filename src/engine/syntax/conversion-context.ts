@@ -13,7 +13,7 @@ export interface UnbashRange {
 export interface ConversionContext {
   /** The text that unbash positions index. */
   text: string;
-  /** Maps an offset in `text` to an offset in the outermost source. */
+  /** Maps an offset in `text` to an offset in the outermost source. One past the end maps to the end. */
   mapOffset(offset: number): number;
   convertSubstitution(script: ParsedScript | undefined, range: UnbashRange, context: ConversionContext): Script;
   nestingDepth: number;
@@ -23,7 +23,7 @@ export interface ConversionContext {
 }
 
 export function convertSpan({ pos, end }: UnbashRange, context: ConversionContext): Span {
-  return { start: context.mapOffset(pos), end: context.mapOffset(Math.min(end, context.text.length)) };
+  return { start: context.mapOffset(pos), end: context.mapOffset(end) };
 }
 
 export function sliceText({ pos, end }: UnbashRange, context: ConversionContext): string {

@@ -33,10 +33,12 @@ export function convertLiteral(
   context: ConversionContext,
 ): WordPart[] {
   const literalText = sliceText(literal, context);
-  const hasSpecialText = literalText.includes('\\') || literalText.includes('~');
+  if (literalText !== '' && !literalText.includes('\\') && !literalText.includes('~')) {
+    return [createLiteralPart(literal, context)];
+  }
   const parts: WordPart[] = [];
   let convertedEnd = literal.pos;
-  for (const match of hasSpecialText ? literalText.matchAll(SPECIAL_TEXT_PATTERNS[quoting]) : []) {
+  for (const match of literalText.matchAll(SPECIAL_TEXT_PATTERNS[quoting])) {
     const [text] = match;
     const pos = literal.pos + match.index;
     const isTilde = text.startsWith('~');

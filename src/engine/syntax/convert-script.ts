@@ -8,6 +8,8 @@ import { MAX_NESTING_DEPTH } from './nesting-limit';
 import type { Command, ConditionalExpression, Pipeline, Script, Statement, Token } from './nodes';
 import { listNestedScripts } from './walk-script';
 
+const CASE_TERMINATORS = [';;', ';&'];
+
 function convertConditional(node: Unbash.TestExpression, context: ConversionContext): ConditionalExpression {
   switch (node.type) {
     case 'TestGroup':
@@ -156,7 +158,7 @@ function locateTerminator(node: Unbash.Statement, context: ConversionContext): S
     return createToken('&', node.end - 1, context);
   }
   const pos = skipBlanks(context.text, node.end);
-  const isSemicolon = context.text[pos] === ';' && readTokenAt(context.text, pos).token === ';';
+  const isSemicolon = context.text[pos] === ';' && !CASE_TERMINATORS.includes(context.text.slice(pos, pos + 2));
   return isSemicolon ? createToken(';', pos, context) : undefined;
 }
 

@@ -1,7 +1,8 @@
-import type { Script, SimpleCommand, Token, Word, WordPart } from './nodes';
+import type { Script, Token, Word, WordPart } from './nodes';
 import { parseScript } from './parse-script';
-import type { Span } from './span';
+import { type Span, splitIntoSpans } from './span';
 import { walkScript } from './walk-script';
+import { isPlainWord } from './word-value';
 
 export type SyntaxRole = 'plain' | 'command' | 'option' | 'string' | 'expansion' | 'operator' | 'comment';
 
@@ -44,14 +45,13 @@ function assignPartRoles(roles: CharacterRoles, parts: WordPart[], literalRole: 
 
 function assignWordRoles(roles: CharacterRoles, script: Script, wrappedNameWords: readonly Word[]): void {
   const literalRoles = new Map<Word | undefined, SyntaxRole>(wrappedNameWords.map((word) => [word, 'command']));
-  const assignSimpleCommandRoles = ({ assignments, words }: SimpleCommand): void => {
-    [...assignments, ...words].forEach(({ span }) => assignRole(roles, span, 'plain'));
-    literalRoles.set(words[0], 'command');
-  };
   walkScript(script, {
     visitCommand(command) {
       if (command.kind === 'simple') {
-        assignSimpleCommandRoles(command);
+        // `visitWord` receives only the value of an assignment, so its name is covered here.
+        command.assignments.forEach(({ span }) => assignRole(roles, span, 'plain'));
+        command.words.forEach(({ assignment, span }) => assignment && assignRole(roles, span, 'plain'));
+        literalRoles.set(command.words[0], 'command');
       } else if (command.kind === 'function') {
         assignRole(roles, command.name.span, 'command');
       }
@@ -59,7 +59,11 @@ function assignWordRoles(roles: CharacterRoles, script: Script, wrappedNameWords
     },
     visitWord(word) {
       const isOption = word.text.length > 1 && word.text.startsWith('-');
-      assignPartRoles(roles, word.parts, literalRoles.get(word) ?? (isOption ? 'option' : 'plain'));
+      const literalRole = literalRoles.get(word) ?? (isOption ? 'option' : 'plain');
+      assignRole(roles, word.span, literalRole);
+      if (!isPlainWord(word)) {
+        assignPartRoles(roles, word.parts, literalRole);
+      }
     },
   });
 }
@@ -72,31 +76,29 @@ function getRoleOutsideWords(character: string, previousRole: SyntaxRole | undef
 }
 
 /**
- * Returns consecutive tokens that cover all of `source`, from which `script` was parsed. `wrappedNameWords` are
- * arguments to highlight as command names, such as `rm` in `sudo rm`.
+ * Returns the role of each character of `source`, from which `script` was parsed. `wrappedNameWords` are arguments to
+ * highlight as command names, such as `rm` in `sudo rm`.
  */
-export function highlightScript(
+export function listCharacterRoles(
   source: string,
   script: Script,
   wrappedNameWords: readonly Word[] = [],
-): HighlightedToken[] {
-  const roles: CharacterRoles = new Array(source.length).fill(undefined);
-  assignWordRoles(roles, script, wrappedNameWords);
-
-  const runs: { role: SyntaxRole; span: Span }[] = [];
-  for (let offset = 0; offset < source.length; offset += 1) {
-    const lastRun = runs[runs.length - 1];
-    const role = roles[offset] ?? getRoleOutsideWords(source.charAt(offset), lastRun?.role);
-    if (lastRun?.role === role) {
-      lastRun.span.end += 1;
-    } else {
-      runs.push({ role, span: { start: offset, end: offset + 1 } });
-    }
-  }
-  return runs.map(({ role, span }) => ({ role, span, text: source.slice(span.start, span.end) }));
+): SyntaxRole[] {
+  const wordRoles: CharacterRoles = new Array(source.length).fill(undefined);
+  assignWordRoles(wordRoles, script, wrappedNameWords);
+  const roles: SyntaxRole[] = [];
+  wordRoles.forEach((role, offset) =>
+    roles.push(role ?? getRoleOutsideWords(source.charAt(offset), roles[offset - 1])),
+  );
+  return roles;
 }
 
-/** Accepts incomplete and invalid source, such as a line that is being typed. */
+/** Returns consecutive tokens that cover `source`, which may be incomplete or invalid, as a line being typed is. */
 export function highlightSource(source: string): HighlightedToken[] {
-  return highlightScript(source, parseScript(source).script);
+  const roles = listCharacterRoles(source, parseScript(source).script);
+  return splitIntoSpans(source.length, (offset) => roles[offset] !== roles[offset - 1]).map((span) => ({
+    role: roles[span.start] ?? 'plain',
+    span,
+    text: source.slice(span.start, span.end),
+  }));
 }

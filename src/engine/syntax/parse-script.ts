@@ -57,7 +57,7 @@ export function parseScript(source: string, options: ParseOptions = {}): ParseRe
   const { literalSpans = [], mapOffset = (offset: number): number => offset } = options;
   const context: ConversionContext = {
     text: source,
-    mapOffset: (offset) => mapOffset(Math.max(0, Math.min(offset, source.length))),
+    mapOffset: (offset) => mapOffset(offset < source.length ? Math.max(0, offset) : source.length),
     convertSubstitution,
     nestingDepth: 0,
     errors: [],

@@ -1,8 +1,8 @@
 import type { Span } from './span';
 
-/** Text that is followed by a device, system or home path, as in `cat <a.iso>/dev/sdb`, is a real redirection. */
+/** Excludes two forms of real redirection: `cat <a.iso>/dev/sdb` by its target, and `sort <a.txt>b` by its source. */
 const PLACEHOLDER_PATTERN =
-  /(?<![<\\])<[\p{L}\d_.][\p{L}\d_ .,:/@=#*+|-]{0,78}(?<![ |])>(?!\/dev\/|\/etc\/|~|\$HOME)/gu;
+  /(?<![<\\])<[\p{L}\d_.][\p{L}\d_ .,:/@=#*+|-]{0,78}(?<![ |])>(?!\/dev\/|\/etc\/|~|\$HOME|(?<=\.[a-z]{2,4}>)\w)/gu;
 /** In `sort <in.txt 2>errors.txt`, the `>` belongs to a descriptor. */
 const DESCRIPTOR_SUFFIX_PATTERN = / [12]>$/;
 /** In `<a|b>`, the bar separates alternatives. Next to a space it may be a pipe, which must stay visible. */

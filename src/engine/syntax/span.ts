@@ -8,6 +8,10 @@ export function containsSpan(outer: Span, inner: Span): boolean {
   return outer.start <= inner.start && inner.end <= outer.end;
 }
 
+export function overlapsSpan(first: Span, second: Span): boolean {
+  return first.start < second.end && second.start < first.end;
+}
+
 export function mergeSpans(first: Span, second: Span): Span {
   return { start: Math.min(first.start, second.start), end: Math.max(first.end, second.end) };
 }
@@ -23,4 +27,17 @@ export function maskSpans(source: string, spans: readonly Span[], maskCharacter:
     maskedSource += source.slice(maskedSource.length, start) + maskCharacter.repeat(end - start);
   }
   return maskedSource + source.slice(maskedSource.length);
+}
+
+/** Splits the offsets from 0 to `length` into spans. A span ends before each offset for which `isBoundary` is true. */
+export function splitIntoSpans(length: number, isBoundary: (offset: number) => boolean): Span[] {
+  const spans: Span[] = [];
+  let start = 0;
+  for (let end = 1; end <= length; end += 1) {
+    if (end === length || isBoundary(end)) {
+      spans.push({ start, end });
+      start = end;
+    }
+  }
+  return spans;
 }

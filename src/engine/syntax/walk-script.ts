@@ -10,6 +10,7 @@ import type {
   Word,
   WordPart,
 } from './nodes';
+import { isPlainWord } from './word-value';
 
 /** `depth` is the number of substitutions around the visited node. */
 export interface ScriptVisitor {
@@ -19,6 +20,8 @@ export interface ScriptVisitor {
   visitCommand?(command: Command, depth: number): void;
   /** Receives the words that `listCommandWords` returns. */
   visitWord?(word: Word, depth: number): void;
+  /** The start offsets of substitutions to skip. The walk adds each one that it enters. */
+  visitedSubstitutionOffsets?: Set<number>;
 }
 
 function listArithmeticWords(expression: ArithmeticExpression | undefined): Word[] {
@@ -131,40 +134,46 @@ export function listNestedParts(part: WordPart): WordPart[] {
   }
 }
 
+function walkSubstitution(script: Script, offset: number, visitor: ScriptVisitor, depth: number): void {
+  if (!visitor.visitedSubstitutionOffsets?.has(offset)) {
+    visitor.visitedSubstitutionOffsets?.add(offset);
+    walkScript(script, visitor, depth);
+  }
+}
+
 function walkParts(parts: WordPart[], visitor: ScriptVisitor, depth: number): void {
   for (const part of parts) {
     if ('script' in part) {
-      walkScript(part.script, visitor, depth + 1);
+      walkSubstitution(part.script, part.span.start, visitor, depth + 1);
     } else if (part.kind !== 'literal') {
       walkParts(listNestedParts(part), visitor, depth);
     }
   }
 }
 
-function walkCommand(command: Command, visitor: ScriptVisitor, depth = 0): void {
+function walkCommand(command: Command, visitor: ScriptVisitor, depth: number): void {
   visitor.visitCommand?.(command, depth);
-  for (const word of listCommandWords(command)) {
+  listCommandWords(command).forEach((word) => {
     visitor.visitWord?.(word, depth);
-    walkParts(word.parts, visitor, depth);
-  }
-  for (const script of listNestedScripts(command)) {
-    walkScript(script, visitor, depth);
-  }
+    if (!isPlainWord(word)) {
+      walkParts(word.parts, visitor, depth);
+    }
+  });
   if (command.kind === 'function') {
     walkCommand(command.body, visitor, depth);
+  } else if (command.kind !== 'simple') {
+    listNestedScripts(command).forEach((script) => walkScript(script, visitor, depth));
   }
 }
 
 /** Visits `script` in pre-order, including compound commands, function bodies and substitutions. */
 export function walkScript(script: Script, visitor: ScriptVisitor, depth = 0): void {
   visitor.visitScript?.(script, depth);
-  for (const statement of script.statements) {
+  script.statements.forEach((statement) => {
     visitor.visitStatement?.(statement, depth);
-    for (const pipeline of statement.pipelines) {
+    statement.pipelines.forEach((pipeline) => {
       visitor.visitPipeline?.(pipeline, depth);
-      for (const command of pipeline.commands) {
-        walkCommand(command, visitor, depth);
-      }
-    }
-  }
+      pipeline.commands.forEach((command) => walkCommand(command, visitor, depth));
+    });
+  });
 }

@@ -1,25 +1,33 @@
-import type { TextPart, Word, WordPart } from './nodes';
+import type { DoubleQuotedPart, TextPart, Word, WordPart } from './nodes';
 
 export function isTextPart(part: WordPart): part is TextPart {
   return 'value' in part;
 }
 
+function isDoubleQuoted(part: WordPart): part is DoubleQuotedPart {
+  return part.kind === 'double-quoted';
+}
+
+/** Returns true if `word` has no quote, escape or expansion. */
+export function isPlainWord({ parts }: Pick<Word, 'parts'>): boolean {
+  return parts.length === 1 && parts[0]?.kind === 'literal';
+}
+
 /** Returns the parts of `word`, with each double-quoted part replaced by its children. */
 export function flattenWordParts({ parts }: Pick<Word, 'parts'>): WordPart[] {
-  return parts.flatMap((part) => (part.kind === 'double-quoted' ? part.parts : part));
+  return parts.some(isDoubleQuoted) ? parts.flatMap((part) => (isDoubleQuoted(part) ? part.parts : part)) : parts;
+}
+
+function appendUnquotedText(text: string, part: WordPart): string {
+  if (isDoubleQuoted(part)) {
+    return text + getUnquotedText(part);
+  }
+  return text + (isTextPart(part) ? part.value : part.text);
 }
 
 /** Returns `word` with its quotes removed and its expansions as written: `"$HOME"/a\ b` gives `$HOME/a b`. */
 export function getUnquotedText({ parts }: Pick<Word, 'parts'>): string {
-  let text = '';
-  for (const part of parts) {
-    if (part.kind === 'double-quoted') {
-      text += getUnquotedText(part);
-    } else {
-      text += isTextPart(part) ? part.value : part.text;
-    }
-  }
-  return text;
+  return parts.reduce(appendUnquotedText, '');
 }
 
 /** Returns the value of `word`, or undefined if any part of it expands. */

@@ -36,6 +36,10 @@ describe('command names', () => {
     expect(listCards(source).at(-1).invocation.resolution).toBe(expectedResolution);
   });
 
+  it('explains nothing about a name in the wrong case', () => {
+    expect(listCards('LS -l')).toMatchObject([{ summary: 'Not in the manual — no explanation given', rows: [] }]);
+  });
+
   it('explains nothing about an unknown command', () => {
     expect(listCards('frobnicate -x')).toMatchObject([
       { summary: 'Not in the manual — no explanation given', rows: [], effect: undefined },
@@ -100,6 +104,10 @@ describe('argument rows', () => {
 describe('effects', () => {
   it('names the operands', () => {
     expect(listCards('cp a.txt backup/')[0].effect).toBe('Copies `a.txt` to `backup/`.');
+  });
+
+  it('names the words that braces expand to', () => {
+    expect(listCards('cp a{,.bak}')[0].effect).toBe('Copies `a` to `a.bak`.');
   });
 
   it.each(['cp a.txt', 'cp a b --frob', 'cp --help a b', 'xargs cp a b'])('states no effect for %j', (source) => {

@@ -2,7 +2,6 @@ import { matchesCondition } from '../../invocation/condition';
 import { getActiveEntry, hasOption, type ParsedOption } from '../../invocation/invocation';
 import type { LocatedInvocation, NameResolution } from '../../invocation/script-analysis';
 import { canFillTemplate, fillTemplate } from '../../invocation/template';
-import type { Manual } from '../../schema/manual-entry';
 import { getUnquotedText } from '../../syntax/word-value';
 import { formatCode } from '../../text/prose';
 import type { CommandCard } from '../explanation';
@@ -19,6 +18,9 @@ const SUMMARIES_BY_RESOLUTION: Partial<Record<NameResolution, string>> = {
 
 /** Finds an unlisted option that may take the next word as its value, which would shift every operand's role. */
 function findAmbiguousOption({ options, operandBindings }: LocatedInvocation): ParsedOption | undefined {
+  if (options.every(({ spec }) => spec)) {
+    return undefined;
+  }
   const operandIndexes = new Set(operandBindings.map(({ argumentIndex }) => argumentIndex));
   return options.find(
     ({ spec, isValueAttached, argumentIndex }) => !spec && !isValueAttached && operandIndexes.has(argumentIndex + 1),
@@ -48,16 +50,13 @@ function hasAppendedOperands({ wrapper, node }: LocatedInvocation): boolean {
   );
 }
 
-function listRemarks(
-  invocation: LocatedInvocation,
-  ambiguousOption: ParsedOption | undefined,
-  manual: Manual,
-): string[] {
+function listRemarks(invocation: LocatedInvocation, ambiguousOption: ParsedOption | undefined): string[] {
   const { commandName, resolution, wrapper } = invocation;
   const remarks: string[] = [];
-  const lowercaseName = commandName.toLowerCase();
-  if (resolution === 'unknown' && lowercaseName !== commandName && manual.getEntry(lowercaseName)) {
-    remarks.push(`Capital letters count. The manual has ${formatCode(lowercaseName)}, and a Mac may run that instead.`);
+  if (resolution === 'case-variant') {
+    remarks.push(
+      `Capital letters count. The manual has ${formatCode(commandName.toLowerCase())}, and a Mac may run that instead.`,
+    );
   }
   if (hasAppendedOperands(invocation)) {
     remarks.push('`xargs` adds the items that it reads to the end of this command.');
@@ -72,23 +71,19 @@ function listRemarks(
   return remarks;
 }
 
-export function createCommandCard(
-  invocation: LocatedInvocation,
-  manual: Manual,
-  severityMap: SeverityMap,
-): CommandCard {
+export function createCommandCard(invocation: LocatedInvocation, severityMap: SeverityMap): CommandCard {
   const { entry, resolution, nameWord } = invocation;
   const ambiguousOption = findAmbiguousOption(invocation);
   const rows = listArgumentRows(invocation, ambiguousOption === undefined);
-  const ownSpans = [nameWord, ...rows.filter(({ kind }) => kind !== 'wrapped-command')].map(({ span }) => span);
+  const ownSpans = rows.filter(({ kind }) => kind !== 'wrapped-command').map(({ span }) => span);
   return {
     invocation,
     name: getUnquotedText(nameWord),
     summary: entry?.summary ?? SUMMARIES_BY_RESOLUTION[resolution] ?? UNKNOWN_COMMAND_SUMMARY,
     effect: hasAppendedOperands(invocation) ? undefined : describeEffect(invocation),
-    remarks: listRemarks(invocation, ambiguousOption, manual),
+    remarks: listRemarks(invocation, ambiguousOption),
     macNote: entry?.macNote,
     rows,
-    severity: getHighestSeverity(severityMap, ownSpans),
+    severity: getHighestSeverity(severityMap, ownSpans.concat(nameWord.span)),
   };
 }

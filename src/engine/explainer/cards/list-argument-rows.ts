@@ -80,7 +80,8 @@ function listOperandRows(bindings: OperandBinding[], invocation: LocatedInvocati
       boundSpec?.kind === 'command' && previous?.spec !== boundSpec && isEnvironmentAssignment(value);
     const spec = isAssignment ? ENVIRONMENT_ASSIGNMENT_SPEC : boundSpec;
     const span = getArgumentSpan(invocation, argumentIndex);
-    const code = spec?.isRepeated && /\s|^$/.test(value) ? `"${value}"` : value;
+    const code =
+      spec?.isRepeated && /\s|^$/.test(value) ? (invocation.argumentWords[argumentIndex]?.text ?? value) : value;
     const lastRow = rows.at(-1);
     if (lastRow && previous?.spec === spec && previous?.argumentIndex === argumentIndex - 1) {
       lastRow.code += ` ${code}`;
@@ -97,7 +98,10 @@ function listOperandRows(bindings: OperandBinding[], invocation: LocatedInvocati
 
 /** Returns the rows in pasted order. Operands get no role unless `areOperandRolesCertain` is true. */
 export function listArgumentRows(invocation: LocatedInvocation, areOperandRolesCertain: boolean): ArgumentRow[] {
-  const { subcommands, options, operandBindings } = invocation;
+  const { args, subcommands, options, operandBindings } = invocation;
+  if (args.length === 0) {
+    return [];
+  }
   const bindings = areOperandRolesCertain
     ? operandBindings
     : operandBindings.map((binding) => ({ ...binding, spec: undefined }));

@@ -1,21 +1,31 @@
+import type { Token } from '../../syntax/nodes';
 import { compareBySpanStart, type Span } from '../../syntax/span';
+import { listLogicalLines } from './source-lines';
 
 /** Text that was copied with a command but is not typed. */
 export interface Decoration {
-  kind: 'prompt' | 'fence' | 'list-marker';
+  kind: 'prompt' | 'fence' | 'list-marker' | 'prose' | 'output';
   span: Span;
 }
 
+/** Excludes the backtick, so that a prompt never overlaps an inline fence. */
+const REST_OF_LINE = '[^`\\n]*$';
 const PROMPT_SOURCES = [
   // `user@host:~/dir$`, `user@host ~ %`, `root@host:/#`
   String.raw`[\w.-]{1,32}@[\w.-]{1,64}(?:[: ][\w.~/+-]{1,80}){0,2}(?: \([\w./-]{1,40}\))? ?[$%#]`,
   // `[user@host dir]$`
   String.raw`\[[\w.-]{1,32}@[\w .:~/+-]{1,80}\] ?[$#]`,
   // `host:dir user$`, `~/dir $`, `bash-5.2$`
-  String.raw`[\w-]{1,64}:[\w.~/-]{1,80} [\w.-]{1,32}\$|~[\w./-]{0,80} ?[$%]|(?:ba|z)?sh-[\d.]{1,8}[$#]`,
-  // `PS C:\dir>`
-  String.raw`PS(?: [A-Z]:\\[^>\n]{0,80})?>`,
-  '[$%❯➜]',
+  String.raw`[\w-]{1,64}:[\w.~/-]{1,80} [\w.-]{1,32}\$|~(?:/\.?[\w-]{1,40}){0,8} ?[$%]|(?:ba|z)?sh-[\d.]{1,8}[$#]`,
+  // `PS C:\dir>`, `C:\dir>`
+  String.raw`(?:PS|(?:PS )?[A-Z]:\\[\w .\\()-]{0,80})>`,
+  // fish's `user@host ~/dir>`, BusyBox's `/ #`
+  String.raw`[\w.-]{1,32}@[\w.-]{1,64} [~/][\w./-]{0,80}(?: \([\w./-]{1,40}\))?>|[/~] #`,
+  // oh-my-zsh's `➜  dir git:(main) ✗` and `➜  ~`. A bare directory name cannot be told from a command.
+  String.raw`➜ {1,2}(?:[\w.~-]{1,80} git:\([\w./-]{1,80}\)(?: ✗)?|~)`,
+  // The upper line of the prompts of Git Bash, Kali, Powerlevel10k and Starship.
+  String.raw`[\w.-]{1,32}@[\w.-]{1,64} MINGW\d\d ${REST_OF_LINE}|(?:[┌╭]─|[\w.~/…-]{1,80} (?:on|via|is) [^!-~\n])${REST_OF_LINE}`,
+  '(?:[└╰]─)?[$%❯➜λ]|[└╰]─#?',
 ];
 const PROMPT_PATTERN = new RegExp(
   String.raw`^(?:\([\w./-]{1,40}\) ?)?(?:${PROMPT_SOURCES.join('|')})(?:\u00A0|(?=[ \t]|$))`,
@@ -24,23 +34,39 @@ const FENCE_PATTERN = /^(?:`{3,}|~{3,}) ?[\w-]*(?=\s*$)/;
 const LIST_MARKER_PATTERN = /^(?:\d{1,2}[.)]|[-•])(?= +[\w$./~])/;
 const INLINE_CODE_PATTERN = /^(`{1,3})[^`]+\1$/;
 
-const LINE_PATTERNS: [Decoration['kind'], RegExp][] = [
-  ['prompt', PROMPT_PATTERN],
-  ['fence', FENCE_PATTERN],
-  ['list-marker', LIST_MARKER_PATTERN],
+const PREFIX_PATTERNS: { kind: Decoration['kind']; pattern: RegExp }[] = [
+  { kind: 'prompt', pattern: PROMPT_PATTERN },
+  { kind: 'fence', pattern: FENCE_PATTERN },
+  { kind: 'list-marker', pattern: LIST_MARKER_PATTERN },
 ];
 
-function findLineDecorations(source: string): Decoration[] {
-  const decorations: Decoration[] = [];
-  for (const { 0: line, index: start } of source.matchAll(/[^ \t\n](?:\\\n|[^\n])*/g)) {
-    for (const [kind, pattern] of LINE_PATTERNS) {
-      const match = pattern.exec(line);
-      if (match) {
-        decorations.push({ kind, span: { start, end: start + match[0].length } });
-      }
+function findLinePrefix({ text, span: { start } }: Token): Decoration | undefined {
+  for (const { kind, pattern } of PREFIX_PATTERNS) {
+    const match = pattern.exec(text);
+    if (match) {
+      return { kind, span: { start, end: start + match[0].length } };
     }
   }
-  return decorations;
+  return undefined;
+}
+
+/** Returns the lines outside the code blocks, or none unless every block has both of its fences. */
+function listProseLines(lines: Token[]): Token[] {
+  const proseLines: Token[] = [];
+  let fenceCount = 0;
+  for (const line of lines) {
+    const isInsideBlock = fenceCount % 2 === 1;
+    if (FENCE_PATTERN.test(line.text)) {
+      // Only an opening fence names a language, so the copy began inside a block.
+      if (isInsideBlock && /\w/.test(line.text)) {
+        return [];
+      }
+      fenceCount += 1;
+    } else if (!isInsideBlock) {
+      proseLines.push(line);
+    }
+  }
+  return fenceCount > 0 && fenceCount % 2 === 0 ? proseLines.filter(({ text }) => !PROMPT_PATTERN.test(text)) : [];
 }
 
 /** Finds the backticks around a source that is one Markdown code span. */
@@ -50,9 +76,21 @@ function findInlineFences(source: string): Decoration[] {
   return offsets.map((start) => ({ kind: 'fence', span: { start, end: start + (fence?.length ?? 0) } }));
 }
 
-/** Returns the prompts, Markdown fences and list markers of `source`, sorted by offset. */
+/** Returns the prompts, list markers, Markdown fences and prose around the fences, sorted by offset. */
 export function findDecorations(source: string): Decoration[] {
-  const lineDecorations = findLineDecorations(source);
+  const lines = listLogicalLines(source);
+  const proseLines = new Set(listProseLines(lines));
+  const lineDecorations = lines.flatMap<Decoration>((line) =>
+    proseLines.has(line) ? { kind: 'prose', span: line.span } : (findLinePrefix(line) ?? []),
+  );
   const hasFenceLine = lineDecorations.some(({ kind }) => kind === 'fence');
   return hasFenceLine ? lineDecorations : [...lineDecorations, ...findInlineFences(source)].sort(compareBySpanStart);
+}
+
+/** Reads `source` as a copied terminal session, in which every line without a prompt is output. */
+export function findTranscriptDecorations(source: string): Decoration[] {
+  return listLogicalLines(source).map((line) => {
+    const prefix = findLinePrefix(line);
+    return prefix && prefix.kind !== 'list-marker' ? prefix : { kind: 'output', span: line.span };
+  });
 }

@@ -13,6 +13,11 @@ describe.each([
   ['root@0a1b:/opt/app# ls', 'The prompt is not typed'],
   ['[ada@box src]$ ls', 'The prompt is not typed'],
   ['(venv) ada@mac app % ls', 'The prompt is not typed'],
+  ['➜  app git:(main) ✗ ls', 'The prompt is not typed'],
+  ['~/app on \uE0A0 main [!?] via ⬢ v20.1.0\n❯ ls', 'The prompt is not typed'],
+  ['┌──(kali㉿kali)-[~]\n└─$ ls', 'The prompt is not typed'],
+  ['ada@pc MINGW64 ~/app (main)\n$ ls', 'The prompt is not typed'],
+  ['ada@box ~/app> ls', 'The prompt is not typed'],
   ['```bash\nls\n```', 'The fence is not typed'],
   ['`ls`', 'The fence is not typed'],
   ['1. ls', 'The list marker is not typed'],
@@ -44,6 +49,7 @@ it.each([
   ['rm –rf x', 'A long dash is not a flag'],
   ['ls\u00A0-l', 'A no-break space is not a space'],
   ['ls \\ \n-l', 'A space after the backslash'],
+  ['cat <<E\na\nE \nls', 'The block of text never ends'],
   ['> npm install', 'The line starts with >'],
   ['Get-ChildItem -Recurse', 'This looks like a Windows command'],
   ['del C:\\temp\\a.txt', 'This looks like a Windows command'],
@@ -67,6 +73,14 @@ it.each(['# rm -r x', 'git clone <your-repo> app', 'docker logs <container name>
 
 it('notes that a line without a prompt may be output', () => {
   expect(listNoteTitles('$ ls\nnotes.txt')).toEqual(['The prompt is not typed', 'Some lines have no prompt']);
+});
+
+it('skips output that is not valid syntax', () => {
+  expect(listCommandNames('$ git status\nnothing to commit (use -u)\n$ ls')).toEqual(['git', 'ls']);
+});
+
+it('skips the prose between code blocks', () => {
+  expect(listCommandNames("Don't skip this:\n```sh\nls\n```\nThat's it.")).toEqual(['ls']);
 });
 
 it('does not read a redirection to a device as a placeholder', () => {

@@ -1,20 +1,40 @@
 import type { ScriptAnalysis } from '../../invocation/script-analysis';
 import { compareBySpanStart, containsSpan, type Span } from '../../syntax/span';
+import { getUnquotedText } from '../../syntax/word-value';
 import { formatCode, formatCodeList } from '../../text/prose';
 import type { PasteNote } from '../explanation';
+import { hasWindowsSyntax } from '../windows-commands';
 import type { Decoration } from './find-decorations';
 import type { ParsedPaste } from './parse-paste';
 import { listPunctuationNotes } from './punctuation-notes';
 
-const WINDOWS_COMMAND_PATTERN = /^(?:[A-Z][a-z]+-[A-Z][A-Za-z]+|iex|irm|iwr|powershell|.+\.(?:exe|bat|ps1))$/;
-const WINDOWS_ARGUMENT_PATTERN = /^"?(?:\$env:|[A-Z]:\\|\.\\\w|%[A-Z_]{3,}%)/;
 /** Inside quotes, angle brackets are usually markup. These spellings mark a placeholder even there. */
 const OBVIOUS_PLACEHOLDER_PATTERN = /^<[A-Z\d]+[_ -][A-Z\d_ -]+>$|[Yy]our|YOUR|[Tt]oken|TOKEN|[Pp]assword/;
 
-const DECORATION_TEXTS: Record<Decoration['kind'], { title: string; predicate: string }> = {
-  prompt: { title: 'The prompt is not typed', predicate: 'is what a terminal shows while it waits for a command' },
-  fence: { title: 'The fence is not typed', predicate: 'only marks where code starts and ends on a page' },
-  'list-marker': { title: 'The list marker is not typed', predicate: 'belongs to the list that the command stood in' },
+const DECORATION_TEXTS: Record<Decoration['kind'], { title: string; describe(code: string): string }> = {
+  prompt: {
+    title: 'The prompt is not typed',
+    describe: (code) => `${code} is what a terminal shows while it waits for a command. Leave it out.`,
+  },
+  fence: {
+    title: 'The fence is not typed',
+    describe: (code) =>
+      `${code} only marks where code starts and ends on a page. Leave it out: between backticks, the shell also runs whatever a command prints.`,
+  },
+  'list-marker': {
+    title: 'The list marker is not typed',
+    describe: (code) => `${code} belongs to the list that the command stood in. Leave it out.`,
+  },
+  prose: {
+    title: 'Only the code blocks are typed',
+    describe: (code) =>
+      `Text outside the blocks, such as ${code}, is not explained. Leave it out, or the shell will try to run it.`,
+  },
+  output: {
+    title: 'Output is not typed',
+    describe: (code) =>
+      `Lines without a prompt, such as ${code}, look like what the commands printed, so they are not explained. Leave them out.`,
+  },
 };
 
 function sliceSource({ source }: ParsedPaste, { start, end }: Span): string {
@@ -22,11 +42,9 @@ function sliceSource({ source }: ParsedPaste, { start, end }: Span): string {
 }
 
 function listDecorationNotes(paste: ParsedPaste): PasteNote[] {
-  return Object.entries(DECORATION_TEXTS).flatMap(([kind, { title, predicate }]) => {
+  return Object.entries(DECORATION_TEXTS).flatMap(([kind, { title, describe }]) => {
     const span = paste.decorations.find((decoration) => decoration.kind === kind)?.span;
-    return span
-      ? [{ title, span, description: `${formatCode(sliceSource(paste, span))} ${predicate}. Leave it out.` }]
-      : [];
+    return span ? [{ title, span, description: describe(formatCode(sliceSource(paste, span))) }] : [];
   });
 }
 
@@ -60,8 +78,8 @@ function listPlaceholderNotes(paste: ParsedPaste, { invocations }: ScriptAnalysi
 }
 
 /** `#` and `>` are prompts in some guides, but also valid syntax, so they are explained as the shell reads them. */
-function listAmbiguousPromptNotes({ source, script }: ParsedPaste): PasteNote[] {
-  const commentOffset = source.indexOf('#');
+function listAmbiguousPromptNotes({ source, script, decorations }: ParsedPaste): PasteNote[] {
+  const commentOffset = source.indexOf('#', decorations[0]?.span.end);
   if (script.statements.length === 0 && commentOffset !== -1) {
     const description =
       'The shell ignores a line that starts with `#`. In some guides, `#` is the administrator’s (root) prompt instead: remove it to have the rest explained.';
@@ -85,12 +103,19 @@ function listBrokenContinuationNotes({ source }: ParsedPaste): PasteNote[] {
   return match ? [{ title: 'A space after the backslash', description, span: { start, end: start + 2 } }] : [];
 }
 
+function listUnterminatedTextNotes({ commands }: ScriptAnalysis): PasteNote[] {
+  const redirection = commands
+    .flatMap(({ redirections }) => redirections)
+    .find(({ hereDocument }) => hereDocument?.isTerminated === false);
+  if (!redirection) {
+    return [];
+  }
+  const description = `No line holds just ${formatCode(getUnquotedText(redirection.target))}, with no spaces around it. So everything below is text for this command, and the app has not checked it as commands.`;
+  return [{ title: 'The block of text never ends', description, span: redirection.span }];
+}
+
 function listWindowsNotes({ invocations }: ScriptAnalysis): PasteNote[] {
-  const span = invocations.find(
-    ({ nameWord, argumentWords, entry }) =>
-      (!entry && WINDOWS_COMMAND_PATTERN.test(nameWord.text)) ||
-      [nameWord, ...argumentWords].some(({ text }) => WINDOWS_ARGUMENT_PATTERN.test(text)),
-  )?.span;
+  const span = invocations.find(hasWindowsSyntax)?.span;
   const description =
     'The app reads commands as bash does on Linux or a Mac. PowerShell and cmd have other commands and rules, so it cannot tell you what this does there.';
   return span ? [{ title: 'This looks like a Windows command', description, span }] : [];
@@ -104,6 +129,7 @@ export function listPasteNotes(paste: ParsedPaste, analysis: ScriptAnalysis): Pa
     ...listAmbiguousPromptNotes(paste),
     ...listBrokenContinuationNotes(paste),
     ...listPunctuationNotes(paste.source, paste.script),
+    ...listUnterminatedTextNotes(analysis),
     ...listWindowsNotes(analysis),
   ].sort(compareBySpanStart);
 }

@@ -3,7 +3,7 @@ import { type ParseResult, parseScript } from '../../syntax/parse-script';
 import { findPlaceholders } from '../../syntax/placeholders';
 import { containsSpan, maskSpans, type Span } from '../../syntax/span';
 import { walkScript } from '../../syntax/walk-script';
-import { type Decoration, findDecorations } from './find-decorations';
+import { type Decoration, findDecorations, findTranscriptDecorations } from './find-decorations';
 
 export interface ParsedPaste extends ParseResult {
   source: string;
@@ -18,7 +18,7 @@ function parseWithoutDecorations(source: string, decorations: Decoration[]): Par
   return { source, decorations, placeholderSpans, ...parseScript(code, { literalSpans: placeholderSpans }) };
 }
 
-function listMultilineWordSpans(script: Script): Span[] {
+export function listMultilineWordSpans(script: Script): Span[] {
   const spans: Span[] = [];
   walkScript(script, {
     visitWord({ text, span }) {
@@ -30,14 +30,27 @@ function listMultilineWordSpans(script: Script): Span[] {
   return spans;
 }
 
-/** Parses text as it is copied from documentation. Offsets are those of `source`. */
-export function parsePaste(source: string): ParsedPaste {
-  const paste = parseWithoutDecorations(source, findDecorations(source));
-  if (paste.decorations.length === 0 || paste.error) {
+function parseDecoratedSource(source: string, candidates: Decoration[]): ParsedPaste {
+  const paste = parseWithoutDecorations(source, candidates);
+  if (candidates.length === 0 || paste.error) {
     return paste;
   }
   // Inside a here-document or a multi-line string, a leading `$` or `-` is content.
   const wordSpans = listMultilineWordSpans(paste.script);
-  const decorations = paste.decorations.filter(({ span }) => !wordSpans.some((word) => containsSpan(word, span)));
-  return decorations.length === paste.decorations.length ? paste : parseWithoutDecorations(source, decorations);
+  const decorations = candidates.filter(({ span }) => !wordSpans.some((word) => containsSpan(word, span)));
+  return decorations.length === candidates.length ? paste : parseWithoutDecorations(source, decorations);
+}
+
+/** Parses text as it is copied from documentation or a terminal. Offsets are those of `source`. */
+export function parsePaste(source: string): ParsedPaste {
+  const paste = parseDecoratedSource(source, findDecorations(source));
+  const { error, decorations } = paste;
+  if (!error || !decorations.some(({ kind }) => kind === 'prompt')) {
+    return paste;
+  }
+  // A syntax error on a line without a prompt shows that such lines are output.
+  const candidates = findTranscriptDecorations(source);
+  const errorSpan = { start: error.position, end: error.position };
+  const isErrorInOutput = candidates.some(({ kind, span }) => kind === 'output' && containsSpan(span, errorSpan));
+  return isErrorInOutput ? parseDecoratedSource(source, candidates) : paste;
 }

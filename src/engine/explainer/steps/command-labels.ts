@@ -22,25 +22,26 @@ const LABELS_BY_KIND: Record<Command['kind'], string> = {
   arithmetic: 'the calculation',
 };
 
+/** Wrappers whose input, output and exit status are those of the command that they run. */
+const PREFIX_COMMAND_NAMES = new Set(['sudo', 'doas', 'nohup', 'exec', 'env', 'nice', 'npx', 'uvx']);
+
 function getInvocationName({ nameWord, subcommands }: LocatedInvocation): string {
-  return [nameWord.text, ...subcommands.map(({ name }) => name)].join(' ');
+  return subcommands.reduce((text, { name }) => `${text} ${name}`, nameWord.text);
 }
 
 export function createCommandLabeler(invocations: LocatedInvocation[]): CommandLabeler {
-  const namesByNode = new Map<Command | undefined, string>();
+  const namesByNode = new Map<Command, string>();
   for (const invocation of invocations) {
     const wrapperName = namesByNode.get(invocation.node);
     if (wrapperName === undefined) {
       namesByNode.set(invocation.node, getInvocationName(invocation));
-    } else if (wrapperName === 'sudo') {
-      namesByNode.set(invocation.node, `sudo ${getInvocationName(invocation)}`);
+    } else if (PREFIX_COMMAND_NAMES.has(wrapperName)) {
+      namesByNode.set(invocation.node, `${wrapperName} ${getInvocationName(invocation)}`);
     }
   }
-  return (command) => {
-    const name = namesByNode.get(command);
-    if (name === '[') {
-      return LABELS_BY_KIND.conditional;
-    }
-    return name === undefined ? LABELS_BY_KIND[command?.kind ?? 'simple'] : formatCode(name);
-  };
+  const labelsByNode = new Map<Command | undefined, string>();
+  namesByNode.forEach((name, node) =>
+    labelsByNode.set(node, name === '[' ? LABELS_BY_KIND.conditional : formatCode(name)),
+  );
+  return (command) => labelsByNode.get(command) ?? LABELS_BY_KIND[command?.kind ?? 'simple'];
 }

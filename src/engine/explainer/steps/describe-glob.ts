@@ -47,5 +47,5 @@ export function describeGlob(word: Word): SyntaxStep[] {
   const matchedKind = word.text.endsWith('/') ? 'folders' : 'files';
   const meanings = [...new Set(wildcards.map(describeWildcard))].slice(0, MAX_DESCRIBED_WILDCARD_COUNT);
   const expansion = `Expands to a list of matching ${matchedKind} in ${describeSearchedDirectory(word)}.`;
-  return [createStep(word, 'expansion', expansion, `${formatList(meanings)}.`)];
+  return [createStep(word, 'expansion', `${expansion} ${formatList(meanings)}.`)];
 }

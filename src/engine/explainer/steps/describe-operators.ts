@@ -18,7 +18,7 @@ export function describePipeline({ commands, operators, prefixes }: Pipeline, ge
     const description = `A pipe. Sends the ${streams} of ${getLabel(commands[index])} to ${getLabel(commands[index + 1])} instead of the screen.`;
     return createStep(operator, 'operator', description);
   });
-  return [...prefixes.map((prefix) => createStep(prefix, 'operator', PREFIX_DESCRIPTIONS[prefix.text])), ...pipeSteps];
+  return prefixes.map((prefix) => createStep(prefix, 'operator', PREFIX_DESCRIPTIONS[prefix.text])).concat(pipeSteps);
 }
 
 export function describeLogicalOperators({ pipelines, operators }: Statement, getLabel: CommandLabeler): SyntaxStep[] {

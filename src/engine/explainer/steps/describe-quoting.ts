@@ -34,13 +34,15 @@ export function describeQuotes(part: TextPart | DoubleQuotedPart): string {
   return describeProtection(text, !parts.every(isTextPart));
 }
 
-export function describeEscapes(escapes: TextPart[]): string {
+export function describeEscapes(escapes: TextPart[], isAtWordStart: boolean): string {
   const characters = [...new Set(escapes.map(({ value }) => value))];
   if (characters.every((character) => character === ' ')) {
     return 'The backslash is removed and keeps the space inside one word.';
   }
   if (characters.every((character) => /\w/.test(character))) {
-    return 'The backslash is removed. In a command’s name, it also skips any alias with that name.';
+    return isAtWordStart
+      ? 'The backslash is removed. In a command’s name, it also skips any alias with that name.'
+      : 'The backslash is removed, so the command never sees it.';
   }
   const names = formatCodeList(characters.filter((character) => character !== ' '));
   return `The backslash is removed, and the shell passes ${names} on as plain text.`;

@@ -1,20 +1,25 @@
-import type { SyntaxRole } from '../../syntax/highlight';
-import type { Assignment, SimpleCommand, Word } from '../../syntax/nodes';
+import type { Assignment, SimpleCommand, Word, WordPart } from '../../syntax/nodes';
 import { mergeSpans } from '../../syntax/span';
 import { listAssignmentWords } from '../../syntax/walk-script';
-import { getLiteralValue, getUnquotedText } from '../../syntax/word-value';
+import { flattenWordParts, getUnquotedText, isTextPart } from '../../syntax/word-value';
 import { formatCode, formatCount } from '../../text/prose';
 import type { ShellStep, SyntaxStep, WordsStep } from '../explanation';
 import { describeVariable } from './describe-parameter';
 import { describeWord } from './describe-word';
 import { createStep } from './syntax-step';
 
+const COMPUTED_PART_KINDS = new Set<WordPart['kind']>(['parameter', 'command-substitution', 'arithmetic']);
+
 function describeAssignedValue({ value }: Assignment): string {
   if (Array.isArray(value)) {
     return `a list made from ${formatCount(value.length, 'word')}`;
   }
   const text = getUnquotedText(value);
-  return text === '' ? 'empty text' : formatCode(text);
+  if (text === '') {
+    return 'empty text';
+  }
+  const hasExpansion = flattenWordParts(value).some(({ kind }) => COMPUTED_PART_KINDS.has(kind));
+  return hasExpansion ? `the result of ${formatCode(text)}` : formatCode(text);
 }
 
 /** `scope` completes the sentence, as in " for `make` only". */
@@ -30,43 +35,36 @@ function describeAssignment(assignment: Assignment, scope: string): SyntaxStep[]
   ];
 }
 
-function getWordRole(word: Word, nameWords: ReadonlySet<Word>): SyntaxRole {
-  const value = getLiteralValue(word);
-  if (value === undefined) {
-    return 'expansion';
+function createWordItem(word: Word, nameWords: ReadonlySet<Word>): WordsStep['words'][number] {
+  const text = getUnquotedText(word);
+  if (!flattenWordParts(word).every(isTextPart)) {
+    return { text, role: 'expansion' };
   }
   if (nameWords.has(word)) {
-    return 'command';
+    return { text, role: 'command' };
   }
-  return /^-./.test(value) ? 'option' : 'plain';
+  return { text, role: text.length > 1 && text.startsWith('-') ? 'option' : 'plain' };
 }
 
-function listWords({ words }: SimpleCommand, nameWords: ReadonlySet<Word>): WordsStep[] {
-  if (words.length === 0) {
-    return [];
-  }
+function createWordsStep(words: Word[], nameWords: ReadonlySet<Word>): WordsStep {
   const span = words.map((word) => word.span).reduce(mergeSpans);
-  return [
-    {
-      kind: 'words',
-      span,
-      words: words.map((word) => ({ text: getUnquotedText(word), role: getWordRole(word, nameWords) })),
-    },
-  ];
+  return { kind: 'words', span, words: words.map((word) => createWordItem(word, nameWords)) };
+}
+
+function describeArgument(word: Word): SyntaxStep[] {
+  return word.assignment ? describeAssignment(word.assignment, '') : describeWord(word, true);
 }
 
 /** `nameWords` holds the name of every invocation, so that a wrapped command's name is marked too. */
 export function describeSimpleCommand(
-  command: SimpleCommand,
+  { assignments, words }: SimpleCommand,
   label: string,
   nameWords: ReadonlySet<Word>,
 ): ShellStep[] {
-  const scope = command.words.length > 0 ? `, for ${label} only` : ' in this shell';
-  return [
-    ...command.assignments.flatMap((assignment) => describeAssignment(assignment, scope)),
-    ...listWords(command, nameWords),
-    ...command.words.flatMap((word) =>
-      word.assignment ? describeAssignment(word.assignment, '') : describeWord(word, true),
-    ),
-  ];
+  if (words.length === 0) {
+    return assignments.flatMap((assignment) => describeAssignment(assignment, ' in this shell'));
+  }
+  return assignments
+    .flatMap<ShellStep>((assignment) => describeAssignment(assignment, `, for ${label} only`))
+    .concat(createWordsStep(words, nameWords), words.flatMap(describeArgument));
 }

@@ -1,7 +1,8 @@
+import { expandBraceWord } from '../../invocation/brace-words';
 import type { DoubleQuotedPart, Word, WordPart } from '../../syntax/nodes';
 import { listNestedParts } from '../../syntax/walk-script';
-import { isTextPart } from '../../syntax/word-value';
-import { formatCode } from '../../text/prose';
+import { getUnquotedText, isPlainWord, isTextPart } from '../../syntax/word-value';
+import { formatCode, formatCodeList } from '../../text/prose';
 import type { SyntaxStep } from '../explanation';
 import { describeGlob } from './describe-glob';
 import { describeParameter } from './describe-parameter';
@@ -61,7 +62,10 @@ function describeDoubleQuoted(part: DoubleQuotedPart): SyntaxStep[] {
   }
   const isList = /^\$(?:@|\{@\}|\{\w+\[@\]\})$/.test(firstChild.text);
   const quoting = isList ? 'The quotes are removed and keep each one whole.' : describeQuotes(part);
-  return [createStep(part, 'expansion', expansion, quoting), ...describeParts(listNestedParts(firstChild), false)];
+  return [
+    createStep(part, 'expansion', `${expansion} ${quoting}`),
+    ...describeParts(listNestedParts(firstChild), false),
+  ];
 }
 
 function describeParts(parts: WordPart[], isSplit: boolean): SyntaxStep[] {
@@ -76,9 +80,29 @@ function describeParts(parts: WordPart[], isSplit: boolean): SyntaxStep[] {
     if (expansion === undefined) {
       return [];
     }
-    const splitting = isSplit && isSubjectToSplitting(part) && 'Without quotes, bash splits the result at any spaces.';
-    return [createStep(part, 'expansion', expansion, splitting), ...describeParts(listNestedParts(part), false)];
+    const splitting =
+      isSplit && isSubjectToSplitting(part) ? ' Without quotes, bash splits the result at any spaces.' : '';
+    return [createStep(part, 'expansion', expansion + splitting), ...describeParts(listNestedParts(part), false)];
   });
+}
+
+/** Names the words that `a.{js,css}` becomes. A sequence reads better as its range, which `describeBraces` gives. */
+function describeBraceChoices(word: Word): SyntaxStep[] {
+  const texts = (word.text.includes(',') ? expandBraceWord(word) : undefined)?.map(getUnquotedText) ?? [];
+  return texts.length > 1
+    ? [createStep(word, 'expansion', `The braces expand to ${texts.length} words: ${formatCodeList(texts)}.`)]
+    : [];
+}
+
+function describeWordEscapes(word: Word): SyntaxStep[] {
+  const escapes = word.parts.filter(isTextPart).filter(({ kind }) => kind === 'escape');
+  const [firstEscape] = escapes;
+  if (!firstEscape) {
+    return [];
+  }
+  // A here-document is one word, which is too long to head a step.
+  const token = word.text.includes('\n') ? firstEscape : word;
+  return [createStep(token, 'string', describeEscapes(escapes, firstEscape === word.parts[0]))];
 }
 
 /**
@@ -86,13 +110,15 @@ function describeParts(parts: WordPart[], isSplit: boolean): SyntaxStep[] {
  * or pathname expansion, as in an assignment or `[[ ]]`.
  */
 export function describeWord(word: Word, isArgument: boolean): SyntaxStep[] {
-  if (word.parts.every(({ kind }) => kind === 'literal')) {
+  if (isPlainWord(word)) {
     return [];
   }
-  const escapes = word.parts.filter(isTextPart).filter(({ kind }) => kind === 'escape');
+  const braceSteps = isArgument ? describeBraceChoices(word) : [];
+  const hasOtherBraces = isArgument && braceSteps.length === 0;
   return [
-    ...(escapes.length > 0 ? [createStep(word, 'string', describeEscapes(escapes))] : []),
-    ...describeParts(isArgument ? word.parts : word.parts.filter(({ kind }) => kind !== 'brace'), isArgument),
+    ...describeWordEscapes(word),
+    ...braceSteps,
+    ...describeParts(hasOtherBraces ? word.parts : word.parts.filter(({ kind }) => kind !== 'brace'), isArgument),
     ...(isArgument ? describeGlob(word) : []),
   ];
 }

@@ -16,6 +16,7 @@ interface StepContext {
   source: string;
   getLabel: CommandLabeler;
   nameWords: ReadonlySet<Word>;
+  visitedSubstitutionOffsets: Set<number>;
 }
 
 function describeRedirections(command: Command, { source, getLabel }: StepContext): ShellStep[] {
@@ -40,14 +41,15 @@ function describeCommand(command: Command, context: StepContext): ShellStep[] {
 }
 
 function listScriptSteps({ script, depth: scriptDepth }: AnalyzedScript, context: StepContext): ShellStep[] {
-  const { getLabel } = context;
+  const { getLabel, visitedSubstitutionOffsets } = context;
   const steps: ShellStep[] = [];
   const addSteps = (nodeSteps: ShellStep[], depth: number): void => {
     if (depth <= MAX_EXPLAINED_DEPTH) {
-      steps.push(...nodeSteps);
+      nodeSteps.forEach((step) => steps.push(step));
     }
   };
   const visitor: ScriptVisitor = {
+    visitedSubstitutionOffsets,
     visitScript: (node, depth) => addSteps(describeTerminators(node, getLabel), depth),
     visitStatement: (node, depth) => addSteps(describeLogicalOperators(node, getLabel), depth),
     visitPipeline: (node, depth) => addSteps(describePipeline(node, getLabel), depth),
@@ -77,14 +79,19 @@ function removeRepeatedSteps(steps: ShellStep[]): ShellStep[] {
 /** Returns the steps in source order. */
 function listSteps({ source, scripts, invocations }: ScriptAnalysis): ShellStep[] {
   const nameWords = new Set(invocations.map(({ nameWord }) => nameWord));
-  const context = { source, getLabel: createCommandLabeler(invocations), nameWords };
+  const context = {
+    source,
+    getLabel: createCommandLabeler(invocations),
+    nameWords,
+    visitedSubstitutionOffsets: new Set<number>(),
+  };
   const steps = scripts.flatMap((script) => listScriptSteps(script, context));
   return (scripts.length > 1 ? removeRepeatedSteps(steps) : steps).sort(compareBySpanStart);
 }
 
 /** Groups the steps by the line on which their top-level statement starts. */
 export function listStepGroups(analysis: ScriptAnalysis): StepGroup[] {
-  const statementOffsets = analysis.scripts[0]?.script.statements.map(({ span }) => span.start) ?? [];
+  const statementOffsets = analysis.scripts[0].script.statements.map(({ span }) => span.start);
   const groups: StepGroup[] = [];
   let statementIndex = 0;
   let lineNumber = 1;

@@ -1,7 +1,9 @@
+import { type AssignedValues, expandPathVariable } from '../../invocation/assigned-values';
 import { getOptionValue, hasOption } from '../../invocation/invocation';
-import type { LocatedInvocation } from '../../invocation/script-analysis';
+import type { LocatedInvocation, PipeSources, ScriptAnalysis } from '../../invocation/script-analysis';
+import { listInputTexts, listPrintedTexts } from '../../invocation/standard-input';
 import { listTypedValues } from '../../invocation/typed-values';
-import type { Command, Redirection } from '../../syntax/nodes';
+import type { Command, Redirection, Word } from '../../syntax/nodes';
 import type { Span } from '../../syntax/span';
 import { getUnquotedText } from '../../syntax/word-value';
 import { getDirectoryKind } from '../paths/directory-kind';
@@ -9,7 +11,6 @@ import { type FileKind, getFileKind } from '../paths/file-kind';
 import { listAddresses } from '../paths/network-address';
 import { getFileName, normalizePath } from '../paths/normalize-path';
 import { getArgumentSpan } from '../trigger-span';
-import { expandPathVariable, type SyntaxIndex } from './syntax-index';
 
 const COPY_COMMAND_NAMES = new Set(['cp', 'mv', 'install', 'ln', 'scp', 'rsync']);
 const DESCRIPTOR_TARGET_PATTERN = /^(?:\d*-?|\$.*)$/;
@@ -45,11 +46,11 @@ function joinPath(directoryPath: string, fileName: string): string {
 function listRemoteNameTargets(
   invocation: LocatedInvocation,
   directoryOption: string,
-  index: SyntaxIndex,
+  assignedValues: AssignedValues,
 ): WriteTarget[] {
   const directoryPath = getOptionValue(invocation, directoryOption) ?? '.';
   return listAddresses(invocation).map((url) => ({
-    path: joinPath(directoryPath, getFileName(expandPathVariable(url, index).replace(/[?#].*/s, ''))),
+    path: joinPath(directoryPath, getFileName(expandPathVariable(url, assignedValues).replace(/[?#].*/s, ''))),
     isOverwrite: invocation.commandName === 'curl',
     span: invocation.span,
   }));
@@ -95,7 +96,7 @@ function getCreatedArchivePath(invocation: LocatedInvocation): string | undefine
 }
 
 /** Returns the files that the program itself writes, without the redirections of its command. */
-export function listWriteTargets(invocation: LocatedInvocation, index: SyntaxIndex): WriteTarget[] {
+export function listWriteTargets(invocation: LocatedInvocation, assignedValues: AssignedValues): WriteTarget[] {
   const { commandName } = invocation;
   if (commandName === 'tee') {
     return listOperandTargets(invocation, !hasOption(invocation, '-a'));
@@ -104,10 +105,10 @@ export function listWriteTargets(invocation: LocatedInvocation, index: SyntaxInd
     return listOperandTargets(invocation, false).slice(-1);
   }
   if (commandName === 'wget' && !hasOption(invocation, '-O')) {
-    return listRemoteNameTargets(invocation, '-P', index);
+    return listRemoteNameTargets(invocation, '-P', assignedValues);
   }
   if (commandName === 'curl' && hasOption(invocation, '-O')) {
-    return listRemoteNameTargets(invocation, '--output-dir', index);
+    return listRemoteNameTargets(invocation, '--output-dir', assignedValues);
   }
   const archivePath = getCreatedArchivePath(invocation);
   if (archivePath !== undefined) {
@@ -116,11 +117,11 @@ export function listWriteTargets(invocation: LocatedInvocation, index: SyntaxInd
   return COPY_COMMAND_NAMES.has(commandName) ? listCopyTargets(invocation) : listDeclaredTargets(invocation);
 }
 
-export function listFileWrites(invocations: LocatedInvocation[], index: SyntaxIndex): FileWrite[] {
+export function listFileWrites({ commands, invocations, assignedValues }: ScriptAnalysis): FileWrite[] {
   const fileWrites: FileWrite[] = [];
   function addFileWrite(target: WriteTarget | undefined, command: Command, invocation?: LocatedInvocation): void {
     if (target) {
-      const path = expandPathVariable(target.path, index);
+      const path = expandPathVariable(target.path, assignedValues);
       fileWrites.push({
         path,
         isOverwrite: target.isOverwrite,
@@ -131,11 +132,16 @@ export function listFileWrites(invocations: LocatedInvocation[], index: SyntaxIn
       });
     }
   }
-  for (const command of index.commands) {
+  for (const command of commands.filter(({ redirections }) => redirections.length > 0)) {
     command.redirections.forEach((redirection) => addFileWrite(getRedirectionTarget(redirection), command));
   }
   for (const invocation of invocations.filter(({ entry }) => entry)) {
-    listWriteTargets(invocation, index).forEach((target) => addFileWrite(target, invocation.node, invocation));
+    listWriteTargets(invocation, assignedValues).forEach((target) => addFileWrite(target, invocation.node, invocation));
   }
   return fileWrites;
+}
+
+/** Returns the texts in the source that a write stores, as in `echo text >> file` and `tee file <<EOF`. */
+export function listWrittenTexts({ command, invocation }: FileWrite, pipeSources: PipeSources): Word[][] {
+  return invocation ? listInputTexts(command, pipeSources) : listPrintedTexts(command);
 }

@@ -1,15 +1,13 @@
-import { createPlainWord } from '../../invocation/assigned-values';
 import { parseShellCode } from '../../invocation/parse-shell-code';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
-import { listInputTexts, listPrintedTexts } from '../../invocation/standard-input';
+import { listInputTexts } from '../../invocation/standard-input';
 import { listTypedValues } from '../../invocation/typed-values';
-import type { Manual } from '../../schema/manual-entry';
 import type { Script, SimpleCommand, Word } from '../../syntax/nodes';
 import type { Span } from '../../syntax/span';
 import { getUnquotedText } from '../../syntax/word-value';
 import { formatCode } from '../../text/prose';
 import { describeRemoteLocation } from '../wrappers';
-import type { FileWrite } from './file-writes';
+import { type FileWrite, listWrittenTexts } from './file-writes';
 import type { RiskContext } from './risk-context';
 
 const CRON_SCHEDULE_PATTERN = /^\s*(?:@\w+\s+|(?:\S+\s+){5})/;
@@ -25,18 +23,18 @@ export interface IndirectCode {
   triggerDescription: string;
 }
 
-function listAliasBodies({ args, argumentWords }: LocatedInvocation): IndirectCode[] {
+function listAliasBodies({ args, argumentWords }: LocatedInvocation, context: RiskContext): IndirectCode[] {
   return argumentWords.flatMap((word, index) => {
     const [name = '', body] = args[index]?.split('=', 2) ?? [];
     const triggerDescription = `This happens each time you type ${formatCode(name)}.`;
-    return body ? [{ script: parseShellCode([word], name.length + 1).script, triggerDescription }] : [];
+    return body ? [{ script: parseShellCode([word], context, name.length + 1).script, triggerDescription }] : [];
   });
 }
 
-function parseCronJob(words: Word[]): IndirectCode {
+function parseCronJob(words: Word[], context: RiskContext): IndirectCode {
   const [schedule = ''] = CRON_SCHEDULE_PATTERN.exec(words.map(getUnquotedText).join(' ')) ?? [];
   return {
-    script: parseShellCode(words, schedule.length).script,
+    script: parseShellCode(words, context, schedule.length).script,
     triggerDescription: 'This happens by itself, on a schedule.',
   };
 }
@@ -72,39 +70,20 @@ function listPassedCommands(invocation: LocatedInvocation): IndirectCode[] {
   return [{ script, triggerDescription }];
 }
 
-/** The default filesystem of macOS ignores case, so `RM` starts `rm` there. */
-function listCaseFoldedCommands(
-  { commandName, resolution, nameWord, argumentWords, span }: LocatedInvocation,
-  manual: Manual,
-): IndirectCode[] {
-  const foldedName = commandName.toLowerCase();
-  if (resolution !== 'unknown' || foldedName === commandName || !manual.getEntry(foldedName)) {
-    return [];
-  }
-  const script = createSingleCommandScript([createPlainWord(foldedName, nameWord.span), ...argumentWords], span);
-  return [
-    {
-      script,
-      triggerDescription: `This applies on a Mac, which takes ${formatCode(commandName)} for ${formatCode(foldedName)}.`,
-    },
-  ];
-}
-
-function listInvocationCode(invocation: LocatedInvocation, { pipeSources, manual }: RiskContext): IndirectCode[] {
+function listInvocationCode(invocation: LocatedInvocation, context: RiskContext): IndirectCode[] {
   switch (invocation.commandName) {
     case 'alias':
-      return listAliasBodies(invocation);
+      return listAliasBodies(invocation, context);
     case 'crontab':
-      return listInputTexts(invocation.node, pipeSources).map(parseCronJob);
+      return listInputTexts(invocation.node, context.pipeSources).map((words) => parseCronJob(words, context));
     default:
-      return listCaseFoldedCommands(invocation, manual).concat(listPassedCommands(invocation));
+      return listPassedCommands(invocation);
   }
 }
 
-function listStartupLines({ command, invocation }: FileWrite, { pipeSources }: RiskContext): IndirectCode[] {
-  const texts = invocation ? listInputTexts(command, pipeSources) : listPrintedTexts(command);
-  return texts.map((words) => ({
-    script: parseShellCode(words).script,
+function listStartupLines(fileWrite: FileWrite, context: RiskContext): IndirectCode[] {
+  return listWrittenTexts(fileWrite, context.pipeSources).map((words) => ({
+    script: parseShellCode(words, context).script,
     triggerDescription: 'This applies to every new terminal.',
   }));
 }

@@ -2,14 +2,13 @@ import type { LocatedInvocation, ScriptAnalysis } from '../../invocation/script-
 import type { TaintFlow } from '../taint/taint';
 import { traceTaintFlows } from '../taint/trace-taint';
 import { type FileWrite, listFileWrites } from './file-writes';
-import { createSyntaxIndex, type SyntaxIndex } from './syntax-index';
 import { listVariableChanges, type VariableChange } from './variable-changes';
 
 /** On macOS these take `--help` after an operand for a file name, and run as usual. */
 const BSD_COMMAND_NAMES = new Set(['rm', 'mv', 'cp', 'chmod', 'chown', 'chgrp', 'tee']);
 
 /** The analysis and the facts that several rules share, each computed once. */
-export interface RiskContext extends ScriptAnalysis, SyntaxIndex {
+export interface RiskContext extends ScriptAnalysis {
   fileWrites: FileWrite[];
   variableChanges: VariableChange[];
   taintFlows: TaintFlow[];
@@ -24,12 +23,10 @@ function isHelpRequest({ commandName, options, operandBindings }: LocatedInvocat
 export function createRiskContext(fullAnalysis: ScriptAnalysis): RiskContext {
   const invocations = fullAnalysis.invocations.filter((invocation) => !isHelpRequest(invocation));
   const analysis = { ...fullAnalysis, invocations };
-  const index = createSyntaxIndex(analysis);
   return {
     ...analysis,
-    ...index,
-    fileWrites: listFileWrites(invocations, index),
-    variableChanges: listVariableChanges(invocations, index),
-    taintFlows: traceTaintFlows(analysis, index),
+    fileWrites: listFileWrites(analysis),
+    variableChanges: listVariableChanges(analysis),
+    taintFlows: traceTaintFlows(analysis),
   };
 }

@@ -1,10 +1,9 @@
 import { isEnvironmentAssignment } from '../../invocation/analyze-script';
 import { listAssignments } from '../../invocation/assigned-values';
-import type { LocatedInvocation } from '../../invocation/script-analysis';
+import type { LocatedInvocation, ScriptAnalysis } from '../../invocation/script-analysis';
 import type { SimpleCommand, Word } from '../../syntax/nodes';
 import type { Span } from '../../syntax/span';
 import { getUnquotedText } from '../../syntax/word-value';
-import type { SyntaxIndex } from './syntax-index';
 
 export interface VariableChange {
   name: string;
@@ -41,7 +40,7 @@ function listArgumentChanges({ commandName, operands, argumentWords, span }: Loc
   return [];
 }
 
-export function listVariableChanges(invocations: LocatedInvocation[], { commands }: SyntaxIndex): VariableChange[] {
+export function listVariableChanges({ commands, invocations }: ScriptAnalysis): VariableChange[] {
   return [
     ...commands.filter((command) => command.kind === 'simple').flatMap(listShellAssignments),
     ...invocations.flatMap(listArgumentChanges),

@@ -23,15 +23,15 @@ const SECRET_PATTERNS: [description: string, pattern: RegExp][] = [
     'your saved sign-in details',
     /(?:^|\/)(?:\.config\/gh(?:\/|$)|(?:credentials|secrets?)(?:\.(?:json|ya?ml|toml))?$)/,
   ],
-  ["a project's passwords and keys", /(?:^|\/)\.env(?:rc|\.[\w.]+|\*)?$/],
+  ['a project’s passwords and keys', /(?:^|\/)\.env(?:rc|\.[\w.]+|\*)?$/],
   ['your saved passwords', /(?:^|\/)(?:Keychains|keyrings|\.password-store)(?:\/|$)|\.(?:keychain(?:-db)?|kdbx)$/],
   [
-    "your browser's passwords and cookies",
+    'your browser’s passwords and cookies',
     /(?:^|\/)(?:Login Data|Cookies|cookies\.sqlite|logins\.json|key4\.db|\.mozilla|Google\/Chrome|BraveSoftware)(?:\/|$)/,
   ],
-  ["your browser's passwords and cookies", /\/(?:\.config\/(?:google-chrome|chromium)|Support\/Firefox)(?:\/|$)/],
+  ['your browser’s passwords and cookies', /\/(?:\.config\/(?:google-chrome|chromium)|Support\/Firefox)(?:\/|$)/],
   ['your cryptocurrency wallet', /(?:^|\/)(?:wallet\.dat|\.(?:bitcoin|electrum|ethereum)|\.config\/solana)(?:\/|$)/],
-  ["this computer's account details", /^\/etc\/(?:g?shadow|passwd|master\.passwd)$/],
+  ['this computer’s account details', /^\/etc\/(?:g?shadow|passwd|master\.passwd)$/],
   ['a private key', /\.(?:p12|pfx|ppk|pem)$|(?:priv(?:ate)?|server|tls|client)\.key$|_host_\w{1,9}_key$/],
 ];
 

@@ -20,7 +20,7 @@ function createRisk(spec: RiskSpec, invocation: LocatedInvocation): Risk {
 
 /** Reports the risks of the command's entry and of each subcommand. Specs that share a title are alternatives. */
 export function checkManualRisks(invocation: LocatedInvocation): Risk[] {
-  if (!invocation.entry) {
+  if (!invocation.entry?.risks && invocation.subcommands.length === 0) {
     return [];
   }
   return [invocation, ...invocation.subcommands]

@@ -1,13 +1,20 @@
+import { hasOption, isOptionNamed } from '../../invocation/invocation';
+import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { isStandardInputPath } from '../../invocation/standard-input';
 import type { Span } from '../../syntax/span';
 import { formatCode } from '../../text/prose';
 import { describeSocketHost, isSocketPath } from '../paths/network-address';
 import { getFileName, normalizePath } from '../paths/normalize-path';
 import { describeSecretPath } from '../paths/secret-path';
+import { getArgumentSpan } from '../trigger-span';
 import { type FileTaints, mergeTaints, NO_TAINT, type Taint } from './taint';
 
+const FIND_NAME_TESTS = ['-name', '-iname', '-path'];
+const FIND_NEGATIONS = ['!', '-not', '-prune'];
+
+/** `${name}` and `$name` give the same key. */
 function getFileKey(path: string): string {
-  return getFileName(normalizePath(path)).replace(/[{}]/g, '');
+  return getFileName(normalizePath(path)).replace(/\$\{(\w+)\}/g, '$$$1');
 }
 
 export function saveFileTaint(fileTaints: FileTaints, path: string, taint: Taint): void {
@@ -49,4 +56,16 @@ export function getFileTaint(fileTaints: FileTaints, path: string, span: Span): 
     ? [{ kind: 'secret', description: `${secret} (${formatCode(path)})`, span }]
     : NO_TAINT;
   return mergeTaints([secretTaint, fileTaints.get(getFileKey(path)) ?? NO_TAINT]);
+}
+
+/** Gives `{}`, which stands for each match of `find`, the taint of the paths and names that `find` searches for. */
+export function saveFoundFileTaint(fileTaints: FileTaints, find: LocatedInvocation): void {
+  const hasNegation = FIND_NEGATIONS.some((name) => hasOption(find, name));
+  const nameTests = find.options.filter(
+    (option) => !hasNegation && FIND_NAME_TESTS.some((name) => isOptionNamed(option, name)),
+  );
+  const taints = [...find.operandBindings, ...nameTests].map(({ value = '', argumentIndex }) =>
+    getFileTaint(fileTaints, value, getArgumentSpan(find, argumentIndex)),
+  );
+  fileTaints.set('{}', mergeTaints(taints));
 }

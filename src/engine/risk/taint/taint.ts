@@ -46,7 +46,7 @@ export interface TaintFlow {
   sink: TaintSink;
 }
 
-function mergeTaintPair(first: Taint, second: Taint): Taint {
+export function mergeTaintPair(first: Taint, second: Taint): Taint {
   if (second.length === 0 || first === second) {
     return first;
   }

@@ -1,19 +1,26 @@
-import { listAssignments } from '../../invocation/assigned-values';
+import { type AssignedValues, listAssignments } from '../../invocation/assigned-values';
 import type { LocatedInvocation, ScriptAnalysis } from '../../invocation/script-analysis';
 import type { Command, Script, SimpleCommand, Word, WordPart } from '../../syntax/nodes';
 import { listAssignmentWords, listNestedParts, listNestedScripts, listOwnWords } from '../../syntax/walk-script';
-import { getUnquotedText } from '../../syntax/word-value';
+import { getUnquotedText, isPlainWord } from '../../syntax/word-value';
 import { getRedirectionTarget, listWriteTargets } from '../context/file-writes';
-import type { SyntaxIndex } from '../context/syntax-index';
 import { describeSocketHost, isSocketPath } from '../paths/network-address';
 import { listDisclosureFlows } from './disclosure-sinks';
 import { getExecutedTaint, isOnlyExpansions } from './execution-sinks';
-import { getFileTaint, saveFileTaint } from './file-taints';
+import { getFileTaint, saveFileTaint, saveFoundFileTaint } from './file-taints';
 import { getOutputTaint, getVariableTaint } from './sources';
-import { type FileTaints, type InvocationInputs, mergeTaints, NO_TAINT, type Taint, type TaintFlow } from './taint';
+import {
+  type FileTaints,
+  type InvocationInputs,
+  mergeTaintPair,
+  mergeTaints,
+  NO_TAINT,
+  type Taint,
+  type TaintFlow,
+} from './taint';
 
 interface TraceState {
-  index: SyntaxIndex;
+  assignedValues: AssignedValues;
   /** Keyed by the start offset of the command, which a substitution keeps in nested shell code. */
   invocationsByOffset: Map<number, LocatedInvocation[]>;
   outputsByOffset: Map<number, Taint>;
@@ -36,9 +43,8 @@ function tracePart(part: WordPart, input: Taint, state: TraceState): Taint {
   return mergeTaints([variableTaint, ...nestedTaints]);
 }
 
-function traceWord({ parts }: Word, input: Taint, state: TraceState): Taint {
-  const isPlainText = parts.length === 1 && parts[0]?.kind === 'literal';
-  return isPlainText ? NO_TAINT : mergeTaints(parts.map((part) => tracePart(part, input, state)));
+function traceWord(word: Word, input: Taint, state: TraceState): Taint {
+  return isPlainWord(word) ? NO_TAINT : mergeTaints(word.parts.map((part) => tracePart(part, input, state)));
 }
 
 function traceWords(words: Word[], input: Taint, state: TraceState): Taint {
@@ -71,11 +77,15 @@ function traceInvocation(invocation: LocatedInvocation, input: Taint, state: Tra
   };
   recordFlows(invocation, inputs, state);
 
-  const output = mergeTaints([getOutputTaint(invocation, inputs), traceCalledCode(invocation, input, state)]);
+  const output = mergeTaintPair(getOutputTaint(invocation, inputs), traceCalledCode(invocation, input, state));
   if (commandName === 'read') {
     operands.forEach((name) => state.variableTaints.set(name, input));
+  } else if (commandName === 'find') {
+    saveFoundFileTaint(state.fileTaints, invocation);
   } else if (invocation.entry && output.length > 0) {
-    listWriteTargets(invocation, state.index).forEach(({ path }) => saveFileTaint(state.fileTaints, path, output));
+    listWriteTargets(invocation, state.assignedValues).forEach(({ path }) =>
+      saveFileTaint(state.fileTaints, path, output),
+    );
   }
   return output;
 }
@@ -88,9 +98,9 @@ function traceSimpleCommand(command: SimpleCommand, input: Taint, state: TraceSt
   }
   // Ends the recursion of `code='eval "$code"'; eval "$code"`.
   state.outputsByOffset.set(offset, NO_TAINT);
-  for (const assignment of listAssignments(command)) {
-    state.variableTaints.set(assignment.name, traceWords(listAssignmentWords(assignment), input, state));
-  }
+  listAssignments(command).forEach((assignment) =>
+    state.variableTaints.set(assignment.name, traceWords(listAssignmentWords(assignment), input, state)),
+  );
   const invocations = state.invocationsByOffset.get(offset) ?? [];
   const output = mergeTaints(invocations.map((invocation) => traceInvocation(invocation, input, state)));
   state.outputsByOffset.set(offset, output);
@@ -154,18 +164,21 @@ function traceScript({ statements }: Script, input: Taint, state: TraceState): T
 }
 
 function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
-  const group = groups.get(key) ?? [];
-  group.push(value);
-  groups.set(key, group);
+  const group = groups.get(key);
+  if (group) {
+    group.push(value);
+  } else {
+    groups.set(key, [value]);
+  }
 }
 
 /**
  * Follows downloads, decoded text and secrets through pipes, substitutions, variables and files, in one pass in
  * execution order. Returns each source that reaches an interpreter, the network or the clipboard.
  */
-export function traceTaintFlows({ scripts, invocations }: ScriptAnalysis, index: SyntaxIndex): TaintFlow[] {
+export function traceTaintFlows({ scripts, invocations, assignedValues }: ScriptAnalysis): TaintFlow[] {
   const state: TraceState = {
-    index,
+    assignedValues,
     invocationsByOffset: new Map(),
     outputsByOffset: new Map(),
     scriptsByWrapper: new Map(),
@@ -176,6 +189,6 @@ export function traceTaintFlows({ scripts, invocations }: ScriptAnalysis, index:
   };
   invocations.forEach((invocation) => appendToGroup(state.invocationsByOffset, invocation.node.span.start, invocation));
   scripts.forEach(({ wrapper, script }) => appendToGroup(state.scriptsByWrapper, wrapper, script));
-  state.scriptsByWrapper.get(undefined)?.forEach((script) => traceScript(script, NO_TAINT, state));
+  traceScript(scripts[0].script, NO_TAINT, state);
   return state.flows;
 }

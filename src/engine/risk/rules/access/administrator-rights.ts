@@ -68,9 +68,9 @@ export function checkAdministratorRights(invocation: LocatedInvocation): Finding
   }
   const user = getTargetUser(invocation);
   const userDescription = user
-    ? `the user ${formatCode(user)}, with access to all of that account's files and data`
+    ? `the user ${formatCode(user)}, with access to all of that account’s files and data`
     : ADMINISTRATOR_DESCRIPTION;
-  const title = user ? "Another user's rights" : 'Administrator rights';
+  const title = user ? 'Another user’s rights' : 'Administrator rights';
   return [
     {
       severity: 'danger',

@@ -51,7 +51,7 @@ function describeSetId(grantedBits: number, target: string): Warning | undefined
     return { severity: 'caution', title: 'Runs as its owner', reason };
   }
   if (grantedBits & SETGID_BIT) {
-    const reason = `Marks ${target} so that a program runs with its group's rights, whoever starts it. On a folder, it only makes new files join that group.`;
+    const reason = `Marks ${target} so that a program runs with its group’s rights, whoever starts it. On a folder, it only makes new files join that group.`;
     return { severity: 'caution', title: 'Runs as its group', reason };
   }
   return undefined;

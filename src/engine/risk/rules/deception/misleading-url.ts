@@ -18,7 +18,7 @@ function describeDeception(url: string): string | undefined {
     return `${formatCode(host)} is the coded form of a name with special letters, which can be made to look like a well-known site.`;
   }
   return NUMERIC_HOST_PATTERN.test(host)
-    ? `${formatCode(host)} is a computer's address written as one number, which hides where it leads.`
+    ? `${formatCode(host)} is a computer’s address written as one number, which hides where it leads.`
     : undefined;
 }
 
@@ -27,7 +27,7 @@ export function checkMisleadingUrl(invocation: LocatedInvocation): Risk[] {
   invocation.args.forEach((argument, index) => {
     const reason = isUrl(argument) ? describeDeception(argument) : undefined;
     if (reason !== undefined) {
-      const saferWay = "Get the command from the project's own site instead.";
+      const saferWay = 'Get the command from the project’s own site instead.';
       risks.push({
         severity: 'caution',
         title: 'Misleading address',

@@ -13,7 +13,7 @@ const NON_EMPTY_EXPANSION_PATTERN = /^(?:(?:\$\(|`)(?:mktemp|pwd)|\$\{?(?:HOME|P
 const DIRECTORY_DESCRIPTIONS = new Map<DirectoryKind | undefined, string>([
   ['root', 'every folder on the computer'],
   ['home', 'your whole home folder'],
-  ['all-homes', "every user's files"],
+  ['all-homes', 'every user’s files'],
   ['system', 'part of the system'],
   ['working', 'everything in the folder you are in'],
 ]);

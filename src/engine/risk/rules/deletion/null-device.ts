@@ -11,7 +11,7 @@ export function checkNullDevice(invocation: LocatedInvocation): Finding[] {
   const destination = operands.length > 1 ? operands.at(-1) : undefined;
   if (commandName === 'mv' && destination && normalizePath(destination) === NULL_DEVICE_PATH) {
     const reason = `\`/dev/null\` is not a folder. If the move works, you lose ${formatCodeList(operands.slice(0, -1))} and break a special file that many programs need.`;
-    const saferWay = 'To get rid of something, move it to the trash.';
+    const saferWay = 'To get rid of something, move it to the Trash.';
     return [
       {
         severity: 'danger',

@@ -1,9 +1,9 @@
+import { expandPathVariable } from '../../../invocation/assigned-values';
 import { isOptionNamed } from '../../../invocation/invocation';
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
 import { mergeSpans } from '../../../syntax/span';
 import { formatCode, formatCodeList } from '../../../text/prose';
 import type { RiskContext } from '../../context/risk-context';
-import { expandPathVariable } from '../../context/syntax-index';
 import { type DirectoryKind, getDirectoryKind } from '../../paths/directory-kind';
 import type { Risk } from '../../risk';
 import { getOptionSpan } from '../../trigger-span';
@@ -32,7 +32,7 @@ const SERIOUS_LOSSES: Loss[] = [
   },
   {
     kind: 'all-homes',
-    title: "Erases everyone's files",
+    title: 'Erases everyone’s files',
     predicate: 'holds the documents, photos and settings of every account on the computer. There is no undo.',
     saferWay: REFUSAL_ADVICE,
   },
@@ -65,12 +65,12 @@ const SERIOUS_LOSSES: Loss[] = [
   {
     kind: 'personal',
     title: 'Deletes your own files',
-    predicate: 'holds your personal files. All of them are deleted for good, without going to the trash.',
-    saferWay: 'Move what you no longer need to the trash instead.',
+    predicate: 'holds your personal files. All of them are deleted for good, without going to the Trash.',
+    saferWay: 'Move what you no longer need to the Trash instead.',
   },
   {
     kind: 'settings',
-    title: "Deletes your apps' data",
+    title: 'Deletes your apps’ data',
     predicate: 'holds the settings and saved data of many apps, not just one. There is no undo.',
     saferWay: 'Delete only the folder of the app that you want to reset.',
   },
@@ -90,7 +90,7 @@ const SERIOUS_LOSSES: Loss[] = [
   },
   {
     kind: 'repository',
-    title: "Deletes the project's history",
+    title: 'Deletes the project’s history',
     predicate:
       'holds every saved version and branch of the project. The current files stay, but history that was never pushed is gone for good.',
     saferWay: 'Push your work first, or move the folder elsewhere with `mv`.',
@@ -109,7 +109,7 @@ function listPaths({ operandBindings, argumentWords }: LocatedInvocation, contex
   return operandBindings.map(({ value, argumentIndex }) => {
     const word = argumentWords[argumentIndex];
     const isQuotedSymbol = word && /^[~*]$/.test(value) && word.text !== value;
-    return isQuotedSymbol ? word.text : expandPathVariable(value, context);
+    return isQuotedSymbol ? word.text : expandPathVariable(value, context.assignedValues);
   });
 }
 
@@ -137,8 +137,8 @@ function describePaths(paths: string[]): Wording {
   }
   return {
     title: GENERAL_TITLE,
-    reason: `${deletion} Nothing goes to the trash, and there is no undo.`,
-    saferWay: 'Look inside with `ls` first, or move it to the trash instead.',
+    reason: `${deletion} Nothing goes to the Trash, and there is no undo.`,
+    saferWay: 'Look inside with `ls` first, or move it to the Trash instead.',
   };
 }
 

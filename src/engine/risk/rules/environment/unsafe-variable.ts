@@ -1,3 +1,4 @@
+import type { Span } from '../../../syntax/span';
 import { formatCode } from '../../../text/prose';
 import type { RiskContext } from '../../context/risk-context';
 import type { VariableChange } from '../../context/variable-changes';
@@ -26,21 +27,24 @@ const INSECURE_VALUE_PATTERNS = new Map([
   ['CURL_CA_BUNDLE', /^$/],
 ]);
 
+/** `cause` is the subject of the reason's first sentence. */
+export function createSkippedVerificationRisk(cause: string, span: Span): Risk {
+  return {
+    severity: 'caution',
+    title: 'Skips a security check',
+    reason: `${cause} turns off the check that a server or download is genuine. Someone on the network could pose as the real one.`,
+    saferWay: 'Find out why the check fails instead. A wrong clock or a company network is a common cause.',
+    span,
+  };
+}
+
 function checkChange({ name, value, span }: VariableChange): Risk[] {
   if (value && CODE_INJECTION_NAMES.has(name)) {
     const reason = `${formatCode(name)} makes programs load ${formatCode(value)} as they start. That code can watch or change anything they do.`;
     return [{ severity: 'caution', title: 'Adds code to programs', reason, span }];
   }
   if (value !== undefined && INSECURE_VALUE_PATTERNS.get(name.toUpperCase())?.test(value)) {
-    return [
-      {
-        severity: 'caution',
-        title: 'Skips a security check',
-        reason: `This value of ${formatCode(name)} turns off the check that a server or download is genuine. Someone on the network could pose as the real one.`,
-        saferWay: 'Find out why the check fails instead. A wrong clock or a company network is a common cause.',
-        span,
-      },
-    ];
+    return [createSkippedVerificationRisk(`This value of ${formatCode(name)}`, span)];
   }
   return [];
 }

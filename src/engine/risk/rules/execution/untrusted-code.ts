@@ -32,7 +32,7 @@ function createDownloadRisk({ source, sink }: TaintFlow): Finding {
     title: 'Runs code from the internet',
     reason: `Whatever comes from ${source.description} is run by ${describeInterpreter(sink)} before you can read it. ${describeReach(sink)}`,
     saferWay:
-      "Check that the address is the project's own. Better still, save the script to a file and read it before you run it.",
+      'Check that the address is the project’s own. Better still, save the script to a file and read it before you run it.',
     span: mergeSpans(source.span, sink.span),
     // The entry of a program that runs a URL itself, as `deno run` does, may have the same warning.
     supersededInvocation:
