@@ -6,8 +6,10 @@ import { setDailyGoalAtom } from '@/state/settings';
 
 const SAVE_FAILURE_TITLE = 'Your last change is not saved';
 
-function renderWithOpenFailure() {
+async function renderWithOpenFailure() {
   const services = createFakeServices();
+  // The first open() compiles WebAssembly, which fake timers cannot wait for.
+  await services.database.open();
   services.database.shouldFailOpen = true;
   return renderApp('/', { services });
 }
