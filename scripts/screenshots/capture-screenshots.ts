@@ -3,10 +3,28 @@ import type { Browser } from 'playwright-core';
 import { launchBrowser } from '../browser/launch-browser';
 import { openPhonePage, VIEWPORTS } from '../browser/open-page';
 import { startPreviewServer } from '../browser/preview-server';
+import { COURSE_FLOWS } from './course-flows';
 import { EXPLAINER_FLOWS } from './explainer-flows';
+import { HOME_FLOWS } from './home-flows';
+import { LESSON_FLOWS } from './lesson-flows';
+import { ONBOARDING_FLOWS } from './onboarding-flows';
+import { REFERENCE_FLOWS } from './reference-flows';
+import { RIDDLE_FLOWS } from './riddle-flows';
+import { SANDBOX_FLOWS } from './sandbox-flows';
+import { SETTINGS_FLOWS } from './settings-flows';
 import type { ScreenFlow } from './screen-flow';
 
-const FLOWS = [...EXPLAINER_FLOWS];
+const FLOWS = [
+  ...ONBOARDING_FLOWS,
+  ...HOME_FLOWS,
+  ...EXPLAINER_FLOWS,
+  ...COURSE_FLOWS,
+  ...LESSON_FLOWS,
+  ...SANDBOX_FLOWS,
+  ...RIDDLE_FLOWS,
+  ...REFERENCE_FLOWS,
+  ...SETTINGS_FLOWS,
+];
 const OUTPUT_DIRECTORY = 'screenshots';
 const CLOCK_TIME = '2027-01-09T09:41';
 const ANIMATION_TIMEOUT_MS = 900;
