@@ -12,3 +12,7 @@ it.each([
 ])('lists the features of %s', (line, expectedFeatures) => {
   expect(listLineFeatures(line).sort()).toEqual(expectedFeatures.sort());
 });
+
+it('ignores a command name in the wrong letter case', () => {
+  expect(listLineFeatures('Tail -n 3 log')).toEqual([]);
+});

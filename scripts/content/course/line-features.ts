@@ -47,7 +47,8 @@ function listCommandFeatures(command: Command): string[] {
 
 /** A misspelled command or option is a mistake and not a feature, so only those in the manual are listed. */
 function listInvocationFeatures({ entry, nameWord, options, operands }: LocatedInvocation): string[] {
-  if (!entry) {
+  const hasWrongLetterCase = nameWord.text !== nameWord.text.toLowerCase();
+  if (!entry || hasWrongLetterCase) {
     return [];
   }
   const knownOptions = options.filter(({ spec }) => spec);
