@@ -52,7 +52,7 @@ describe('the current time', () => {
   });
 
   it('advances when a review falls due', async () => {
-    completeLesson(device, 'pwd');
+    completeLesson(device, 'you-are-here');
 
     await jest.advanceTimersByTimeAsync(24 * HOUR_MS);
 
