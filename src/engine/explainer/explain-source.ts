@@ -8,8 +8,8 @@ import { annotateSource } from './annotate-source';
 import { createCommandCard } from './cards/create-command-card';
 import { describeParseError } from './describe-parse-error';
 import type { ExplainResult } from './explanation';
-import { checkLength, MAX_EXPLAINED_DEPTH } from './limits';
-import { findVerbatimRisks } from './paste/find-verbatim-risks';
+import { checkLength, MAX_EXPLAINED_DEPTH, MAX_REREAD_COMMAND_COUNT } from './limits';
+import { findVerbatimRisks, listMaskedItems } from './paste/find-verbatim-risks';
 import { listPasteNotes } from './paste/list-paste-notes';
 import { parsePaste } from './paste/parse-paste';
 import { createSeverityMap } from './severity-map';
@@ -42,7 +42,9 @@ export function explainSource(text: string, manual: Manual): ExplainResult {
   const paste = parsePaste(source);
   const analysis = analyzeScript(source, paste.script, manual);
   const explainedRisks = findRisks(analysis);
-  const risks = [...explainedRisks, ...findVerbatimRisks(paste, manual, explainedRisks)].sort(compareBySpanStart);
+  const canReread = analysis.commands.length <= MAX_REREAD_COMMAND_COUNT;
+  const verbatimRisks = canReread ? findVerbatimRisks(paste, manual, explainedRisks) : [];
+  const risks = [...explainedRisks, ...verbatimRisks].sort(compareBySpanStart);
   const severityMap = createSeverityMap(source.length, risks);
   const tokens = annotateSource(paste, analysis, severityMap);
   const annotatedSource = { source, tokens, notes: listPasteNotes(paste, analysis), risks };
@@ -59,6 +61,6 @@ export function explainSource(text: string, manual: Manual): ExplainResult {
     cards: invocations
       .filter(({ depth }) => depth <= MAX_EXPLAINED_DEPTH)
       .map((invocation) => createCommandCard(invocation, severityMap)),
-    uncheckedItems: listUncheckedItems({ ...analysis, invocations }),
+    uncheckedItems: listUncheckedItems({ ...analysis, invocations }).concat(canReread ? [] : listMaskedItems(paste)),
   };
 }

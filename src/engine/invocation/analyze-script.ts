@@ -22,6 +22,8 @@ interface AnalysisContext {
   analysis: ScriptAnalysis;
   functionNames: Set<string>;
   /** A substitution in `sh -c "a $(b)"` is in both the outer and the inner tree, and is collected once. */
+  visitedSubstitutionOffsets: Set<number>;
+  /** The code in a variable is parsed at each `eval`, and is collected once. */
   visitedCommandOffsets: Set<number>;
   nestedSize: number;
   braceWordCount: number;
@@ -153,8 +155,9 @@ function expandBraceWords(words: Word[], context: AnalysisContext): Word[] {
 }
 
 function collectScript({ script, wrapper, depth: scriptDepth }: AnalyzedScript, context: AnalysisContext): void {
-  const { analysis, functionNames, visitedCommandOffsets } = context;
+  const { analysis, functionNames, visitedCommandOffsets, visitedSubstitutionOffsets } = context;
   const visitor: ScriptVisitor = {
+    visitedSubstitutionOffsets,
     visitScript: (statementList) => analysis.statementLists.push(statementList),
     visitPipeline: (pipeline) => recordPipeSources(pipeline, analysis.pipeSources),
     visitCommand(node, depth) {
@@ -194,6 +197,7 @@ export function analyzeScript(
   const context: AnalysisContext = {
     analysis,
     functionNames: new Set(),
+    visitedSubstitutionOffsets: new Set(),
     visitedCommandOffsets: new Set(),
     nestedSize: 0,
     braceWordCount: 0,

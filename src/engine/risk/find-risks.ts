@@ -1,6 +1,6 @@
 import { analyzeScript } from '../invocation/analyze-script';
 import type { LocatedInvocation, ScriptAnalysis } from '../invocation/script-analysis';
-import { compareBySpanStart, containsSpan, overlapsSpan, type Span } from '../syntax/span';
+import { compareBySpanStart, containsSpan } from '../syntax/span';
 import { formatCode } from '../text/prose';
 import { listIndirectCode } from './context/indirect-code';
 import { createRiskContext, type RiskContext } from './context/risk-context';
@@ -106,18 +106,23 @@ function collectIndirectFindings(context: RiskContext, depth: number): Finding[]
   });
 }
 
-/** Returns a sentence that limits the risk at `span` to a Mac, or undefined if no case variant is involved. */
-function describeCaseFolding(span: Span, caseVariants: LocatedInvocation[]): string | undefined {
-  const name = caseVariants.find((invocation) => overlapsSpan(invocation.span, span))?.nameWord.text;
-  return name && `This applies on a Mac, which takes ${formatCode(name)} for ${formatCode(name.toLowerCase())}.`;
+/** Says that a finding applies on a Mac if it starts or ends in a command such as `RM`. */
+function qualifyCaseVariants(findings: Finding[], { source, invocations }: ScriptAnalysis): Finding[] {
+  const namesByOffset = new Array<string | undefined>(source.length);
+  for (const { nameWord, span } of invocations.filter(({ resolution }) => resolution === 'case-variant')) {
+    namesByOffset.fill(nameWord.text, span.start, span.end);
+  }
+  return findings.map((finding) => {
+    const name = namesByOffset[finding.span.start] ?? namesByOffset[finding.span.end - 1];
+    const sentence =
+      name && `This applies on a Mac, which takes ${formatCode(name)} for ${formatCode(name.toLowerCase())}.`;
+    return appendSentence(finding, sentence);
+  });
 }
 
 function collectFindings(analysis: ScriptAnalysis, depth: number): Finding[] {
-  const caseVariants = analysis.invocations.filter(({ resolution }) => resolution === 'case-variant');
   const context = createRiskContext(analysis);
-  return [...applyRules(context), ...collectIndirectFindings(context, depth)].map((finding) =>
-    appendSentence(finding, describeCaseFolding(finding.span, caseVariants)),
-  );
+  return qualifyCaseVariants([...applyRules(context), ...collectIndirectFindings(context, depth)], analysis);
 }
 
 /** Keeps the first of the risks that have the same title and either the same reason or the same position. */

@@ -9,13 +9,18 @@ export interface UnbashRange {
   end: number;
 }
 
+/** unbash parses `script` when it is first read. */
+export interface UnbashSubstitution extends UnbashRange {
+  script: ParsedScript | undefined;
+}
+
 /** The state shared by the functions that convert an unbash tree to the nodes of `nodes.ts`. */
 export interface ConversionContext {
   /** The text that unbash positions index. */
   text: string;
   /** Maps an offset in `text` to an offset in the outermost source. One past the end maps to the end. */
   mapOffset(offset: number): number;
-  convertSubstitution(script: ParsedScript | undefined, range: UnbashRange, context: ConversionContext): Script;
+  convertSubstitution(substitution: UnbashSubstitution, context: ConversionContext): Script;
   nestingDepth: number;
   errors: ParseError[];
   /** The first token of each compound command that is not closed, innermost first. */

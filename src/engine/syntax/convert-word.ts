@@ -92,10 +92,10 @@ function convertPart(
         kind: 'command-substitution',
         text,
         span,
-        script: context.convertSubstitution(part.script, part, context),
+        script: context.convertSubstitution(part, context),
       };
     case 'ProcessSubstitution': {
-      const script = context.convertSubstitution(part.script, part, context);
+      const script = context.convertSubstitution(part, context);
       return { kind: 'process-substitution', text, span, operator: part.operator, script };
     }
     case 'ArithmeticExpansion':

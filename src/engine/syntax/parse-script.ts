@@ -1,6 +1,12 @@
 import { parse, type ParsedScript } from 'unbash';
 
-import { type ConversionContext, convertSpan, sliceText, type UnbashRange } from './conversion-context';
+import {
+  type ConversionContext,
+  convertSpan,
+  sliceText,
+  type UnbashRange,
+  type UnbashSubstitution,
+} from './conversion-context';
 import { convertError } from './convert-error';
 import { convertNestedScript, convertScript } from './convert-script';
 import { findExcessiveNesting } from './nesting-limit';
@@ -19,6 +25,8 @@ interface ParseOptions {
   literalSpans?: readonly Span[];
   /** Maps an offset in `source` to the offset that spans and errors report. */
   mapOffset?: (offset: number) => number;
+  /** The scripts of substitutions that are already parsed, keyed by mapped start offset. */
+  parsedSubstitutions?: ReadonlyMap<number, Script>;
 }
 
 function reportFirstError({ errors = [] }: ParsedScript, context: ConversionContext): void {
@@ -34,11 +42,12 @@ function createBacktickContext(decodedText: string, range: UnbashRange, context:
   return { ...context, text: decodedText, mapOffset: (offset) => context.mapOffset(offsets[offset] ?? body.end) };
 }
 
-function convertSubstitution(node: ParsedScript | undefined, range: UnbashRange, context: ConversionContext): Script {
+function convertSubstitution(substitution: UnbashSubstitution, context: ConversionContext): Script {
+  const node = substitution.script;
   if (!node) {
-    return { span: convertSpan(range, context), statements: [] };
+    return { span: convertSpan(substitution, context), statements: [] };
   }
-  const innerContext = node.source === undefined ? context : createBacktickContext(node.source, range, context);
+  const innerContext = node.source === undefined ? context : createBacktickContext(node.source, substitution, context);
   const script = convertNestedScript(node, innerContext);
   reportFirstError(node, innerContext);
   return script;
@@ -54,11 +63,13 @@ function endsWithContinuation(source: string, node: ParsedScript): boolean {
 }
 
 export function parseScript(source: string, options: ParseOptions = {}): ParseResult {
-  const { literalSpans = [], mapOffset = (offset: number): number => offset } = options;
+  const { literalSpans = [], mapOffset = (offset: number): number => offset, parsedSubstitutions } = options;
   const context: ConversionContext = {
     text: source,
     mapOffset: (offset) => mapOffset(offset < source.length ? Math.max(0, offset) : source.length),
-    convertSubstitution,
+    convertSubstitution: (substitution, currentContext) =>
+      parsedSubstitutions?.get(currentContext.mapOffset(substitution.pos)) ??
+      convertSubstitution(substitution, currentContext),
     nestingDepth: 0,
     errors: [],
     unclosedKeywords: [],

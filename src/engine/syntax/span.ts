@@ -8,10 +8,6 @@ export function containsSpan(outer: Span, inner: Span): boolean {
   return outer.start <= inner.start && inner.end <= outer.end;
 }
 
-export function overlapsSpan(first: Span, second: Span): boolean {
-  return first.start < second.end && second.start < first.end;
-}
-
 export function mergeSpans(first: Span, second: Span): Span {
   return { start: Math.min(first.start, second.start), end: Math.max(first.end, second.end) };
 }

@@ -41,3 +41,9 @@ it('reports a risk after a prompt once', () => {
 it('says that the risk depends on pasting the text unchanged', () => {
   expect(explainSource('cat <a> /dev/sda', manual).risks[0].reason).toContain('exactly as it is');
 });
+
+it('lists a placeholder as unchecked among too many commands', () => {
+  const { uncheckedItems } = explainSource(`${'ls;'.repeat(250)}echo <a|sh>b`, manual);
+
+  expect(uncheckedItems).toEqual([{ kind: 'inline-code', code: '<a|sh>' }]);
+});

@@ -5,6 +5,7 @@ import type { Risk } from '../../risk/risk';
 import type { Manual } from '../../schema/manual-entry';
 import type { Script, Statement } from '../../syntax/nodes';
 import { parseScript } from '../../syntax/parse-script';
+import type { UncheckedItem } from '../explanation';
 import { listMultilineWordSpans, type ParsedPaste } from './parse-paste';
 import { listLogicalLines } from './source-lines';
 
@@ -71,4 +72,12 @@ export function findVerbatimRisks(paste: ParsedPaste, manual: Manual, knownRisks
   return findRisks(analyzeScript(source, { ...script, statements }, manual, { isVerbatim: true }))
     .filter((risk) => !knownKeys.has(getRiskKey(risk)) && !isNotedRisk(risk))
     .map((risk) => ({ ...risk, reason: `${risk.reason} ${VERBATIM_CONDITION}` }));
+}
+
+/** Returns the masked texts, for a paste that is too large for `findVerbatimRisks`. */
+export function listMaskedItems({ source, decorations, placeholderSpans }: ParsedPaste): UncheckedItem[] {
+  const texts = [...decorations.map(({ span }) => span), ...placeholderSpans].map(({ start, end }) =>
+    source.slice(start, end),
+  );
+  return [...new Set(texts)].map((code) => ({ kind: 'inline-code', code }));
 }
