@@ -27,7 +27,7 @@ module.exports = {
       preset: 'jest-expo/ios',
       testMatch: ['<rootDir>/{src,test,dev}/**/*.test.tsx'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/test/setup/native-modules.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup/native-modules.ts', '<rootDir>/test/setup/fail-on-console.ts'],
       moduleNameMapper: {
         ...PATH_ALIASES,
         '^react-native-worklets$': 'react-native-worklets/src/mock',

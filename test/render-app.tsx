@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
-import { Dimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 
 import { AppProviders } from '@/app-providers';
 import { createAppStore } from '@/state/app-store';
@@ -52,4 +52,12 @@ export async function renderApp(
 export async function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
   await flushUpdates();
+}
+
+export function pressTab(title) {
+  return pressButton(new RegExp(`^${title}, tab`));
+}
+
+export function getLastAnnouncement() {
+  return AccessibilityInfo.announceForAccessibilityWithOptions.mock.lastCall?.[0];
 }

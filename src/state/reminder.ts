@@ -1,12 +1,11 @@
 import { atom } from 'jotai';
 
-import { course } from '@/content/course';
 import { getDaySummary } from '@/engine/progress/day-summary';
 import { type LessonActivity, suggestActivity } from '@/engine/reminder/suggested-activity';
 import type { NotificationPermission } from '@/services/reminder-scheduler';
 
-import { courseProgressAtom } from './course-progress';
 import { servicesAtom } from './dependencies';
+import { lessonSuggestionAtom } from './lesson-suggestion';
 import { progressDataAtom } from './progress';
 import { deviceSettingsAtom, updateDeviceSettingsAtom } from './settings';
 
@@ -80,12 +79,8 @@ export const allowNotificationsAtom = atom(null, async (get, set) => {
 });
 
 export const lessonActivityAtom = atom((get): LessonActivity => {
-  const { nextLessonId, weakestLessonId } = get(courseProgressAtom);
-  const lesson = course.lessons.find(({ id }) => id === (nextLessonId ?? weakestLessonId));
-  if (lesson === undefined) {
-    throw new Error('courseProgressAtom has neither a nextLessonId nor a weakestLessonId.');
-  }
-  return { kind: nextLessonId === null ? 'replay' : 'lesson', lessonId: lesson.id, title: lesson.title };
+  const { kind, lesson } = get(lessonSuggestionAtom);
+  return { kind: kind === 'replay' ? 'replay' : 'lesson', lessonId: lesson.id, title: lesson.title };
 });
 
 /** Reads the clock, because a tap on a reminder can arrive before the foreground event refreshes `currentTimeAtom`. */

@@ -1,9 +1,12 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 
+/** A haptic only repeats what the screen shows, so a device that cannot play it loses nothing. */
+function ignoreFailure(): void {}
+
 export function playSelectionHaptic(): void {
-  void selectionAsync();
+  selectionAsync().catch(ignoreFailure);
 }
 
 export function playResultHaptic(isSuccess: boolean): void {
-  void notificationAsync(isSuccess ? NotificationFeedbackType.Success : NotificationFeedbackType.Error);
+  notificationAsync(isSuccess ? NotificationFeedbackType.Success : NotificationFeedbackType.Error).catch(ignoreFailure);
 }

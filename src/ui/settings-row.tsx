@@ -77,7 +77,8 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactEl
     <View style={styles.row}>
       <RowContent {...props} />
       <Switch
-        aria-label={props.title}
+        // Unlike View and Text, Switch does not translate `aria-label`.
+        accessibilityLabel={props.title}
         value={isOn}
         onValueChange={onChange}
         hitSlop={SPACING.md}

@@ -1,19 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
+import { ScreenModal } from './screen-modal';
+import { SlideIn } from './slide-in';
 import { Text } from './text';
-import {
-  ANIMATION_DURATION_MS,
-  MAX_CONTENT_WIDTH,
-  MIN_TOUCH_SIZE,
-  RADII,
-  SCREEN_MARGIN,
-  SPACING,
-} from './theme/metrics';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SPACING } from './theme/metrics';
 import { createStylesHook } from './theme/theme';
 
 interface SheetProps {
@@ -29,13 +23,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <ScreenModal label={title} onClose={onClose}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
-      <Animated.View
-        entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
-        onAccessibilityEscape={onClose}
-        style={[styles.panel, { marginTop: top + MIN_TOUCH_SIZE, paddingBottom: bottom }]}
-      >
+      <SlideIn offsetY={SPACING.xxl} style={[styles.panel, { marginTop: top + MIN_TOUCH_SIZE, paddingBottom: bottom }]}>
         <View style={styles.header}>
           <Text variant="heading" role="heading">
             {title}
@@ -43,8 +33,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           <IconButton label="Close" icon={X} onPress={onClose} />
         </View>
         {children}
-      </Animated.View>
-    </Modal>
+      </SlideIn>
+    </ScreenModal>
   );
 }
 

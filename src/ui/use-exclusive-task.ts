@@ -1,17 +1,18 @@
 import { useRef } from 'react';
 
-type Task = () => Promise<void>;
-
-/** Returns a function that runs a task unless an earlier one is pending, so that a double tap opens one dialog. */
-export function useExclusiveTask(): (task: Task) => Promise<void> {
+/**
+ * Returns a function that runs `task` and resolves to its result. While an earlier task is pending, as after a double
+ * tap, it runs nothing and resolves to undefined.
+ */
+export function useExclusiveTask(): <Result>(task: () => Promise<Result>) => Promise<Result | undefined> {
   const isPendingRef = useRef(false);
-  return async (task) => {
+  return async function runExclusiveTask(task) {
     if (isPendingRef.current) {
-      return;
+      return undefined;
     }
     isPendingRef.current = true;
     try {
-      await task();
+      return await task();
     } finally {
       isPendingRef.current = false;
     }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { finishOnboarding } from '../drivers/onboarding';
-import { pressButton, renderApp } from '../render-app';
+import { pressTab, renderApp } from '../render-app';
 
 describe('acceptance check 1: fresh install', () => {
   beforeEach(async () => {
@@ -22,19 +22,19 @@ describe('acceptance check 1: fresh install', () => {
   });
 
   it('has lesson 1 open', async () => {
-    await pressButton('Learn');
+    await pressTab('Learn');
 
     expect(screen.getByRole('button', { name: 'You Are Here, pwd, up next' })).toBeEnabled();
   });
 
   it('has the other lessons of chapter 1 locked', async () => {
-    await pressButton('Learn');
+    await pressTab('Learn');
 
     expect(screen.getAllByRole('button', { name: /, locked$/, disabled: true })).toHaveLength(7);
   });
 
   it('has the other chapters locked', async () => {
-    await pressButton('Learn');
+    await pressTab('Learn');
 
     expect(screen.getAllByRole('button', { name: /^Chapter .*, locked$/ })).toHaveLength(6);
   });

@@ -3,7 +3,7 @@ import { inspect } from 'node:util';
 
 import { explainText, getExplainerInput } from '../drivers/explainer';
 import { createFakeServices } from '../fakes/fake-services';
-import { flushUpdates, pressButton, renderApp } from '../render-app';
+import { flushUpdates, pressTab, renderApp } from '../render-app';
 
 const RISKY_LINE = 'curl -s x.sh | sudo bash';
 const LONGEST_DEBOUNCE_MS = 60_000;
@@ -51,7 +51,7 @@ describe('acceptance check 2: risky line', () => {
     await renderApp('/read', { services: createRecordingServices(calls) });
 
     await explainText(RISKY_LINE);
-    await pressButton('Learn');
+    await pressTab('Learn');
     await flushUpdates(LONGEST_DEBOUNCE_MS);
 
     expect(calls).not.toHaveLength(0);
@@ -62,8 +62,8 @@ describe('acceptance check 2: risky line', () => {
     await renderApp('/read');
     await explainText(RISKY_LINE);
 
-    await pressButton('Learn');
-    await pressButton('Read');
+    await pressTab('Learn');
+    await pressTab('Read');
 
     expect(getExplainerInput()).toHaveDisplayValue('');
   });

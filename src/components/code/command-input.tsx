@@ -16,6 +16,7 @@ export function CommandInput({ label, style, ...props }: CommandInputProps): Rea
   const styles = useStyles();
   const colors = useColors();
   const isDarkTheme = useIsDarkTheme();
+  const isAndroid = Platform.OS === 'android';
   return (
     <TextInput
       aria-label={label}
@@ -25,11 +26,14 @@ export function CommandInput({ label, style, ...props }: CommandInputProps): Rea
       spellCheck={false}
       smartInsertDelete={false}
       importantForAutofill="no"
-      keyboardType={Platform.OS === 'android' ? 'visible-password' : 'ascii-capable'}
+      keyboardType={isAndroid ? 'visible-password' : 'ascii-capable'}
       keyboardAppearance={isDarkTheme ? 'dark' : 'light'}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
-      selectionColor={colors.accent}
+      // Android draws the selection in exactly this color, whereas iOS derives a translucent one from it.
+      selectionColor={isAndroid ? colors.textSelection : colors.accent}
+      cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
       style={[styles.input, style]}
       {...props}
     />

@@ -1,7 +1,6 @@
-import { useRef } from 'react';
-
 import type { ConfirmationRequest } from '@/services/dialogs';
 import { useServices } from '@/services/services-context';
+import { useExclusiveTask } from '@/ui/use-exclusive-task';
 
 /**
  * Returns a function that shows `requests` in turn and resolves to true if the user confirms them all. A call made
@@ -9,18 +8,17 @@ import { useServices } from '@/services/services-context';
  */
 export function useConfirmations(): (...requests: ConfirmationRequest[]) => Promise<boolean> {
   const { dialogs } = useServices();
-  const isConfirmingRef = useRef(false);
+  const runExclusiveTask = useExclusiveTask();
 
   return async function requestConfirmations(...requests) {
-    if (isConfirmingRef.current) {
-      return false;
-    }
-    isConfirmingRef.current = true;
-    let isConfirmed = true;
-    for (const request of requests) {
-      isConfirmed &&= await dialogs.requestConfirmation(request);
-    }
-    isConfirmingRef.current = false;
-    return isConfirmed;
+    const isConfirmed = await runExclusiveTask(async () => {
+      for (const request of requests) {
+        if (!(await dialogs.requestConfirmation(request))) {
+          return false;
+        }
+      }
+      return true;
+    });
+    return isConfirmed ?? false;
   };
 }

@@ -50,6 +50,7 @@ export function ExplanationView({ result }: { result: Explanation | ParseFailure
       ref={listRef}
       data={items}
       extraData={selection}
+      keyboardShouldPersistTaps="handled"
       getItemType={({ kind }) => kind}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CommandInput } from '@/components/code/command-input';
 import { CommandText } from '@/components/code/command-text';
 import { formatCount } from '@/engine/text/prose';
 import { RaisedPressable } from '@/ui/raised-pressable';
 import { Screen } from '@/ui/screen';
+import { ScreenModal } from '@/ui/screen-modal';
 import { Text } from '@/ui/text';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
@@ -38,7 +39,7 @@ export function Pager({ content: { line, text }, onClose }: PagerProps): ReactEl
   }
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label="Pager" onRequestClose={onClose}>
+    <ScreenModal label="Pager" onClose={onClose}>
       <Screen backgroundColor="terminalBackground">
         <View onLayout={measureWidth} style={styles.header}>
           <CommandText source={line} role="heading" numberOfLines={1} style={styles.title} />
@@ -82,7 +83,7 @@ export function Pager({ content: { line, text }, onClose }: PagerProps): ReactEl
           </RaisedPressable>
         </View>
       </Screen>
-    </Modal>
+    </ScreenModal>
   );
 }
 

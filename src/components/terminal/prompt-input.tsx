@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { type TextInputProps, View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { Platform, type TextInputProps, type TextInputSubmitEditingEvent, View } from 'react-native';
 
 import { CommandInput } from '@/components/code/command-input';
 import { HighlightedSpans } from '@/components/code/command-text';
@@ -12,6 +12,9 @@ import { TEXT_VARIANTS } from '@/ui/theme/typography';
 
 import { PromptRow } from './output/prompt-row';
 import type { CommandField } from './use-command-field';
+
+/** Android submits on both the press and the release of a hardware Return key. */
+const KEY_RELEASE_TIMEOUT_MS = 250;
 
 interface PromptInputProps extends Pick<TextInputProps, 'autoFocus' | 'editable' | 'placeholder' | 'onFocus'> {
   field: CommandField;
@@ -34,6 +37,14 @@ export function PromptInput({
   ...props
 }: PromptInputProps): ReactElement {
   const styles = useStyles();
+  const lastSubmitTimeRef = useRef(-Infinity);
+
+  function handleAndroidSubmit({ timeStamp }: TextInputSubmitEditingEvent): void {
+    if (timeStamp - lastSubmitTimeRef.current > KEY_RELEASE_TIMEOUT_MS) {
+      onSubmit();
+    }
+    lastSubmitTimeRef.current = timeStamp;
+  }
 
   /** Some keyboards send Return as a typed newline instead of a submit event. Pasted lines wait for Return. */
   function handleTextChange(nextText: string): void {
@@ -59,7 +70,7 @@ export function PromptInput({
           textAlignVertical="top"
           textBreakStrategy="simple"
           onChangeText={handleTextChange}
-          onSubmitEditing={() => onSubmit()}
+          onSubmitEditing={Platform.OS === 'android' ? handleAndroidSubmit : () => onSubmit()}
           style={styles.input}
         />
         <View aria-hidden style={styles.highlight}>

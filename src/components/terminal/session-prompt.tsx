@@ -27,8 +27,8 @@ export function SessionPrompt({ session, columnCount, ...props }: SessionPromptP
   useEffect(() => shell.setColumnCount(columnCount), [shell, columnCount]);
 
   function submitText(): void {
-    submitLine(field.text);
     field.focusInput();
+    submitLine(field.text);
   }
 
   function showKeyboard(): void {

@@ -1,7 +1,8 @@
 import { useCallback, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import type { LineResult, Shell } from '@/engine/simulator/shell-types';
+import { announceMessage } from '@/ui/use-announcement';
 
 import { type HistoryNavigation, useHistoryNavigation } from './keys/use-history-navigation';
 import { getSpokenResult } from './output/spoken-result';
@@ -68,8 +69,10 @@ export function useTerminalSession({ shell, runLine, initialEntries = [] }: Term
     setText(result.status === 'unfinished' ? line : '');
     resetPosition();
     if (result.pagerText === undefined) {
-      AccessibilityInfo.announceForAccessibility(getSpokenResult(result));
+      announceMessage(getSpokenResult(result));
     } else {
+      // On Android a modal is another window, so the prompt would keep its focus and its keyboard.
+      Keyboard.dismiss();
       setPagerContent({ line, text: result.pagerText });
     }
   }

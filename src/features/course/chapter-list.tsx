@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
-import Compass from 'lucide-react-native/icons/compass';
 import type { ReactElement } from 'react';
 
+import { ResourcesRow } from '@/components/settings/resources-row';
 import { course } from '@/content/course';
 import { getChapterProgress } from '@/engine/progress/chapter-progress';
 import type { CourseProgress } from '@/engine/progress/course-progress';
 import { ListCard } from '@/ui/card';
 import { ScreenScrollView } from '@/ui/screen';
-import { ActionRow } from '@/ui/settings-row';
 
 import { ChapterCard } from './chapter-card';
 import { useOpenLessonScroll } from './use-open-lesson-scroll';
@@ -28,12 +26,7 @@ export function ChapterList({ courseProgress }: { courseProgress: CourseProgress
         />
       ))}
       <ListCard>
-        <ActionRow
-          icon={Compass}
-          title="Where next"
-          description="Free books, games and courses"
-          onPress={() => router.navigate('/resources')}
-        />
+        <ResourcesRow />
       </ListCard>
     </ScreenScrollView>
   );

@@ -1,6 +1,7 @@
-import { explainText, getExplainerInput } from '@test/drivers/explainer';
-import { flushUpdates, pressButton, renderApp, TABLET_WIDTH } from '@test/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { explainText, getExplainerInput } from '@test/drivers/explainer';
+import { flushUpdates, pressButton, pressTab, renderApp, TABLET_WIDTH } from '@test/render-app';
 
 describe('pasting', () => {
   it('does not read the clipboard before Paste is pressed', async () => {
@@ -20,6 +21,15 @@ describe('pasting', () => {
 
   it('reports an empty clipboard', async () => {
     await renderApp('/read');
+
+    await pressButton('Paste');
+
+    expect(screen.getByText('Nothing to paste')).toBeOnTheScreen();
+  });
+
+  it('reports a clipboard that cannot be read', async () => {
+    const { services } = await renderApp('/read');
+    services.clipboard.readText = () => Promise.reject(new Error('Access denied'));
 
     await pressButton('Paste');
 
@@ -155,7 +165,7 @@ describe('privacy', () => {
     const { services } = await renderApp('/read');
     await explainText('ls');
 
-    await pressButton('Learn');
+    await pressTab('Learn');
 
     expect(services.appSwitcherCover.isEnabled).toBe(false);
   });

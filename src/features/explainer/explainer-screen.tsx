@@ -12,6 +12,7 @@ import { createStylesHook } from '@/ui/theme/theme';
 import { useHasTwoPanes } from '@/ui/use-has-two-panes';
 
 import { PasteForm } from './paste-form';
+import { useBackButton } from './use-back-button';
 import { useExplainer } from './use-explainer';
 
 export function ExplainerScreen(): ReactElement {
@@ -21,19 +22,21 @@ export function ExplainerScreen(): ReactElement {
   const { text, result, editText, clearText } = explainer;
   const explanationView = result && <ExplanationView key={result.source} result={result} />;
   const isFormVisible = hasTwoPanes || !result;
+  const showForm = (): void => editText(text);
+  useBackButton(!isFormVisible, showForm);
 
   return (
     <Screen hasTabBar>
       <View style={styles.panes}>
         <View style={styles.mainPane}>
           <ScreenHeader title="Read a Line">
-            {!isFormVisible && <TextButton label="Edit" onPress={() => editText(text)} />}
+            {!isFormVisible && <TextButton label="Edit" onPress={showForm} />}
             {text !== '' && <TextButton label="Clear" onPress={clearText} />}
           </ScreenHeader>
           {isFormVisible ? <PasteForm explainer={explainer} /> : explanationView}
           {!isFormVisible && result.kind === 'parse-failure' && (
             <ScreenFooter>
-              <Button label="Fix the text" onPress={() => editText(text)} />
+              <Button label="Fix the text" onPress={showForm} />
             </ScreenFooter>
           )}
         </View>

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { manual } from '@/content/manual';
@@ -7,6 +7,8 @@ import { explainSource } from '@/engine/explainer/explain-source';
 import type { Explanation, LengthRefusal, ParseFailure } from '@/engine/explainer/explanation';
 import { checkLength } from '@/engine/explainer/limits';
 import { useServices } from '@/services/services-context';
+
+import { useAppSwitcherCover } from './use-app-switcher-cover';
 
 export type InputProblem = LengthRefusal | { kind: 'empty-clipboard' };
 
@@ -26,17 +28,6 @@ export interface Explainer extends ExplainerState {
 
 const EMPTY_STATE: ExplainerState = { text: '' };
 
-function useAppSwitcherCover(isEnabled: boolean): void {
-  const { appSwitcherCover } = useServices();
-  useEffect(() => {
-    if (!isEnabled) {
-      return undefined;
-    }
-    void appSwitcherCover.enable();
-    return () => void appSwitcherCover.disable();
-  }, [appSwitcherCover, isEnabled]);
-}
-
 /** Pasted text exists only in this hook's state. It must never reach an atom, a route, a service or a log. */
 export function useExplainer(): Explainer {
   const { clipboard } = useServices();
@@ -55,7 +46,7 @@ export function useExplainer(): Explainer {
   );
 
   async function pasteText(): Promise<void> {
-    const text = await clipboard.readText();
+    const text = await clipboard.readText().catch(() => '');
     const problem: InputProblem | undefined = text.trim() === '' ? { kind: 'empty-clipboard' } : checkLength(text);
     if (isFocusedRef.current) {
       setState((previous) => (problem ? { ...previous, problem } : { text }));

@@ -45,7 +45,6 @@ export function TabsLayout(): ReactElement {
             options={{
               title,
               sceneStyle: { backgroundColor: colors.background },
-              tabBarAccessibilityLabel: title,
               tabBarActiveTintColor: colors.accentText,
               tabBarInactiveTintColor: colors.textMuted,
               tabBarStyle: [styles.tabBar, { height, backgroundColor: colors.surface, borderColor: colors.border }],

@@ -12,15 +12,23 @@ import { useAnnouncement } from '@/ui/use-announcement';
 import { TopicRow, type TopicSelection } from './topic-row';
 
 interface SearchResultsProps extends TopicSelection {
+  query: string;
   results: readonly SearchResult[];
   onClear(): void;
 }
 
-export function SearchResults({ results, selectedTopicId, onSelect, onClear }: SearchResultsProps): ReactElement {
+export function SearchResults({
+  query,
+  results,
+  selectedTopicId,
+  onSelect,
+  onClear,
+}: SearchResultsProps): ReactElement {
   const title = results.length === 0 ? 'No match' : formatCount(results.length, 'match', 'matches');
   useAnnouncement(title);
   return (
-    <ScreenScrollView keyboardDismissMode="on-drag">
+    // The key returns the list to its top for each query.
+    <ScreenScrollView key={query} keyboardDismissMode="on-drag">
       {results.length === 0 ? (
         <EmptyState
           symbol="question"

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { listResources } from '@/content/resources';
 import type { Resource } from '@/engine/schema/resource';
@@ -8,6 +7,7 @@ import { BackBar } from '@/ui/back-bar';
 import { playResultHaptic } from '@/ui/haptics';
 import { Screen, ScreenScrollView } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { announceMessage } from '@/ui/use-announcement';
 
 import { COPY_DISPLAYS, type CopyStatus, ResourceCard } from './resource-card';
 
@@ -22,7 +22,7 @@ export function ResourcesScreen(): ReactElement {
     );
     setLatestCopy({ resourceId: id, status });
     playResultHaptic(status === 'copied');
-    AccessibilityInfo.announceForAccessibility(COPY_DISPLAYS[status].label);
+    announceMessage(COPY_DISPLAYS[status].label);
   }
 
   return (

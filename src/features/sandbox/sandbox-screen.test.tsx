@@ -1,7 +1,8 @@
-import { getCommandLine, runTerminalLine, typeTerminalLine } from '@test/drivers/terminal-driver';
-import { flushUpdates, pressButton, renderApp, TABLET_WIDTH } from '@test/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+
+import { getCommandLine, runTerminalLine, typeTerminalLine } from '@test/drivers/terminal-driver';
+import { flushUpdates, pressButton, pressTab, renderApp, TABLET_WIDTH } from '@test/render-app';
 
 const RESET_LABEL = 'Reset the Undercroft';
 
@@ -29,7 +30,7 @@ describe('line parameter', () => {
   it('places the same line a second time', async () => {
     await renderApp('/shell?line=pwd');
     await pressButton('Run');
-    await pressButton('Read');
+    await pressTab('Read');
 
     act(() => router.navigate('/shell?line=pwd'));
     await flushUpdates();

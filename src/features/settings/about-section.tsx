@@ -1,12 +1,11 @@
-import { router } from 'expo-router';
-import Compass from 'lucide-react-native/icons/compass';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import type { ReactElement } from 'react';
 
+import { ResourcesRow } from '@/components/settings/resources-row';
 import { ListCard } from '@/ui/card';
 import { SectionLabel } from '@/ui/section-label';
-import { ActionRow, InfoRow } from '@/ui/settings-row';
+import { InfoRow } from '@/ui/settings-row';
 
 export function AboutSection(): ReactElement {
   return (
@@ -25,12 +24,7 @@ export function AboutSection(): ReactElement {
           title="Nothing is collected"
           description="No account, ads or purchases. Nothing you paste into Read a Line is stored or sent. The app’s only connection is to your own iCloud."
         />
-        <ActionRow
-          icon={Compass}
-          title="Where next"
-          description="Free books, games and courses"
-          onPress={() => router.navigate('/resources')}
-        />
+        <ResourcesRow />
       </ListCard>
     </>
   );

@@ -2,7 +2,6 @@ import { useSetAtom } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactElement, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { useConfirmations } from '@/components/dialogs/use-confirmations';
 import type { ConfirmationRequest } from '@/services/dialogs';
@@ -10,6 +9,7 @@ import { resetProgressAtom } from '@/state/progress-actions';
 import { ListCard } from '@/ui/card';
 import { SectionLabel } from '@/ui/section-label';
 import { ActionRow, InfoRow } from '@/ui/settings-row';
+import { announceMessage } from '@/ui/use-announcement';
 
 const FIRST_CONFIRMATION: ConfirmationRequest = {
   title: 'Reset your progress?',
@@ -37,7 +37,7 @@ export function ResetSection(): ReactElement {
     if (await requestConfirmations(FIRST_CONFIRMATION, SECOND_CONFIRMATION)) {
       resetProgress();
       setIsReset(true);
-      AccessibilityInfo.announceForAccessibility(SUCCESS_TITLE);
+      announceMessage(SUCCESS_TITLE);
     }
   }
 

@@ -6,6 +6,7 @@ const SHARED_COLORS = {
   prompt: '#9A93AE',
   directory: '#8DB8FF',
   scrim: '#0E0C18A6',
+  textSelection: '#FFB52E59',
 };
 
 export const LIGHT_COLORS = {

@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { useConfirmations } from '@/components/dialogs/use-confirmations';
 import { type TerminalSession, useTerminalSession } from '@/components/terminal/use-terminal-session';
@@ -10,6 +9,7 @@ import { getSpokenProse } from '@/engine/text/spoken-code';
 import type { ConfirmationRequest } from '@/services/dialogs';
 import { playResultHaptic } from '@/ui/haptics';
 import { SPACING } from '@/ui/theme/metrics';
+import { announceMessage } from '@/ui/use-announcement';
 
 import { useReplayedGame } from '../use-replayed-game';
 import type { ActiveAttempt } from '../use-riddle-attempt';
@@ -61,7 +61,7 @@ export function useRiddlePlay({ riddle, attempt: initialAttempt, isScored, updat
   function showMessages(messageSteps: readonly MessageStep[]): void {
     const entries = messageSteps.map(createMessageEntry);
     session.appendEntries(entries);
-    AccessibilityInfo.announceForAccessibility(entries.map(({ text }) => getSpokenProse(text)).join(' '));
+    announceMessage(entries.map(({ text }) => getSpokenProse(text)).join(' '));
   }
 
   function commitStep(step: MessageStep): void {

@@ -1,10 +1,10 @@
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
+import { announceMessage } from '@/ui/use-announcement';
 import { useExclusiveTask } from '@/ui/use-exclusive-task';
 
 const FAILURE_MESSAGE = 'Sharing did not work. Please try again.';
@@ -20,7 +20,7 @@ export function ShareButton({ text }: { text: string }): ReactElement {
       await dialogs.shareText(text);
     } catch {
       setHasFailed(true);
-      AccessibilityInfo.announceForAccessibility(FAILURE_MESSAGE);
+      announceMessage(FAILURE_MESSAGE);
     }
   }
 

@@ -1,0 +1,32 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { PromptInput } from './prompt-input';
+import { useCommandField } from './use-command-field';
+
+function TestPrompt({ onSubmit }) {
+  return <PromptInput field={useCommandField()} promptPath="~" onSubmit={onSubmit} />;
+}
+
+function countSubmissions(timeStamps) {
+  const onSubmit = jest.fn();
+  render(<TestPrompt onSubmit={onSubmit} />);
+  for (const timeStamp of timeStamps) {
+    fireEvent(screen.getByLabelText('Command line'), 'submitEditing', { timeStamp });
+  }
+  return onSubmit.mock.calls.length;
+}
+
+describe('a hardware Return key on Android', () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
+
+  it('does not submit again on its release', () => {
+    expect(countSubmissions([1000, 1090])).toBe(1);
+  });
+
+  it('submits again on its next press', () => {
+    expect(countSubmissions([1000, 1090, 1600])).toBe(2);
+  });
+});
