@@ -7,15 +7,15 @@ import { ChapterFileSchema, EpilogueSchema, type Lesson, LessonFileSchema } from
 import { SnapshotFileSchema } from '@/engine/schema/snapshot';
 import { getOutputText } from '@/engine/simulator/output-text';
 
-import { checkCondition, findDuplicates, listSchemaErrors, prefixErrors } from '../validation-checks';
+import { checkCondition, checkFullySimulated, checkUnique, listSchemaErrors, prefixErrors } from '../validation-checks';
 import { GRADING_CONTEXT } from './grading-context';
-import { checkFullySimulated, validateExercise } from './validate-exercise';
+import { validateExercise } from './validate-exercise';
 import { validateTeachingOrder } from './validate-teaching-order';
 
 const EXERCISE_TYPES = ['bank', 'repair', 'match', 'type'];
 const MIN_TAP_ONLY_FRACTION = 0.85;
 /** The story's solution, which no readable file may contain before the lesson that reveals it. */
-const SPOILER_TEXT = 'Edith';
+export const SPOILER_TEXT = 'edith';
 const REVEAL_LESSON_NUMBER = 41;
 
 function validateSchemas(): string[] {
@@ -37,7 +37,8 @@ function validateReferences(lessons: readonly Lesson[]): string[] {
   const exerciseIds = lessons.flatMap(({ exercises }) => exercises.map(({ id }) => id));
   const baseSnapshotIds = [...SNAPSHOT_LOADERS.values()].flatMap((load) => load().extends ?? []);
   return [
-    ...[lessonIds, exerciseIds].flatMap(findDuplicates).map((id) => `duplicate id "${id}"`),
+    ...checkUnique('lesson id', lessonIds),
+    ...checkUnique('exercise id', exerciseIds),
     ...lessonIds.filter((id) => !LESSON_LOADERS.has(id)).map((id) => `lesson "${id}" is not in LESSON_LOADERS`),
     ...[...LESSON_LOADERS.keys()].filter((id) => !lessonIds.includes(id)).map((id) => `lesson "${id}" has no chapter`),
     ...[...listSnapshotIds(lessons), ...baseSnapshotIds]
@@ -96,7 +97,7 @@ function validateExerciseMix(lessons: readonly Lesson[]): string[] {
 function validateSpoilers(lessons: readonly Lesson[]): string[] {
   const earlyLessons = lessons.filter(({ numberInCourse }) => numberInCourse < REVEAL_LESSON_NUMBER);
   return listSnapshotIds(earlyLessons).flatMap((snapshotId) => {
-    const result = createLessonShell({ snapshotId, cwd: '/' }, GRADING_CONTEXT).runLine(`grep -r ${SPOILER_TEXT} /`);
+    const result = createLessonShell({ snapshotId, cwd: '/' }, GRADING_CONTEXT).runLine(`grep -ri ${SPOILER_TEXT} /`);
     const matches = getOutputText(result, 'stdout').trim();
     return checkCondition(matches === '', `${snapshotId}: a readable file reveals the solution: ${matches}`);
   });

@@ -5,17 +5,10 @@ import { createLessonShell, prepareExercise } from '@/engine/grading/exercise-se
 import { type Answer, gradeAnswer } from '@/engine/grading/grade-answer';
 import type { Exercise, LineExercise, MatchExercise, RepairExercise } from '@/engine/schema/exercise';
 import { getOutputText } from '@/engine/simulator/output-text';
-import type { LineResult } from '@/engine/simulator/shell-types';
 
-import { checkCondition, findDuplicates } from '../validation-checks';
+import { checkCondition, checkFullySimulated, checkUnique } from '../validation-checks';
 import { GRADING_CONTEXT } from './grading-context';
 import { splitLineIntoTokens } from './split-line';
-
-/** The simulator emits a note when a line needs something that it does not implement. */
-export function checkFullySimulated(line: string, result: LineResult): string[] {
-  const note = getOutputText(result, 'note');
-  return checkCondition(note === '', `line "${line}" is not fully simulated: ${note}`);
-}
 
 /** Checks that `answer` reaches its own feedback, which a wrong answer that is graded correct does not. */
 function checkFeedback(exercise: Exercise, answer: Answer, expectedFeedback: string): string[] {
@@ -81,9 +74,10 @@ function validateRepairExercise(exercise: RepairExercise): string[] {
 
 function validateMatchExercise(exercise: MatchExercise): string[] {
   const effects = listChoices(exercise);
-  const duplicates = [effects, exercise.pairs.map(({ code }) => code)].flatMap(findDuplicates);
+  const codes = exercise.pairs.map(({ code }) => code);
   return [
-    ...duplicates.map((text) => `duplicate code or effect "${text}"`),
+    ...checkUnique('code', codes),
+    ...checkUnique('effect', effects),
     ...exercise.pairs.flatMap(({ code, effect, mismatchFeedback }) =>
       checkCondition(
         [effect, ...Object.keys(mismatchFeedback)].sort().join('\n') === [...effects].sort().join('\n'),

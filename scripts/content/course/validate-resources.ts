@@ -3,12 +3,10 @@ import * as v from 'valibot';
 import { listResources } from '@/content/resources';
 import { ResourceSchema } from '@/engine/schema/resource';
 
-import { findDuplicates, listSchemaErrors } from '../validation-checks';
+import { checkUnique, listSchemaErrors } from '../validation-checks';
 
 export function validateResources(): string[] {
   const resources = listResources();
-  return [
-    ...listSchemaErrors(v.array(ResourceSchema), resources),
-    ...findDuplicates(resources.map(({ id }) => id)).map((id) => `duplicate id "${id}"`),
-  ];
+  const resourceIds = resources.map(({ id }) => id);
+  return [...listSchemaErrors(v.array(ResourceSchema), resources), ...checkUnique('id', resourceIds)];
 }

@@ -5,8 +5,7 @@ import { getTopicDetails, listTopics } from '@/content/topics';
 import { type Topic, TopicSchema } from '@/engine/schema/topic';
 import { createShell } from '@/engine/simulator/shell';
 
-import { checkCondition, findDuplicates, listSchemaErrors, prefixErrors } from '../validation-checks';
-import { checkFullySimulated } from './validate-exercise';
+import { checkCondition, checkFullySimulated, checkUnique, listSchemaErrors, prefixErrors } from '../validation-checks';
 
 function validateExamples({ examples }: Topic): string[] {
   return examples.flatMap(({ line, isErrorExpected = false }) => {
@@ -47,7 +46,7 @@ export function validateTopics(): string[] {
   const topicIds = topics.map(({ id }) => id);
   const taughtIds = course.lessons.flatMap((lesson) => lesson.topicIds);
   return [
-    ...findDuplicates(topicIds).map((id) => `duplicate id "${id}"`),
+    ...checkUnique('id', topicIds),
     ...taughtIds.filter((id) => !topicIds.includes(id)).map((id) => `a lesson references undefined topic "${id}"`),
     ...topicIds.filter((id) => !taughtIds.includes(id)).map((id) => `no lesson references topic "${id}"`),
     ...topics.flatMap((topic) =>

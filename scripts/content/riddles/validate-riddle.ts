@@ -10,6 +10,7 @@ import { parseScript } from '@/engine/syntax/parse-script';
 import { walkScript } from '@/engine/syntax/walk-script';
 
 import { listLineFeatures } from '../course/line-features';
+import { SPOILER_TEXT } from '../course/validate-course';
 import { checkCondition, prefixErrors } from '../validation-checks';
 import { playRoute } from './play-route';
 
@@ -17,7 +18,7 @@ import { playRoute } from './play-route';
 const NAME_PATTERN = /\w+(?:[.-]\w+)*/g;
 /** The command inside a substitution is an invocation of its own. */
 const SUBSTITUTION_PATTERN = /\$\([^)]*\)/g;
-const STORY_SPOILER_PATTERN = /edith/i;
+const STORY_SPOILER_PATTERN = new RegExp(SPOILER_TEXT, 'i');
 
 function validateSolution(steps: readonly LineStep[]): string[] {
   const solvedIndex = steps.findIndex(({ verdict }) => verdict.isSolved);

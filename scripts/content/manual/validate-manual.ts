@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import * as v from 'valibot';
 
 import { manual } from '@/content/manual';
 import { listPlaceholders } from '@/engine/invocation/template';
@@ -8,21 +7,17 @@ import { parseProse } from '@/engine/text/prose';
 
 import { listCommandFiles, readManualFile } from './manual-files';
 import { createManualIndexSource, MANUAL_INDEX_PATH } from './manual-index-source';
-
-function findDuplicates(names: string[]): string[] {
-  return names.filter((name, index) => names.indexOf(name) !== index);
-}
+import { checkCondition, checkUnique, listSchemaErrors, prefixErrors } from '../validation-checks';
 
 function validateSchema(path: string): string[] {
-  const { issues = [] } = v.safeParse(ManualEntrySchema, readManualFile(path));
-  return issues.map((issue) => `${path}: ${v.getDotPath(issue)}: ${issue.message}`);
+  return prefixErrors(path, listSchemaErrors(ManualEntrySchema, readManualFile(path)));
 }
 
 function validateNames({ options = [], subcommands = [] }: ManualEntry): string[] {
   return [options, subcommands].flatMap((specs) => {
     const names = specs.flatMap((spec) => spec.names);
     return [
-      ...findDuplicates(names).map((name) => `duplicate name "${name}"`),
+      ...checkUnique('name', names),
       ...names.filter((name) => /\s|.[<[]|^-.*=/.test(name)).map((name) => `malformed name "${name}"`),
     ];
   });
@@ -97,7 +92,7 @@ function validateEntry(entry: ManualEntry, ancestorOptions: OptionSpec[]): strin
     ...[...operands, ...effects, ...risks].flatMap((condition) => validateCondition(condition, optionNames)),
     ...subcommands.flatMap((subcommand) => validateEntry(subcommand, options)),
   ];
-  return errors.map((error) => `${entry.names[0]}: ${error}`);
+  return prefixErrors(entry.names.join('/'), errors);
 }
 
 /** Returns one message for each defect in `content/manual`. */
@@ -108,11 +103,11 @@ export function validateManual(): string[] {
   const entryErrors = commandFiles.flatMap(({ entryPath, subcommandPaths }) => {
     const schemaErrors = [entryPath, ...subcommandPaths].flatMap(validateSchema);
     const entry = schemaErrors.length === 0 ? manual.getEntry(readManualFile(entryPath).names[0] ?? '') : undefined;
-    return entry ? validateEntry(entry, []).map((error) => `${entryPath}: ${error}`) : schemaErrors;
+    return entry ? prefixErrors(entryPath, validateEntry(entry, [])) : schemaErrors;
   });
   return [
-    ...(isIndexCurrent ? [] : [`${MANUAL_INDEX_PATH} is stale; run "npm run content:index"`]),
-    ...findDuplicates(commandNames).map((name) => `content/manual: duplicate command name "${name}"`),
+    ...checkCondition(isIndexCurrent, `${MANUAL_INDEX_PATH} is stale; run "npm run content:index"`),
+    ...checkUnique('command name', commandNames),
     ...entryErrors,
   ];
 }

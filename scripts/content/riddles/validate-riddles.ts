@@ -4,8 +4,8 @@ import { getRiddle } from '@/content/riddles';
 import { RIDDLES_PER_WEEK } from '@/engine/riddle/riddle-calendar';
 import { type Riddle, RiddleFileSchema, RiddleScheduleSchema } from '@/engine/schema/riddle';
 
-import { validateRiddle } from './riddles/validate-riddle';
-import { checkCondition, findDuplicates, listSchemaErrors, prefixErrors } from './validation-checks';
+import { checkCondition, checkUnique, listSchemaErrors, prefixErrors } from '../validation-checks';
+import { validateRiddle } from './validate-riddle';
 
 function validateFiles(): string[] {
   const scheduledIds = riddleSchedule.map(({ id }) => id);
@@ -32,7 +32,7 @@ function validateSchedule(riddles: readonly Riddle[]): string[] {
       riddles.length % RIDDLES_PER_WEEK === 0,
       `length=${riddles.length} is not a whole number of weeks`,
     ),
-    ...findDuplicates(uniqueValues).map((value) => `two riddles share "${value}"`),
+    ...checkUnique('id, title, task or checker', uniqueValues),
     ...repeatedRiddles.map(({ id, family }) => `${id} repeats family="${family}" of the previous week`),
   ];
 }
