@@ -90,6 +90,18 @@ describe('fileState', () => {
     expect(verdict).toEqual({ isSolved: false });
   });
 
+  it('accepts the result of running scriptPath', () => {
+    const lines = ['echo mv boats.txt shed > tidy.sh', 'sh tidy.sh'];
+
+    expect(getFinalVerdict({ ...checker, scriptPath: 'tidy.sh' }, lines)).toEqual({ isSolved: true });
+  });
+
+  it('names scriptPath if the result was produced without it', () => {
+    const verdict = getFinalVerdict({ ...checker, scriptPath: 'tidy.sh' }, ['mv boats.txt shed']);
+
+    expect(verdict).toEqual({ isSolved: false, feedback: expect.stringContaining('`~/tidy.sh`') });
+  });
+
   it('accepts a change to an unprotected path', () => {
     const verdict = getFinalVerdict({ ...checker, unprotectedPaths: ['notes.txt'] }, ['mv *.txt shed']);
 

@@ -1,7 +1,9 @@
 import { findDescendant, type Inode } from '../filesystem/inode';
 import { abbreviateHomePath, isPathWithin, normalizePath, splitPath } from '../filesystem/path';
 import { getContent, type InodeChange, listInodeChanges } from '../grading/file-changes';
+import { getRootInode } from '../grading/line-run';
 import type { ExpectedFile, RiddleChecker } from '../schema/riddle';
+import { joinLines } from '../simulator/commands/support/lines';
 import { getOutputText } from '../simulator/output-text';
 import type { LineResult, Shell } from '../simulator/shell-types';
 import { formatCode } from '../text/prose';
@@ -19,20 +21,15 @@ export interface MoveContext {
   /** True if the move read a source file of the riddle, or a file derived from one. */
   hasReadSource: boolean;
   initialRoot: Inode;
-  currentRoot: Inode;
 }
 
 type FileStateChecker = Extract<RiddleChecker, { kind: 'fileState' }>;
 
 const UNSOLVED: Verdict = { isSolved: false };
 
-/** Returns the absolute form of a checker's `path`. */
-export function resolvePath(path: string, shell: Shell): string {
+/** Returns the absolute form of `path`, which may be relative to the home directory. */
+export function resolveCheckerPath(path: string, shell: Shell): string {
   return normalizePath(shell.getHomeDirectory(), path);
-}
-
-function joinLines(lines: readonly string[]): string {
-  return lines.map((line) => `${line}\n`).join('');
 }
 
 function ensureFinalNewline(text: string): string {
@@ -48,12 +45,12 @@ function isModeChanged({ before, after }: InodeChange): boolean {
 }
 
 /** Omits the paths that the player created. */
-function listSuppliedFileChanges({ initialRoot, currentRoot }: MoveContext): InodeChange[] {
-  return listInodeChanges(initialRoot, currentRoot).filter(({ before }) => before);
+function listSuppliedFileChanges({ initialRoot, shell }: MoveContext): InodeChange[] {
+  return listInodeChanges(initialRoot, getRootInode(shell)).filter(({ before }) => before);
 }
 
 function formatPath(path: string, shell: Shell): string {
-  return formatCode(abbreviateHomePath(resolvePath(path, shell), shell.getHomeDirectory()));
+  return formatCode(abbreviateHomePath(resolveCheckerPath(path, shell), shell.getHomeDirectory()));
 }
 
 /** Decides a move that has met the goal. */
@@ -90,7 +87,7 @@ function matchesExpectedFile(path: string, expectedFile: ExpectedFile, context: 
   const { shell, initialRoot } = context;
   const inode = shell.findInode(path);
   const { lines, copyOf = path, mode } = expectedFile;
-  const initialInode = findDescendant(initialRoot, splitPath(resolvePath(copyOf, shell)));
+  const initialInode = findDescendant(initialRoot, splitPath(resolveCheckerPath(copyOf, shell)));
   return (
     inode?.kind === 'file' &&
     ensureFinalNewline(inode.content) === (lines ? joinLines(lines) : getContent(initialInode)) &&
@@ -98,8 +95,9 @@ function matchesExpectedFile(path: string, expectedFile: ExpectedFile, context: 
   );
 }
 
-function checkFiles({ expectedFiles, unprotectedPaths = [] }: FileStateChecker, context: MoveContext): Verdict {
-  const { shell } = context;
+function checkFiles(checker: FileStateChecker, context: MoveContext): Verdict {
+  const { expectedFiles, unprotectedPaths = [], scriptPath } = checker;
+  const { shell, result } = context;
   const entries = Object.entries(expectedFiles);
   if (entries.some(([path, file]) => file && !matchesExpectedFile(path, file, context))) {
     return UNSOLVED;
@@ -112,7 +110,12 @@ function checkFiles({ expectedFiles, unprotectedPaths = [] }: FileStateChecker, 
       ? UNSOLVED
       : { isSolved: false, feedback: `Nearly. ${formatPath(remainingPath, shell)} is still there.` };
   }
-  const mutablePaths = [...Object.keys(expectedFiles), ...unprotectedPaths].map((path) => resolvePath(path, shell));
+  if (scriptPath !== undefined && !result.readPaths.includes(resolveCheckerPath(scriptPath, shell))) {
+    return { isSolved: false, feedback: `Right result. Now make ${formatPath(scriptPath, shell)} do the work.` };
+  }
+  const mutablePaths = [...Object.keys(expectedFiles), ...unprotectedPaths].map((path) =>
+    resolveCheckerPath(path, shell),
+  );
   const forbiddenChanges = listSuppliedFileChanges(context)
     .filter((change) => isContentChanged(change) || isModeChanged(change))
     .filter(({ absolutePath }) => !mutablePaths.some((mutablePath) => isPathWithin(absolutePath, mutablePath)));
@@ -123,7 +126,7 @@ export function checkMove(checker: RiddleChecker, context: MoveContext): Verdict
   const { shell } = context;
   switch (checker.kind) {
     case 'cwdEquals':
-      return { isSolved: shell.getWorkingDirectory() === resolvePath(checker.expectedPath, shell) };
+      return { isSolved: shell.getWorkingDirectory() === resolveCheckerPath(checker.expectedPath, shell) };
     case 'outputEquals':
       return checkOutput(checker.expectedLines, context);
     case 'fileState':

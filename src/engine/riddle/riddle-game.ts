@@ -4,7 +4,7 @@ import { createSnapshotShell, type SnapshotShellOptions } from '../grading/snaps
 import type { Riddle } from '../schema/riddle';
 import type { RiddleAttempt } from '../schema/user-data';
 import type { Shell } from '../simulator/shell-types';
-import { checkMove, resolvePath, type Verdict } from './check-move';
+import { checkMove, resolveCheckerPath, type Verdict } from './check-move';
 
 export type RiddleEvent = RiddleAttempt['events'][number];
 export type LineStep = { kind: 'line'; run: LineRun; verdict: Verdict };
@@ -45,7 +45,7 @@ export class RiddleGame {
     if (hasReadSource) {
       run.inodeChanges.forEach(({ absolutePath }) => sourcePaths.add(absolutePath));
     }
-    const context = { shell, result, hasReadSource, initialRoot, currentRoot: getRootInode(shell) };
+    const context = { shell, result, hasReadSource, initialRoot };
     const verdict = result.moveCount > 0 ? checkMove(this.riddle.checker, context) : { isSolved: false };
     return { kind: 'line', run, verdict };
   }
@@ -82,6 +82,6 @@ export class RiddleGame {
   private createSourcePaths(): Set<string> {
     const { checker } = this.riddle;
     const paths = checker.kind === 'outputEquals' ? checker.sourcePaths : [];
-    return new Set(paths.map((path) => resolvePath(path, this.shell)));
+    return new Set(paths.map((path) => resolveCheckerPath(path, this.shell)));
   }
 }

@@ -36,6 +36,8 @@ const RiddleCheckerSchema = v.variant('kind', [
     expectedFiles: v.record(PathSchema, v.nullable(ExpectedFileSchema)),
     /** Supplied paths that a solution may either keep or change. */
     unprotectedPaths: v.optional(v.array(PathSchema)),
+    /** The script that the solving line must run, if the task is to make one work. */
+    scriptPath: v.optional(PathSchema),
   }),
 ]);
 
