@@ -34,7 +34,7 @@ export function findAssignedValue(word: Word, assignedValues: AssignedValues): W
   return isPlainVariable ? assignedValues.get(part.name) : undefined;
 }
 
-export function createPlainWord(text: string, span: Span): Word {
+function createPlainWord(text: string, span: Span): Word {
   return { text, span, parts: [{ kind: 'literal', text, span, value: text }] };
 }
 
