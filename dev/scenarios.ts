@@ -1,12 +1,11 @@
-import type { FakeClock } from '@test/fakes/fake-clock';
-
 import { course } from '@/content/course';
 import { DEFAULT_DAILY_GOAL } from '@/engine/progress/goal';
 import type { AppStore } from '@/state/app-store';
 import { refreshCurrentTimeAtom } from '@/state/current-time';
-import { daySummaryAtom } from '@/state/progress';
-import { answerReviewAtom, completeLessonAtom } from '@/state/progress-actions';
+import { daySummaryAtom } from '@/state/progress/progress';
+import { answerReviewAtom, completeLessonAtom } from '@/state/progress/progress-actions';
 import { completeOnboardingAtom } from '@/state/settings';
+import type { FakeClock } from '@test/fakes/fake-clock';
 
 interface Scenario {
   /** The number of lessons completed on each day up to today. Empty if the app has never been opened. */

@@ -5,6 +5,7 @@ import { AccessibilityInfo, Dimensions } from 'react-native';
 import { AppProviders } from '@/app-providers';
 import { createAppStore } from '@/state/app-store';
 import { loadAppDataAtom, loadStatusAtom } from '@/state/load-status';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/controls/use-double-tap-guard';
 
 import { applyScenario } from '../dev/scenarios';
 import { createFakeServices } from './fakes/fake-services';
@@ -52,6 +53,11 @@ export async function renderApp(
 export async function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
   await flushUpdates();
+}
+
+export async function pressOneShotButton(name) {
+  await flushUpdates(DOUBLE_TAP_INTERVAL_MS);
+  await pressButton(name);
 }
 
 export function pressTab(title) {

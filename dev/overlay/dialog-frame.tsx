@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, ScrollView } from 'react-native';
 
-import { Card } from '@/ui/card';
-import { Text } from '@/ui/text';
+import { Card } from '@/ui/display/card';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 

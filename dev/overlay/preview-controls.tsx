@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import { type ReactElement, useEffect, useReducer } from 'react';
 
-import { Button } from '@/ui/button';
-import { TextButton } from '@/ui/text-button';
+import { Button } from '@/ui/controls/button';
+import { TextButton } from '@/ui/controls/text-button';
 
 import { SCENARIO_NAMES } from '../scenarios';
 import type { PreviewServices } from '../services/preview-services';

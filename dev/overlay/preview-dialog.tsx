@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/ui/button';
-import { Text } from '@/ui/text';
+import { Button } from '@/ui/controls/button';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
 
 import type { PendingDialog } from '../services/preview-dialogs';

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { getTriggerTime, type Reminder } from '@/engine/reminder/reminder';
 import type { WidgetTimeline } from '@/engine/widget/widget-timeline';
 import { createWidgetContent, EMPTY_WIDGET_LINK } from '@/platform/widgets/widget-content';
-import { Text } from '@/ui/text';
-import { TextButton } from '@/ui/text-button';
+import { TextButton } from '@/ui/controls/text-button';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
 
 import type { PreviewServices } from '../services/preview-services';

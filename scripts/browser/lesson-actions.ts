@@ -8,16 +8,6 @@ import type { Exercise } from '@/engine/schema/exercise';
 import { type AnswerKind, listAnswerLabels, listAnswerTokens } from './answer-labels';
 import { tapButton } from './page-actions';
 
-/** Longer than the interval in which a `OneShotButton` ignores presses. */
-const DOUBLE_TAP_TIMEOUT_MS = 400;
-
-export async function tapOneShotButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).waitFor();
-  // A timer in the page cannot overtake the button's own timer, however busy the machine is.
-  await page.evaluate((timeout) => new Promise((resolve) => setTimeout(resolve, timeout)), DOUBLE_TAP_TIMEOUT_MS);
-  await tapButton(page, name);
-}
-
 /** Returns undefined if no exercise is on the screen. */
 export async function findCurrentExercise(page: Page): Promise<Exercise | undefined> {
   const [view] = await page.getByTestId(/^exercise:/).all();
@@ -42,7 +32,7 @@ export async function enterAnswer(page: Page, answerKind: AnswerKind): Promise<v
 }
 
 export function dismissFeedback(page: Page): Promise<void> {
-  return tapOneShotButton(page, /^(Continue|Got it)$/);
+  return tapButton(page, /^(Continue|Got it)$/);
 }
 
 export async function completeExercise(page: Page, answerKind: AnswerKind = 'correct'): Promise<void> {

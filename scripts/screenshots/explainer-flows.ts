@@ -1,4 +1,5 @@
-import { pasteAndExplain, tapButton } from '../browser/page-actions';
+import { pasteAndExplain } from '../browser/explainer-actions';
+import { tapButton } from '../browser/page-actions';
 import type { ScreenFlow } from './screen-flow';
 
 const SOURCES_BY_STATE = {

@@ -1,4 +1,4 @@
-import { completeRemainingExercises, dismissFeedback, enterAnswer, tapOneShotButton } from '../browser/lesson-actions';
+import { completeRemainingExercises, dismissFeedback, enterAnswer } from '../browser/lesson-actions';
 import { tapButton } from '../browser/page-actions';
 import type { ScreenFlow } from './screen-flow';
 
@@ -9,7 +9,7 @@ export const LESSON_FLOWS: ScreenFlow[] = [
     scenario: 'finished',
     async run(page, capture) {
       await capture('concept');
-      await tapOneShotButton(page, 'Try it');
+      await tapButton(page, 'Try it');
       for (const exerciseType of ['match', 'bank', 'repair', 'type']) {
         const answerKind = exerciseType === 'bank' ? 'wrong' : 'correct';
         await capture(exerciseType);
@@ -30,14 +30,14 @@ export const LESSON_FLOWS: ScreenFlow[] = [
     scenario: 'reviews-due',
     async run(page, capture) {
       await capture('read-only-concept');
-      await tapOneShotButton(page, 'Try it');
+      await tapButton(page, 'Try it');
       await enterAnswer(page, 'wrong');
       await tapButton(page, 'Check');
       await capture('match-wrong');
       await dismissFeedback(page);
       await completeRemainingExercises(page);
       await capture('result');
-      await tapOneShotButton(page, 'Continue');
+      await tapButton(page, 'Continue');
       await capture('ending');
     },
   },
@@ -46,10 +46,10 @@ export const LESSON_FLOWS: ScreenFlow[] = [
     path: '/lesson/four-small-marks',
     scenario: 'finished',
     async run(page, capture) {
-      await tapOneShotButton(page, 'Try it');
+      await tapButton(page, 'Try it');
       await completeRemainingExercises(page);
-      await tapOneShotButton(page, 'Continue');
-      await tapOneShotButton(page, 'Continue');
+      await tapButton(page, 'Continue');
+      await tapButton(page, 'Continue');
       await capture('ending');
     },
   },

@@ -1,4 +1,4 @@
-import { tapPageButton } from '../browser/onboarding-actions';
+import { tapButton } from '../browser/page-actions';
 import { runPreviewControl } from '../browser/preview-actions';
 import type { ScreenFlow } from './screen-flow';
 
@@ -9,12 +9,12 @@ export const ONBOARDING_FLOWS: ScreenFlow[] = [
     scenario: 'new-user',
     async run(page, capture) {
       await capture('intro');
-      await tapPageButton(page, 'Step inside');
+      await tapButton(page, 'Step inside');
       await capture('goal');
-      await tapPageButton(page, 'Continue');
+      await tapButton(page, 'Continue');
       await capture('reminder');
       await runPreviewControl(page, 'Toggle notification permission');
-      await tapPageButton(page, 'Remind me at 19:00');
+      await tapButton(page, 'Remind me at 19:00');
       await capture('permission-denied');
     },
   },

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { convertTreeToRecords } from '@/engine/filesystem/fs-records';
 import { FsNodeSchema } from '@/engine/schema/fs-node';
-import { runSandboxLineAtom } from '@/state/sandbox';
+import { runSandboxLineAtom } from '@/state/sandbox/sandbox';
 
 import { loadSandboxHome, SANDBOX_USER_NAME } from './sandbox-home';
 

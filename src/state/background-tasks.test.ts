@@ -1,3 +1,6 @@
+import { getNextMidnight } from '@/engine/progress/calendar';
+import { systemClock } from '@/platform/system-clock';
+import { PUSH_DEBOUNCE_MS } from '@/sync/sync-scheduler';
 import { FakeDatabase } from '@test/fakes/fake-database';
 import { FakeDeviceIdentity } from '@test/fakes/fake-device-identity';
 import { FakeSyncStore } from '@test/fakes/fake-sync-store';
@@ -9,13 +12,9 @@ import {
   syncDevices,
 } from '@test/sync/test-device';
 
-import { getNextMidnight } from '@/engine/progress/calendar';
-import { systemClock } from '@/platform/system-clock';
-import { PUSH_DEBOUNCE_MS } from '@/sync/sync-scheduler';
-
 import { startBackgroundTasks } from './background-tasks';
 import { loadAppDataAtom } from './load-status';
-import { daySummaryAtom } from './progress';
+import { daySummaryAtom } from './progress/progress';
 import { hasSaveFailureAtom } from './save-status';
 import { syncStatusAtom } from './sync';
 

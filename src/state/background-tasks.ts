@@ -7,7 +7,7 @@ import type { AppStore } from './app-store';
 import { currentTimeAtom, refreshCurrentTimeAtom } from './current-time';
 import { repositoryAtom, servicesAtom, syncEngineAtom } from './dependencies';
 import { loadStatusAtom } from './load-status';
-import { reviewItemsAtom } from './progress';
+import { reviewItemsAtom } from './progress/progress';
 import { startReminderReconciler } from './reconcilers/reminder-reconciler';
 import { startWidgetReconciler } from './reconcilers/widget-reconciler';
 import { retrySaveAtom } from './save-status';

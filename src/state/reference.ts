@@ -5,7 +5,7 @@ import { getTopic, getTopicDetails } from '@/content/topics';
 import { indexLessonsByTopic, type ReferenceEntry } from '@/engine/reference/reference-entry';
 import { createSearchIndex } from '@/engine/reference/search-entries';
 
-import { lessonProgressAtom } from './progress';
+import { lessonProgressAtom } from './progress/progress';
 
 /** The topics of the completed lessons, in teaching order. */
 export const referenceEntriesAtom = atom((get): ReferenceEntry[] => {

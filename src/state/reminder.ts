@@ -5,8 +5,8 @@ import { type LessonActivity, suggestActivity } from '@/engine/reminder/suggeste
 import type { NotificationPermission } from '@/services/reminder-scheduler';
 
 import { servicesAtom } from './dependencies';
-import { lessonSuggestionAtom } from './lesson-suggestion';
-import { progressDataAtom } from './progress';
+import { lessonSuggestionAtom } from './progress/lesson-suggestion';
+import { progressDataAtom } from './progress/progress';
 import { deviceSettingsAtom, updateDeviceSettingsAtom } from './settings';
 
 export interface ReminderStatus {

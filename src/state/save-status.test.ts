@@ -1,3 +1,5 @@
+import { setImmediate as waitForPendingWrites } from 'node:timers/promises';
+
 import { FakeDeviceIdentity } from '@test/fakes/fake-device-identity';
 import { FakeSyncStore } from '@test/fakes/fake-sync-store';
 import {
@@ -7,9 +9,8 @@ import {
   relaunchDevice,
   syncDevices,
 } from '@test/sync/test-device';
-import { setImmediate as waitForPendingWrites } from 'node:timers/promises';
 
-import { dailyGoalAtom } from './progress';
+import { dailyGoalAtom } from './progress/progress';
 import { hasSaveFailureAtom, retrySaveAtom } from './save-status';
 import { setDailyGoalAtom } from './settings';
 

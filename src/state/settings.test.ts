@@ -1,6 +1,6 @@
 import { completeLesson, getSummary, launchDevice, relaunchDevice } from '@test/sync/test-device';
 
-import { dailyGoalAtom } from './progress';
+import { dailyGoalAtom } from './progress/progress';
 import { completeOnboardingAtom, deviceSettingsAtom, setDailyGoalAtom } from './settings';
 
 let device;

@@ -4,9 +4,9 @@ import { DEFAULT_DAILY_GOAL } from '@/engine/progress/goal';
 import type { DailyGoal } from '@/engine/schema/user-data';
 import type { DeviceSettings } from '@/storage/device-values';
 
-import { createGoalMetChanges } from './activity-changes';
 import { repositoryAtom, servicesAtom } from './dependencies';
-import { PROFILE_ID } from './progress';
+import { createGoalMetChanges } from './progress/activity-changes';
+import { PROFILE_ID } from './progress/progress';
 import { deviceValuesAtom } from './stored-data';
 
 export const deviceSettingsAtom = atom((get) => get(deviceValuesAtom).settings);

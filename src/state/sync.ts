@@ -3,9 +3,9 @@ import { atom } from 'jotai';
 import type { UserRecord } from '@/engine/schema/user-record';
 import { INITIAL_SYNC_REPORT } from '@/sync/sync-engine';
 
-import { createGoalMetChanges } from './activity-changes';
 import { repositoryAtom, servicesAtom, syncEngineAtom } from './dependencies';
-import { dailyGoalAtom } from './progress';
+import { createGoalMetChanges } from './progress/activity-changes';
+import { dailyGoalAtom } from './progress/progress';
 import { deviceValuesAtom, queuedRecordCountAtom } from './stored-data';
 
 export interface SyncStatus {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { finishOnboarding } from '../drivers/onboarding';
+import { finishOnboarding } from '../drivers/onboarding-driver';
 import { pressTab, renderApp } from '../render-app';
 
 describe('acceptance check 1: fresh install', () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { inspect } from 'node:util';
 
-import { explainText, getExplainerInput } from '../drivers/explainer';
+import { explainText, getExplainerInput } from '../drivers/explainer-driver';
 import { createFakeServices } from '../fakes/fake-services';
 import { flushUpdates, pressTab, renderApp } from '../render-app';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { explainText } from '../drivers/explainer';
+import { explainText } from '../drivers/explainer-driver';
 import { renderApp } from '../render-app';
 
 describe('acceptance check 4: parse error', () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { lessonProgressAtom } from '@/state/progress';
+import { lessonProgressAtom } from '@/state/progress/progress';
 
 import {
   checkAnswer,

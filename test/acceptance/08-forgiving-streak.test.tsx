@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { daySummaryAtom } from '@/state/progress';
+import { daySummaryAtom } from '@/state/progress/progress';
 import { setDailyGoalAtom } from '@/state/settings';
 
 import { completeRemainingExercises, startLesson } from '../drivers/lesson-driver';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { riddleAttemptsAtom } from '@/state/progress';
+import { riddleAttemptsAtom } from '@/state/progress/progress';
 
 import { solveRiddleInParMoves, SOLVING_LINE } from '../drivers/riddle-driver';
 import { runTerminalLine } from '../drivers/terminal-driver';

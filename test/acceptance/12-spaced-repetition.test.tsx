@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { daySummaryAtom, reviewItemsAtom } from '@/state/progress';
+import { daySummaryAtom, reviewItemsAtom } from '@/state/progress/progress';
 
 import { checkAnswer } from '../drivers/lesson-driver';
 import { startPractice } from '../drivers/practice-driver';

@@ -1,4 +1,4 @@
-import { pasteAndExplain } from '../../scripts/browser/page-actions';
+import { pasteAndExplain } from '../../scripts/browser/explainer-actions';
 import { findSeriousAccessibilityViolations, openApp } from './browser-session';
 
 const READ_PATH = '/read?scenario=first-day';

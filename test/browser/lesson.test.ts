@@ -4,7 +4,6 @@ import {
   dismissFeedback,
   enterAnswer,
   findCurrentExercise,
-  tapOneShotButton,
 } from '../../scripts/browser/lesson-actions';
 import { VIEWPORTS } from '../../scripts/browser/open-page';
 import { tapButton } from '../../scripts/browser/page-actions';
@@ -15,7 +14,7 @@ const ANIMATION_TIMEOUT_MS = 500;
 /** The lesson has one exercise of each type: match, bank, repair and type. */
 async function startLesson(options = {}) {
   const page = await openApp('/lesson/postscript?scenario=finished', options);
-  await tapOneShotButton(page, 'Try it');
+  await tapButton(page, 'Try it');
   return page;
 }
 
@@ -101,7 +100,7 @@ it.each(['light', 'dark'])('has no serious accessibility violation in the %s the
   await page.getByRole('button', { name: 'Try it' }).waitFor();
   const violations = await findSeriousAccessibilityViolations(page);
 
-  await tapOneShotButton(page, 'Try it');
+  await tapButton(page, 'Try it');
   for (let answerKind = 'wrong'; await findCurrentExercise(page); answerKind = 'correct') {
     await enterAnswer(page, answerKind);
     violations.push(...(await findSeriousAccessibilityViolations(page)));

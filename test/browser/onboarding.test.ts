@@ -1,4 +1,4 @@
-import { tapPageButton } from '../../scripts/browser/onboarding-actions';
+import { tapButton } from '../../scripts/browser/page-actions';
 import { openApp } from './browser-session';
 
 /** Lets the preview write its database to IndexedDB. */
@@ -6,10 +6,10 @@ const SAVE_DELAY_MS = 500;
 
 it('opens Home with the picked goal after a relaunch', async () => {
   const page = await openApp('/');
-  await tapPageButton(page, 'Step inside');
+  await tapButton(page, 'Step inside');
   await page.getByRole('radio', { name: /^5 lessons/ }).tap();
-  await tapPageButton(page, 'Continue');
-  await tapPageButton(page, 'No reminder');
+  await tapButton(page, 'Continue');
+  await tapButton(page, 'No reminder');
   await page.waitForTimeout(SAVE_DELAY_MS);
 
   await page.reload();

@@ -5,16 +5,8 @@ import { joinTokens } from '@/engine/grading/exercise-lines';
 import { findExercise } from '@/engine/grading/review-exercises';
 
 import { listAnswerLabels, listAnswerTokens } from '../../scripts/browser/answer-labels';
-import { flushUpdates, pressButton, renderApp } from '../render-app';
+import { flushUpdates, pressButton, pressOneShotButton, renderApp } from '../render-app';
 import { typeTerminalLine } from './terminal-driver';
-
-/** Longer than the interval in which a `OneShotButton` ignores presses. */
-const DOUBLE_TAP_TIMEOUT_MS = 400;
-
-export async function pressOneShotButton(name) {
-  await flushUpdates(DOUBLE_TAP_TIMEOUT_MS);
-  await pressButton(name);
-}
 
 /** Returns undefined if no exercise is on the screen. */
 export function findCurrentExercise() {

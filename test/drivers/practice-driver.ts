@@ -1,5 +1,5 @@
 import { refreshCurrentTimeAtom } from '@/state/current-time';
-import { recordFirstAnswerAtom } from '@/state/progress-actions';
+import { recordFirstAnswerAtom } from '@/state/progress/progress-actions';
 
 import { renderApp } from '../render-app';
 

@@ -1,4 +1,4 @@
-import { saveRiddleAttemptAtom } from '@/state/progress-actions';
+import { saveRiddleAttemptAtom } from '@/state/progress/progress-actions';
 
 import { runTerminalLine } from './terminal-driver';
 

@@ -1,11 +1,11 @@
-import { FakeDatabase } from '@test/fakes/fake-database';
-import { FakeDeviceIdentity } from '@test/fakes/fake-device-identity';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { lessonProgressAtom, reviewItemsAtom } from '@/state/progress';
+import { lessonProgressAtom, reviewItemsAtom } from '@/state/progress/progress';
 import { deviceSettingsAtom } from '@/state/settings';
 import { syncStatusAtom } from '@/state/sync';
+import { FakeDatabase } from '@test/fakes/fake-database';
+import { FakeDeviceIdentity } from '@test/fakes/fake-device-identity';
 
 import { createICloudTestStore } from './icloud-test-store';
 import { getSummary, launchDevice, syncDevices } from './test-device';

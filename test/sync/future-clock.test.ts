@@ -1,4 +1,4 @@
-import { resetProgressAtom } from '@/state/progress-actions';
+import { resetProgressAtom } from '@/state/progress/progress-actions';
 import { setDailyGoalAtom } from '@/state/settings';
 
 import { completeLesson, getSummary, launchSyncedDevices, listCompletedLessons, syncDevices } from './test-device';

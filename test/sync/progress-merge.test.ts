@@ -1,5 +1,5 @@
-import { dailyGoalAtom, lessonProgressAtom } from '@/state/progress';
-import { resetProgressAtom } from '@/state/progress-actions';
+import { dailyGoalAtom, lessonProgressAtom } from '@/state/progress/progress';
+import { resetProgressAtom } from '@/state/progress/progress-actions';
 import {
   completeOnboardingAtom,
   deviceSettingsAtom,

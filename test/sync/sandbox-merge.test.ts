@@ -1,4 +1,4 @@
-import { resetSandboxAtom, sandboxAtom } from '@/state/sandbox';
+import { resetSandboxAtom, sandboxAtom } from '@/state/sandbox/sandbox';
 
 import { launchSyncedDevices, relaunchDevice, syncDevices } from './test-device';
 import { listSandboxNodes, runLine } from './test-sandbox';

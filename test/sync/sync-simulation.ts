@@ -1,11 +1,10 @@
-import { FakeDeviceIdentity } from '@test/fakes/fake-device-identity';
-
 import { getRecordKey } from '@/engine/schema/user-record';
 import { repositoryAtom } from '@/state/dependencies';
-import { answerReviewAtom, resetProgressAtom } from '@/state/progress-actions';
-import { resetSandboxAtom } from '@/state/sandbox';
+import { answerReviewAtom, resetProgressAtom } from '@/state/progress/progress-actions';
+import { resetSandboxAtom } from '@/state/sandbox/sandbox';
 import { setDailyGoalAtom } from '@/state/settings';
 import { requestSyncAtom, syncStatusAtom } from '@/state/sync';
+import { FakeDeviceIdentity } from '@test/fakes/fake-device-identity';
 
 import { createICloudTestStore } from './icloud-test-store';
 import { completeLesson, launchDevice, relaunchDevice, saveRiddleAttempt } from './test-device';

@@ -1,15 +1,14 @@
-import { FakeDeviceIdentity } from '@test/fakes/fake-device-identity';
-import { createFakeServices } from '@test/fakes/fake-services';
-import { FakeSyncAccount, FakeSyncStore } from '@test/fakes/fake-sync-store';
-
 import { course } from '@/content/course';
 import { createAppStore } from '@/state/app-store';
 import { refreshCurrentTimeAtom } from '@/state/current-time';
 import { loadAppDataAtom } from '@/state/load-status';
-import { daySummaryAtom, lessonProgressAtom } from '@/state/progress';
-import { completeLessonAtom, saveRiddleAttemptAtom } from '@/state/progress-actions';
+import { daySummaryAtom, lessonProgressAtom } from '@/state/progress/progress';
+import { completeLessonAtom, saveRiddleAttemptAtom } from '@/state/progress/progress-actions';
 import { retrySaveAtom } from '@/state/save-status';
 import { requestSyncAtom } from '@/state/sync';
+import { FakeDeviceIdentity } from '@test/fakes/fake-device-identity';
+import { createFakeServices } from '@test/fakes/fake-services';
+import { FakeSyncAccount, FakeSyncStore } from '@test/fakes/fake-sync-store';
 
 /** Returns fake services with a loaded app `store`. No background task runs, so a test decides when to sync. */
 export async function launchDevice(overrides = {}) {

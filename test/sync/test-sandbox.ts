@@ -1,6 +1,6 @@
 import { SANDBOX_USER_NAME } from '@/content/sandbox-home';
 import { convertTreeToRecords } from '@/engine/filesystem/fs-records';
-import { runSandboxLineAtom, sandboxAtom } from '@/state/sandbox';
+import { runSandboxLineAtom, sandboxAtom } from '@/state/sandbox/sandbox';
 
 /** Returns the line's output. */
 export function runLine({ store }, line) {

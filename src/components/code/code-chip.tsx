@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { SyntaxRole } from '@/engine/syntax/highlight';
 import { revealHiddenCharacters } from '@/engine/text/hidden-characters';
 import { getSpokenCode } from '@/engine/text/spoken-code';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/display/text';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 

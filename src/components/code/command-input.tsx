@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
-import { MAX_FONT_SCALE } from '@/ui/text';
+import { MAX_FONT_SCALE } from '@/ui/display/text';
 import { createStylesHook, useColors, useIsDarkTheme } from '@/ui/theme/theme';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/ui/theme/typography';
 

@@ -3,7 +3,7 @@ import { Text as NativeText } from 'react-native';
 
 import { highlightSource } from '@/engine/syntax/highlight';
 import { getSpokenCode } from '@/engine/text/spoken-code';
-import { Text, type TextProps } from '@/ui/text';
+import { Text, type TextProps } from '@/ui/display/text';
 
 import { useSyntaxStyles } from './syntax-styles';
 

@@ -2,7 +2,7 @@ import Laptop from 'lucide-react-native/icons/laptop';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/ui/icon';
+import { Icon } from '@/ui/display/icon';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { Prose } from './prose';

@@ -3,7 +3,7 @@ import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { parseProse } from '@/engine/text/prose';
 import { getSpokenProse } from '@/engine/text/spoken-code';
-import { Text, type TextProps } from '@/ui/text';
+import { Text, type TextProps } from '@/ui/display/text';
 import { FONT_FAMILIES } from '@/ui/theme/typography';
 
 interface ProseProps extends TextProps {

@@ -1,6 +1,6 @@
 import type { ConfirmationRequest } from '@/services/dialogs';
 import { useServices } from '@/services/services-context';
-import { useExclusiveTask } from '@/ui/use-exclusive-task';
+import { useExclusiveTask } from '@/ui/controls/use-exclusive-task';
 
 /**
  * Returns a function that shows `requests` in turn and resolves to true if the user confirms them all. A call made

@@ -1,15 +1,13 @@
 import { Stack } from 'expo-router';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Exercise } from '@/engine/schema/exercise';
 import type { ConfirmationRequest } from '@/services/dialogs';
-import { IconButton } from '@/ui/icon-button';
-import { ProgressBar } from '@/ui/progress-bar';
-import { ContentColumn, Screen } from '@/ui/screen';
+import { CloseButton } from '@/ui/controls/close-button';
+import { ProgressBar } from '@/ui/display/progress-bar';
+import { ContentColumn, Screen } from '@/ui/layout/screen';
 import { SPACING } from '@/ui/theme/metrics';
-import { useCloseScreen } from '@/ui/use-close-screen';
 
 import { BankExerciseView } from './bank/bank-exercise-view';
 import type { ExerciseStep } from './exercise-step';
@@ -51,13 +49,12 @@ export function ExerciseRunner<Item extends { exercise: Exercise }>({
   ...sessionOptions
 }: ExerciseRunnerProps<Item>): ReactElement {
   const { step, progressFraction, isComplete } = useExerciseSession(sessionOptions);
-  const closeScreen = useCloseScreen();
   useLeaveConfirmation(!introduction && !isComplete, leaveConfirmation);
   return (
     <Screen>
       <Stack.Screen options={SCREEN_OPTIONS} />
       <ContentColumn style={styles.header}>
-        <IconButton label="Close" icon={X} onPress={closeScreen} />
+        <CloseButton />
         <View style={styles.progress}>
           <ProgressBar label="Progress" fraction={Math.max(INITIAL_PROGRESS_FRACTION, progressFraction)} height={12} />
         </View>

@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Answer, Grade } from '@/engine/grading/grade-answer';
 import type { RepairExercise } from '@/engine/schema/exercise';
-import { playSelectionHaptic } from '@/ui/haptics';
-import { ContentColumn } from '@/ui/screen';
-import { SlideIn } from '@/ui/slide-in';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/display/text';
+import { playSelectionHaptic } from '@/ui/feedback/haptics';
+import { announceMessage } from '@/ui/feedback/use-announcement';
+import { ContentColumn } from '@/ui/layout/screen';
+import { SlideIn } from '@/ui/motion/slide-in';
 import { SPACING } from '@/ui/theme/metrics';
 
 import type { ExerciseViewProps } from './exercise-step';
@@ -16,7 +17,7 @@ import { BrokenLineOutcome } from './outcome/broken-line-outcome';
 import { highlightTokens } from './tokens/highlight-tokens';
 import { TokenButton } from './tokens/token-button';
 import { type KeyState, TokenPlaceholder } from './tokens/token-key';
-import { ChoiceRow, PromptRow } from './tokens/token-rows';
+import { ChoiceRow, TokenLine } from './tokens/token-rows';
 import { useTokenSize } from './tokens/use-token-size';
 
 const REPLACEMENT_INSTRUCTION = 'Pick what should replace it.';
@@ -44,7 +45,7 @@ export function RepairExerciseView({ exercise, step }: ExerciseViewProps<RepairE
     setTokenIndex(index);
     setReplacement(undefined);
     playSelectionHaptic();
-    AccessibilityInfo.announceForAccessibility(REPLACEMENT_INSTRUCTION);
+    announceMessage(REPLACEMENT_INSTRUCTION);
   }
 
   function selectReplacement(text: string): void {
@@ -84,7 +85,7 @@ export function RepairExerciseView({ exercise, step }: ExerciseViewProps<RepairE
             Tap the part that is wrong
           </Text>
         )}
-        <PromptRow>
+        <TokenLine>
           {tokens.map((text, index) => (
             <SlideIn key={`${index}:${text}`} offsetY={text === brokenTokens[index] ? 0 : SPACING.xxl}>
               <TokenButton
@@ -98,7 +99,7 @@ export function RepairExerciseView({ exercise, step }: ExerciseViewProps<RepairE
               />
             </SlideIn>
           ))}
-        </PromptRow>
+        </TokenLine>
         {setup.brokenLineRun && <BrokenLineOutcome run={setup.brokenLineRun} />}
       </AnswerTerminal>
     </ExerciseLayout>

@@ -7,8 +7,8 @@ import { PromptInput } from '@/components/terminal/prompt-input';
 import { SymbolRow } from '@/components/terminal/symbol-row';
 import { useCommandField } from '@/components/terminal/use-command-field';
 import type { Answer } from '@/engine/grading/grade-answer';
-import { ContentColumn } from '@/ui/screen';
-import { TextButton } from '@/ui/text-button';
+import { TextButton } from '@/ui/controls/text-button';
+import { ContentColumn } from '@/ui/layout/screen';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { BankExerciseView } from './bank/bank-exercise-view';

@@ -13,7 +13,7 @@ import { type GradingContext, prepareExercise } from '@/engine/grading/exercise-
 import { type Answer, type Grade, gradeAnswer } from '@/engine/grading/grade-answer';
 import type { Exercise } from '@/engine/schema/exercise';
 import { useServices } from '@/services/services-context';
-import { playResultHaptic } from '@/ui/haptics';
+import { playResultHaptic } from '@/ui/feedback/haptics';
 
 import type { ExerciseStep } from './exercise-step';
 

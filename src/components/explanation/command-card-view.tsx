@@ -7,10 +7,10 @@ import type { ArgumentRow, CommandCard } from '@/engine/explainer/explanation';
 import type { SyntaxRole } from '@/engine/syntax/highlight';
 import type { Span } from '@/engine/syntax/span';
 import { revealHiddenCharacters } from '@/engine/text/hidden-characters';
-import { Badge } from '@/ui/badge';
-import { ListCard } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
+import { Badge } from '@/ui/display/badge';
+import { ListCard } from '@/ui/display/card';
+import { Icon } from '@/ui/display/icon';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 

@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Span } from '@/engine/syntax/span';
 import { formatCode, formatList } from '@/engine/text/prose';
 import { ArchMarker } from '@/ui/arch/arch-marker';
-import { Card } from '@/ui/card';
-import { Notice } from '@/ui/notice';
-import { Text } from '@/ui/text';
+import { Card } from '@/ui/display/card';
+import { Notice } from '@/ui/display/notice';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme';
 

@@ -5,9 +5,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Explanation, ParseFailure } from '@/engine/explainer/explanation';
 import type { Span } from '@/engine/syntax/span';
-import { EmptyState } from '@/ui/empty-state';
-import { playSelectionHaptic } from '@/ui/haptics';
-import { ContentColumn } from '@/ui/screen';
+import { playSelectionHaptic } from '@/ui/feedback/haptics';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { ContentColumn } from '@/ui/layout/screen';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { ExplanationItemView } from './explanation-item-view';

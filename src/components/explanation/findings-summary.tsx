@@ -6,14 +6,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Explanation } from '@/engine/explainer/explanation';
 import { groupUncheckedItems, summarizeRisks } from '@/engine/explainer/summarize-findings';
-import { Card } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/controls/touchable';
+import { Card } from '@/ui/display/card';
+import { Icon } from '@/ui/display/icon';
+import { Text } from '@/ui/display/text';
+import { useAnnouncement } from '@/ui/feedback/use-announcement';
 import { TONE_COLORS } from '@/ui/theme/colors';
 import { SPACING } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme';
-import { Touchable } from '@/ui/touchable';
-import { useAnnouncement } from '@/ui/use-announcement';
 
 import { SEVERITY_DISPLAY } from './severity-display';
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import type { ParseFailure } from '@/engine/explainer/explanation';
 import { formatCode } from '@/engine/text/prose';
-import { Notice } from '@/ui/notice';
-import { useAnnouncement } from '@/ui/use-announcement';
+import { Notice } from '@/ui/display/notice';
+import { useAnnouncement } from '@/ui/feedback/use-announcement';
 
 import { Prose } from '../code/prose';
 

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import type { Risk } from '@/engine/risk/risk';
 import { formatCode } from '@/engine/text/prose';
-import { Notice } from '@/ui/notice';
-import { Text } from '@/ui/text';
+import { Notice } from '@/ui/display/notice';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { Prose } from '../code/prose';

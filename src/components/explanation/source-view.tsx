@@ -6,9 +6,9 @@ import type { SourceToken } from '@/engine/explainer/explanation';
 import type { Span } from '@/engine/syntax/span';
 import { revealHiddenCharacters } from '@/engine/text/hidden-characters';
 import { getSpokenCode } from '@/engine/text/spoken-code';
-import { TerminalCard } from '@/ui/card';
-import { Text } from '@/ui/text';
-import { TextButton } from '@/ui/text-button';
+import { TextButton } from '@/ui/controls/text-button';
+import { TerminalCard } from '@/ui/display/card';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 

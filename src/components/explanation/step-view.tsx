@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { WordsStep } from '@/engine/explainer/explanation';
 import type { Span } from '@/engine/syntax/span';
 import { formatCount } from '@/engine/text/prose';
-import { Card, Divider } from '@/ui/card';
-import { Text } from '@/ui/text';
+import { Card, Divider } from '@/ui/display/card';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { CodeChip } from '../code/code-chip';

@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DAILY_GOALS, type DailyGoal } from '@/engine/schema/user-data';
 import { formatCount } from '@/engine/text/prose';
 import { ArchMarker } from '@/ui/arch/arch-marker';
-import { playSelectionHaptic } from '@/ui/haptics';
-import { type RaisedColors, RaisedPressable } from '@/ui/raised-pressable';
-import { Text } from '@/ui/text';
+import { type RaisedColors, RaisedPressable } from '@/ui/controls/raised-pressable';
+import { Text } from '@/ui/display/text';
+import { playSelectionHaptic } from '@/ui/feedback/haptics';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme';
 

@@ -2,11 +2,11 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/ui/button';
-import { Notice } from '@/ui/notice';
-import { Text } from '@/ui/text';
+import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/display/notice';
+import { Text } from '@/ui/display/text';
+import { useAnnouncement } from '@/ui/feedback/use-announcement';
 import { SPACING } from '@/ui/theme/metrics';
-import { useAnnouncement } from '@/ui/use-announcement';
 
 const TITLE = 'Allow notifications in system settings';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactElement } from 'react';
 
-import { ActionRow } from '@/ui/settings-row';
+import { ActionRow } from '@/ui/controls/settings-row';
 
 /** A row of a `ListCard` that opens the list of further resources. */
 export function ResourcesRow(): ReactElement {

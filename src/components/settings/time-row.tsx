@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/services/services-context';
 import type { TimePickerProps } from '@/services/time-picker';
-import { ActionRow } from '@/ui/settings-row';
+import { ActionRow } from '@/ui/controls/settings-row';
 
 /** A row of a `ListCard` that shows a time of day and opens or closes the system's picker. */
 export function TimeRow({ time, onChange }: Omit<TimePickerProps, 'onClose'>): ReactElement {

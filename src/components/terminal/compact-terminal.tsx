@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TerminalCard } from '@/ui/card';
+import { TerminalCard } from '@/ui/display/card';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { KeyBar } from './keys/key-bar';

@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { ExplanationView } from '@/components/explanation/explanation-view';
 import { explainSource } from '@/engine/explainer/explain-source';
 import type { Manual } from '@/engine/schema/manual-entry';
-import { Sheet } from '@/ui/sheet';
+import { Sheet } from '@/ui/layout/sheet';
 
 interface ExplanationSheetProps {
   /** Must be within the explainer's length limit. */

@@ -5,7 +5,7 @@ import { CommandInput } from '@/components/code/command-input';
 import { HighlightedSpans } from '@/components/code/command-text';
 import { checkLength } from '@/engine/explainer/limits';
 import { findInsertedSpan } from '@/engine/text/inserted-span';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/display/text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 import { TEXT_VARIANTS } from '@/ui/theme/typography';

@@ -2,10 +2,10 @@ import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import { type ReactElement, useEffect } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/ui/icon';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/display/icon';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
-import { Touchable } from '@/ui/touchable';
 
 import { Pager } from './pager';
 import { PromptInput } from './prompt-input';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getSpokenCode } from '@/engine/text/spoken-code';
-import { playSelectionHaptic } from '@/ui/haptics';
-import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/controls/touchable';
+import { Text } from '@/ui/display/text';
+import { playSelectionHaptic } from '@/ui/feedback/haptics';
 import { RADII } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
-import { Touchable } from '@/ui/touchable';
 
 const SYMBOLS = ['|', '>', '>>', '~', '*', '$', '"', "'", '/', '-'];
 /** Ten keys share the row, so `>>` has no room to grow further at 320 points. */

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { LineResult, Shell } from '@/engine/simulator/shell-types';
-import { announceMessage } from '@/ui/use-announcement';
+import { announceMessage } from '@/ui/feedback/use-announcement';
 
 import { type HistoryNavigation, useHistoryNavigation } from './keys/use-history-navigation';
 import { getSpokenResult } from './output/spoken-result';

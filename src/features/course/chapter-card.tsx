@@ -3,10 +3,10 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { Prose } from '@/components/code/prose';
 import type { ChapterProgress } from '@/engine/progress/chapter-progress';
-import { Card } from '@/ui/card';
-import { SlideIn } from '@/ui/slide-in';
+import { Touchable } from '@/ui/controls/touchable';
+import { Card } from '@/ui/display/card';
+import { SlideIn } from '@/ui/motion/slide-in';
 import { SPACING } from '@/ui/theme/metrics';
-import { Touchable } from '@/ui/touchable';
 
 import { CollapsedChapterHeader, ExpandedChapterHeader } from './chapter-headers';
 import { LessonRow } from './lesson-row';

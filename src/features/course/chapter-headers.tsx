@@ -7,9 +7,9 @@ import type { ChapterProgress } from '@/engine/progress/chapter-progress';
 import { ArchIllustration } from '@/ui/arch/arch-illustration';
 import { getChapterArt } from '@/ui/arch/chapter-art';
 import { ChapterMarker } from '@/ui/arch/chapter-marker';
-import { Icon } from '@/ui/icon';
-import { ProgressBar } from '@/ui/progress-bar';
-import { Text } from '@/ui/text';
+import { Icon } from '@/ui/display/icon';
+import { ProgressBar } from '@/ui/display/progress-bar';
+import { Text } from '@/ui/display/text';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { DarkThemeScope, useIsDarkTheme } from '@/ui/theme/theme';
 

@@ -4,8 +4,8 @@ import { ResourcesRow } from '@/components/settings/resources-row';
 import { course } from '@/content/course';
 import { getChapterProgress } from '@/engine/progress/chapter-progress';
 import type { CourseProgress } from '@/engine/progress/course-progress';
-import { ListCard } from '@/ui/card';
-import { ScreenScrollView } from '@/ui/screen';
+import { ListCard } from '@/ui/display/card';
+import { ScreenScrollView } from '@/ui/layout/screen';
 
 import { ChapterCard } from './chapter-card';
 import { useOpenLessonScroll } from './use-open-lesson-scroll';

@@ -1,9 +1,9 @@
-import { pressButton, renderApp } from '@test/render-app';
 import { act, screen } from '@testing-library/react-native';
 
 import { course } from '@/content/course';
 import { getPlainText } from '@/engine/text/plain-text';
-import { completeLessonAtom } from '@/state/progress-actions';
+import { completeLessonAtom } from '@/state/progress/progress-actions';
+import { pressButton, renderApp } from '@test/render-app';
 
 function renderMidCourse() {
   return renderApp('/learn', { scenario: 'mid-course' });

@@ -3,10 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
 import { course } from '@/content/course';
-import { courseProgressAtom } from '@/state/course-progress';
-import { Badge } from '@/ui/badge';
-import { Screen } from '@/ui/screen';
-import { ScreenHeader } from '@/ui/screen-header';
+import { courseProgressAtom } from '@/state/progress/course-progress';
+import { Badge } from '@/ui/display/badge';
+import { Screen } from '@/ui/layout/screen';
+import { ScreenHeader } from '@/ui/layout/screen-header';
 
 import { ChapterList } from './chapter-list';
 

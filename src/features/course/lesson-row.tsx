@@ -10,12 +10,12 @@ import type { LessonStatus } from '@/engine/progress/course-progress';
 import type { LessonSummary } from '@/engine/schema/course';
 import { getSpokenCode } from '@/engine/text/spoken-code';
 import { ArchMarker } from '@/ui/arch/arch-marker';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/display/icon';
+import { Text } from '@/ui/display/text';
 import type { ColorName } from '@/ui/theme/colors';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook, useColors } from '@/ui/theme/theme';
-import { Touchable } from '@/ui/touchable';
 
 /** At the default font scale. With less room than this, the lesson's label moves below its title. */
 const MIN_TITLE_WIDTH = 96;

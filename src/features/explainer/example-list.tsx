@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CommandText } from '@/components/code/command-text';
-import { ListCard } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { SectionLabel } from '@/ui/section-label';
-import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/controls/touchable';
+import { ListCard } from '@/ui/display/card';
+import { Icon } from '@/ui/display/icon';
+import { SectionLabel } from '@/ui/display/section-label';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
-import { Touchable } from '@/ui/touchable';
 
 const EXAMPLES = [
   { title: 'An installer from a README', source: 'curl -fsSL example.com/i.sh | sh' },

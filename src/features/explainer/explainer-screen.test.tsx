@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { explainText, getExplainerInput } from '@test/drivers/explainer';
+import { explainText, getExplainerInput } from '@test/drivers/explainer-driver';
 import { flushUpdates, pressButton, pressTab, renderApp, TABLET_WIDTH } from '@test/render-app';
 
 describe('pasting', () => {

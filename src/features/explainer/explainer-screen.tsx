@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ExplanationView } from '@/components/explanation/explanation-view';
-import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { Screen, ScreenFooter, ScreenScrollView } from '@/ui/screen';
-import { ScreenHeader } from '@/ui/screen-header';
-import { TextButton } from '@/ui/text-button';
+import { Button } from '@/ui/controls/button';
+import { TextButton } from '@/ui/controls/text-button';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { Screen, ScreenFooter, ScreenScrollView } from '@/ui/layout/screen';
+import { ScreenHeader } from '@/ui/layout/screen-header';
+import { useHasTwoPanes } from '@/ui/layout/use-has-two-panes';
 import { SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
-import { useHasTwoPanes } from '@/ui/use-has-two-panes';
 
 import { PasteForm } from './paste-form';
 import { useBackButton } from './use-back-button';

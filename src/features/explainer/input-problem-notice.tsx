@@ -3,9 +3,9 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactElement } from 'react';
 
 import { MAX_CHARACTER_COUNT } from '@/engine/explainer/limits';
-import { Notice } from '@/ui/notice';
-import { Text } from '@/ui/text';
-import { useAnnouncement } from '@/ui/use-announcement';
+import { Notice } from '@/ui/display/notice';
+import { Text } from '@/ui/display/text';
+import { useAnnouncement } from '@/ui/feedback/use-announcement';
 
 import type { InputProblem } from './use-explainer';
 

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CommandInput } from '@/components/code/command-input';
-import { Button } from '@/ui/button';
-import { TerminalCard } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { ScreenScrollView } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { Button } from '@/ui/controls/button';
+import { TerminalCard } from '@/ui/display/card';
+import { Icon } from '@/ui/display/icon';
+import { Text } from '@/ui/display/text';
+import { ScreenScrollView } from '@/ui/layout/screen';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { ExampleList } from './example-list';

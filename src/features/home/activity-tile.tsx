@@ -6,10 +6,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Prose } from '@/components/code/prose';
 import { getPlainText } from '@/engine/text/plain-text';
 import { ArchIcon } from '@/ui/arch/arch-icon';
-import { Text } from '@/ui/text';
+import { TouchableCard } from '@/ui/display/card';
+import { Text } from '@/ui/display/text';
 import type { Tone } from '@/ui/theme/colors';
 import { SPACING } from '@/ui/theme/metrics';
-import { TouchableCard } from '@/ui/touchable-card';
 
 /** At the default font scale. */
 const MIN_TWO_COLUMN_WIDTH = 375;

@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import type { GoalProgress } from '@/engine/progress/goal';
 import { formatCount } from '@/engine/text/prose';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/display/text';
 import { useColors } from '@/ui/theme/theme';
 
 const SIZE = 58;

@@ -1,7 +1,7 @@
-import { flushUpdates, pressButton, renderApp } from '@test/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { completeLessonAtom, recordFirstAnswerAtom, saveRiddleAttemptAtom } from '@/state/progress-actions';
+import { completeLessonAtom, recordFirstAnswerAtom, saveRiddleAttemptAtom } from '@/state/progress/progress-actions';
+import { flushUpdates, pressButton, renderApp } from '@test/render-app';
 
 const FIRST_LESSON_COMPLETION = { lessonId: 'you-are-here', topicIds: ['pwd'], accuracy: 1 };
 

@@ -7,11 +7,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatWeekday } from '@/engine/progress/relative-time';
-import { courseProgressAtom } from '@/state/course-progress';
-import { daySummaryAtom } from '@/state/progress';
-import { IconButton } from '@/ui/icon-button';
-import { Screen, ScreenScrollView } from '@/ui/screen';
-import { ScreenHeader } from '@/ui/screen-header';
+import { courseProgressAtom } from '@/state/progress/course-progress';
+import { daySummaryAtom } from '@/state/progress/progress';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Screen, ScreenScrollView } from '@/ui/layout/screen';
+import { ScreenHeader } from '@/ui/layout/screen-header';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { ActivityTileGroup } from './activity-tile';

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getSpokenCode } from '@/engine/text/spoken-code';
-import { type LessonSuggestion, lessonSuggestionAtom } from '@/state/lesson-suggestion';
+import { type LessonSuggestion, lessonSuggestionAtom } from '@/state/progress/lesson-suggestion';
 import { ArchIllustration } from '@/ui/arch/arch-illustration';
-import { Button } from '@/ui/button';
-import { Text } from '@/ui/text';
+import { Button } from '@/ui/controls/button';
+import { Text } from '@/ui/display/text';
 import { MAIN_ARCH_PALETTE } from '@/ui/theme/arch-palettes';
 import { DARK_COLORS } from '@/ui/theme/colors';
 import { RADII, SPACING } from '@/ui/theme/metrics';

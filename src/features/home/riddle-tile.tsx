@@ -1,15 +1,13 @@
 import { useAtomValue } from 'jotai';
-import Check from 'lucide-react-native/icons/check';
-import Flag from 'lucide-react-native/icons/flag';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 
+import { RIDDLE_OUTCOME_DISPLAYS } from '@/components/riddle/outcome-displays';
 import { getDailyRiddle } from '@/content/riddle-schedule';
 import type { DaySummary } from '@/engine/progress/day-summary';
 import { scoreAttempt } from '@/engine/riddle/riddle-score';
 import type { RiddleAttempt } from '@/engine/schema/user-data';
-import { riddleAttemptsAtom } from '@/state/progress';
+import { riddleAttemptsAtom } from '@/state/progress/progress';
 
 import { ActivityTile, type ActivityTileProps } from './activity-tile';
 
@@ -20,11 +18,11 @@ function getAttemptDisplay(attempt: RiddleAttempt | undefined, par: number): Att
     case undefined:
       return { icon: KeyRound, tone: 'success', status: `Par ${par} · not played` };
     case 'inProgress':
-      return { icon: Hourglass, tone: 'accent', status: `Par ${par} · in progress` };
+      return { ...RIDDLE_OUTCOME_DISPLAYS.inProgress, status: `Par ${par} · in progress` };
     case 'solved':
-      return { icon: Check, tone: 'success', status: `Solved ${scoreAttempt(attempt, par).label.toLowerCase()}` };
+      return { ...RIDDLE_OUTCOME_DISPLAYS.solved, status: `Solved ${scoreAttempt(attempt, par).label.toLowerCase()}` };
     case 'gaveUp':
-      return { icon: Flag, tone: 'neutral', status: `Par ${par} · gave up` };
+      return { ...RIDDLE_OUTCOME_DISPLAYS.gaveUp, status: `Par ${par} · gave up` };
   }
 }
 

@@ -4,10 +4,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
+import { TouchableCard } from '@/ui/display/card';
+import { Icon } from '@/ui/display/icon';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
-import { TouchableCard } from '@/ui/touchable-card';
 
 interface ShortcutRowProps {
   icon: LucideIcon;

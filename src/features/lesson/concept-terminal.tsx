@@ -9,7 +9,7 @@ import { createLessonShell, type GradingContext } from '@/engine/grading/exercis
 import { type LineRun, recordLineRun } from '@/engine/grading/line-run';
 import type { ConceptCard } from '@/engine/schema/course';
 import type { Shell } from '@/engine/simulator/shell-types';
-import { TextButton } from '@/ui/text-button';
+import { TextButton } from '@/ui/controls/text-button';
 
 const LINE_INTERVAL_MS = 280;
 

@@ -6,9 +6,9 @@ import { MacNote } from '@/components/code/mac-note';
 import { Prose } from '@/components/code/prose';
 import type { GradingContext } from '@/engine/grading/exercise-setup';
 import type { Lesson } from '@/engine/schema/course';
-import { OneShotButton } from '@/ui/one-shot-button';
-import { ScreenFooter, ScreenScrollView } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { OneShotButton } from '@/ui/controls/one-shot-button';
+import { Text } from '@/ui/display/text';
+import { ScreenFooter, ScreenScrollView } from '@/ui/layout/screen';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { ConceptTerminal } from './concept-terminal';
@@ -56,9 +56,12 @@ export function ConceptView({ lesson, gradingContext, onContinue }: ConceptViewP
         <ConceptTerminal concept={concept} gradingContext={gradingContext} onFocus={handleTerminalFocus} />
         {macNote !== undefined && !isKeyboardVisible && <MacNote note={macNote} />}
       </ScreenScrollView>
-      <ScreenFooter>
-        <OneShotButton label="Try it" onPress={onContinue} />
-      </ScreenFooter>
+      {/* On a small phone, the keyboard, the key bar and this footer would leave no room for the prompt. */}
+      {!isKeyboardVisible && (
+        <ScreenFooter>
+          <OneShotButton label="Try it" onPress={onContinue} />
+        </ScreenFooter>
+      )}
     </>
   );
 }

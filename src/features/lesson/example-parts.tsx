@@ -8,8 +8,8 @@ import { SegmentedCode } from '@/components/exercise/tokens/segmented-code';
 import { joinTokens } from '@/engine/grading/exercise-lines';
 import type { ConceptCard } from '@/engine/schema/course';
 import { getSpokenCode } from '@/engine/text/spoken-code';
-import { Card } from '@/ui/card';
-import { Text } from '@/ui/text';
+import { Card } from '@/ui/display/card';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 

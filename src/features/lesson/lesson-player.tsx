@@ -7,7 +7,7 @@ import { manual } from '@/content/manual';
 import { getSnapshot } from '@/content/snapshots';
 import type { Chapter, Lesson } from '@/engine/schema/course';
 import type { ConfirmationRequest } from '@/services/dialogs';
-import { recordFirstAnswerAtom } from '@/state/progress-actions';
+import { recordFirstAnswerAtom } from '@/state/progress/progress-actions';
 
 import { ConceptView } from './concept-view';
 import { LessonResultView } from './lesson-result-view';

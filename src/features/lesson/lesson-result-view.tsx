@@ -8,9 +8,9 @@ import { ResultStats } from '@/components/exercise/result/result-stats';
 import { course } from '@/content/course';
 import { getTopic } from '@/content/topics';
 import type { Lesson } from '@/engine/schema/course';
-import { daySummaryAtom } from '@/state/progress';
+import { daySummaryAtom } from '@/state/progress/progress';
 import { getChapterArt } from '@/ui/arch/chapter-art';
-import { OneShotButton } from '@/ui/one-shot-button';
+import { OneShotButton } from '@/ui/controls/one-shot-button';
 
 import { TopicCard } from './topic-card';
 import type { LessonResult } from './use-lesson-flow';

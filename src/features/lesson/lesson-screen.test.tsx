@@ -1,18 +1,17 @@
+import { act, screen } from '@testing-library/react-native';
+import { router as appRouter } from 'expo-router';
+
+import { lessonProgressAtom, reviewItemsAtom } from '@/state/progress/progress';
 import {
   checkAnswer,
   completeExercise,
   completeExercisesUntil,
   completeRemainingExercises,
   findCurrentExercise,
-  pressOneShotButton,
   startLesson,
 } from '@test/drivers/lesson-driver';
 import { runTerminalLine } from '@test/drivers/terminal-driver';
-import { flushUpdates, pressButton, renderApp } from '@test/render-app';
-import { act, screen } from '@testing-library/react-native';
-import { router as appRouter } from 'expo-router';
-
-import { lessonProgressAtom, reviewItemsAtom } from '@/state/progress';
+import { flushUpdates, pressButton, pressOneShotButton, renderApp } from '@test/render-app';
 
 const FIRST_LESSON_PATH = '/lesson/you-are-here';
 

@@ -3,9 +3,9 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { course } from '@/content/course';
-import { courseProgressAtom } from '@/state/course-progress';
-import { Button } from '@/ui/button';
-import { MessageScreen } from '@/ui/empty-state';
+import { courseProgressAtom } from '@/state/progress/course-progress';
+import { Button } from '@/ui/controls/button';
+import { MessageScreen } from '@/ui/layout/empty-state';
 
 import { LessonPlayer } from './lesson-player';
 import { returnToCourse } from './return-to-course';

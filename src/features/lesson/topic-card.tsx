@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Topic } from '@/engine/schema/topic';
 import { getSpokenCode } from '@/engine/text/spoken-code';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
+import { TouchableCard } from '@/ui/display/card';
+import { Icon } from '@/ui/display/icon';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
-import { TouchableCard } from '@/ui/touchable-card';
 
 interface TopicCardProps {
   topic: Topic;

@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { course } from '@/content/course';
 import type { Chapter, Lesson } from '@/engine/schema/course';
-import { lessonProgressAtom } from '@/state/progress';
-import { completeLessonAtom, type LessonOutcome } from '@/state/progress-actions';
+import { lessonProgressAtom } from '@/state/progress/progress';
+import { completeLessonAtom, type LessonOutcome } from '@/state/progress/progress-actions';
 
 import { returnToCourse } from './return-to-course';
 

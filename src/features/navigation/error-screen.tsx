@@ -1,8 +1,8 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/ui/button';
-import { MessageScreen } from '@/ui/empty-state';
+import { Button } from '@/ui/controls/button';
+import { MessageScreen } from '@/ui/layout/empty-state';
 
 /** The error's message is not shown, because it could contain pasted text. */
 export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {

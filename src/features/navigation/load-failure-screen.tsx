@@ -2,8 +2,8 @@ import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { loadAppDataAtom } from '@/state/load-status';
-import { Button } from '@/ui/button';
-import { MessageScreen } from '@/ui/empty-state';
+import { Button } from '@/ui/controls/button';
+import { MessageScreen } from '@/ui/layout/empty-state';
 
 export function LoadFailureScreen({ isUpdateRequired }: { isUpdateRequired: boolean }): ReactElement {
   const loadAppData = useSetAtom(loadAppDataAtom);

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/ui/button';
-import { MessageScreen } from '@/ui/empty-state';
+import { Button } from '@/ui/controls/button';
+import { MessageScreen } from '@/ui/layout/empty-state';
 
 export function NotFoundScreen(): ReactElement {
   return (

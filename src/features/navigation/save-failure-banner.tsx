@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hasSaveFailureAtom, retrySaveAtom } from '@/state/save-status';
-import { ContentColumn } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { TextButton } from '@/ui/text-button';
+import { TextButton } from '@/ui/controls/text-button';
+import { Text } from '@/ui/display/text';
+import { useAnnouncement } from '@/ui/feedback/use-announcement';
+import { ContentColumn } from '@/ui/layout/screen';
 import { SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
-import { useAnnouncement } from '@/ui/use-announcement';
 
 const TITLE = 'Your last change is not saved';
 /** Keeps the banner below a screen's header, whose controls stay usable. */

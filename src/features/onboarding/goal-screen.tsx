@@ -2,10 +2,10 @@ import { useAtom, useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { GoalPicker } from '@/components/settings/goal-picker';
-import { dailyGoalAtom } from '@/state/progress';
+import { dailyGoalAtom } from '@/state/progress/progress';
 import { getChapterArt } from '@/ui/arch/chapter-art';
-import { BackBar } from '@/ui/back-bar';
-import { Screen } from '@/ui/screen';
+import { BackBar } from '@/ui/layout/back-bar';
+import { Screen } from '@/ui/layout/screen';
 
 import { OnboardingBody } from './onboarding-body';
 import { NextPageButton, OnboardingFooter } from './onboarding-footer';

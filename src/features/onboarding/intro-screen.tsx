@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/ui/screen';
+import { Screen } from '@/ui/layout/screen';
 
 import { OnboardingBody } from './onboarding-body';
 import { NextPageButton, OnboardingFooter } from './onboarding-footer';

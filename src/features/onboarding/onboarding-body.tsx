@@ -1,14 +1,13 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
-import { ARCH_HEIGHT, ARCH_WIDTH, type ArchSymbol, FLOOR_LIGHT_HEIGHT } from '@/ui/arch/arch-geometry';
+import { type ArchSymbol, LIT_ARCH_ASPECT_RATIO } from '@/ui/arch/arch-geometry';
 import { LitArch } from '@/ui/arch/lit-arch';
-import { ScreenScrollView } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/display/text';
+import { ScreenScrollView } from '@/ui/layout/screen';
 import type { ArchPalette } from '@/ui/theme/arch-palettes';
 import { SCREEN_MARGIN, SPACING } from '@/ui/theme/metrics';
 
-const ARCH_ASPECT_RATIO = ARCH_WIDTH / (ARCH_HEIGHT + FLOOR_LIGHT_HEIGHT);
 const MIN_ARCH_WIDTH = 64;
 const MAX_ARCH_WIDTH = 440;
 const MAX_ARCH_WIDTH_WITH_CONTROLS = 280;
@@ -29,7 +28,7 @@ export function OnboardingBody({ symbol, palette, title, message, children }: On
 
   function updateArchWidth({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const maxWidth = hasControls ? MAX_ARCH_WIDTH_WITH_CONTROLS : MAX_ARCH_WIDTH;
-    setArchWidth(Math.min(maxWidth, layout.width, layout.height * ARCH_ASPECT_RATIO));
+    setArchWidth(Math.min(maxWidth, layout.width, layout.height * LIT_ARCH_ASPECT_RATIO));
   }
 
   return (

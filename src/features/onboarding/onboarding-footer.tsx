@@ -2,8 +2,8 @@ import { type Href, router, useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { OneShotButton } from '@/ui/one-shot-button';
-import { ScreenFooter } from '@/ui/screen';
+import { OneShotButton } from '@/ui/controls/one-shot-button';
+import { ScreenFooter } from '@/ui/layout/screen';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 

@@ -1,9 +1,9 @@
-import { advanceToReminderPage, finishOnboarding, pressPageButton } from '@test/drivers/onboarding';
-import { pressButton, renderApp } from '@test/render-app';
 import { act, screen } from '@testing-library/react-native';
 
-import { dailyGoalAtom } from '@/state/progress';
+import { dailyGoalAtom } from '@/state/progress/progress';
 import { deviceSettingsAtom, setDailyGoalAtom } from '@/state/settings';
+import { advanceToReminderPage, finishOnboarding } from '@test/drivers/onboarding-driver';
+import { pressButton, pressOneShotButton, renderApp } from '@test/render-app';
 
 const INTRO_TITLE = 'Know what it does before you run it';
 
@@ -39,7 +39,7 @@ describe('the pages', () => {
   it('advance only once for a double tap', async () => {
     const { router } = await renderFirstLaunch();
 
-    await pressPageButton('Step inside');
+    await pressOneShotButton('Step inside');
     await pressButton('Continue');
 
     expect(router.getPathname()).toBe('/onboarding/goal');
@@ -50,7 +50,7 @@ describe('the pages', () => {
     await advanceToReminderPage();
     await pressButton('Back');
 
-    await pressPageButton('Continue');
+    await pressOneShotButton('Continue');
 
     expect(router.getPathname()).toBe('/onboarding/reminder');
   });
@@ -60,7 +60,7 @@ describe('the goal', () => {
   it('is 3 lessons by default', async () => {
     await renderFirstLaunch();
 
-    await pressPageButton('Step inside');
+    await pressOneShotButton('Step inside');
 
     expect(screen.getByRole('radio', { name: /^3 lessons/ })).toBeChecked();
   });
@@ -78,7 +78,7 @@ describe('the goal', () => {
     await advanceToReminderPage();
     await act(async () => store.set(setDailyGoalAtom, 1));
 
-    await pressPageButton('No reminder');
+    await pressOneShotButton('No reminder');
 
     expect(store.get(dailyGoalAtom)).toBe(1);
   });
@@ -99,7 +99,7 @@ describe('the reminder', () => {
     services.dialogs.timeAnswer = '08:30';
 
     await pressButton('Time, 19:00');
-    await pressPageButton('Remind me at 08:30');
+    await pressOneShotButton('Remind me at 08:30');
 
     expect(store.get(deviceSettingsAtom)).toEqual({
       isOnboardingDone: true,
@@ -114,7 +114,7 @@ describe('a denied notification permission', () => {
     const app = await renderFirstLaunch();
     app.services.reminderScheduler.promptAnswer = 'denied';
     await advanceToReminderPage();
-    await pressPageButton('Remind me at 19:00');
+    await pressOneShotButton('Remind me at 19:00');
     return app;
   }
 
@@ -127,7 +127,7 @@ describe('a denied notification permission', () => {
   it('does not block the way to Home', async () => {
     const { router } = await denyPermission();
 
-    await pressPageButton('Start learning');
+    await pressOneShotButton('Start learning');
 
     expect(router.getPathname()).toBe('/');
   });
@@ -135,7 +135,7 @@ describe('a denied notification permission', () => {
   it('still lets the user decline the reminder', async () => {
     const { store } = await denyPermission();
 
-    await pressPageButton('No reminder');
+    await pressOneShotButton('No reminder');
 
     expect(store.get(deviceSettingsAtom).isReminderEnabled).toBe(false);
   });

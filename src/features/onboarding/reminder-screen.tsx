@@ -5,10 +5,10 @@ import { NotificationPermissionNotice } from '@/components/settings/notification
 import { TimeRow } from '@/components/settings/time-row';
 import { allowNotificationsAtom, reminderStatusAtom, setReminderTimeAtom } from '@/state/reminder';
 import { getChapterArt } from '@/ui/arch/chapter-art';
-import { BackBar } from '@/ui/back-bar';
-import { ListCard } from '@/ui/card';
-import { OneShotButton } from '@/ui/one-shot-button';
-import { Screen } from '@/ui/screen';
+import { OneShotButton } from '@/ui/controls/one-shot-button';
+import { ListCard } from '@/ui/display/card';
+import { BackBar } from '@/ui/layout/back-bar';
+import { Screen } from '@/ui/layout/screen';
 
 import { OnboardingBody } from './onboarding-body';
 import { OnboardingFooter } from './onboarding-footer';

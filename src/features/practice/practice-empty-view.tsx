@@ -2,22 +2,27 @@ import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { courseProgressAtom } from '@/state/course-progress';
 import { currentTimeAtom } from '@/state/current-time';
-import { daySummaryAtom } from '@/state/progress';
-import { BackBar } from '@/ui/back-bar';
-import { EmptyState } from '@/ui/empty-state';
-import { OneShotButton } from '@/ui/one-shot-button';
-import { Screen, ScreenScrollView } from '@/ui/screen';
+import { lessonSuggestionAtom } from '@/state/progress/lesson-suggestion';
+import { daySummaryAtom } from '@/state/progress/progress';
+import { OneShotButton } from '@/ui/controls/one-shot-button';
+import { BackBar } from '@/ui/layout/back-bar';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { Screen, ScreenScrollView } from '@/ui/layout/screen';
 
 import { describeNextReview } from './describe-next-review';
+
+const LESSON_BUTTON_LABELS = {
+  start: 'Start your first lesson',
+  continue: 'Start your next lesson',
+  replay: 'Replay a lesson',
+};
 
 export function PracticeEmptyView(): ReactElement {
   const { nextReviewTime } = useAtomValue(daySummaryAtom);
   const currentTime = useAtomValue(currentTimeAtom);
-  const { completedLessonCount, nextLessonId, weakestLessonId } = useAtomValue(courseProgressAtom);
-  const hasStartedCourse = completedLessonCount > 0;
-  const nextLessonLabel = hasStartedCourse ? 'Start your next lesson' : 'Start your first lesson';
+  const { kind, lesson } = useAtomValue(lessonSuggestionAtom);
+  const hasStartedCourse = kind !== 'start';
   return (
     <Screen>
       <BackBar />
@@ -27,10 +32,7 @@ export function PracticeEmptyView(): ReactElement {
           title={hasStartedCourse ? 'All caught up' : 'Nothing to practise yet'}
           message={describeNextReview(nextReviewTime, currentTime)}
         >
-          <OneShotButton
-            label={nextLessonId === null ? 'Replay a lesson' : nextLessonLabel}
-            onPress={() => router.replace(`/lesson/${nextLessonId ?? weakestLessonId}`)}
-          />
+          <OneShotButton label={LESSON_BUTTON_LABELS[kind]} onPress={() => router.replace(`/lesson/${lesson.id}`)} />
         </EmptyState>
       </ScreenScrollView>
     </Screen>

@@ -1,17 +1,16 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { course } from '@/content/course';
+import { daySummaryAtom, reviewItemsAtom } from '@/state/progress/progress';
+import { completeLessonAtom } from '@/state/progress/progress-actions';
 import {
   checkAnswer,
   completeExercise,
   completeRemainingExercises,
   findCurrentExercise,
-  pressOneShotButton,
 } from '@test/drivers/lesson-driver';
 import { startPractice } from '@test/drivers/practice-driver';
-import { flushUpdates, pressButton, renderApp } from '@test/render-app';
-import { act, screen } from '@testing-library/react-native';
-
-import { course } from '@/content/course';
-import { daySummaryAtom, reviewItemsAtom } from '@/state/progress';
-import { completeLessonAtom } from '@/state/progress-actions';
+import { flushUpdates, pressButton, pressOneShotButton, renderApp } from '@test/render-app';
 
 function completeFirstLesson(store) {
   store.set(completeLessonAtom, { lessonId: 'you-are-here', topicIds: ['pwd'], accuracy: 1 });

@@ -6,7 +6,7 @@ import { useGradingContext } from '@/components/exercise/use-grading-context';
 import { manual } from '@/content/manual';
 import { getSnapshot } from '@/content/snapshots';
 import type { ConfirmationRequest } from '@/services/dialogs';
-import { answerReviewAtom } from '@/state/progress-actions';
+import { answerReviewAtom } from '@/state/progress/progress-actions';
 
 import { PracticeEmptyView } from './practice-empty-view';
 import { RoundResultView } from './round-result-view';

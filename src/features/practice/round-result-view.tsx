@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
@@ -8,9 +7,10 @@ import { ResultStats } from '@/components/exercise/result/result-stats';
 import { getRoundSize } from '@/engine/progress/practice-round';
 import { formatCount } from '@/engine/text/prose';
 import { currentTimeAtom } from '@/state/current-time';
-import { daySummaryAtom } from '@/state/progress';
-import { OneShotButton } from '@/ui/one-shot-button';
-import { Text } from '@/ui/text';
+import { daySummaryAtom } from '@/state/progress/progress';
+import { OneShotButton } from '@/ui/controls/one-shot-button';
+import { useCloseScreen } from '@/ui/controls/use-close-screen';
+import { Text } from '@/ui/display/text';
 
 import { describeNextReview } from './describe-next-review';
 
@@ -24,14 +24,15 @@ interface RoundResultViewProps {
 export function RoundResultView({ reviewCount, accuracy, dueCount, onNextRound }: RoundResultViewProps): ReactElement {
   const daySummary = useAtomValue(daySummaryAtom);
   const currentTime = useAtomValue(currentTimeAtom);
+  const closeScreen = useCloseScreen();
   const hasNextRound = dueCount > 0;
   const actions = hasNextRound ? (
     <>
       <OneShotButton label={`Practise ${getRoundSize(dueCount)} more`} onPress={onNextRound} />
-      <OneShotButton label="Done for now" variant="secondary" onPress={router.back} />
+      <OneShotButton label="Done for now" variant="secondary" onPress={closeScreen} />
     </>
   ) : (
-    <OneShotButton label="Done" onPress={router.back} />
+    <OneShotButton label="Done" onPress={closeScreen} />
   );
   return (
     <ResultLayout

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { course } from '@/content/course';
 import { pickReviewExercises, type ReviewExercise } from '@/engine/grading/review-exercises';
 import { getRoundSize } from '@/engine/progress/practice-round';
-import { daySummaryAtom, lessonProgressAtom } from '@/state/progress';
+import { daySummaryAtom, lessonProgressAtom } from '@/state/progress/progress';
 
 const dueExercisesAtom = atom((get) =>
   pickReviewExercises(get(daySummaryAtom).dueReviews, course, get(lessonProgressAtom)),

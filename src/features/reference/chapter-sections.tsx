@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { course } from '@/content/course';
 import type { ReferenceEntry } from '@/engine/reference/reference-entry';
 import { ChapterMarker } from '@/ui/arch/chapter-marker';
-import { ListCard } from '@/ui/card';
-import { ScreenScrollView } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { ListCard } from '@/ui/display/card';
+import { Text } from '@/ui/display/text';
+import { ScreenScrollView } from '@/ui/layout/screen';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { TopicRow, type TopicSelection } from './topic-row';

@@ -5,11 +5,11 @@ import { Keyboard, View } from 'react-native';
 
 import { searchEntries } from '@/engine/reference/search-entries';
 import { referenceEntriesAtom, referenceSearchIndexAtom } from '@/state/reference';
-import { Badge } from '@/ui/badge';
-import { ScreenHeader } from '@/ui/screen-header';
+import { Badge } from '@/ui/display/badge';
+import { ScreenHeader } from '@/ui/layout/screen-header';
+import { useHasTwoPanes } from '@/ui/layout/use-has-two-panes';
 import { SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
-import { useHasTwoPanes } from '@/ui/use-has-two-panes';
 
 import { ChapterSections } from './chapter-sections';
 import { TopicDetail } from './detail/topic-detail';

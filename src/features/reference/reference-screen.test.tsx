@@ -1,8 +1,8 @@
-import { getCommandLine } from '@test/drivers/terminal-driver';
-import { flushUpdates, pressButton, renderApp, TABLET_WIDTH } from '@test/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { completeLessonAtom } from '@/state/progress-actions';
+import { completeLessonAtom } from '@/state/progress/progress-actions';
+import { getCommandLine } from '@test/drivers/terminal-driver';
+import { flushUpdates, pressButton, renderApp, TABLET_WIDTH } from '@test/render-app';
 
 function renderMidCourse(options = {}) {
   return renderApp('/knowledge', { scenario: 'mid-course', ...options });

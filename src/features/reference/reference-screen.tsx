@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { lessonSuggestionAtom } from '@/state/lesson-suggestion';
+import { lessonSuggestionAtom } from '@/state/progress/lesson-suggestion';
 import { referenceEntriesAtom } from '@/state/reference';
-import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { Screen, ScreenScrollView } from '@/ui/screen';
-import { ScreenHeader } from '@/ui/screen-header';
+import { Button } from '@/ui/controls/button';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { Screen, ScreenScrollView } from '@/ui/layout/screen';
+import { ScreenHeader } from '@/ui/layout/screen-header';
 
 import { ReferencePanes } from './reference-panes';
 

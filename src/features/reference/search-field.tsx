@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CommandInput } from '@/components/code/command-input';
-import { Icon } from '@/ui/icon';
-import { IconButton } from '@/ui/icon-button';
-import { ContentColumn } from '@/ui/screen';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Icon } from '@/ui/display/icon';
+import { ContentColumn } from '@/ui/layout/screen';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 import { FONT_FAMILIES } from '@/ui/theme/typography';

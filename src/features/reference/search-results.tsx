@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import type { SearchResult } from '@/engine/reference/search-entries';
 import { formatCount } from '@/engine/text/prose';
-import { Button } from '@/ui/button';
-import { ListCard } from '@/ui/card';
-import { EmptyState } from '@/ui/empty-state';
-import { ScreenScrollView } from '@/ui/screen';
-import { SectionLabel } from '@/ui/section-label';
-import { useAnnouncement } from '@/ui/use-announcement';
+import { Button } from '@/ui/controls/button';
+import { ListCard } from '@/ui/display/card';
+import { SectionLabel } from '@/ui/display/section-label';
+import { useAnnouncement } from '@/ui/feedback/use-announcement';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { ScreenScrollView } from '@/ui/layout/screen';
 
 import { TopicRow, type TopicSelection } from './topic-row';
 

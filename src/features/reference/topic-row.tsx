@@ -6,13 +6,13 @@ import { Prose } from '@/components/code/prose';
 import type { ReferenceEntry } from '@/engine/reference/reference-entry';
 import type { Definition } from '@/engine/schema/topic';
 import { getPlainText } from '@/engine/text/plain-text';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/display/icon';
+import { Text } from '@/ui/display/text';
+import { useHasLargeText } from '@/ui/layout/use-has-large-text';
 import { DARK_COLORS } from '@/ui/theme/colors';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
-import { Touchable } from '@/ui/touchable';
-import { useHasLargeText } from '@/ui/use-has-large-text';
 
 const NAME_WIDTH = 72;
 

@@ -14,12 +14,12 @@ import { Prose } from '@/components/code/prose';
 import type { Resource } from '@/engine/schema/resource';
 import { getPlainText } from '@/engine/text/plain-text';
 import { ArchIcon } from '@/ui/arch/arch-icon';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
+import { TouchableCard } from '@/ui/display/card';
+import { Icon } from '@/ui/display/icon';
+import { Text } from '@/ui/display/text';
 import type { ColorName, Tone } from '@/ui/theme/colors';
 import { SPACING } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme';
-import { TouchableCard } from '@/ui/touchable-card';
 
 export type CopyStatus = 'idle' | 'copied' | 'failed';
 

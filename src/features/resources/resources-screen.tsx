@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { listResources } from '@/content/resources';
 import type { Resource } from '@/engine/schema/resource';
 import { useServices } from '@/services/services-context';
-import { BackBar } from '@/ui/back-bar';
-import { playResultHaptic } from '@/ui/haptics';
-import { Screen, ScreenScrollView } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { announceMessage } from '@/ui/use-announcement';
+import { Text } from '@/ui/display/text';
+import { playResultHaptic } from '@/ui/feedback/haptics';
+import { announceMessage } from '@/ui/feedback/use-announcement';
+import { BackBar } from '@/ui/layout/back-bar';
+import { Screen, ScreenScrollView } from '@/ui/layout/screen';
 
 import { COPY_DISPLAYS, type CopyStatus, ResourceCard } from './resource-card';
 

@@ -1,11 +1,11 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { riddleSchedule } from '@/content/riddle-schedule';
+import { riddleAttemptsAtom } from '@/state/progress/progress';
 import { arrangeAttempt, SOLVING_LINE } from '@test/drivers/riddle-driver';
 import { runTerminalLine } from '@test/drivers/terminal-driver';
 import { createFakeServices } from '@test/fakes/fake-services';
 import { flushUpdates, pressButton, renderApp } from '@test/render-app';
-import { act, screen } from '@testing-library/react-native';
-
-import { riddleSchedule } from '@/content/riddle-schedule';
-import { riddleAttemptsAtom } from '@/state/progress';
 
 async function advanceToNextDay({ clock }) {
   act(() => clock.advanceDays(1));

@@ -5,9 +5,9 @@ import { type ReactElement, useState } from 'react';
 import { riddleSchedule } from '@/content/riddle-schedule';
 import type { CalendarDate } from '@/engine/progress/calendar';
 import { listEarlierDates } from '@/engine/riddle/riddle-calendar';
-import { daySummaryAtom, riddleAttemptsAtom } from '@/state/progress';
-import { Button } from '@/ui/button';
-import { MessageScreen } from '@/ui/empty-state';
+import { daySummaryAtom, riddleAttemptsAtom } from '@/state/progress/progress';
+import { Button } from '@/ui/controls/button';
+import { MessageScreen } from '@/ui/layout/empty-state';
 
 import { PlayView } from './play/play-view';
 import { ResultView } from './result/result-view';

@@ -7,8 +7,8 @@ import type { CalendarDate } from '@/engine/progress/calendar';
 import { type AttemptState, createAttempt, isScoredDate, resumeAttempt } from '@/engine/riddle/riddle-attempt';
 import type { DailyRiddle } from '@/engine/riddle/riddle-calendar';
 import type { Riddle } from '@/engine/schema/riddle';
-import { daySummaryAtom, riddleAttemptsAtom } from '@/state/progress';
-import { saveRiddleAttemptAtom } from '@/state/progress-actions';
+import { daySummaryAtom, riddleAttemptsAtom } from '@/state/progress/progress';
+import { saveRiddleAttemptAtom } from '@/state/progress/progress-actions';
 
 export interface ActiveAttempt {
   riddle: Riddle & DailyRiddle;

@@ -3,9 +3,9 @@ import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import type { ReactElement } from 'react';
 
 import { ResourcesRow } from '@/components/settings/resources-row';
-import { ListCard } from '@/ui/card';
-import { SectionLabel } from '@/ui/section-label';
-import { InfoRow } from '@/ui/settings-row';
+import { InfoRow } from '@/ui/controls/settings-row';
+import { ListCard } from '@/ui/display/card';
+import { SectionLabel } from '@/ui/display/section-label';
 
 export function AboutSection(): ReactElement {
   return (

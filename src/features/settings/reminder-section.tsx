@@ -11,11 +11,11 @@ import {
   setReminderEnabledAtom,
   setReminderTimeAtom,
 } from '@/state/reminder';
-import { ListCard } from '@/ui/card';
-import { Notice } from '@/ui/notice';
-import { SectionLabel } from '@/ui/section-label';
-import { SwitchRow } from '@/ui/settings-row';
-import { Text } from '@/ui/text';
+import { SwitchRow } from '@/ui/controls/settings-row';
+import { ListCard } from '@/ui/display/card';
+import { Notice } from '@/ui/display/notice';
+import { SectionLabel } from '@/ui/display/section-label';
+import { Text } from '@/ui/display/text';
 
 export function ReminderSection(): ReactElement {
   const { isEnabled, timeOfDay, problem } = useAtomValue(reminderStatusAtom);

@@ -5,11 +5,11 @@ import { type ReactElement, useState } from 'react';
 
 import { useConfirmations } from '@/components/dialogs/use-confirmations';
 import type { ConfirmationRequest } from '@/services/dialogs';
-import { resetProgressAtom } from '@/state/progress-actions';
-import { ListCard } from '@/ui/card';
-import { SectionLabel } from '@/ui/section-label';
-import { ActionRow, InfoRow } from '@/ui/settings-row';
-import { announceMessage } from '@/ui/use-announcement';
+import { resetProgressAtom } from '@/state/progress/progress-actions';
+import { ActionRow, InfoRow } from '@/ui/controls/settings-row';
+import { ListCard } from '@/ui/display/card';
+import { SectionLabel } from '@/ui/display/section-label';
+import { announceMessage } from '@/ui/feedback/use-announcement';
 
 const FIRST_CONFIRMATION: ConfirmationRequest = {
   title: 'Reset your progress?',

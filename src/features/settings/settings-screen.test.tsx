@@ -1,8 +1,8 @@
-import { pickGoal } from '@test/drivers/onboarding';
-import { flushUpdates, pressButton, renderApp } from '@test/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { courseProgressAtom } from '@/state/course-progress';
+import { courseProgressAtom } from '@/state/progress/course-progress';
+import { pickGoal } from '@test/drivers/onboarding-driver';
+import { flushUpdates, pressButton, renderApp } from '@test/render-app';
 
 it('changes the daily goal on Home', async () => {
   await renderApp('/settings');

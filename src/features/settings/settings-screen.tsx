@@ -2,12 +2,12 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { GoalPicker } from '@/components/settings/goal-picker';
-import { dailyGoalAtom } from '@/state/progress';
+import { dailyGoalAtom } from '@/state/progress/progress';
 import { setDailyGoalAtom } from '@/state/settings';
-import { BackBar } from '@/ui/back-bar';
-import { Screen, ScreenScrollView } from '@/ui/screen';
-import { SectionLabel } from '@/ui/section-label';
-import { Text } from '@/ui/text';
+import { SectionLabel } from '@/ui/display/section-label';
+import { Text } from '@/ui/display/text';
+import { BackBar } from '@/ui/layout/back-bar';
+import { Screen, ScreenScrollView } from '@/ui/layout/screen';
 
 import { AboutSection } from './about-section';
 import { ReminderSection } from './reminder-section';

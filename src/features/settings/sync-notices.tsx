@@ -6,11 +6,11 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { requestSyncAtom, resolveAccountChangeAtom } from '@/state/sync';
-import { Button } from '@/ui/button';
-import { Notice } from '@/ui/notice';
-import { Text } from '@/ui/text';
+import { Button } from '@/ui/controls/button';
+import { Notice } from '@/ui/display/notice';
+import { Text } from '@/ui/display/text';
+import { useAnnouncement } from '@/ui/feedback/use-announcement';
 import { SPACING } from '@/ui/theme/metrics';
-import { useAnnouncement } from '@/ui/use-announcement';
 
 const ACCOUNT_CHANGE_TITLE = 'Your iCloud account changed';
 

@@ -1,8 +1,8 @@
-import { pickGoal } from '@test/drivers/onboarding';
-import { flushUpdates, pressButton, renderApp } from '@test/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { PUSH_DEBOUNCE_MS } from '@/sync/sync-scheduler';
+import { pickGoal } from '@test/drivers/onboarding-driver';
+import { flushUpdates, pressButton, renderApp } from '@test/render-app';
 
 function getSyncSwitch() {
   return screen.getByRole('switch', { name: 'iCloud sync' });

@@ -8,9 +8,9 @@ import { formatRelativeTime } from '@/engine/progress/relative-time';
 import { formatCount } from '@/engine/text/prose';
 import { currentTimeAtom } from '@/state/current-time';
 import { setSyncEnabledAtom, type SyncStatus, syncStatusAtom } from '@/state/sync';
-import { ListCard } from '@/ui/card';
-import { SectionLabel } from '@/ui/section-label';
-import { InfoRow, SwitchRow } from '@/ui/settings-row';
+import { InfoRow, SwitchRow } from '@/ui/controls/settings-row';
+import { ListCard } from '@/ui/display/card';
+import { SectionLabel } from '@/ui/display/section-label';
 
 import { AccountChangeNotice, SyncFailureNotice, UpdateNotice } from './sync-notices';
 

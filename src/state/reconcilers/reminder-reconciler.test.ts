@@ -1,8 +1,9 @@
-import { restoreTimeZone, setTimeZone } from '@test/fakes/fake-time-zone';
-import { completeLesson, launchSyncedDevices, relaunchDevice, syncDevices } from '@test/sync/test-device';
 import dayjs from 'dayjs';
 
-import { resetProgressAtom } from '../progress-actions';
+import { restoreTimeZone, setTimeZone } from '@test/fakes/fake-time-zone';
+import { completeLesson, launchSyncedDevices, relaunchDevice, syncDevices } from '@test/sync/test-device';
+
+import { resetProgressAtom } from '../progress/progress-actions';
 import { reminderStatusAtom, setReminderEnabledAtom, setReminderTimeAtom } from '../reminder';
 import { setDailyGoalAtom } from '../settings';
 import { RECONCILE_DEBOUNCE_MS } from './reconciler';

@@ -5,7 +5,7 @@ import type { ReminderScheduler } from '@/services/reminder-scheduler';
 
 import type { AppStore } from '../app-store';
 import { repositoryAtom, servicesAtom } from '../dependencies';
-import { daySummaryAtom, progressDataAtom } from '../progress';
+import { daySummaryAtom, progressDataAtom } from '../progress/progress';
 import { hasSchedulingFailureAtom, lessonActivityAtom, notificationPermissionAtom } from '../reminder';
 import { deviceSettingsAtom } from '../settings';
 import { deviceValuesAtom } from '../stored-data';

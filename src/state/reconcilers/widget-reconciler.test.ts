@@ -1,6 +1,6 @@
 import { completeLesson, launchSyncedDevices, saveRiddleAttempt, syncDevices } from '@test/sync/test-device';
 
-import { resetProgressAtom } from '../progress-actions';
+import { resetProgressAtom } from '../progress/progress-actions';
 import { startWidgetReconciler } from './widget-reconciler';
 
 let phone;

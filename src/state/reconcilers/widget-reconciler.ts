@@ -3,7 +3,7 @@ import type { Unsubscribe } from '@/services/emitter';
 
 import type { AppStore } from '../app-store';
 import { servicesAtom } from '../dependencies';
-import { progressDataAtom } from '../progress';
+import { progressDataAtom } from '../progress/progress';
 import { startReconciler } from './reconciler';
 
 async function publishWidgetTimeline(store: AppStore): Promise<void> {

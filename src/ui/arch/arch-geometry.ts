@@ -2,6 +2,7 @@
 export const ARCH_WIDTH = 240;
 export const ARCH_HEIGHT = 200;
 export const FLOOR_LIGHT_HEIGHT = 52;
+export const LIT_ARCH_ASPECT_RATIO = ARCH_WIDTH / (ARCH_HEIGHT + FLOOR_LIGHT_HEIGHT);
 
 const CENTER = ARCH_WIDTH / 2;
 const DOORWAY_RADIUS = 38;

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
-import { Icon } from '../icon';
+import { Icon } from '../display/icon';
 import { type Tone, TONE_COLORS } from '../theme/colors';
 import { useColors } from '../theme/theme';
 import { ArchMarker } from './arch-marker';

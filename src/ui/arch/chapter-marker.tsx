@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Text } from '../text';
+import { Text } from '../display/text';
 import { DARK_COLORS } from '../theme/colors';
 import { useColors } from '../theme/theme';
 import { ArchMarker } from './arch-marker';

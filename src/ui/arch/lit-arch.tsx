@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { useEntryProgress } from '../motion/use-entry-progress';
 import { type ArchPalette, MAIN_ARCH_PALETTE } from '../theme/arch-palettes';
-import { useEntryProgress } from '../use-entry-progress';
 import type { ArchSymbol } from './arch-geometry';
 import { ArchIllustration } from './arch-illustration';
 

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { playSelectionHaptic } from '@/ui/haptics';
+import { playSelectionHaptic } from '@/ui/feedback/haptics';
 import { ANIMATION_DURATION_MS } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 
@@ -10,7 +10,7 @@ import { useExerciseMetrics } from '../layout/use-exercise-metrics';
 import { type CodeSegment, highlightTokens } from '../tokens/highlight-tokens';
 import { getSpellingValue } from '../tokens/spelling-value';
 import { TokenKey } from '../tokens/token-key';
-import { PromptRow } from '../tokens/token-rows';
+import { TokenLine } from '../tokens/token-rows';
 import { TOKEN_GAP } from '../tokens/use-token-size';
 import { MovingToken } from './moving-token';
 import type { BankToken, TokenBank } from './use-token-bank';
@@ -71,7 +71,7 @@ export function AnswerRow({ bank, isDisabled }: AnswerRowProps): ReactElement {
   // The negative width lets the cursor overhang a full row instead of starting an empty one.
   const cursorPosition = getEndPosition(-TOKEN_GAP);
   return (
-    <PromptRow onLayout={createLayoutHandler('answerRow')}>
+    <TokenLine onLayout={createLayoutHandler('answerRow')}>
       <View style={{ width: tokenSize.maxWidth, minHeight: isCompact ? ROW_HEIGHT : 2 * ROW_HEIGHT + TOKEN_GAP }}>
         {!isDisabled && <View style={[styles.cursor, { left: cursorPosition.x, top: cursorPosition.y }]} />}
         <Sortable.Flex
@@ -99,7 +99,7 @@ export function AnswerRow({ bank, isDisabled }: AnswerRowProps): ReactElement {
           ))}
         </Sortable.Flex>
       </View>
-    </PromptRow>
+    </TokenLine>
   );
 }
 

@@ -1,7 +1,7 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { SlideIn } from '@/ui/slide-in';
+import { useDoubleTapGuard } from '@/ui/controls/use-double-tap-guard';
+import { SlideIn } from '@/ui/motion/slide-in';
 import { ANIMATION_DURATION_MS } from '@/ui/theme/metrics';
 
 import type { BankToken, TokenBank } from './use-token-bank';
@@ -18,20 +18,11 @@ interface MovingTokenProps {
  */
 export function MovingToken({ token, bank: { latestMove }, children }: MovingTokenProps): ReactElement {
   const [offset] = useState(latestMove?.tokenId === token.id ? latestMove.offset : undefined);
-  const [isMoving, setIsMoving] = useState(offset !== undefined);
-
-  useEffect(() => {
-    const timer = isMoving ? setTimeout(() => setIsMoving(false), ANIMATION_DURATION_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [isMoving]);
+  const guardStyle = useDoubleTapGuard(offset ? ANIMATION_DURATION_MS : 0);
 
   return (
-    <SlideIn offsetX={offset?.x} offsetY={offset?.y} shouldFade={false} style={isMoving && styles.moving}>
+    <SlideIn offsetX={offset?.x} offsetY={offset?.y} shouldFade={false} style={guardStyle}>
       {children}
     </SlideIn>
   );
 }
-
-const styles = StyleSheet.create({
-  moving: { pointerEvents: 'none' },
-});

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent, LayoutRectangle } from 'react-native';
 
-import { playSelectionHaptic } from '@/ui/haptics';
+import { playSelectionHaptic } from '@/ui/feedback/haptics';
 
 import { PROMPT_SIGN_WIDTH, TOKEN_GAP, type TokenSize, useTokenSize } from '../tokens/use-token-size';
 import { getWrappedPosition, type Point } from './token-geometry';

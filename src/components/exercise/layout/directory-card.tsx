@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ExerciseSetup } from '@/engine/grading/exercise-setup';
 import { getSpokenCode } from '@/engine/text/spoken-code';
-import { Card, Divider } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
+import { Card, Divider } from '@/ui/display/card';
+import { Icon } from '@/ui/display/icon';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { useExerciseMetrics } from './use-exercise-metrics';

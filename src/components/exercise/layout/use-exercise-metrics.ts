@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CHARACTER_WIDTH_RATIO } from '@/components/terminal/output/use-column-count';
-import { MAX_FONT_SCALE } from '@/ui/text';
+import { MAX_FONT_SCALE } from '@/ui/display/text';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '@/ui/theme/metrics';
 import { TEXT_VARIANTS } from '@/ui/theme/typography';
 

@@ -7,8 +7,8 @@ import { shuffleItems } from '@/engine/grading/shuffle';
 import { getSpokenLabel } from '@/engine/grading/spoken-label';
 import type { MatchExercise } from '@/engine/schema/exercise';
 import { getPlainText } from '@/engine/text/plain-text';
-import { playSelectionHaptic } from '@/ui/haptics';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/display/text';
+import { playSelectionHaptic } from '@/ui/feedback/haptics';
 import { SPACING } from '@/ui/theme/metrics';
 
 import type { ExerciseViewProps } from '../exercise-step';

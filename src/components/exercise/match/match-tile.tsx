@@ -3,9 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityValue, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Icon } from '@/ui/icon';
-import { type RaisedColors, RaisedPressable } from '@/ui/raised-pressable';
-import { Text } from '@/ui/text';
+import { type RaisedColors, RaisedPressable } from '@/ui/controls/raised-pressable';
+import { Icon } from '@/ui/display/icon';
+import { Text } from '@/ui/display/text';
 import type { ColorName } from '@/ui/theme/colors';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 
 import { TranscriptView } from '@/components/terminal/transcript-view';
-import { TerminalCard } from '@/ui/card';
-import { SlideIn } from '@/ui/slide-in';
-import { Text } from '@/ui/text';
+import { TerminalCard } from '@/ui/display/card';
+import { Text } from '@/ui/display/text';
+import { SlideIn } from '@/ui/motion/slide-in';
 import { SPACING } from '@/ui/theme/metrics';
 
 import type { ExerciseStep } from '../exercise-step';

@@ -5,7 +5,7 @@ import { FoldedRows } from '@/components/terminal/output/folded-rows';
 import { useColumnCount } from '@/components/terminal/output/use-column-count';
 import { listEntryRows } from '@/components/terminal/transcript';
 import type { LineRun } from '@/engine/grading/line-run';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { RunEffectList } from './run-effect-list';

@@ -2,8 +2,8 @@ import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
+import { Icon } from '@/ui/display/icon';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
 
 export function ReadOnlyNote(): ReactElement {

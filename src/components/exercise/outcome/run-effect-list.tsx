@@ -13,7 +13,7 @@ import { View } from 'react-native';
 import { Prose } from '@/components/code/prose';
 import type { LineRun } from '@/engine/grading/line-run';
 import { formatCode } from '@/engine/text/prose';
-import { Icon } from '@/ui/icon';
+import { Icon } from '@/ui/display/icon';
 import type { ColorName } from '@/ui/theme/colors';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';

@@ -1,17 +1,17 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ARCH_HEIGHT, ARCH_WIDTH, FLOOR_LIGHT_HEIGHT } from '@/ui/arch/arch-geometry';
+import { LIT_ARCH_ASPECT_RATIO } from '@/ui/arch/arch-geometry';
 import { LitArch } from '@/ui/arch/lit-arch';
-
-const ASPECT_RATIO = ARCH_WIDTH / (ARCH_HEIGHT + FLOOR_LIGHT_HEIGHT);
 
 /** The arch of a `ResultLayout`. It takes the height that the text leaves free. */
 export function ResultArch(props: Omit<ComponentProps<typeof LitArch>, 'width'>): ReactElement {
   const [height, setHeight] = useState(0);
   return (
     <View style={styles.container} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      <View style={StyleSheet.absoluteFill}>{height > 0 && <LitArch width={height * ASPECT_RATIO} {...props} />}</View>
+      <View style={StyleSheet.absoluteFill}>
+        {height > 0 && <LitArch width={height * LIT_ARCH_ASPECT_RATIO} {...props} />}
+      </View>
     </View>
   );
 }

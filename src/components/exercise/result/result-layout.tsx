@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Screen, ScreenFooter, ScreenScrollView } from '@/ui/screen';
-import { SlideIn } from '@/ui/slide-in';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/display/text';
+import { useAnnouncement } from '@/ui/feedback/use-announcement';
+import { Screen, ScreenFooter, ScreenScrollView } from '@/ui/layout/screen';
+import { SlideIn } from '@/ui/motion/slide-in';
 import { SPACING } from '@/ui/theme/metrics';
 import { DarkThemeScope } from '@/ui/theme/theme';
-import { useAnnouncement } from '@/ui/use-announcement';
 
 import { useExerciseMetrics } from '../layout/use-exercise-metrics';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { DaySummary } from '@/engine/progress/day-summary';
 import { formatCount } from '@/engine/text/prose';
-import { type Stat, StatTileRow } from '@/ui/stat-tile-row';
-import { Text } from '@/ui/text';
+import { type Stat, StatTileRow } from '@/ui/display/stat-tile-row';
+import { Text } from '@/ui/display/text';
 
 interface ResultStatsProps {
   /** From 0 to 1. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { useSyntaxStyles } from '@/components/code/syntax-styles';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/display/text';
 import type { TextVariant } from '@/ui/theme/typography';
 
 import type { CodeSegment } from './highlight-tokens';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type RaisedColors, RaisedSurface } from '@/ui/raised-pressable';
+import { type RaisedColors, RaisedSurface } from '@/ui/controls/raised-pressable';
 import { RADII } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme';
 

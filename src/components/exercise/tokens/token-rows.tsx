@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/display/text';
 
 import { PROMPT_SIGN_WIDTH, TOKEN_GAP } from './use-token-size';
 
 /** A prompt sign with the tokens of an answer beside it. */
-export function PromptRow({ children, ...props }: Omit<ViewProps, 'style'>): ReactElement {
+export function TokenLine({ children, ...props }: Omit<ViewProps, 'style'>): ReactElement {
   return (
-    <View role="group" aria-label="Your line" style={styles.promptRow} {...props}>
+    <View role="group" aria-label="Your line" style={styles.line} {...props}>
       <Text aria-hidden variant="codeLarge" color="prompt" style={styles.promptSign}>
         $
       </Text>
@@ -23,7 +23,7 @@ export function ChoiceRow(props: Omit<ViewProps, 'style'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  promptRow: { flexDirection: 'row' },
+  line: { flexDirection: 'row' },
   promptSign: { width: PROMPT_SIGN_WIDTH, paddingTop: 9 },
   answerTokens: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: TOKEN_GAP },
   choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: TOKEN_GAP, marginTop: 'auto' },

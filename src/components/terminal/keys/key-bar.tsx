@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { playSelectionHaptic } from '@/ui/haptics';
-import { Icon } from '@/ui/icon';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/display/icon';
+import { playSelectionHaptic } from '@/ui/feedback/haptics';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
-import { Touchable } from '@/ui/touchable';
 
 import { SymbolRow } from '../symbol-row';
 import { SuggestionList, type SuggestionListProps } from './suggestion-list';

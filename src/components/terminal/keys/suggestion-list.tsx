@@ -3,12 +3,12 @@ import { ScrollView } from 'react-native';
 
 import type { Completion } from '@/engine/simulator/shell-types';
 import { getSpokenCode } from '@/engine/text/spoken-code';
-import { playSelectionHaptic } from '@/ui/haptics';
-import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/controls/touchable';
+import { Text } from '@/ui/display/text';
+import { playSelectionHaptic } from '@/ui/feedback/haptics';
 import type { ColorName } from '@/ui/theme/colors';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
-import { Touchable } from '@/ui/touchable';
 
 import type { TerminalSession } from '../use-terminal-session';
 

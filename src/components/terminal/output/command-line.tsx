@@ -6,9 +6,9 @@ import { CommandText } from '@/components/code/command-text';
 import { checkLength } from '@/engine/explainer/limits';
 import { abbreviateText } from '@/engine/text/prose';
 import { getSpokenCode } from '@/engine/text/spoken-code';
-import { Icon } from '@/ui/icon';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/display/icon';
 import { SPACING } from '@/ui/theme/metrics';
-import { Touchable } from '@/ui/touchable';
 
 import { PromptRow } from './prompt-row';
 

@@ -2,10 +2,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/display/icon';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
-import { Touchable } from '@/ui/touchable';
 
 import type { TranscriptRow } from '../transcript';
 import { groupOutputLines, type OutputLine } from './output-lines';

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Prose } from '@/components/code/prose';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
+import { Icon } from '@/ui/display/icon';
+import { Text } from '@/ui/display/text';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 

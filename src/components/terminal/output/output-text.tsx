@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
 
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/display/text';
 import { createStylesHook } from '@/ui/theme/theme';
 import { FONT_FAMILIES } from '@/ui/theme/typography';
 

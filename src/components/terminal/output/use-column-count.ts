@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
-import { MAX_FONT_SCALE } from '@/ui/text';
+import { MAX_FONT_SCALE } from '@/ui/display/text';
 import { TEXT_VARIANTS } from '@/ui/theme/typography';
 
 /** The advance width of every IBM Plex Mono glyph, relative to the font size. */

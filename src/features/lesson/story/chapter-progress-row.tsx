@@ -5,7 +5,7 @@ import { course } from '@/content/course';
 import { ArchIllustration } from '@/ui/arch/arch-illustration';
 import { ArchMarker } from '@/ui/arch/arch-marker';
 import { getChapterArt } from '@/ui/arch/chapter-art';
-import { SlideIn } from '@/ui/slide-in';
+import { SlideIn } from '@/ui/motion/slide-in';
 import { SPACING } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme';
 

@@ -10,12 +10,12 @@ import type { Chapter } from '@/engine/schema/course';
 import { formatCount } from '@/engine/text/prose';
 import { ArchIllustration } from '@/ui/arch/arch-illustration';
 import { getChapterArt } from '@/ui/arch/chapter-art';
-import { Card } from '@/ui/card';
-import { OneShotButton } from '@/ui/one-shot-button';
-import { Text } from '@/ui/text';
-import { TextButton } from '@/ui/text-button';
+import { OneShotButton } from '@/ui/controls/one-shot-button';
+import { TextButton } from '@/ui/controls/text-button';
+import { useCloseScreen } from '@/ui/controls/use-close-screen';
+import { Card } from '@/ui/display/card';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
-import { useCloseScreen } from '@/ui/use-close-screen';
 
 import { ChapterProgressRow } from './chapter-progress-row';
 

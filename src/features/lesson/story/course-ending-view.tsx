@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Prose } from '@/components/code/prose';
 import { ResultLayout } from '@/components/exercise/result/result-layout';
 import { course, getEpilogue } from '@/content/course';
-import { OneShotButton } from '@/ui/one-shot-button';
+import { OneShotButton } from '@/ui/controls/one-shot-button';
 
 import { returnToCourse } from '../return-to-course';
 import { FerryIllustration } from './ferry-illustration';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
 import { ARCH_HEIGHT, ARCH_WIDTH, createRingPath, STONE_JOINTS_PATH } from '@/ui/arch/arch-geometry';
-import { SlideIn } from '@/ui/slide-in';
+import { SlideIn } from '@/ui/motion/slide-in';
 import { MAIN_ARCH_PALETTE } from '@/ui/theme/arch-palettes';
 import { ANIMATION_DURATION_MS, SPACING } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme';

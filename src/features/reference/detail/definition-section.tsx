@@ -9,9 +9,9 @@ import type { ReferenceEntry } from '@/engine/reference/reference-entry';
 import type { Definition } from '@/engine/schema/topic';
 import type { SyntaxRole } from '@/engine/syntax/highlight';
 import { formatCodeList, formatCount } from '@/engine/text/prose';
-import { ListCard } from '@/ui/card';
-import { SectionLabel } from '@/ui/section-label';
-import { TextButton } from '@/ui/text-button';
+import { TextButton } from '@/ui/controls/text-button';
+import { ListCard } from '@/ui/display/card';
+import { SectionLabel } from '@/ui/display/section-label';
 
 function DefinitionMeaning({ meaning, aliases = [], macNote }: Definition): ReactElement {
   return (

@@ -7,12 +7,12 @@ import { Prose } from '@/components/code/prose';
 import type { Topic } from '@/engine/schema/topic';
 import { getPlainText } from '@/engine/text/plain-text';
 import { getSpokenCode } from '@/engine/text/spoken-code';
-import { ListCard } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { SectionLabel } from '@/ui/section-label';
-import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/controls/touchable';
+import { ListCard } from '@/ui/display/card';
+import { Icon } from '@/ui/display/icon';
+import { SectionLabel } from '@/ui/display/section-label';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
-import { Touchable } from '@/ui/touchable';
 
 interface ExampleSectionProps extends Pick<Topic, 'examples'> {
   onSelect(line: string): void;

@@ -7,10 +7,10 @@ import { CommandText } from '@/components/code/command-text';
 import { Prose } from '@/components/code/prose';
 import type { Topic } from '@/engine/schema/topic';
 import { getSpokenCode } from '@/engine/text/spoken-code';
-import { ListCard } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { SectionLabel } from '@/ui/section-label';
-import { Text } from '@/ui/text';
+import { ListCard } from '@/ui/display/card';
+import { Icon } from '@/ui/display/icon';
+import { SectionLabel } from '@/ui/display/section-label';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
 
 export function MistakeSection({ mistakes }: Pick<Topic, 'mistakes'>): ReactElement {

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { getDayOffset } from '@/engine/progress/relative-time';
 import { getReviewId, isReviewDue } from '@/engine/progress/reviews';
 import { currentTimeAtom } from '@/state/current-time';
-import { reviewItemsAtom } from '@/state/progress';
-import { Badge } from '@/ui/badge';
+import { reviewItemsAtom } from '@/state/progress/progress';
+import { Badge } from '@/ui/display/badge';
 
 const LABELS_BY_DAY_OFFSET = ['Review later today', 'Review tomorrow'];
 

@@ -5,8 +5,8 @@ import { CommandText } from '@/components/code/command-text';
 import { useSyntaxStyles } from '@/components/code/syntax-styles';
 import type { ReferenceEntry } from '@/engine/reference/reference-entry';
 import { getSpokenCode } from '@/engine/text/spoken-code';
-import { TerminalCard } from '@/ui/card';
-import { Text } from '@/ui/text';
+import { TerminalCard } from '@/ui/display/card';
+import { Text } from '@/ui/display/text';
 
 /** Matches `[flags]` and `[-n count]`. The group keeps each match in the result of `split`. */
 const OPTION_PART_PATTERN = /(\[(?:flags|-[^\]]+)\])/;

@@ -7,9 +7,9 @@ import { MacNote } from '@/components/code/mac-note';
 import { Prose } from '@/components/code/prose';
 import type { ReferenceEntry } from '@/engine/reference/reference-entry';
 import { getSpokenCode } from '@/engine/text/spoken-code';
-import { Button } from '@/ui/button';
-import { ScreenFooter, ScreenScrollView } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { Button } from '@/ui/controls/button';
+import { Text } from '@/ui/display/text';
+import { ScreenFooter, ScreenScrollView } from '@/ui/layout/screen';
 import { SPACING } from '@/ui/theme/metrics';
 import { FONT_FAMILIES } from '@/ui/theme/typography';
 

@@ -1,10 +1,10 @@
-import { getCommandLine } from '@test/drivers/terminal-driver';
-import { pressButton, renderApp } from '@test/render-app';
 import { screen } from '@testing-library/react-native';
 
 import { getTopic } from '@/content/topics';
 import { getPlainText } from '@/engine/text/plain-text';
-import { completeLessonAtom } from '@/state/progress-actions';
+import { completeLessonAtom } from '@/state/progress/progress-actions';
+import { getCommandLine } from '@test/drivers/terminal-driver';
+import { pressButton, renderApp } from '@test/render-app';
 
 function renderLearnedTopic(topicId) {
   return renderApp(`/topic/${topicId}`, { scenario: 'finished' });

@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { course } from '@/content/course';
 import { indexLessonsByTopic } from '@/engine/reference/reference-entry';
 import { referenceEntriesAtom } from '@/state/reference';
-import { BackBar } from '@/ui/back-bar';
-import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { Screen, ScreenScrollView } from '@/ui/screen';
+import { Button } from '@/ui/controls/button';
+import { BackBar } from '@/ui/layout/back-bar';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { Screen, ScreenScrollView } from '@/ui/layout/screen';
 
 import { TopicDetail } from './topic-detail';
 

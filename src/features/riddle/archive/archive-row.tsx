@@ -1,31 +1,24 @@
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Flag from 'lucide-react-native/icons/flag';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RIDDLE_OUTCOME_DISPLAYS } from '@/components/riddle/outcome-displays';
 import type { AttemptState } from '@/engine/riddle/riddle-attempt';
 import type { DailyRiddle } from '@/engine/riddle/riddle-calendar';
 import { scoreAttempt } from '@/engine/riddle/riddle-score';
 import { formatCount } from '@/engine/text/prose';
 import { ArchIcon } from '@/ui/arch/arch-icon';
 import { ArchMarker } from '@/ui/arch/arch-marker';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/display/icon';
+import { Text } from '@/ui/display/text';
 import { TONE_COLORS } from '@/ui/theme/colors';
 import { SPACING } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme';
-import { Touchable } from '@/ui/touchable';
 
 const MARKER_WIDTH = 40;
-const OUTCOME_DISPLAYS = {
-  inProgress: { icon: Hourglass, tone: 'accent' },
-  solved: { icon: Check, tone: 'success' },
-  gaveUp: { icon: Flag, tone: 'neutral' },
-} as const;
 
 interface ArchiveRowProps {
   riddle: DailyRiddle;
@@ -42,7 +35,7 @@ function formatStatus(attempt: AttemptState | undefined, par: number): string {
 
 export function ArchiveRow({ riddle: { date, number, title, par }, attempt }: ArchiveRowProps): ReactElement {
   const colors = useColors();
-  const display = attempt && OUTCOME_DISPLAYS[attempt.outcome];
+  const display = attempt && RIDDLE_OUTCOME_DISPLAYS[attempt.outcome];
   const dateLabel = dayjs(date).format('dddd D MMMM');
   const status = formatStatus(attempt, par);
   return (

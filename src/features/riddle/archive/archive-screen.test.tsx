@@ -1,10 +1,10 @@
+import { screen } from '@testing-library/react-native';
+
+import { riddleAttemptsAtom } from '@/state/progress/progress';
 import { arrangeAttempt } from '@test/drivers/riddle-driver';
 import { runTerminalLine } from '@test/drivers/terminal-driver';
 import { createFakeServices } from '@test/fakes/fake-services';
 import { pressButton, renderApp } from '@test/render-app';
-import { screen } from '@testing-library/react-native';
-
-import { riddleAttemptsAtom } from '@/state/progress';
 
 it('opens a missed day as unscored', async () => {
   await renderApp('/riddles');

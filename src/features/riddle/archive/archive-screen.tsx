@@ -6,15 +6,15 @@ import { StyleSheet } from 'react-native';
 
 import { getDailyRiddle, riddleSchedule } from '@/content/riddle-schedule';
 import { listEarlierDates } from '@/engine/riddle/riddle-calendar';
-import { daySummaryAtom, riddleAttemptsAtom } from '@/state/progress';
-import { BackBar } from '@/ui/back-bar';
-import { Button } from '@/ui/button';
-import { ListCard } from '@/ui/card';
-import { EmptyState } from '@/ui/empty-state';
-import { ContentColumn, Screen, ScreenScrollView } from '@/ui/screen';
-import { ScreenHeader } from '@/ui/screen-header';
-import { SectionLabel } from '@/ui/section-label';
-import { Text } from '@/ui/text';
+import { daySummaryAtom, riddleAttemptsAtom } from '@/state/progress/progress';
+import { Button } from '@/ui/controls/button';
+import { ListCard } from '@/ui/display/card';
+import { SectionLabel } from '@/ui/display/section-label';
+import { Text } from '@/ui/display/text';
+import { BackBar } from '@/ui/layout/back-bar';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { ContentColumn, Screen, ScreenScrollView } from '@/ui/layout/screen';
+import { ScreenHeader } from '@/ui/layout/screen-header';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { ArchiveRow } from './archive-row';

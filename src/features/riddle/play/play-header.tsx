@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Riddle } from '@/engine/schema/riddle';
 import { formatCount } from '@/engine/text/prose';
-import { IconButton } from '@/ui/icon-button';
-import { Text } from '@/ui/text';
+import { CloseButton } from '@/ui/controls/close-button';
+import { IconButton } from '@/ui/controls/icon-button';
+import { Touchable } from '@/ui/controls/touchable';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
-import { Touchable } from '@/ui/touchable';
 
-import { CloseButton } from '../close-button';
 import type { RiddlePlay } from './use-riddle-play';
 
 /** As in a system navigation bar, the text grows less than the content below it. */

@@ -1,9 +1,9 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { riddleAttemptsAtom } from '@/state/progress/progress';
 import { arrangeAttempt, SOLVING_LINE } from '@test/drivers/riddle-driver';
 import { runTerminalLine } from '@test/drivers/terminal-driver';
 import { flushUpdates, pressButton, renderApp } from '@test/render-app';
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { riddleAttemptsAtom } from '@/state/progress';
 
 it.each(['Riddle 6 · Turned Away', /The new guard/, '0 moves · Par 3', 'Needs chapter 6'])('shows %s', async (text) => {
   await renderApp('/riddle');

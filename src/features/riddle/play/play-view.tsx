@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Terminal } from '@/components/terminal/terminal';
 import { manual } from '@/content/manual';
-import { Screen } from '@/ui/screen';
+import { Screen } from '@/ui/layout/screen';
 import { DarkThemeScope } from '@/ui/theme/theme';
 
 import type { ActiveAttempt } from '../use-riddle-attempt';

@@ -8,10 +8,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { course } from '@/content/course';
 import type { Riddle } from '@/engine/schema/riddle';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/display/icon';
+import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
-import { Touchable } from '@/ui/touchable';
 
 interface RulesSummaryProps {
   riddle: Riddle;

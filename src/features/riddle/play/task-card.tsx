@@ -3,7 +3,7 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Prose } from '@/components/code/prose';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/display/text';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 

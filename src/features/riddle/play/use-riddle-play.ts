@@ -7,9 +7,9 @@ import type { MessageStep } from '@/engine/riddle/riddle-game';
 import type { LineResult } from '@/engine/simulator/shell-types';
 import { getSpokenProse } from '@/engine/text/spoken-code';
 import type { ConfirmationRequest } from '@/services/dialogs';
-import { playResultHaptic } from '@/ui/haptics';
+import { playResultHaptic } from '@/ui/feedback/haptics';
+import { announceMessage } from '@/ui/feedback/use-announcement';
 import { SPACING } from '@/ui/theme/metrics';
-import { announceMessage } from '@/ui/use-announcement';
 
 import { useReplayedGame } from '../use-replayed-game';
 import type { ActiveAttempt } from '../use-riddle-attempt';

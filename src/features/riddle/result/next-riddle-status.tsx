@@ -6,9 +6,9 @@ import { type ReactElement, useCallback, useSyncExternalStore } from 'react';
 import { formatTimeUntilNextRiddle } from '@/engine/riddle/riddle-calendar';
 import { combineSubscriptions } from '@/services/emitter';
 import { useServices } from '@/services/services-context';
-import { daySummaryAtom, riddleAttemptsAtom } from '@/state/progress';
-import { Text } from '@/ui/text';
-import { TextButton } from '@/ui/text-button';
+import { daySummaryAtom, riddleAttemptsAtom } from '@/state/progress/progress';
+import { TextButton } from '@/ui/controls/text-button';
+import { Text } from '@/ui/display/text';
 
 const POLL_INTERVAL_MS = 5000;
 

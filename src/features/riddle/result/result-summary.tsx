@@ -8,13 +8,13 @@ import { riddleSchedule } from '@/content/riddle-schedule';
 import { scoreAttempt } from '@/engine/riddle/riddle-score';
 import { getRiddleStatistics, type RiddleStatistics } from '@/engine/riddle/riddle-statistics';
 import { formatCount } from '@/engine/text/prose';
-import { riddleAttemptsAtom } from '@/state/progress';
+import { riddleAttemptsAtom } from '@/state/progress/progress';
 import { ArchIcon } from '@/ui/arch/arch-icon';
-import { Badge } from '@/ui/badge';
-import { StatTileRow } from '@/ui/stat-tile-row';
-import { Text } from '@/ui/text';
+import { Badge } from '@/ui/display/badge';
+import { StatTileRow } from '@/ui/display/stat-tile-row';
+import { Text } from '@/ui/display/text';
+import { useAnnouncement } from '@/ui/feedback/use-announcement';
 import { SPACING } from '@/ui/theme/metrics';
-import { useAnnouncement } from '@/ui/use-announcement';
 
 import type { ActiveAttempt } from '../use-riddle-attempt';
 import { ScoreSquares } from './score-squares';

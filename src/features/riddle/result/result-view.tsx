@@ -6,16 +6,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatShareText } from '@/engine/riddle/riddle-score';
-import { daySummaryAtom } from '@/state/progress';
-import { Button } from '@/ui/button';
-import { Divider } from '@/ui/card';
-import { Notice } from '@/ui/notice';
-import { ContentColumn, Screen, ScreenFooter, ScreenScrollView } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { TextButton } from '@/ui/text-button';
+import { daySummaryAtom } from '@/state/progress/progress';
+import { Button } from '@/ui/controls/button';
+import { CloseButton } from '@/ui/controls/close-button';
+import { TextButton } from '@/ui/controls/text-button';
+import { Divider } from '@/ui/display/card';
+import { Notice } from '@/ui/display/notice';
+import { Text } from '@/ui/display/text';
+import { ContentColumn, Screen, ScreenFooter, ScreenScrollView } from '@/ui/layout/screen';
 import { SPACING } from '@/ui/theme/metrics';
 
-import { CloseButton } from '../close-button';
 import type { ActiveAttempt } from '../use-riddle-attempt';
 import { NextRiddleStatus } from './next-riddle-status';
 import { ResultSummary } from './result-summary';

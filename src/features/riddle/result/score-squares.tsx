@@ -4,8 +4,8 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { RiddleScore } from '@/engine/riddle/riddle-score';
 import { formatCount } from '@/engine/text/prose';
+import { useEntryProgress } from '@/ui/motion/use-entry-progress';
 import { SCORE_COLORS } from '@/ui/theme/score-colors';
-import { useEntryProgress } from '@/ui/use-entry-progress';
 
 const COLOR_LABELS = { green: 'green', yellow: 'yellow', gray: 'grey' };
 const SQUARE_SIZES = { large: 36, small: 22 };

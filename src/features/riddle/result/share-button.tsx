@@ -2,10 +2,10 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '@/services/services-context';
-import { Button } from '@/ui/button';
-import { Text } from '@/ui/text';
-import { announceMessage } from '@/ui/use-announcement';
-import { useExclusiveTask } from '@/ui/use-exclusive-task';
+import { Button } from '@/ui/controls/button';
+import { useExclusiveTask } from '@/ui/controls/use-exclusive-task';
+import { Text } from '@/ui/display/text';
+import { announceMessage } from '@/ui/feedback/use-announcement';
 
 const FAILURE_MESSAGE = 'Sharing did not work. Please try again.';
 

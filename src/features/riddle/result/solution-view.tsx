@@ -8,9 +8,9 @@ import type { LineRun } from '@/engine/grading/line-run';
 import type { AttemptState } from '@/engine/riddle/riddle-attempt';
 import type { RiddleEvent } from '@/engine/riddle/riddle-game';
 import type { Riddle } from '@/engine/schema/riddle';
-import { TerminalCard } from '@/ui/card';
-import { SectionLabel } from '@/ui/section-label';
-import { Text } from '@/ui/text';
+import { TerminalCard } from '@/ui/display/card';
+import { SectionLabel } from '@/ui/display/section-label';
+import { Text } from '@/ui/display/text';
 import { SCREEN_MARGIN, SPACING } from '@/ui/theme/metrics';
 
 import { useReplayedGame } from '../use-replayed-game';

@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../display/text';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
+import { ContentColumn } from './screen';
+
+interface ScreenHeaderProps {
+  title: string;
+  /** Controls at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactElement {
+  return (
+    <ContentColumn style={styles.header}>
+      <Text variant="title" role="heading">
+        {title}
+      </Text>
+      <View style={styles.actions}>{children}</View>
+    </ContentColumn>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: SPACING.md,
+  },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: MIN_TOUCH_SIZE },
+});
