@@ -24,8 +24,10 @@ export function matchPatternWord(text: string, patternWord: Word, context: Expan
 
 function expandField(field: readonly Segment[], context: ExpansionContext): string[] {
   const text = joinSegments(field);
-  const mayHaveWildcard = field.some((segment) => segment.kind !== 'quoted' && WILDCARD_PATTERN.test(segment.text));
-  if (!mayHaveWildcard || context.options.has('noglob')) {
+  const hasWildcardCharacter = field.some(
+    (segment) => segment.kind !== 'quoted' && WILDCARD_PATTERN.test(segment.text),
+  );
+  if (!hasWildcardCharacter || context.options.has('noglob')) {
     return [text];
   }
   const pattern = joinPatternSegments(field);

@@ -17,25 +17,25 @@ export function getFieldSeparators(variables: VariableStore): string {
 export function splitFields(segments: readonly Segment[], separators: string, maxFieldCount = Infinity): Segment[][] {
   const fields: Segment[][] = [];
   let field: Segment[] = [];
-  let didWhitespaceEndField = false;
+  let hasWhitespaceEndedField = false;
 
   function appendText(kind: Segment['kind'], text: string): void {
     if (text !== '' || kind === 'quoted') {
       field.push({ kind, text });
-      didWhitespaceEndField = false;
+      hasWhitespaceEndedField = false;
     }
   }
 
   function consumeSeparator(separator: string): void {
     const isWhitespace = DEFAULT_SEPARATORS.includes(separator);
-    if (field.length === 0 && (isWhitespace || didWhitespaceEndField)) {
-      didWhitespaceEndField &&= isWhitespace;
+    if (field.length === 0 && (isWhitespace || hasWhitespaceEndedField)) {
+      hasWhitespaceEndedField &&= isWhitespace;
     } else if (fields.length + 1 >= maxFieldCount) {
       appendText('substituted', separator);
     } else {
       fields.push(field);
       field = [];
-      didWhitespaceEndField = isWhitespace;
+      hasWhitespaceEndedField = isWhitespace;
     }
   }
 

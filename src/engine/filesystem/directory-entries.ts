@@ -55,8 +55,8 @@ export function moveEntry(source: ExistingLocation, target: Location, volume: Vo
     checkParentWritable(target, volume) ??
     checkReplacement(source.inode, target.inode);
   // A directory that changes its parent has its `..` entry rewritten.
-  const needsOwnWritePermission = source.inode.kind === 'dir' && source.parent !== target.parent;
-  if (errno || (needsOwnWritePermission && !isPermitted(source.inode, 'write', volume.userName))) {
+  const isReparentedDirectory = source.inode.kind === 'dir' && source.parent !== target.parent;
+  if (errno || (isReparentedDirectory && !isPermitted(source.inode, 'write', volume.userName))) {
     return createFailure(errno ?? 'EACCES');
   }
   if (target.inode) {

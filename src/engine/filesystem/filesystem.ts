@@ -76,6 +76,13 @@ export class Filesystem {
     return location.ok ? createSuccess(getAbsolutePath(location.value)) : location;
   }
 
+  /** Returns true if both paths name one existing file or directory. */
+  isSameFile(leftPath: string, rightPath: string): boolean {
+    const left = this.locateExisting(leftPath);
+    const right = this.locateExisting(rightPath);
+    return left.ok && right.ok && getAbsolutePath(left.value) === getAbsolutePath(right.value);
+  }
+
   /** stat(2) */
   getInode(path: string): FsResult<Inode> {
     const location = this.locateExisting(path);

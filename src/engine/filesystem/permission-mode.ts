@@ -32,10 +32,11 @@ interface ModeTarget {
 export const SETUID_BIT = 0o4000;
 export const SETGID_BIT = 0o2000;
 export const STICKY_BIT = 0o1000;
+export const PERMISSION_BITS = 0o777;
 export const EXECUTE_BITS = 0o111;
 const ALL_MODE_BITS = 0o7777;
 const SET_ID_BITS = SETUID_BIT | SETGID_BIT;
-const MAXIMUM_SHORT_OCTAL_LENGTH = 4;
+const MAX_SHORT_OCTAL_LENGTH = 4;
 
 const USER_CLASSES = [
   { name: 'owner', letter: 'u', shift: 6, specialBit: SETUID_BIT, specialLetter: 's' },
@@ -75,7 +76,7 @@ export function parseMode(text: string): ParsedMode | undefined {
   const [, operatorText = '', digits] = /^([-+=]?)([0-7]+)$/.exec(text) ?? [];
   if (digits !== undefined) {
     const bits = parseInt(digits, 8);
-    const shouldKeepDirectorySetIdBits = operatorText === '' && digits.length <= MAXIMUM_SHORT_OCTAL_LENGTH;
+    const shouldKeepDirectorySetIdBits = operatorText === '' && digits.length <= MAX_SHORT_OCTAL_LENGTH;
     return bits > ALL_MODE_BITS
       ? undefined
       : { kind: 'octal', operator: parseOperator(operatorText), bits, shouldKeepDirectorySetIdBits };

@@ -89,10 +89,10 @@ function formatSubcommands({ subcommands = [] }: ManualEntry, indent: number, co
     .join('\n');
 }
 
-/** Returns the text that `--help` and the `help` builtin print. */
-export function formatHelpText(entry: ManualEntry, columnCount: number): string {
+/** Returns the text that `--help` prints. A builtin has its own name as `usageLabel`. */
+export function formatHelpText(entry: ManualEntry, columnCount: number, usageLabel = 'Usage'): string {
   const introduction =
-    wrapParagraph(`Usage: ${formatSynopsis(entry)}`, 0, columnCount) + wrapProse(entry.summary, 0, columnCount);
+    wrapParagraph(`${usageLabel}: ${formatSynopsis(entry)}`, 0, columnCount) + wrapProse(entry.summary, 0, columnCount);
   const definitions = listDefinitions(entry).map(
     ({ term, meaning }) =>
       wrapParagraph(term, NARROW_INDENT, columnCount) + wrapProse(meaning, 2 * NARROW_INDENT, columnCount),

@@ -9,6 +9,7 @@ export const NOTES = {
   lineLength: 'This line is too long for the practice shell. Nothing was run.',
   background: 'The practice shell has no background jobs, so the command before `&` ran to its end first.',
   time: 'The practice shell does not measure `time`, so the command ran without it.',
+  version: 'This is the version that the practice shell imitates. A real one may add its licence and authors.',
   exit: 'A real terminal would close now. This one stays open.',
   nestedShell:
     'A real terminal would now start a second shell inside this one. Here, give it a script to run, as in `bash script.sh`.',

@@ -2,6 +2,7 @@ import { diffInodes } from '../filesystem/fs-records';
 import { countDescendants, findDescendant, type Inode, replaceDescendant } from '../filesystem/inode';
 import { abbreviateHomePath, normalizePath, splitPath } from '../filesystem/path';
 import { convertInodeToSnapshot, convertSnapshotToInode } from '../filesystem/snapshot';
+import { replaceInvalidBytes } from '../filesystem/utf8';
 import type { FsNode } from '../schema/fs-node';
 import { changeDirectory } from './builtins/cd';
 import { listCompletions } from './completion/list-completions';
@@ -46,8 +47,8 @@ function runLine(text: string, shell: ShellProcess): LineResult {
   return {
     ...outcome,
     ...changes,
-    chunks,
-    pagerText,
+    chunks: chunks.map((chunk) => ({ ...chunk, text: replaceInvalidBytes(chunk.text) })),
+    pagerText: pagerText && replaceInvalidBytes(pagerText),
     shouldClearScreen,
     hint,
     readPaths: [...terminal.volume.readPaths],

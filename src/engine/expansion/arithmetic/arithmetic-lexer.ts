@@ -92,8 +92,8 @@ export class ArithmeticLexer {
     TOKEN_PATTERN.lastIndex = this.offset;
     const [text, numberText, nameText] = TOKEN_PATTERN.exec(this.source) ?? [];
     if (text === undefined) {
-      const followsOperand = previousKind === 'number' || previousKind === 'name';
-      throw this.createError(`syntax error: ${followsOperand ? 'invalid arithmetic operator' : 'operand expected'}`);
+      const isAfterOperand = previousKind === 'number' || previousKind === 'name';
+      throw this.createError(`syntax error: ${isAfterOperand ? 'invalid arithmetic operator' : 'operand expected'}`);
     }
     if (numberText || nameText) {
       return { kind: numberText ? 'number' : 'name', text };

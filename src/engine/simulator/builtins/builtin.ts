@@ -1,3 +1,4 @@
+import { joinLines } from '../commands/support/lines';
 import { formatSynopsis } from '../manual-page';
 import { USAGE_EXIT_CODE } from '../process/exit-codes';
 import type { ShellProcess } from '../process/shell-process';
@@ -46,6 +47,6 @@ export function handleOperands(operands: readonly string[], handleOperand: (oper
 
 /** Writes each of `lines` with a newline and returns the exit code 0. */
 export function printLines(lines: readonly string[], shell: ShellProcess): number {
-  shell.stdout.write(lines.map((line) => `${line}\n`).join(''));
+  shell.stdout.write(joinLines(lines));
   return 0;
 }

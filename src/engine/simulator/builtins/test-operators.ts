@@ -27,12 +27,6 @@ function getModificationTime(path: string, { filesystem }: ShellProcess): number
   return inode.ok ? inode.value.mtime : -Infinity;
 }
 
-function isSameFile(leftPath: string, rightPath: string, { filesystem }: ShellProcess): boolean {
-  const left = filesystem.resolvePath(leftPath);
-  const right = filesystem.resolvePath(rightPath);
-  return left.ok && right.ok && left.value === right.value && filesystem.getInode(leftPath).ok;
-}
-
 /** These test for links, block devices, pipes, sockets, access times and name references, none of which exist here. */
 const ALWAYS_FALSE_OPERATORS = ['-L', '-h', '-b', '-p', '-S', '-N', '-R'];
 
@@ -67,7 +61,7 @@ export const BINARY_TESTS: ReadonlyMap<string, BinaryTest> = new Map<string, Bin
   ['>', (left, right) => left > right],
   ['-nt', (left, right, shell) => getModificationTime(left, shell) > getModificationTime(right, shell)],
   ['-ot', (left, right, shell) => getModificationTime(left, shell) < getModificationTime(right, shell)],
-  ['-ef', isSameFile],
+  ['-ef', (left, right, { filesystem }) => filesystem.isSameFile(left, right)],
 ]);
 
 export const INTEGER_TESTS: ReadonlyMap<string, (left: bigint, right: bigint) => boolean> = new Map([

@@ -1,10 +1,8 @@
-import { applyMode, formatMode, parseMode } from '../../filesystem/permission-mode';
+import { applyMode, formatMode, parseMode, PERMISSION_BITS } from '../../filesystem/permission-mode';
 import { hasOption, type Invocation } from '../../invocation/invocation';
 import { formatOctalMode } from '../commands/support/inode-details';
 import type { ShellProcess } from '../process/shell-process';
 import { printLines } from './builtin';
-
-const PERMISSION_BITS = 0o777;
 
 function formatSymbolicMask(umask: number): string {
   const triplets = formatMode(PERMISSION_BITS & ~umask).match(/.../g) ?? [];

@@ -6,7 +6,7 @@ import { createTestShell } from '@test/conformance/test-shell';
 import { EXTERNAL_COMMANDS } from './external-commands';
 import { quoteName } from './support/quoting';
 
-const AWKWARD_ARGUMENTS = [
+const EDGE_CASE_ARGUMENTS = [
   ...['', '-', '--', '.', '..', '/', 'docs/', 'notes.txt', 'café.txt', 'locked', 'missing/file', '__proto__'],
   ...['0', '-1', '+2', '1-', '1e99', '99999999999999999999', '99999999999 years', '%', '%.999f'],
   ...['[', '[a-', '[x*]', '\\', '\\(a\\)\\1', '(', ')', '!', '{}', ';', '+', '🍵'],
@@ -20,7 +20,7 @@ describe.each([...EXTERNAL_COMMANDS])('%s', (commandName, { simulatedOptions }) 
   });
 
   it('returns an exit code for any arguments', () => {
-    const argumentLists = fc.array(fc.constantFrom(...AWKWARD_ARGUMENTS, ...simulatedOptions), { maxLength: 5 });
+    const argumentLists = fc.array(fc.constantFrom(...EDGE_CASE_ARGUMENTS, ...simulatedOptions), { maxLength: 5 });
 
     fc.assert(
       fc.property(argumentLists, (args) => {

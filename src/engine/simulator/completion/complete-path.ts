@@ -2,6 +2,7 @@ import { escapeWord } from '../../expansion/quote-word';
 import type { Inode } from '../../filesystem/inode';
 import type { Word, WordPart } from '../../syntax/nodes';
 import { flattenWordParts, getLiteralValue } from '../../syntax/word-value';
+import { openDirectory } from '../commands/support/directories';
 import type { ShellProcess } from '../process/shell-process';
 import type { Completion } from '../shell-types';
 import { CURSOR_MARKER } from './locate-word';
@@ -18,9 +19,8 @@ function getLeadingExpansion(part: WordPart | undefined, { variables }: ShellPro
 
 /** Returns nothing for a directory that the user may not list. */
 export function listEntries(directoryPath: string, { filesystem }: ShellProcess): [name: string, inode: Inode][] {
-  const inode = filesystem.getInode(directoryPath || '.');
-  const directory = inode.ok && inode.value.kind === 'dir' ? inode.value : undefined;
-  return directory && filesystem.hasPermission(directory, 'read') ? [...directory.children] : [];
+  const directory = openDirectory(directoryPath || '.', filesystem);
+  return directory.ok ? [...directory.value.children] : [];
 }
 
 /** Directories are always offered, because they can lead to a file for which `isFileAccepted` holds. */

@@ -11,8 +11,8 @@ import { type Candidate, listEntries, listPathCandidates } from './complete-path
 import { CURSOR_MARKER, type CursorWord, locateCursorWord } from './locate-word';
 
 /** These take the name of another command as their first operand. */
-const COMMAND_NAME_TAKERS = ['command', 'env', 'help', 'man', 'sudo', 'type', 'which', 'xargs'];
-const DIRECTORY_TAKERS = ['cd', 'mkdir', 'pushd', 'rmdir'];
+const COMMANDS_WITH_COMMAND_OPERAND = ['command', 'env', 'help', 'man', 'sudo', 'type', 'which', 'xargs'];
+const COMMANDS_WITH_DIRECTORY_OPERANDS = ['cd', 'mkdir', 'pushd', 'rmdir'];
 const MAX_PATH_DIRECTORY_COUNT = 32;
 const WORD_REST_PATTERN = /^(?:\\.|[^\s;&|<>()])*/;
 
@@ -62,14 +62,14 @@ function listCandidates({ word, precedingWords }: CursorWord, shell: ShellProces
     return listOptionCandidates(prefix, commandName, shell);
   }
   const isFirstOperand = earlierArguments.every((argument) => argument.startsWith('-'));
-  if (precedingWords?.length === 0 || (COMMAND_NAME_TAKERS.includes(commandName) && isFirstOperand)) {
+  if (precedingWords?.length === 0 || (COMMANDS_WITH_COMMAND_OPERAND.includes(commandName) && isFirstOperand)) {
     return sortByLabel(
       prefix.includes('/')
         ? listPathCandidates(word, (inode) => isExecutable(inode, shell), shell)
         : listCommandCandidates(prefix, shell),
     );
   }
-  return sortByLabel(listPathCandidates(word, () => !DIRECTORY_TAKERS.includes(commandName), shell));
+  return sortByLabel(listPathCandidates(word, () => !COMMANDS_WITH_DIRECTORY_OPERANDS.includes(commandName), shell));
 }
 
 /** Returns the `$NAME` or bare `$` that ends at the cursor. */

@@ -29,11 +29,11 @@ const RECURSIVE_OPTION_EFFECTS = new Map([
 ]);
 
 function explainSpacedEquals({ name, args }: FailedCommand): string | undefined {
-  const takesAssignments = ['alias', 'declare', 'export', 'local', 'readonly'].includes(name);
+  const hasAssignmentOperands = ['alias', 'declare', 'export', 'local', 'readonly'].includes(name);
   const hasSpacedEquals = args
     .slice(1)
     .some((argument, index) => argument.startsWith('=') || args[index]?.endsWith('='));
-  return takesAssignments && hasSpacedEquals
+  return hasAssignmentOperands && hasSpacedEquals
     ? `Put no spaces around the \`=\`: ${formatCode(`${name} NAME=value`)}.`
     : undefined;
 }

@@ -80,12 +80,12 @@ function applyRedirection(redirection: Redirection, shell: ShellProcess): string
   }
   const [target, ...extraTargets] = expandWords([redirection.target], shell);
   const isDuplication = operator.endsWith('&') && DESCRIPTOR_PATTERN.test(target ?? '');
-  const redirectsBothOutputs =
+  const shouldRedirectBothOutputs =
     operator.startsWith('&') || (operator === '>&' && descriptor === STDOUT && !isDuplication);
   if (
     target === undefined ||
     extraTargets.length > 0 ||
-    (operator.endsWith('&') && !isDuplication && !redirectsBothOutputs)
+    (operator.endsWith('&') && !isDuplication && !shouldRedirectBothOutputs)
   ) {
     return `${redirection.target.text}: ambiguous redirect`;
   }
@@ -94,7 +94,7 @@ function applyRedirection(redirection: Redirection, shell: ShellProcess): string
     return opened.message;
   }
   const descriptors = new Map(shell.descriptors).set(descriptor, opened.file);
-  shell.descriptors = redirectsBothOutputs ? descriptors.set(STDERR, opened.file) : descriptors;
+  shell.descriptors = shouldRedirectBothOutputs ? descriptors.set(STDERR, opened.file) : descriptors;
   return undefined;
 }
 

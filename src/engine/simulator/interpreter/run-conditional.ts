@@ -1,4 +1,4 @@
-import { RE2JS, RE2JSException } from 're2js';
+import { RE2JS } from 're2js';
 
 import { expandParts } from '../../expansion/expand-parts';
 import { expandWordToText, matchPatternWord } from '../../expansion/expand-word';
@@ -6,27 +6,17 @@ import { joinPatternSegments } from '../../expansion/segment';
 import type { ConditionalExpression, Word } from '../../syntax/nodes';
 import { evaluateOrReport } from '../builtins/let';
 import { BINARY_TESTS, INTEGER_TESTS, UNARY_TESTS } from '../builtins/test-operators';
+import { compileRe2 } from '../commands/regex/compile-re2';
 import { USAGE_EXIT_CODE } from '../process/exit-codes';
 import type { ShellProcess } from '../process/shell-process';
 
 const STEPS_PER_REGULAR_EXPRESSION = 20;
 const STEPS_PER_SEARCHED_CHARACTER = 0.02;
 
-function compileRegularExpression(pattern: string): RE2JS | undefined {
-  try {
-    return RE2JS.compile(pattern, RE2JS.LONGEST_MATCH | RE2JS.DOTALL);
-  } catch (error) {
-    if (error instanceof RE2JSException) {
-      return undefined;
-    }
-    throw error;
-  }
-}
-
 function runRegularExpressionTest(text: string, patternWord: Word, shell: ShellProcess): number {
   const pattern = joinPatternSegments(expandParts(patternWord.parts, false, shell), RE2JS.quote);
   shell.consumeSteps(STEPS_PER_REGULAR_EXPRESSION + pattern.length);
-  const expression = compileRegularExpression(pattern);
+  const expression = compileRe2(pattern, RE2JS.LONGEST_MATCH | RE2JS.DOTALL);
   if (!expression) {
     return USAGE_EXIT_CODE;
   }

@@ -1,7 +1,9 @@
 import { type Invocation, isOptionNamed, type ParsedOption } from '../../invocation/invocation';
 import type { CommandContext, CommandDefinition } from '../command';
 import { formatHelpText } from '../manual-page';
+import { NOTES } from '../notes';
 import type { KnownInvocation } from './parse-arguments';
+import { getVersionLine } from './program-versions';
 
 function describeUnknownOption({ name, argumentIndex }: ParsedOption, { entry, args }: Invocation): string {
   if (!name.startsWith('--')) {
@@ -33,8 +35,8 @@ function describeOptionError(option: ParsedOption, invocation: Invocation): stri
 }
 
 /**
- * Handles option errors, `--help` and options that are not simulated. Returns the exit code if that ends the command,
- * or undefined if `definition.run` should be called.
+ * Handles option errors, `--help`, `--version` and options that are not simulated. Returns the exit code if that ends
+ * the command, or undefined if `definition.run` should be called.
  */
 export function checkOptions(
   invocation: KnownInvocation,
@@ -55,6 +57,11 @@ export function checkOptions(
     }
     if (isOptionNamed(option, '--help')) {
       context.stdout.write(formatHelpText(entry, context.columnCount));
+      return 0;
+    }
+    if (option.spec && isOptionNamed(option, '--version')) {
+      context.stdout.write(`${getVersionLine(entry.names[0] ?? commandName)}\n`);
+      context.showNote(NOTES.version);
       return 0;
     }
   }

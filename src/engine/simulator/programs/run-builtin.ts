@@ -24,7 +24,7 @@ function checkBuiltinOptions(
 ): number | undefined {
   for (const option of invocation.options) {
     if (option.name === '--help') {
-      shell.stdout.write(formatHelpText(invocation.entry, shell.terminal.columnCount));
+      shell.stdout.write(formatHelpText(invocation.entry, shell.terminal.columnCount, invocation.commandName));
       return USAGE_EXIT_CODE;
     }
     if (!option.spec || isValueMissing(option)) {

@@ -87,7 +87,7 @@ export function runShellProgram(invocation: KnownInvocation, shell: ShellProcess
   if (shell.dialect === 'dash') {
     shell.options.delete('braceexpand');
   }
-  if (hasOption(invocation, '--help') || hasOption(invocation, '--version')) {
+  if (shell.dialect === 'bash' && (hasOption(invocation, '--help') || hasOption(invocation, '--version'))) {
     const helpText = hasOption(invocation, '--help')
       ? formatHelpText(invocation.entry, shell.terminal.columnCount)
       : '';

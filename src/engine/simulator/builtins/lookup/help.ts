@@ -30,8 +30,10 @@ function printTopic(name: string, invocation: Invocation, shell: ShellProcess): 
     shell.stdout.write(wrapProse(`${name} - ${entry.summary}`, 0, columnCount));
   } else if (hasOption(invocation, '-s')) {
     shell.stdout.write(`${name}: ${formatSynopsis(entry)}\n`);
+  } else if (hasOption(invocation, '-m')) {
+    shell.stdout.write(formatManualPage(entry, columnCount));
   } else {
-    shell.stdout.write((hasOption(invocation, '-m') ? formatManualPage : formatHelpText)(entry, columnCount));
+    shell.stdout.write(formatHelpText(entry, columnCount, name));
   }
   return 0;
 }

@@ -1,4 +1,4 @@
-import { decodeBytes } from '../../commands/support/byte-string';
+import { decodeBytes } from '../../../filesystem/utf8';
 
 /** The three escape syntaxes differ in how octal codes are written and in whether `\c` ends the output. */
 type EscapeSyntax = 'echo' | 'printf-argument' | 'printf-format';

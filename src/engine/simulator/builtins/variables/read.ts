@@ -4,6 +4,7 @@ import { DEFAULT_SEPARATORS, getFieldSeparators, splitFields } from '../../../ex
 import { isIdentifier } from '../../../expansion/variable-store';
 import { describeErrno } from '../../../filesystem/errno';
 import { getOptionValue, hasOption, type Invocation } from '../../../invocation/invocation';
+import { splitAfterNewlines } from '../../commands/support/lines';
 import { STDIN } from '../../process/open-files';
 import type { ShellProcess } from '../../process/shell-process';
 import type { InputStream } from '../../streams';
@@ -107,7 +108,7 @@ export function runMapfile(invocation: Invocation, shell: ShellProcess): number 
     return exitCode;
   }
   const text = shell.stdin.readAll();
-  const lines = text.match(/[^\n]+\n?|\n/g) ?? [];
+  const lines = splitAfterNewlines(text);
   shell.checkExpansionSize(lines.length, text.length);
   shell.variables.setList(name, hasOption(invocation, '-t') ? lines.map((line) => line.replace('\n', '')) : lines);
   return 0;

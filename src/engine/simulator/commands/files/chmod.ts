@@ -8,7 +8,7 @@ import { formatOctalMode } from '../support/inode-details';
 import { findLastOption } from '../support/option-values';
 import { quoteLabel, quoteName, quoteText } from '../support/quoting';
 import { readReferenceInode } from './reference-file';
-import { rejectRootDirectory } from './root-guard';
+import { reportIfRootDirectory } from './root-guard';
 
 interface ChmodOperands {
   modeText: string | undefined;
@@ -131,7 +131,7 @@ function runChmod(run: CommandRun): number {
     hasOption(invocation, '--recursive') &&
     findLastOption(invocation, ['--preserve-root', '--no-preserve-root']) === '--preserve-root';
   for (const path of paths) {
-    if (!shouldPreserveRoot || !rejectRootDirectory(path, run)) {
+    if (!shouldPreserveRoot || !reportIfRootDirectory(path, run)) {
       changeTree(path, { ...run, mode, isModeAnOption, verbosity });
     }
   }

@@ -4,12 +4,12 @@ import { getBaseName, joinPath } from '../../../filesystem/path';
 import { hasOption, type Invocation } from '../../../invocation/invocation';
 import { formatCount } from '../../../text/prose';
 import type { CommandContext } from '../../command';
-import { askQuestion } from '../support/confirmation';
+import { requestPrefixedConfirmation } from '../support/confirmation';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { getDirectory, isDotName } from '../support/directories';
 import { findLastOption, readKeyword } from '../support/option-values';
 import { quoteName, quoteNameIfNeeded } from '../support/quoting';
-import { rejectRootDirectory } from './root-guard';
+import { reportIfRootDirectory } from './root-guard';
 
 /** `protected` asks only about write-protected files. `once` also asks one question before it starts. */
 type PromptMode = 'never' | 'protected' | 'once' | 'always';
@@ -24,7 +24,7 @@ interface Removal extends CommandRun {
 type Outcome = 'done' | 'blocked';
 
 const PROMPT_KEYWORDS = [['never', 'no', 'none'], ['once'], ['always', 'yes']] as const;
-const MAXIMUM_UNCONFIRMED_OPERAND_COUNT = 3;
+const MAX_UNCONFIRMED_OPERAND_COUNT = 3;
 
 function readPromptMode(run: CommandRun): PromptMode {
   const keyword = readKeyword({ name: '--interactive', keywords: PROMPT_KEYWORDS, impliedKeyword: 'always' }, run);
@@ -50,7 +50,7 @@ function confirmAction(action: 'remove' | 'descend into', path: string, inode: I
     return true;
   }
   const description = `${isProtected ? 'write-protected ' : ''}${describeFileType(inode)}`;
-  return askQuestion(`${action} ${description} ${quoteName(path)}`, removal);
+  return requestPrefixedConfirmation(`${action} ${description} ${quoteName(path)}`, removal);
 }
 
 function reportFailure(path: string, errno: Errno, { diagnostics }: Removal): Outcome {
@@ -112,7 +112,7 @@ function removeOperand(path: string, removal: Removal): void {
   const shouldPreserveRoot = isRecursive && !hasOption(invocation, '--no-preserve-root');
   if (isRecursive && isDotName(getBaseName(path)) && getDirectory(path, context.filesystem).ok) {
     diagnostics.reportError(`refusing to remove '.' or '..' directory: skipping ${quoteName(path)}`);
-  } else if (!shouldPreserveRoot || !rejectRootDirectory(path, removal)) {
+  } else if (!shouldPreserveRoot || !reportIfRootDirectory(path, removal)) {
     removeTree(path, removal);
   }
 }
@@ -120,9 +120,9 @@ function removeOperand(path: string, removal: Removal): void {
 function confirmOperands(removal: Removal): boolean {
   const { invocation, promptMode, isRecursive } = removal;
   const operandCount = invocation.operands.length;
-  const shouldAsk = promptMode === 'once' && (isRecursive || operandCount > MAXIMUM_UNCONFIRMED_OPERAND_COUNT);
+  const shouldAsk = promptMode === 'once' && (isRecursive || operandCount > MAX_UNCONFIRMED_OPERAND_COUNT);
   const question = `remove ${formatCount(operandCount, 'argument')}${isRecursive ? ' recursively' : ''}`;
-  return !shouldAsk || askQuestion(question, removal);
+  return !shouldAsk || requestPrefixedConfirmation(question, removal);
 }
 
 function runRm(run: CommandRun): number {

@@ -2,7 +2,7 @@ import type { CommandRun } from '../support/define-command';
 import { quoteName } from '../support/quoting';
 
 /** Implements `--preserve-root`. Returns true, after reporting an error, if `path` is the root directory. */
-export function rejectRootDirectory(path: string, { context, diagnostics }: CommandRun): boolean {
+export function reportIfRootDirectory(path: string, { context, diagnostics }: CommandRun): boolean {
   const absolutePath = context.filesystem.resolvePath(path);
   if (!absolutePath.ok || absolutePath.value !== '/') {
     return false;

@@ -1,6 +1,7 @@
 import { SUCCESS } from '../../../filesystem/errno';
 import { getOptionValue, hasOption } from '../../../invocation/invocation';
 import { type CommandRun, defineCommand } from '../support/define-command';
+import { STDOUT_OPERAND } from '../support/input-files';
 import { readKeyword } from '../support/option-values';
 import { quoteName, quoteText } from '../support/quoting';
 import { parseDate, parseTimestamp } from '../time/parse-date';
@@ -13,7 +14,6 @@ interface TimeChange {
   isAccessTimeOnly: boolean;
 }
 
-const STDOUT_OPERAND = '-';
 const TIME_KEYWORDS = [
   ['atime', 'access', 'use'],
   ['mtime', 'modify'],

@@ -10,7 +10,7 @@ import {
   type Primary,
   type Search,
 } from './predicate';
-import { reportAdvice } from './report-advice';
+import { reportExpressionWarning } from './expression-warning';
 
 export const TYPE_LETTERS: Record<Inode['kind'], string> = { file: 'f', dir: 'd', device: 'c' };
 
@@ -23,7 +23,7 @@ function isCaseInsensitive({ name }: Primary): boolean {
 function createNameTest(primary: Primary, search: Search): Predicate {
   if (primary.value.includes('/') && primary.value !== '/') {
     const alternative = isCaseInsensitive(primary) ? '-iwholename' : '-wholename';
-    reportAdvice(
+    reportExpressionWarning(
       `${quoteText(primary.name)} matches against basenames only, but the given pattern contains a directory separator ` +
         `(‘/’), thus the expression will evaluate to false all the time.  Did you mean ${quoteText(alternative)}?`,
       search,

@@ -23,7 +23,7 @@ const PRUNE_WITH_DELETE_MESSAGE =
   'If you want to carry on anyway, just explicitly use the -depth option.';
 
 function evaluateEntry(entry: FoundEntry, { search, expression, defaultAction }: Traversal): void {
-  if (entry.depth >= search.minimumDepth && expression.evaluate(entry) && !search.hasQuit) {
+  if (entry.depth >= search.minDepth && expression.evaluate(entry) && !search.hasQuit) {
     defaultAction?.evaluate(entry);
   }
 }
@@ -61,7 +61,7 @@ function visitEntry(entry: FoundEntry, traversal: Traversal): void {
   if (!isPostOrder) {
     evaluateEntry(entry, traversal);
   }
-  if (isAccessibleDirectory && entry.depth < search.maximumDepth && !entry.isPruned && !search.hasQuit) {
+  if (isAccessibleDirectory && entry.depth < search.maxDepth && !entry.isPruned && !search.hasQuit) {
     visitChildren(entry, traversal);
   }
   if (isPostOrder) {
@@ -84,8 +84,8 @@ function runFind(run: CommandRun): number {
   const { invocation, diagnostics } = run;
   const search: Search = {
     ...run,
-    minimumDepth: 0,
-    maximumDepth: Infinity,
+    minDepth: 0,
+    maxDepth: Infinity,
     regexType: 'emacs',
     hasQuit: false,
     finalizers: [],

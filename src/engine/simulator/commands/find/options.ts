@@ -1,7 +1,7 @@
 import { quoteText } from '../support/quoting';
 import { ALWAYS_TRUE, type Predicate, type PredicateFactory, type Primary, type Search } from './predicate';
 
-function defineDepthOption(field: 'minimumDepth' | 'maximumDepth'): PredicateFactory {
+function defineDepthOption(field: 'minDepth' | 'maxDepth'): PredicateFactory {
   return ({ name, value }, search) => {
     if (!/^\d+$/.test(value)) {
       return { error: `Expected a positive decimal integer argument to ${name}, but got ${quoteText(value)}` };
@@ -18,8 +18,8 @@ function selectRegexType({ value }: Primary, search: Search): Predicate {
 
 /** Options that affect the whole search wherever they stand. */
 export const GLOBAL_OPTIONS = new Map<string, PredicateFactory>([
-  ['-mindepth', defineDepthOption('minimumDepth')],
-  ['-maxdepth', defineDepthOption('maximumDepth')],
+  ['-mindepth', defineDepthOption('minDepth')],
+  ['-maxdepth', defineDepthOption('maxDepth')],
   ['-depth', () => ALWAYS_TRUE],
   ['-xdev', () => ALWAYS_TRUE],
   ['-noleaf', () => ALWAYS_TRUE],

@@ -2,7 +2,7 @@ import { ALWAYS_TRUE, type Predicate, type PredicateResult, type Search } from '
 import type { Operator, Token } from './read-tokens';
 
 /** Bounds the recursion of the parser and of the evaluation. */
-const MAXIMUM_NESTING_DEPTH = 100;
+const MAX_NESTING_DEPTH = 100;
 
 function combineCategories(predicates: readonly Predicate[]): Predicate['category'] {
   const categories = predicates.map(({ category }) => category);
@@ -119,7 +119,7 @@ class ExpressionParser {
   }
 
   private parseOperand(depth: number): Predicate {
-    if (depth > MAXIMUM_NESTING_DEPTH) {
+    if (depth > MAX_NESTING_DEPTH) {
       return this.recordError('invalid expression');
     }
     if (this.consumeOperator('!')) {

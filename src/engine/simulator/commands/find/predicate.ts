@@ -4,8 +4,8 @@ import { quoteText } from '../support/quoting';
 
 /** An execution of `find`, with the state that its expression can change. */
 export interface Search extends CommandRun {
-  minimumDepth: number;
-  maximumDepth: number;
+  minDepth: number;
+  maxDepth: number;
   /** The dialect for the `-regex` tests that follow, as `-regextype` names it. */
   regexType: string;
   hasQuit: boolean;

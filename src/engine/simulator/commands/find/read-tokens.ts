@@ -5,7 +5,7 @@ import { findUnsupportedDirective } from './format-entry';
 import { INODE_TESTS } from './inode-tests';
 import { GLOBAL_OPTIONS, POSITIONAL_OPTIONS } from './options';
 import type { Predicate, PredicateFactory, Search } from './predicate';
-import { reportAdvice } from './report-advice';
+import { reportExpressionWarning } from './expression-warning';
 
 const OPERATORS = ['(', ')', '!', '-a', '-o', ','] as const;
 
@@ -46,7 +46,7 @@ function warnIfMisplaced(option: ParsedOption, precedingOptions: readonly Parsed
     (other) => !GLOBAL_OPTIONS.has(getCanonicalName(other)) && !POSITIONAL_OPTIONS.has(other.name),
   );
   if (firstTest && GLOBAL_OPTIONS.has(getCanonicalName(option))) {
-    reportAdvice(
+    reportExpressionWarning(
       `you have specified the global option ${option.name} after the argument ${firstTest.name}, but global options ` +
         `are not positional, i.e., ${option.name} affects tests specified before it as well as those specified after ` +
         'it.  Please specify global options before other arguments.',

@@ -11,7 +11,7 @@ export interface GrepSettings {
   directoryAction: 'read' | 'recurse' | 'skip';
   binaryFileAction: 'summarize' | 'print' | 'skip';
   isInverted: boolean;
-  maximumCount: number;
+  maxCount: number;
   linesBefore: number;
   linesAfter: number;
   /** Undefined if nothing is printed between groups of context lines. */
@@ -97,7 +97,7 @@ export function readGrepSettings(run: CommandRun): GrepSettings {
     directoryAction: readDirectoryAction(run),
     binaryFileAction: readBinaryFileAction(invocation),
     isInverted: hasOption(invocation, '--invert-match'),
-    maximumCount: readMaximumCount(run),
+    maxCount: readMaximumCount(run),
     linesBefore: linesBefore ?? 0,
     linesAfter: linesAfter ?? 0,
     groupSeparator: hasGroups ? (getOptionValue(invocation, '--group-separator') ?? '--') : undefined,

@@ -55,19 +55,37 @@ describe('nested quantifiers', () => {
   });
 });
 
-it('stops at the step limit before searching a long line for a large pattern', () => {
-  const result = createTestShell().runLine("printf '%60000s' | grep -E ' .{200}[a-z]'");
+it.each([' .{200}[a-z]+', ' .{999}.{999}.{999}[a-z]'])(
+  'stops at the step limit before searching a long line for %j',
+  (pattern) => {
+    const result = createTestShell().runLine(`printf '%60000s' | grep -E '${pattern}'`);
 
-  expect(result.status).toBe('stopped');
-});
+    expect(result.status).toBe('stopped');
+  },
+);
 
-it('completes a long pattern on a full-size file of short lines', () => {
-  const shell = createTestShell();
-  shell.runLine("printf '2021-03-14 08:00:00 INFO user ada took %d ms\\n' {1..1300} > big.log");
+describe('on a full-size file of short lines', () => {
+  function searchLargeFile(args) {
+    const shell = createTestShell();
+    shell.runLine("printf '2021-03-14 08:00:00 INFO user ada took %d ms\\n' {1..1300} > big.log");
+    return shell.runLine(`grep ${args} big.log`);
+  }
 
-  const result = shell.runLine("grep -cE '^[0-9]{4}-[0-9]{2}-[0-9]{2} .*(INFO|WARN|ERROR).* ms$' big.log");
+  it.each([
+    '^[0-9]{4}-[0-9]{2}-[0-9]{2} .*(INFO|WARN|ERROR).* ms$',
+    '[0-9]{4}-[0-9]{2}-[0-9]{2} [0-9]{2}:[0-9]{2}:[0-9]{2} [A-Z]+ .* [0-9]{1,4} ms',
+    '^.{20}INFO',
+    '.{40,}',
+  ])('completes the long pattern %s', (pattern) => {
+    expect(getOutputText(searchLargeFile(`-cE '${pattern}'`))).toBe('1300\n');
+  });
 
-  expect(getOutputText(result)).toBe('1300\n');
+  it.each(["-E '0.{25}x+'", "-vE '0(0|1){25}x'", "-P '0.{25}x'"])(
+    'stops at the step limit for %s, whose DFA is exponential',
+    (args) => {
+      expect(searchLargeFile(args).status).toBe('stopped');
+    },
+  );
 });
 
 it('shows a note for Perl syntax that is not simulated', () => {

@@ -48,7 +48,7 @@ function reportInputError(name: string, errno: Errno, { invocation, diagnostics 
 
 function selectLines(lines: readonly string[], { pattern, settings }: Search): number[] {
   const selectedIndexes: number[] = [];
-  for (let index = 0; index < lines.length && selectedIndexes.length < settings.maximumCount; index += 1) {
+  for (let index = 0; index < lines.length && selectedIndexes.length < settings.maxCount; index += 1) {
     if (pattern.isMatch(lines[index] ?? '') !== settings.isInverted) {
       selectedIndexes.push(index);
     }
@@ -60,7 +60,7 @@ function searchContent(content: string, { name, isNameShown }: SearchInput, sear
   const { settings, pattern, printer, diagnostics } = search;
   const isBinary = settings.binaryFileAction !== 'print' && settings.lineTerminator === '\n' && content.includes('\0');
   const isSkipped = isBinary && settings.binaryFileAction === 'skip';
-  const canSelect = !isSkipped && (settings.isInverted || pattern.mayMatch(content));
+  const canSelect = !isSkipped && (settings.isInverted || pattern.canContainMatch(content));
   const lines = canSelect ? splitLines(content, settings.lineTerminator) : [];
   const selectedIndexes = selectLines(lines, search);
   search.hasSelectedLine ||= selectedIndexes.length > 0;
@@ -147,7 +147,7 @@ function runGrep(run: CommandRun): number {
     context.stderr.write(`${GREP_USAGE_LINE}\nTry 'grep --help' for more information.\n`);
     return diagnostics.recordFailure();
   }
-  if (settings.maximumCount === 0 && settings.report !== 'name-unless-selected') {
+  if (settings.maxCount === 0 && settings.report !== 'name-unless-selected') {
     return NO_MATCH_EXIT_CODE;
   }
   const printer = new ResultPrinter(settings, pattern, createGrepOutput(run));

@@ -24,12 +24,12 @@ interface Listing extends CommandRun {
 const MINOR_PROBLEM_EXIT_CODE = 1;
 
 /** Returns true if real ls calls stat(2) for the entry. Otherwise it uses only what readdir(3) returns. */
-function needsInode(
+function isInodeRequired(
   kind: ListEntry['kind'],
   { layout, sortKey, shouldShowBlocks, indicatorStyle }: LsSettings,
 ): boolean {
-  const needsMode = indicatorStyle === 'classify' && kind === 'file';
-  return layout === 'verbose' || sortKey === 'time' || sortKey === 'size' || shouldShowBlocks || needsMode;
+  const isModeRequired = indicatorStyle === 'classify' && kind === 'file';
+  return layout === 'verbose' || sortKey === 'time' || sortKey === 'size' || shouldShowBlocks || isModeRequired;
 }
 
 function readEntries(
@@ -48,7 +48,7 @@ function readEntries(
       return { name, quotedName, kind, inode: child };
     }
     const inode = context.filesystem.getInode(joinPath(path, name));
-    if (!inode.ok && needsInode(kind, settings)) {
+    if (!inode.ok && isInodeRequired(kind, settings)) {
       diagnostics.reportErrno(`cannot access ${quoteName(joinPath(path, name))}`, inode.errno, MINOR_PROBLEM_EXIT_CODE);
     }
     return { name, quotedName, kind, inode: inode.ok ? inode.value : undefined };

@@ -4,7 +4,7 @@ import type { Cell } from './cells';
 import type { LsSettings } from './ls-settings';
 
 const COLUMN_GAP = 2;
-const MINIMUM_COLUMN_WIDTH = 1 + COLUMN_GAP;
+const MIN_COLUMN_WIDTH = 1 + COLUMN_GAP;
 
 function getCellWidth({ prefix, name, indicator }: Cell): number {
   return prefix.length + getDisplayWidth(name) + indicator.length;
@@ -35,7 +35,7 @@ function createPadding(startColumn: number, endColumn: number, tabWidth: number)
 /** Returns the width of each of `columnCount` columns, including the gap after all but the last. */
 function measureColumns(cellWidths: readonly number[], columnCount: number, isVertical: boolean): number[] {
   const rowCount = Math.ceil(cellWidths.length / columnCount);
-  const columnWidths = new Array<number>(columnCount).fill(MINIMUM_COLUMN_WIDTH);
+  const columnWidths = new Array<number>(columnCount).fill(MIN_COLUMN_WIDTH);
   cellWidths.forEach((cellWidth, cellIndex) => {
     const columnIndex = isVertical ? Math.floor(cellIndex / rowCount) : cellIndex % columnCount;
     const gap = columnIndex === columnCount - 1 ? 0 : COLUMN_GAP;
@@ -46,12 +46,12 @@ function measureColumns(cellWidths: readonly number[], columnCount: number, isVe
 
 /** Returns the column widths of the layout with the most columns that is narrower than the line. */
 function fitColumns(cellWidths: readonly number[], { layout, lineWidth }: LsSettings): number[] {
-  const maximumCount = Math.min(cellWidths.length, Math.ceil(lineWidth / MINIMUM_COLUMN_WIDTH));
-  for (let columnCount = maximumCount; columnCount > 1; columnCount -= 1) {
+  const maxCount = Math.min(cellWidths.length, Math.ceil(lineWidth / MIN_COLUMN_WIDTH));
+  for (let columnCount = maxCount; columnCount > 1; columnCount -= 1) {
     const columnWidths = measureColumns(cellWidths, columnCount, layout === 'vertical');
     const totalWidth = columnWidths.reduce((sum, width) => sum + width);
     // GNU ls checks the fit only after a column has grown past its minimum.
-    if (totalWidth < lineWidth || totalWidth === columnCount * MINIMUM_COLUMN_WIDTH) {
+    if (totalWidth < lineWidth || totalWidth === columnCount * MIN_COLUMN_WIDTH) {
       return columnWidths;
     }
   }

@@ -1,4 +1,5 @@
-import { type RegexNode, WORD_CHARACTERS } from './regex-node';
+import { WORD_CHARACTERS } from '../../../expansion/character-classes';
+import { type RegexNode } from './regex-node';
 
 type Task =
   | RegexNode
@@ -18,7 +19,7 @@ interface Thread {
   tasks: TaskList | undefined;
 }
 
-const TASKS_PER_STEP = 50;
+const TASKS_PER_STEP = 20;
 const WORD_CHARACTER_PATTERN = new RegExp(`[${WORD_CHARACTERS}]`, 'u');
 
 function prependTasks(thread: Thread, tasks: readonly Task[]): Thread {
@@ -26,12 +27,12 @@ function prependTasks(thread: Thread, tasks: readonly Task[]): Thread {
 }
 
 function expandRepetition(node: Extract<RegexNode, { kind: 'repetition' }>, thread: Thread): Thread[] {
-  const remainder = { ...node, minimumCount: node.minimumCount - 1, maximumCount: node.maximumCount - 1 };
-  if (node.minimumCount > 0) {
+  const remainder = { ...node, minCount: node.minCount - 1, maxCount: node.maxCount - 1 };
+  if (node.minCount > 0) {
     return [prependTasks(thread, [node.body, remainder])];
   }
   const progressCheck: Task = { kind: 'progress-check', start: thread.offset };
-  return node.maximumCount > 0 ? [thread, prependTasks(thread, [node.body, progressCheck, remainder])] : [thread];
+  return node.maxCount > 0 ? [thread, prependTasks(thread, [node.body, progressCheck, remainder])] : [thread];
 }
 
 /** Matches what RE2 cannot. It can take exponential time, so it charges its work to `consumeSteps`. */

@@ -14,7 +14,11 @@ export interface PatternOptions extends MatchOptions {
 
 type CompileResult = { pattern: Pattern; warnings: string[] } | { error: string };
 
-const NEVER_MATCHING_PATTERN: Pattern = { mayMatch: () => false, isMatch: () => false, findMatch: () => undefined };
+const NEVER_MATCHING_PATTERN: Pattern = {
+  canContainMatch: () => false,
+  isMatch: () => false,
+  findMatch: () => undefined,
+};
 
 /** Runs `matcher` only at the positions where `candidates` finds a match. */
 function verifyCandidates(candidates: Pattern, matcher: BacktrackingMatcher): Pattern {
@@ -29,7 +33,11 @@ function verifyCandidates(candidates: Pattern, matcher: BacktrackingMatcher): Pa
     }
     return undefined;
   };
-  return { mayMatch: candidates.mayMatch, isMatch: (line) => findMatch(line, 0) !== undefined, findMatch };
+  return {
+    canContainMatch: candidates.canContainMatch,
+    isMatch: (line) => findMatch(line, 0) !== undefined,
+    findMatch,
+  };
 }
 
 function requireWholeLine(node: RegexNode): RegexNode {

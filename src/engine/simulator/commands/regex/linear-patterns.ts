@@ -1,5 +1,8 @@
-import { RE2JS, RE2JSException } from 're2js';
+import { RE2JS } from 're2js';
 
+import { compileRe2 } from './compile-re2';
+import { estimateStateCount } from './estimate-state-count';
+import { parseRegex } from './parse-regex';
 import type { MatchOptions, Pattern } from './pattern';
 import { formatRe2Source, type RegexNode } from './regex-node';
 
@@ -7,13 +10,19 @@ const TESTED_CHARACTERS_PER_STEP = 256;
 /** Locating a match takes RE2 several times as long as testing for one. */
 const SEARCHED_CHARACTERS_PER_STEP = 64;
 const STATE_UPDATES_PER_STEP = 50;
+const STEPS_PER_BUILT_STATE = 2;
+/** With more states, testing a whole text before its lines would be charged for the same states twice. */
+const MAX_PREFILTER_STATE_COUNT = 1024;
+const NATIVE_COMPARISONS_PER_STEP = 5000;
+/** The limit of RE2, which reports a larger count as an error. */
+const MAX_REPETITION_COUNT = 1000;
 /** The line length from which every state of a pattern is assumed to be active at once. */
 const SATURATING_LINE_LENGTH = 400;
 
 function compileLiteral(literal: string): Pattern {
   const isMatch = (text: string): boolean => text.includes(literal);
   return {
-    mayMatch: isMatch,
+    canContainMatch: isMatch,
     isMatch,
     findMatch: (line, offset) => {
       const start = line.indexOf(literal, offset);
@@ -33,6 +42,10 @@ function getFixedLength(node: RegexNode): number {
     case 'line-end':
     case 'word-edge':
       return 0;
+    case 'repetition': {
+      const { body, minCount, maxCount } = node;
+      return body.kind === 'set' && minCount === maxCount && maxCount <= MAX_REPETITION_COUNT ? maxCount : Infinity;
+    }
     case 'sequence':
       return node.children.reduce((length, child) => length + getFixedLength(child), 0);
     default:
@@ -44,58 +57,70 @@ function getFixedLength(node: RegexNode): number {
  * Uses a RegExp, which is much faster than RE2 without a JIT compiler and cannot backtrack within a branch of fixed
  * length. The longest branch is tried first, which yields the match that POSIX requires.
  */
-function compileFixedLengthBranches(branches: readonly RegexNode[], shouldIgnoreCase: boolean): Pattern {
+function compileFixedLengthBranches(
+  branches: readonly RegexNode[],
+  { shouldIgnoreCase, consumeSteps }: MatchOptions,
+): Pattern {
   const orderedBranches = [...branches].sort((left, right) => getFixedLength(right) - getFixedLength(left));
   const source = orderedBranches.map(formatRe2Source).join('|');
   const flags = shouldIgnoreCase ? 'isu' : 'su';
   const textRegExp = new RegExp(source, `m${flags}`);
   const lineRegExp = new RegExp(source, `g${flags}`);
+  const totalLength = branches.reduce((length, branch) => length + getFixedLength(branch), 0);
+  const chargeForSearch = (length: number): void => consumeSteps((length * totalLength) / NATIVE_COMPARISONS_PER_STEP);
+  const canContainMatch = (text: string): boolean => {
+    chargeForSearch(text.length);
+    return textRegExp.test(text);
+  };
   const findMatch: Pattern['findMatch'] = (line, offset) => {
     lineRegExp.lastIndex = offset;
     const match = lineRegExp.exec(line);
+    chargeForSearch((match?.index ?? line.length) - offset);
     return match ? { start: match.index, end: lineRegExp.lastIndex } : undefined;
   };
-  return { mayMatch: (text) => textRegExp.test(text), isMatch: (line) => findMatch(line, 0) !== undefined, findMatch };
+  return { canContainMatch, isMatch: (line) => findMatch(line, 0) !== undefined, findMatch };
 }
 
 /**
  * RE2 cannot be interrupted, so its work is charged in advance. Each character updates every active state, and the
  * number of active states can grow along a line up to `programSize`.
  */
-function estimateStateSteps(text: string, programSize: number): number {
+function estimateUpdateSteps(text: string, programSize: number): number {
   const weightedLength = text
     .split('\n')
     .reduce((total, { length }) => total + length * Math.min(1, length / SATURATING_LINE_LENGTH), 0);
   return (weightedLength * programSize) / STATE_UPDATES_PER_STEP;
 }
 
-/** Returns undefined if RE2 rejects `source`. */
-function compileRe2(
+/** `node` is the parse of `source`, or an approximation of it. Returns undefined if RE2 rejects `source`. */
+function compileRe2Pattern(
   source: string,
+  node: RegexNode,
   flags: number,
   { shouldIgnoreCase, consumeSteps }: MatchOptions,
 ): Pattern | undefined {
-  let regex: RE2JS;
-  try {
-    regex = RE2JS.compile(source, flags | (shouldIgnoreCase ? RE2JS.CASE_INSENSITIVE : 0));
-  } catch (error) {
-    if (error instanceof RE2JSException) {
-      return undefined;
-    }
-    throw error;
+  const regex = compileRe2(source, flags | (shouldIgnoreCase ? RE2JS.CASE_INSENSITIVE : 0));
+  if (!regex) {
+    return undefined;
   }
   const programSize = regex.programSize();
   consumeSteps(programSize);
+  let unbuiltStateCount = estimateStateCount(node);
   const isMatch = (text: string): boolean => {
-    consumeSteps(text.length / TESTED_CHARACTERS_PER_STEP + estimateStateSteps(text, programSize));
+    // RE2 builds its DFA lazily, at most one state for each character.
+    const builtStateCount = Math.min(unbuiltStateCount, text.length);
+    unbuiltStateCount -= builtStateCount;
+    consumeSteps(builtStateCount * STEPS_PER_BUILT_STATE);
+    consumeSteps(text.length / TESTED_CHARACTERS_PER_STEP + estimateUpdateSteps(text, programSize));
     return regex.test(text);
   };
+  const canTestWholeText = (flags & RE2JS.MULTILINE) !== 0 && unbuiltStateCount <= MAX_PREFILTER_STATE_COUNT;
   return {
-    mayMatch: flags & RE2JS.MULTILINE ? isMatch : () => true,
+    canContainMatch: canTestWholeText ? isMatch : () => true,
     isMatch,
     findMatch: (line, offset) => {
       consumeSteps(
-        (line.length - offset) / SEARCHED_CHARACTERS_PER_STEP + estimateStateSteps(line.slice(offset), programSize),
+        (line.length - offset) / SEARCHED_CHARACTERS_PER_STEP + estimateUpdateSteps(line.slice(offset), programSize),
       );
       const matcher = regex.matcher(line);
       return matcher.find(offset) ? { start: matcher.start(), end: matcher.end() } : undefined;
@@ -113,11 +138,11 @@ export function compileLinearPattern(node: RegexNode, options: MatchOptions): Pa
   }
   const branches = node.kind === 'alternation' ? node.children : [node];
   return branches.every((branch) => getFixedLength(branch) !== Infinity)
-    ? compileFixedLengthBranches(branches, options.shouldIgnoreCase)
-    : compileRe2(formatRe2Source(node), RE2JS.LONGEST_MATCH | RE2JS.MULTILINE | RE2JS.DOTALL, options);
+    ? compileFixedLengthBranches(branches, options)
+    : compileRe2Pattern(formatRe2Source(node), node, RE2JS.LONGEST_MATCH | RE2JS.MULTILINE | RE2JS.DOTALL, options);
 }
 
 /** Returns undefined if `source` is invalid, or uses a part of Perl's syntax that RE2 lacks. */
 export function compilePerlPattern(source: string, options: MatchOptions): Pattern | undefined {
-  return compileRe2(source, RE2JS.LOOKBEHINDS, options);
+  return compileRe2Pattern(source, parseRegex(source, true).node, RE2JS.LOOKBEHINDS, options);
 }

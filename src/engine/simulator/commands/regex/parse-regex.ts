@@ -1,5 +1,6 @@
-import { parseBracketExpression, SPACE_CHARACTERS } from './parse-bracket-expression';
-import { combineNodes, PATTERN_TOO_BIG_MESSAGE, type RegexNode, WORD_CHARACTERS } from './regex-node';
+import { SPACE_CHARACTERS, WORD_CHARACTERS } from '../../../expansion/character-classes';
+import { parseBracketExpression } from './parse-bracket-expression';
+import { combineNodes, PATTERN_TOO_BIG_MESSAGE, type RegexNode } from './regex-node';
 
 interface ParsedRegex {
   /** Incomplete if `error` is set. */
@@ -9,20 +10,20 @@ interface ParsedRegex {
 }
 
 interface Quantifier {
-  minimumCount: number;
-  maximumCount: number;
+  minCount: number;
+  maxCount: number;
 }
 
 /** Bounds the depth of the tree, and with it every recursion over the tree. */
-const MAXIMUM_OPERATOR_COUNT = 250;
+const MAX_OPERATOR_COUNT = 250;
 
 /** The operators that need a backslash in a basic regular expression. */
 const BACKSLASHED_OPERATORS = '(){}|+?';
 
 const QUANTIFIERS = new Map<string, Quantifier>([
-  ['*', { minimumCount: 0, maximumCount: Infinity }],
-  ['+', { minimumCount: 1, maximumCount: Infinity }],
-  ['?', { minimumCount: 0, maximumCount: 1 }],
+  ['*', { minCount: 0, maxCount: Infinity }],
+  ['+', { minCount: 1, maxCount: Infinity }],
+  ['?', { minCount: 0, maxCount: 1 }],
 ]);
 
 const ESCAPE_NODES = new Map<string, RegexNode>([
@@ -65,17 +66,17 @@ class RegexParser {
     return { kind: 'literal', text: '' };
   }
 
-  private spellOperator(operator: string): string {
+  private formatOperator(operator: string): string {
     return !this.isExtended && BACKSLASHED_OPERATORS.includes(operator) ? `\\${operator}` : operator;
   }
 
   private isAtOperator(operator: string): boolean {
-    return this.pattern.startsWith(this.spellOperator(operator), this.offset);
+    return this.pattern.startsWith(this.formatOperator(operator), this.offset);
   }
 
   private consumeOperator(operator: string): boolean {
     const isPresent = this.isAtOperator(operator);
-    this.offset += isPresent ? this.spellOperator(operator).length : 0;
+    this.offset += isPresent ? this.formatOperator(operator).length : 0;
     return isPresent;
   }
 
@@ -87,7 +88,7 @@ class RegexParser {
 
   private countOperator(): void {
     this.operatorCount += 1;
-    if (this.operatorCount > MAXIMUM_OPERATOR_COUNT) {
+    if (this.operatorCount > MAX_OPERATOR_COUNT) {
       this.recordError(PATTERN_TOO_BIG_MESSAGE);
     }
   }
@@ -135,15 +136,17 @@ class RegexParser {
   private parseInterval(): Quantifier | undefined {
     const remainingText = this.pattern.slice(this.offset);
     const match = (this.isExtended ? /^\{(\d*)(,\d*)?\}/ : /^\\\{(\d*)(,\d*)?\\\}/).exec(remainingText);
-    const [text = '', minimumText = '', maximumText] = match ?? [];
-    const minimumCount = Number(minimumText);
-    const maximumCount = maximumText === undefined ? minimumCount : Number(maximumText.slice(1) || Infinity);
-    if ((minimumText || maximumText) && minimumCount <= maximumCount) {
+    const [text = '', minText = '', maxText] = match ?? [];
+    const minCount = Number(minText);
+    const maxCount = maxText === undefined ? minCount : Number(maxText.slice(1) || Infinity);
+    if ((minText || maxText) && minCount <= maxCount) {
       this.offset += text.length;
-      return { minimumCount, maximumCount };
+      return { minCount, maxCount };
     }
     if (match || !this.isExtended) {
-      this.recordError(remainingText.includes(this.spellOperator('}')) ? 'Invalid content of \\{\\}' : 'Unmatched \\{');
+      this.recordError(
+        remainingText.includes(this.formatOperator('}')) ? 'Invalid content of \\{\\}' : 'Unmatched \\{',
+      );
     }
     return undefined;
   }

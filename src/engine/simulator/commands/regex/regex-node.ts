@@ -10,9 +10,8 @@ export type RegexNode =
   | { kind: 'group'; groupNumber: number; body: RegexNode }
   | { kind: 'back-reference'; groupNumber: number }
   | { kind: 'sequence' | 'alternation'; children: RegexNode[] }
-  | { kind: 'repetition'; body: RegexNode; minimumCount: number; maximumCount: number };
+  | { kind: 'repetition'; body: RegexNode; minCount: number; maxCount: number };
 
-export const WORD_CHARACTERS = String.raw`\p{L}\p{Nd}_`;
 export const PATTERN_TOO_BIG_MESSAGE = 'Regular expression too big';
 
 export function escapeLiteral(text: string): string {
@@ -58,6 +57,6 @@ export function formatRe2Source(node: RegexNode): string {
     case 'alternation':
       return `(?:${node.children.map(formatRe2Source).join('|')})`;
     case 'repetition':
-      return `(?:${formatRe2Source(node.body)}){${node.minimumCount},${node.maximumCount === Infinity ? '' : node.maximumCount}}`;
+      return `(?:${formatRe2Source(node.body)}){${node.minCount},${node.maxCount === Infinity ? '' : node.maxCount}}`;
   }
 }

@@ -1,5 +1,5 @@
+import { encodeBytes } from '../../../filesystem/utf8';
 import { getOptionValue, getOptionValues, hasOption } from '../../../invocation/invocation';
-import { encodeBytes } from '../support/byte-string';
 import type { CommandRun } from '../support/define-command';
 import { readKeyword } from '../support/option-values';
 import { quoteText } from '../support/quoting';
@@ -45,9 +45,9 @@ function readKeys(run: CommandRun): SortKey[] {
   const optionModifiers = MODIFIERS.filter((modifier) => hasOption(invocation, `-${modifier}`)).join('');
   const globalModifiers = optionModifiers + (keyword ? MODIFIERS_BY_KEYWORD[keyword] : '');
   const keyTexts = getOptionValues(invocation, '--key');
-  const needsWholeLineKey = keyTexts.length === 0 && globalModifiers !== '';
+  const shouldUseWholeLine = keyTexts.length === 0 && globalModifiers !== '';
   const keys: SortKey[] = [];
-  for (const keyText of needsWholeLineKey ? [WHOLE_LINE_KEY] : keyTexts) {
+  for (const keyText of shouldUseWholeLine ? [WHOLE_LINE_KEY] : keyTexts) {
     const key = parseSortKey(keyText, globalModifiers);
     if ('error' in key) {
       diagnostics.reportError(key.error);

@@ -8,6 +8,6 @@ export function requestConfirmation(prompt: string, { stdin, stderr }: CommandCo
 }
 
 /** Requests confirmation in the format of coreutils, such as `cp: overwrite 'a'? `. */
-export function askQuestion(question: string, { invocation, context }: CommandRun): boolean {
+export function requestPrefixedConfirmation(question: string, { invocation, context }: CommandRun): boolean {
   return requestConfirmation(`${invocation.commandName}: ${question}? `, context);
 }

@@ -2,6 +2,7 @@ import { createFailure, createSuccess, type FsResult } from '../../../filesystem
 import type { CommandContext } from '../../command';
 
 export const STDIN_OPERAND = '-';
+export const STDOUT_OPERAND = '-';
 
 /** Returns `operands`, or the operand for standard input if there are none. */
 export function getInputPaths(operands: readonly string[]): readonly string[] {

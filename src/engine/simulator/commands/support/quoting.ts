@@ -1,4 +1,4 @@
-import { encodeBytes } from './byte-string';
+import { encodeBytes } from '../../../filesystem/utf8';
 
 const ESCAPE_LETTERS = new Map([
   ['\x07', 'a'],

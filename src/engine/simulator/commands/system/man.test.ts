@@ -18,10 +18,19 @@ it('writes the page to a pipe', () => {
 
 it.each([
   ['man', "What manual page do you want?\nFor example, try 'man man'.\n", 1],
+  ['man -k', 'apropos what?\n', 1],
+  ['man -k frobnicate', 'frobnicate: nothing appropriate.\n', 16],
+  ['man -f mkd', 'mkd: nothing appropriate.\n', 16],
   ['man frobnicate', 'No manual entry for frobnicate\n', 16],
 ])('fails as man-db does for %s', (line, expectedOutput, expectedExitCode) => {
   const result = createTestShell().runLine(line);
 
   expect(getOutputText(result)).toBe(expectedOutput);
   expect(result.exitCode).toBe(expectedExitCode);
+});
+
+it.each(['man -k COPIES', "man -k '^cp$'", 'man -f cp'])('lists the summary of cp for %s', (line) => {
+  const result = createTestShell().runLine(line);
+
+  expect(getOutputText(result)).toContain(`cp (1)               - ${manual.getEntry('cp').summary}\n`);
 });

@@ -1,10 +1,9 @@
+import { hasOption } from '../../../invocation/invocation';
 import { formatManualPage } from '../../manual-page';
 import { type CommandRun, defineCommand } from '../support/define-command';
+import { COMMAND_SECTION, PAGE_NOT_FOUND_EXIT_CODE, searchManual } from './man-search';
 
-const PAGE_NOT_FOUND_EXIT_CODE = 16;
-const COMMAND_SECTION = '1';
-
-function runMan({ invocation, context, diagnostics }: CommandRun): number {
+function showPages({ invocation, context, diagnostics }: CommandRun): number {
   const [firstOperand, ...otherOperands] = invocation.operands;
   if (firstOperand === undefined) {
     context.stderr.write("What manual page do you want?\nFor example, try 'man man'.\n");
@@ -31,4 +30,8 @@ function runMan({ invocation, context, diagnostics }: CommandRun): number {
   return diagnostics.exitCode;
 }
 
-export const MAN_COMMAND = defineCommand(runMan, { simulatedOptions: [] });
+function runMan(run: CommandRun): number {
+  return hasOption(run.invocation, '-k') || hasOption(run.invocation, '-f') ? searchManual(run) : showPages(run);
+}
+
+export const MAN_COMMAND = defineCommand(runMan, { simulatedOptions: ['-k', '-f'] });

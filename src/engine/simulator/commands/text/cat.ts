@@ -1,5 +1,5 @@
+import { encodeBytes } from '../../../filesystem/utf8';
 import { hasOption, type Invocation } from '../../../invocation/invocation';
-import { encodeBytes } from '../support/byte-string';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { getInputPaths, isOutputFile, readInput } from '../support/input-files';
 import { splitAfterNewlines } from '../support/lines';
@@ -10,18 +10,20 @@ const META_BIT = 0x80;
 const CONTROL_BIT = 0x40;
 
 /** Returns the caret and `M-` notation of one byte. */
-function showByte(byte: string): string {
+function escapeByte(byte: string): string {
   const code = byte.charCodeAt(0);
   if (code & META_BIT) {
-    return `M-${showByte(String.fromCharCode(code & ~META_BIT))}`;
+    return `M-${escapeByte(String.fromCharCode(code & ~META_BIT))}`;
   }
   return /[ -~]/.test(byte) ? byte : `^${String.fromCharCode(code ^ CONTROL_BIT)}`;
 }
 
-function showHiddenCharacters(text: string, invocation: Invocation): string {
+function escapeNonprinting(text: string, invocation: Invocation): string {
   const hasAnyOption = (names: string[]): boolean => names.some((name) => hasOption(invocation, name));
-  const shownText = hasAnyOption(['-v', '-A', '-e', '-t']) ? encodeBytes(text).replace(/[^\t\n -~]/g, showByte) : text;
-  return hasAnyOption(['-T', '-A', '-t']) ? shownText.replace(/\t/g, showByte) : shownText;
+  const shownText = hasAnyOption(['-v', '-A', '-e', '-t'])
+    ? encodeBytes(text).replace(/[^\t\n -~]/g, escapeByte)
+    : text;
+  return hasAnyOption(['-T', '-A', '-t']) ? shownText.replace(/\t/g, escapeByte) : shownText;
 }
 
 /** The returned function keeps its state between calls, because a line can continue in the next file. */
@@ -58,7 +60,7 @@ function runCat({ invocation, context, diagnostics }: CommandRun): number {
     } else if (invocation.options.length === 0) {
       context.stdout.write(content.value);
     } else {
-      const lines = splitAfterNewlines(showHiddenCharacters(content.value, invocation));
+      const lines = splitAfterNewlines(escapeNonprinting(content.value, invocation));
       context.stdout.write(lines.map(formatLine).join(''));
     }
   }

@@ -1,9 +1,10 @@
+import { decodeBytes, encodeBytes } from '../../../filesystem/utf8';
 import { getOptionValue, getOptionValues, hasOption, type Invocation } from '../../../invocation/invocation';
-import { decodeBytes, encodeBytes } from '../support/byte-string';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { getInputPaths, readInput } from '../support/input-files';
 import { getLineTerminator, joinLines, splitLines } from '../support/lines';
 import { quoteLabel } from '../support/quoting';
+import { chargeForItems } from '../support/step-costs';
 import { complementRanges, type IndexRange, parseRangeList } from './range-list';
 
 function createFieldCutter(ranges: readonly IndexRange[], invocation: Invocation): (lines: string[]) => string[] {
@@ -68,7 +69,9 @@ function runCut({ invocation, context, diagnostics }: CommandRun): number {
   for (const path of getInputPaths(invocation.operands)) {
     const content = readInput(path, context);
     if (content.ok) {
-      context.stdout.write(joinLines(cutLines(splitLines(content.value, terminator)), terminator));
+      const lines = splitLines(content.value, terminator);
+      chargeForItems(lines.length, context);
+      context.stdout.write(joinLines(cutLines(lines), terminator));
     } else {
       diagnostics.reportErrno(quoteLabel(path), content.errno);
     }

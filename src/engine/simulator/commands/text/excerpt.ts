@@ -1,5 +1,5 @@
+import { decodeBytes, encodeBytes } from '../../../filesystem/utf8';
 import { getOptionValue } from '../../../invocation/invocation';
-import { decodeBytes, encodeBytes } from '../support/byte-string';
 import type { CommandRun } from '../support/define-command';
 import { getInputPaths, readInput, STDIN_OPERAND } from '../support/input-files';
 import { splitAfterNewlines } from '../support/lines';
@@ -18,7 +18,7 @@ interface ExcerptSize {
 export type RangeSelector = (size: ExcerptSize, length: number) => [start: number, end: number];
 
 const DEFAULT_LINE_COUNT = '10';
-const MAXIMUM_COUNT = 2 ** 64;
+const MAX_COUNT = 2 ** 64;
 
 /** Returns undefined after reporting an invalid count. */
 export function readExcerptSize({ invocation, diagnostics }: CommandRun): ExcerptSize | undefined {
@@ -26,7 +26,7 @@ export function readExcerptSize({ invocation, diagnostics }: CommandRun): Excerp
   const text = getOptionValue(invocation, `--${unit}`) ?? DEFAULT_LINE_COUNT;
   const countText = text.replace(/^-/, '');
   const count = parseSize(countText);
-  if (count === undefined || count > MAXIMUM_COUNT) {
+  if (count === undefined || count > MAX_COUNT) {
     const reason = count === undefined ? '' : ': Value too large for defined data type';
     diagnostics.reportError(`invalid number of ${unit}: ${quoteText(countText)}${reason}`);
     return undefined;

@@ -16,10 +16,10 @@ function rewriteTraditionalCount(args: readonly string[]): readonly string[] {
  * Reads only as much of `stdin` as GNU head consumes: exactly `lineCount` lines of a file, or those lines and at least
  * one buffer of a pipe. This is what lets head end an endless writer.
  */
-function takeLines(stdin: InputStream, lineCount: number): InputStream {
-  const minimumLength = stdin.kind === 'pipe' ? PIPE_READ_LENGTH : 0;
+function consumeLines(stdin: InputStream, lineCount: number): InputStream {
+  const minLength = stdin.kind === 'pipe' ? PIPE_READ_LENGTH : 0;
   let text = '';
-  for (let index = 0; index < lineCount || text.length < minimumLength; index += 1) {
+  for (let index = 0; index < lineCount || text.length < minLength; index += 1) {
     const line = stdin.readLine();
     if (line === undefined) {
       break;
@@ -36,7 +36,7 @@ function runHead(run: CommandRun): number {
   }
   const size = readExcerptSize(run);
   if (size?.unit === 'lines' && size.sign !== '-' && run.invocation.operands.length === 0) {
-    const stdin = takeLines(run.context.stdin, size.count);
+    const stdin = consumeLines(run.context.stdin, size.count);
     writeExcerpts(size, selectHead, { ...run, context: { ...run.context, stdin } });
   } else if (size) {
     writeExcerpts(size, selectHead, run);

@@ -25,3 +25,9 @@ it.each([
   expect(getOutputText(result)).toBe(expectedOutput);
   expect(result.pagerText).toBeUndefined();
 });
+
+it.each(['-S', '+G'])('opens the pager with a note for %s', (option) => {
+  const result = createTestShell().runLine(`less ${option} readonly.txt`);
+
+  expect(result).toMatchObject({ pagerText: 'look but do not touch\n', chunks: [{ stream: 'note' }] });
+});

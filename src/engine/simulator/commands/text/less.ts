@@ -6,6 +6,8 @@ import { getInputPaths, readInput } from '../support/input-files';
 import { splitAfterNewlines } from '../support/lines';
 
 const LINE_NUMBER_WIDTH = 7;
+/** These affect only how the pager looks or responds, so the file still opens after their note. */
+const UNSIMULATED_DISPLAY_OPTIONS = ['-S', '-R', '-r', '-X', '-F', '-i', '-I', '-m', '-M', '+G'];
 const MULTIPLE_FILES_NOTE =
   'A real `less` shows one file at a time, and `:n` moves to the next. Here they follow each other.';
 
@@ -45,6 +47,11 @@ function runLess({ invocation, context, diagnostics }: CommandRun): number {
     context.stdout.write(texts.join(''));
     return 0;
   }
+  for (const name of UNSIMULATED_DISPLAY_OPTIONS) {
+    if (hasOption(invocation, name)) {
+      context.reportNotSimulated(`less ${name}`);
+    }
+  }
   if (texts.length > 1) {
     context.showNote(MULTIPLE_FILES_NOTE);
   }
@@ -52,4 +59,6 @@ function runLess({ invocation, context, diagnostics }: CommandRun): number {
   return 0;
 }
 
-export const LESS_COMMAND = defineCommand(runLess, { simulatedOptions: ['-N', '-n', '-s'] });
+export const LESS_COMMAND = defineCommand(runLess, {
+  simulatedOptions: ['-N', '-n', '-s', ...UNSIMULATED_DISPLAY_OPTIONS],
+});

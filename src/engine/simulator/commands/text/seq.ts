@@ -6,14 +6,14 @@ import { chargeForItems } from '../support/step-costs';
 
 const NUMBER_PATTERN = /^[-+]?(?=\.?\d)\d*(?:\.(\d*))?(?:e([-+]?\d{1,2}))?$/i;
 const DIRECTIVE_PATTERN = /%([-+#0 ']*)(\d{0,4})(?:\.(\d*))?(.?)/g;
-const MAXIMUM_DECIMAL_COUNT = 20;
+const MAX_DECIMAL_COUNT = 20;
 
 /** Lets the last number count as reached despite binary rounding, as in `seq 1 0.1 1.3`. */
 const ROUNDING_TOLERANCE = 1e-9;
 
 function countDecimals(numberText: string): number {
   const [, fraction = '', exponent = '0'] = NUMBER_PATTERN.exec(numberText) ?? [];
-  return Math.min(Math.max(0, fraction.length - Number(exponent)), MAXIMUM_DECIMAL_COUNT);
+  return Math.min(Math.max(0, fraction.length - Number(exponent)), MAX_DECIMAL_COUNT);
 }
 
 function findUsageError({ invocation }: CommandRun): string | undefined {

@@ -1,12 +1,11 @@
 import { hasOption, type Invocation } from '../../../invocation/invocation';
 import { type CommandRun, defineCommand } from '../support/define-command';
-import { readInput, STDIN_OPERAND } from '../support/input-files';
+import { readInput, STDIN_OPERAND, STDOUT_OPERAND } from '../support/input-files';
 import { getLineTerminator, joinLines, splitBeforeBlanks, splitLines } from '../support/lines';
 import { readCount } from '../support/option-values';
 import { quoteLabel, quoteName, quoteText } from '../support/quoting';
 
 const COUNT_WIDTH = 7;
-const STDOUT_OPERAND = '-';
 
 /** Returns the function that extracts the compared part of a line. */
 function readKeyExtractor(run: CommandRun): (line: string) => string {

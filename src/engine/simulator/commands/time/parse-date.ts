@@ -37,6 +37,8 @@ const UNIT_OFFSETS = new Map<string, DateItem>([
 ]);
 
 const WORD_VALUES = new Map(Object.entries({ last: -1, this: 0, next: 1, yesterday: -1, today: 0, tomorrow: 1 }));
+/** Bounds the cost of parsing, which is not charged to the step budget. */
+const MAX_DATE_LENGTH = 100;
 const FIRST_TWENTIETH_CENTURY_SHORT_YEAR = 69;
 
 function parseYear(digits: string): number {
@@ -142,6 +144,9 @@ function resolveItems(items: readonly DateItem[], baseTime: number): number | un
 export function parseDate(text: string, baseTime: number): number | undefined {
   if (/^@-?\d+(\.\d+)?$/.test(text)) {
     return resolveItems([{ millisecondOffset: Number(text.slice(1)) * SECOND_MS }], 0);
+  }
+  if (text.length > MAX_DATE_LENGTH) {
+    return undefined;
   }
   const items: DateItem[] = [];
   let remainingText = text.toLowerCase().replace(/[\s,]+/g, ' ');

@@ -1,6 +1,6 @@
 import { isInCharacterClass } from '../../../expansion/character-classes';
+import { encodeBytes } from '../../../filesystem/utf8';
 import { decodeEscapes } from '../../builtins/printing/decode-escapes';
-import { encodeBytes } from '../support/byte-string';
 import type { Diagnostics } from '../support/diagnostics';
 import { quoteText } from '../support/quoting';
 
@@ -9,7 +9,7 @@ export interface SetElement {
   bytes: string;
   className?: string;
   /** True for `[c*]`, which repeats until the set is as long as the first one. */
-  isFiller?: boolean;
+  isPadding?: boolean;
 }
 
 export const ALL_BYTES = String.fromCharCode(...Array(256).keys());
@@ -36,7 +36,7 @@ function decodeByte(source: string): string {
 function readElement(groups: Partial<Record<string, string>>, diagnostics: Diagnostics): SetElement {
   const { className, repeated, count, equivalent = '', first = equivalent, last = first } = groups;
   if (repeated !== undefined) {
-    return { bytes: decodeByte(repeated).repeat(Number(count) || 1), isFiller: Number(count) === 0 };
+    return { bytes: decodeByte(repeated).repeat(Number(count) || 1), isPadding: Number(count) === 0 };
   }
   const bytes =
     className === undefined
@@ -60,10 +60,10 @@ export function parseCharacterSet(text: string, diagnostics: Diagnostics): SetEl
   return matches.map(({ groups = {} }) => readElement(groups, diagnostics));
 }
 
-/** Returns the bytes of a set, in which a filler makes up the difference to `length`. */
+/** Returns the bytes of a set, in which a padding element extends it to `length`. */
 export function expandCharacterSet(elements: readonly SetElement[], length = 0): string {
-  const fixedLength = elements.reduce((sum, { bytes, isFiller }) => sum + (isFiller ? 0 : bytes.length), 0);
+  const fixedLength = elements.reduce((sum, { bytes, isPadding }) => sum + (isPadding ? 0 : bytes.length), 0);
   return elements
-    .map(({ bytes, isFiller }) => (isFiller ? bytes.repeat(Math.max(0, length - fixedLength)) : bytes))
+    .map(({ bytes, isPadding }) => (isPadding ? bytes.repeat(Math.max(0, length - fixedLength)) : bytes))
     .join('');
 }

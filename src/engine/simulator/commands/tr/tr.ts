@@ -1,8 +1,9 @@
+import { decodeBytes, encodeBytes } from '../../../filesystem/utf8';
 import { hasOption, type Invocation } from '../../../invocation/invocation';
-import { decodeBytes, encodeBytes } from '../support/byte-string';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { readInput, STDIN_OPERAND } from '../support/input-files';
 import { quoteText } from '../support/quoting';
+import { chargeForItems } from '../support/step-costs';
 import { ALL_BYTES, expandCharacterSet, parseCharacterSet, type SetElement } from './character-set';
 
 function findOperandError(invocation: Invocation): string | undefined {
@@ -99,7 +100,9 @@ function runTr({ invocation, context, diagnostics }: CommandRun): number {
   if (!content.ok) {
     return diagnostics.reportErrno('read error', content.errno);
   }
-  context.stdout.write(decodeBytes(transformBytes(encodeBytes(content.value), sourceSet, targetSet, invocation)));
+  const bytes = encodeBytes(content.value);
+  chargeForItems(bytes.length, context);
+  context.stdout.write(decodeBytes(transformBytes(bytes, sourceSet, targetSet, invocation)));
   return 0;
 }
 

@@ -1,9 +1,10 @@
 import type { FsResult } from '../../../filesystem/errno';
 import type { Filesystem } from '../../../filesystem/filesystem';
 import { joinPath } from '../../../filesystem/path';
+import { PERMISSION_BITS } from '../../../filesystem/permission-mode';
 import { hasOption } from '../../../invocation/invocation';
 import { quoteName } from '../support/quoting';
-import { approveTransfer, backUpTarget, type TransferRun } from './overwrite-rules';
+import { checkTransfer, backUpTarget, type TransferRun } from './overwrite-rules';
 import { describeTransfer, type InspectedTransfer, inspectTransfer, type Transfer } from './transfers';
 
 export interface CopyRun extends TransferRun {
@@ -19,7 +20,6 @@ interface TreeCopy extends CopyRun {
   targetDirectories: Set<string>;
 }
 
-const PERMISSION_BITS = 0o777;
 const OWNER_PERMISSION_BITS = 0o700;
 
 export function writeVerboseLine(line: string, { invocation, context }: CopyRun): void {
@@ -136,7 +136,7 @@ function copyEntry(paths: Transfer, copy: TreeCopy): boolean {
     copy.diagnostics.reportError(`-r not specified; omitting directory ${quoteName(paths.sourcePath)}`);
     return false;
   }
-  if (!transfer || !approveTransfer(transfer, copy)) {
+  if (!transfer || !checkTransfer(transfer, copy)) {
     return false;
   }
   if (transfer.source.kind === 'dir') {

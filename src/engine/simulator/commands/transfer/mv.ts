@@ -3,7 +3,7 @@ import { type CommandRun, defineCommand } from '../support/define-command';
 import { findLastOption } from '../support/option-values';
 import { quoteName } from '../support/quoting';
 import { readBackupMethod } from './backups';
-import { approveTransfer, backUpTarget, type TransferRun } from './overwrite-rules';
+import { checkTransfer, backUpTarget, type TransferRun } from './overwrite-rules';
 import { describeTransfer, type InspectedTransfer, inspectTransfer, listTransfers } from './transfers';
 
 function moveEntry(transfer: InspectedTransfer, run: TransferRun): void {
@@ -45,7 +45,7 @@ function runMv(run: CommandRun): number {
   };
   for (const paths of listTransfers(run)) {
     const transfer = inspectTransfer(paths, run);
-    if (transfer && approveTransfer(transfer, moveRun)) {
+    if (transfer && checkTransfer(transfer, moveRun)) {
       moveEntry(transfer, moveRun);
     }
   }

@@ -1,13 +1,12 @@
-import type { Filesystem } from '../../../filesystem/filesystem';
 import type { Inode } from '../../../filesystem/inode';
 import { formatMode } from '../../../filesystem/permission-mode';
 import { hasOption } from '../../../invocation/invocation';
-import { askQuestion } from '../support/confirmation';
+import { requestPrefixedConfirmation } from '../support/confirmation';
 import type { CommandRun } from '../support/define-command';
 import { formatOctalMode } from '../support/inode-details';
 import { quoteName } from '../support/quoting';
 import { type BackupMethod, getBackupPath } from './backups';
-import type { InspectedTransfer, Transfer } from './transfers';
+import type { InspectedTransfer } from './transfers';
 
 /** An execution of `cp` or `mv`. */
 export interface TransferRun extends CommandRun {
@@ -20,12 +19,6 @@ export interface TransferRun extends CommandRun {
   /** True if the command can replace a target that it may not write to. */
   canOverrideMode: boolean;
   shouldConfirm: (target: Inode) => boolean;
-}
-
-function isSameFile({ sourcePath, targetPath }: Transfer, filesystem: Filesystem): boolean {
-  const source = filesystem.resolvePath(sourcePath);
-  const target = filesystem.resolvePath(targetPath);
-  return source.ok && target.ok && source.value === target.value;
 }
 
 function formatQuestion(targetPath: string, target: Inode, { context, canOverrideMode }: TransferRun): string {
@@ -46,7 +39,7 @@ function shouldKeepTarget({ source, targetPath }: InspectedTransfer, target: Ino
   if (run.isNoClobber || (isUpToDate && hasOption(run.invocation, '--update'))) {
     return true;
   }
-  return run.shouldConfirm(target) && !askQuestion(formatQuestion(targetPath, target, run), run);
+  return run.shouldConfirm(target) && !requestPrefixedConfirmation(formatQuestion(targetPath, target, run), run);
 }
 
 function findConflict(transfer: InspectedTransfer, target: Inode, { createdPaths }: TransferRun): string | undefined {
@@ -64,12 +57,12 @@ function findConflict(transfer: InspectedTransfer, target: Inode, { createdPaths
 }
 
 /** Returns true if the transfer may go ahead. Asks and reports errors as the options in `run` require. */
-export function approveTransfer(transfer: InspectedTransfer, run: TransferRun): boolean {
+export function checkTransfer(transfer: InspectedTransfer, run: TransferRun): boolean {
   const { sourcePath, targetPath, target } = transfer;
   if (!target) {
     return true;
   }
-  if (!run.isNoClobber && isSameFile(transfer, run.context.filesystem)) {
+  if (!run.isNoClobber && run.context.filesystem.isSameFile(sourcePath, targetPath)) {
     run.diagnostics.reportError(`${quoteName(sourcePath)} and ${quoteName(targetPath)} are the same file`);
     return false;
   }
