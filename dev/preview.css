@@ -3,3 +3,8 @@ input,
 textarea {
   caret-color: #ffb52e;
 }
+
+/* It ignores thumbColor while a Switch is on, and draws a teal thumb. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

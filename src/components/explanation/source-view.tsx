@@ -11,6 +11,7 @@ import { TerminalCard } from '@/ui/display/card';
 import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
+import { TEXT_VARIANTS } from '@/ui/theme/typography';
 
 import { useSyntaxStyles } from '../code/syntax-styles';
 
@@ -34,8 +35,9 @@ function SourceTokens({ tokens, onPressToken }: SourceTokensProps): ReactElement
   const styles = useStyles();
   const syntaxStyles = useSyntaxStyles();
   const texts = tokens.map(({ text }) => revealHiddenCharacters(text));
+  const isMultiline = texts.some((text) => text.includes('\n'));
   return (
-    <Text variant="codeLarge" aria-label={getSpokenCode(texts.join(''))} style={styles.source}>
+    <Text variant={isMultiline ? 'code' : 'codeLarge'} aria-label={getSpokenCode(texts.join(''))} style={styles.source}>
       {tokens.map(({ role, span, severity, isErrorPosition }, index) => (
         <NativeText
           key={span.start}
@@ -72,12 +74,16 @@ export const SourceView = memo(function SourceView({
 
 const useStyles = createStylesHook((colors) => ({
   collapsedCard: { paddingBottom: SPACING.xs },
-  source: { writingDirection: 'ltr' },
+  source: { writingDirection: 'ltr', lineHeight: TEXT_VARIANTS.codeLarge.lineHeight },
   danger: {
     textDecorationLine: 'underline',
     textDecorationColor: colors.danger,
     backgroundColor: colors.dangerBackground,
   },
-  caution: { textDecorationLine: 'underline', textDecorationColor: colors.caution, textDecorationStyle: 'dotted' },
+  caution: {
+    textDecorationLine: 'underline',
+    textDecorationColor: colors.caution,
+    backgroundColor: colors.cautionBackground,
+  },
   errorPosition: { color: colors.terminalBackground, backgroundColor: colors.danger },
 }));

@@ -25,12 +25,17 @@ function WordList({ words }: Pick<WordsStep, 'words'>): ReactElement {
   const omittedCount = words.length - MAX_VISIBLE_WORD_COUNT;
   return (
     <View style={styles.words}>
+      <Text variant="secondary" color="textMuted" style={styles.wordCount}>
+        {formatCount(words.length, 'word')}
+      </Text>
       {words.slice(0, MAX_VISIBLE_WORD_COUNT).map(({ text, role }, index) => (
         <CodeChip key={index} code={text} syntaxRole={role} maxLineCount={1} />
       ))}
-      <Text variant="caption" color="textMuted" style={styles.wordCount}>
-        {omittedCount > 0 ? `and ${formatCount(omittedCount, 'more word')}` : formatCount(words.length, 'word')}
-      </Text>
+      {omittedCount > 0 && (
+        <Text variant="caption" color="textMuted">
+          and {formatCount(omittedCount, 'more word')}
+        </Text>
+      )}
     </View>
   );
 }
@@ -64,5 +69,5 @@ const styles = StyleSheet.create({
   openBottom: { paddingBottom: 0, borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   caption: { marginTop: SPACING.md, marginBottom: -SPACING.xs },
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.md },
-  wordCount: { marginLeft: SPACING.xs },
+  wordCount: { marginRight: SPACING.xs },
 });
