@@ -12,7 +12,7 @@ export interface ProgressData {
   riddleAttempts: ReadonlyMap<CalendarDate, RiddleAttempt>;
 }
 
-export type HabitStatus = 'firstDay' | 'inProgress' | 'goalMet' | 'freezePending' | 'streakLapsed';
+type HabitStatus = 'firstDay' | 'inProgress' | 'goalMet' | 'freezePending' | 'streakLapsed';
 
 export interface WeekDay {
   date: CalendarDate;
