@@ -17,6 +17,7 @@ it.each([
   ['is not fully simulated', { wrongAnswers: [{ line: 'sudo ls', feedback: 'Wrong.' }] }],
   ['cannot be built from tokens', { tokens: ['cd', 'log'] }],
   ['has no output or effect', { acceptedLines: ['true'] }],
+  ['is graded wrong', { requirement: { text: '&&', feedback: 'Wrong.' } }],
   ['does not exist', { contextPaths: ['attic'] }],
   ['is not a directory', { cwd: '/attic' }],
 ])('reports "%s" for %j', (expectedError, overrides) => {

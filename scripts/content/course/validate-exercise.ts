@@ -20,7 +20,10 @@ function checkFeedback(exercise: Exercise, answer: Answer, expectedFeedback: str
 }
 
 function checkCorrectAnswer(exercise: Exercise, answer: Answer): string[] {
-  const { run } = gradeAnswer(exercise, answer, GRADING_CONTEXT);
+  const { isCorrect, run } = gradeAnswer(exercise, answer, GRADING_CONTEXT);
+  if (!isCorrect) {
+    return [`accepted answer ${JSON.stringify(answer)} is graded wrong`];
+  }
   if (!run) {
     return [];
   }

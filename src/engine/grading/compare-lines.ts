@@ -31,6 +31,12 @@ export function getLineKey(line: string): string {
   return JSON.stringify(elements);
 }
 
+function listCommands(line: string): Command[] {
+  const commands: Command[] = [];
+  walkScript(parseScript(line).script, { visitCommand: (command) => commands.push(command) });
+  return commands;
+}
+
 function isComputedWord(word: Word): boolean {
   return flattenWordParts(word).some(({ kind }) => COMPUTED_PART_KINDS.has(kind));
 }
@@ -47,7 +53,33 @@ function listEmittedWords(command: Command): Word[] {
 
 /** Returns true if `line` emits text that was typed into it, as `echo 14` does and `echo $HOME` does not. */
 export function emitsLiteralText(line: string): boolean {
-  const wordLists: Word[][] = [];
-  walkScript(parseScript(line).script, { visitCommand: (command) => wordLists.push(listEmittedWords(command)) });
+  const wordLists = listCommands(line).map(listEmittedWords);
   return wordLists.some((words) => words.length > 0 && !words.some(isComputedWord));
+}
+
+function listWordTexts(command: Command): string[] {
+  return command.kind === 'simple' ? command.words.map(({ text }) => text) : [];
+}
+
+function getUnorderedKey(words: readonly string[]): string {
+  return JSON.stringify([...words].sort());
+}
+
+/**
+ * Returns a distractor that `line` adds to a command of `acceptedLines`, such as the `$` in `pwd $`. The outcome cannot
+ * show it if the command ignores it. Distractors are the `tokens`, other than options, that no accepted line uses.
+ */
+export function findSurplusToken(
+  line: string,
+  acceptedLines: readonly string[],
+  tokens: readonly string[],
+): string | undefined {
+  const acceptedWordLists = acceptedLines.flatMap(listCommands).map(listWordTexts);
+  const acceptedKeys = acceptedWordLists.map(getUnorderedKey);
+  const distractors = tokens.filter((token) => !token.startsWith('-') && !acceptedWordLists.flat().includes(token));
+  return listCommands(line)
+    .map(listWordTexts)
+    .filter((words) => acceptedKeys.includes(getUnorderedKey(words.filter((word) => !distractors.includes(word)))))
+    .flat()
+    .find((word) => distractors.includes(word));
 }

@@ -2,6 +2,7 @@ import { diffInodes } from '../filesystem/fs-records';
 import { countDescendants, findDescendant, type Inode } from '../filesystem/inode';
 import { getDirectoryName, splitPath } from '../filesystem/path';
 import { formatMode } from '../filesystem/permission-mode';
+import { splitLines } from '../simulator/commands/support/lines';
 import { formatCode, formatCount } from '../text/prose';
 
 /** One path whose node differs between two trees. */
@@ -40,7 +41,7 @@ export function getContent(inode: Inode | undefined): string {
 }
 
 function formatLineCount(content: string): string {
-  return formatCount(content.replace(/\n$/, '').split('\n').length, 'line');
+  return formatCount(splitLines(content).length, 'line');
 }
 
 function describeDescendants(inode: Inode | undefined): string {

@@ -59,6 +59,33 @@ describe('a line answer', () => {
     expect(gradeLine(modelLine, line).isCorrect).toBe(false);
   });
 
+  it.each([
+    ['pwd', 'pwd $', '$'],
+    ['export BOAT=Puffin', 'export Puffin BOAT=Puffin', 'Puffin'],
+    ['cd logs && pwd', 'cd logs && pwd here', 'here'],
+  ])('for %s names the surplus token in %s', (modelLine, line, token) => {
+    const grade = gradeLine(modelLine, line, { tokens: [token] });
+
+    expect(grade).toMatchObject({ isCorrect: false, feedback: expect.stringContaining(`\`${token}\``) });
+  });
+
+  it.each([
+    ['ls -l note.txt', 'ls -l -a note.txt', '-a'],
+    ['cat note.txt', 'cat ./note.txt', './note.txt'],
+    ['export BOAT=Puffin', 'BOAT=Puffin; export BOAT', 'BOAT'],
+  ])('for %s accepts %s although %s is a spare token', (modelLine, line, token) => {
+    expect(gradeLine(modelLine, line, { tokens: [token] }).isCorrect).toBe(true);
+  });
+
+  it.each([
+    ['cd logs; ls', 'Use &&.'],
+    ['cd ~/logs&&ls', 'Correct.'],
+  ])('with a requirement gives %s the feedback "%s"', (line, feedback) => {
+    const requirement = { text: '&&', feedback: 'Use &&.' };
+
+    expect(gradeLine('cd logs && ls', line, { requirement }).feedback).toBe(feedback);
+  });
+
   it('rejects equal output that comes from other files', () => {
     expect(gradeLine('grep -c apple fruit.txt', 'ls logs | wc -l').isCorrect).toBe(false);
   });

@@ -1,5 +1,6 @@
 import type { Exercise, LineExercise, MatchExercise, RepairExercise } from '../schema/exercise';
-import { getLineKey } from './compare-lines';
+import { formatCode } from '../text/prose';
+import { findSurplusToken, getLineKey } from './compare-lines';
 import { isEquivalentToAny } from './compare-runs';
 import { getRepairedLine, listAcceptedLines } from './exercise-lines';
 import { type GradingContext, runExerciseLine } from './exercise-setup';
@@ -50,10 +51,20 @@ function gradeLine(exercise: LineExercise | RepairExercise, line: string, contex
   return { isCorrect, feedback, run, modelLine: acceptedLines[0] };
 }
 
+/** Returns feedback for a mistake in `line` that its outcome does not show. */
+function findSilentMistake({ acceptedLines, tokens, requirement }: LineExercise, line: string): string | undefined {
+  const surplusToken = findSurplusToken(line, acceptedLines, tokens);
+  if (surplusToken !== undefined) {
+    return `You got away with it, but ${formatCode(surplusToken)} doesn’t belong in this line. Leave it out.`;
+  }
+  return requirement && !line.includes(requirement.text) ? requirement.feedback : undefined;
+}
+
 function gradeLineAnswer(exercise: LineExercise, { line }: LineAnswer, context: GradingContext): Grade {
   const grade = gradeLine(exercise, line, context);
   if (grade.isCorrect) {
-    return grade;
+    const feedback = findSilentMistake(exercise, line);
+    return feedback === undefined ? grade : { ...grade, isCorrect: false, feedback };
   }
   const lineKey = getLineKey(line);
   const wrongAnswer = exercise.wrongAnswers.find((candidate) => getLineKey(candidate.line) === lineKey);

@@ -2,6 +2,7 @@ import { convertRecordsToTree } from '../filesystem/fs-records';
 import { isPathWithin, splitPath } from '../filesystem/path';
 import type { FsNode, FsRecord } from '../schema/fs-node';
 import type { Snapshot, SnapshotEntry, SnapshotFile } from '../schema/snapshot';
+import { joinLines } from '../simulator/commands/support/lines';
 
 type SnapshotFileLoader = (snapshotId: string) => SnapshotFile;
 
@@ -44,7 +45,7 @@ function convertEntryToRecord(
   };
   return relativePath === '' || relativePath.endsWith('/')
     ? { ...attributes, kind: 'dir' }
-    : { ...attributes, kind: 'file', content: lines.map((line) => `${line}\n`).join('') };
+    : { ...attributes, kind: 'file', content: joinLines(lines) };
 }
 
 function buildTree(entries: ReadonlyMap<string, SnapshotEntry>, pathPrefix: string, owner: string): FsNode {

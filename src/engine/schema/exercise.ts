@@ -33,6 +33,8 @@ const lineEntries = {
   tokens: v.pipe(v.array(TokenSchema), v.minLength(3)),
   /** The first is the model answer. */
   acceptedLines: v.tupleWithRest([TextSchema], TextSchema),
+  /** Text that an answer must contain, if the prompt asks for a method and other lines have the same outcome. */
+  requirement: v.optional(v.strictObject({ text: TextSchema, feedback: FeedbackSchema })),
   wrongAnswers: v.pipe(v.array(v.strictObject({ line: TextSchema, feedback: FeedbackSchema })), v.nonEmpty()),
 };
 
