@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { AccessibilityInfo, Dimensions } from 'react-native';
 
@@ -50,8 +50,9 @@ export async function renderApp(
   return { services, store, router };
 }
 
+/** Unlike `fireEvent`, `userEvent` cannot press a button that is not hit-testable. */
 export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
+  await userEvent.press(screen.getByRole('button', { name }));
   await flushUpdates();
 }
 
@@ -61,7 +62,7 @@ export async function pressOneShotButton(name) {
 }
 
 export function pressTab(title) {
-  return pressButton(new RegExp(`^${title}, tab`));
+  return pressOneShotButton(new RegExp(`^${title}, tab`));
 }
 
 export function getLastAnnouncement() {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { course } from '@/content/course';
 import { completeLessonAtom, recordFirstAnswerAtom, saveRiddleAttemptAtom } from '@/state/progress/progress-actions';
 import { flushUpdates, pressButton, renderApp } from '@test/render-app';
 
@@ -100,10 +101,15 @@ describe('the riddle card', () => {
 });
 
 describe('the practice card', () => {
-  function renderOneDayAfter(actionAtom, argument) {
+  function createTopicCompletion(topicId) {
+    const lesson = course.lessons.find(({ topicIds }) => topicIds.includes(topicId));
+    return { lessonId: lesson.id, topicIds: [topicId], accuracy: 1 };
+  }
+
+  function renderOneDayAfter(actionAtom, actionArguments) {
     return renderApp('/', {
       arrangeState(store, { clock }) {
-        store.set(actionAtom, argument);
+        actionArguments.forEach((argument) => store.set(actionAtom, argument));
         clock.advanceDays(1);
       },
     });
@@ -119,13 +125,13 @@ describe('the practice card', () => {
     [['pwd', 'parent-directory', 'ls'], 'Practice due (3): pwd ls. About a minute'],
     [['pipes', 'parent-directory'], 'Practice due (2): |. About a minute'],
   ])('summarizes the due topics %j', async (topicIds, expectedLabel) => {
-    await renderOneDayAfter(completeLessonAtom, { ...FIRST_LESSON_COMPLETION, topicIds });
+    await renderOneDayAfter(completeLessonAtom, topicIds.map(createTopicCompletion));
 
     expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
   });
 
   it('counts due mistakes if no topic is due', async () => {
-    await renderOneDayAfter(recordFirstAnswerAtom, { exerciseId: 'you-are-here-1', isCorrect: false });
+    await renderOneDayAfter(recordFirstAnswerAtom, [{ exerciseId: 'you-are-here-1', isCorrect: false }]);
 
     expect(screen.getByText('1 past mistake')).toBeOnTheScreen();
   });

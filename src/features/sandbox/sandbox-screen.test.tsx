@@ -130,7 +130,8 @@ describe('reset', () => {
     const { services } = await renderApp('/shell');
 
     fireEvent.press(screen.getByRole('button', { name: RESET_LABEL }));
-    await pressButton(RESET_LABEL);
+    fireEvent.press(screen.getByRole('button', { name: RESET_LABEL }));
+    await flushUpdates();
 
     expect(services.dialogs.confirmationRequests).toHaveLength(1);
   });

@@ -6,8 +6,8 @@ import { useColors } from '../theme/theme';
 import { TEXT_VARIANTS, type TextVariant } from '../theme/typography';
 
 export const MAX_FONT_SCALE = 2;
-/** Titles are already large, and a long word at twice their size would not fit 320 points. */
-const MAX_TITLE_FONT_SCALE = 1.4;
+/** A long title word at twice its size would not fit 320 points, and a subheading must not outgrow a heading. */
+const MAX_HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.4, heading: 1.4, subheading: 1.7 };
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -25,7 +25,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'title' || variant === 'heading' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[color], flexShrink: 1 },

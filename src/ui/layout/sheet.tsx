@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/icon-button';
+import { useDoubleTapGuard } from '../controls/use-double-tap-guard';
 import { Text } from '../display/text';
 import { SlideIn } from '../motion/slide-in';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SPACING } from '../theme/metrics';
@@ -21,10 +22,11 @@ interface SheetProps {
 /** A modal panel that rises from the bottom of the screen. It is open while it is mounted. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
+  const guardStyle = useDoubleTapGuard();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <ScreenModal label={title} onClose={onClose}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[styles.scrim, guardStyle]} />
       <SlideIn offsetY={SPACING.xxl} style={[styles.panel, { marginTop: top + MIN_TOUCH_SIZE, paddingBottom: bottom }]}>
         <View style={styles.header}>
           <Text variant="heading" role="heading">

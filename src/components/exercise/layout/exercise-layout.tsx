@@ -49,9 +49,14 @@ export function ExerciseLayout({
   const viewportHeightRef = useRef(0);
   useAnnouncement(`${instruction}. ${getSpokenProse(exercise.prompt)}`);
 
-  // ScrollView clamps the offset, so the prompt stays visible wherever there is room for both.
   function scrollToAnswer(): void {
-    scrollViewRef.current?.scrollTo({ y: answerOffsetRef.current });
+    if (exercise.type === 'type' && !grade) {
+      // The input follows the setup lines, which can be taller than the space above the keyboard.
+      scrollViewRef.current?.scrollToEnd();
+    } else {
+      // ScrollView clamps the offset, so the prompt stays visible wherever there is room for both.
+      scrollViewRef.current?.scrollTo({ y: answerOffsetRef.current });
+    }
   }
 
   // The keyboard, the accessory and the feedback each take their height from the viewport.
