@@ -1,8 +1,9 @@
-import { createFakeServices } from '@test/fakes/fake-services';
-import { flushUpdates, pressButton, renderApp } from '@test/render-app';
 import { act, screen } from '@testing-library/react-native';
 
+import { loadStatusAtom } from '@/state/load-status';
 import { setDailyGoalAtom } from '@/state/settings';
+import { createFakeServices } from '@test/fakes/fake-services';
+import { flushUpdates, pressButton, renderApp } from '@test/render-app';
 
 const SAVE_FAILURE_TITLE = 'Your last change is not saved';
 
@@ -21,6 +22,36 @@ async function renderWithWriteFailure() {
   await flushUpdates();
   return app;
 }
+
+/** As on a device, the first render precedes the end of loading. */
+async function launchWithLink(url, scenario = 'first-day') {
+  const app = await renderApp(url, { scenario, arrangeState: (store) => store.set(loadStatusAtom, 'loading') });
+  await act(async () => app.store.set(loadStatusAtom, 'ready'));
+  await flushUpdates();
+  return app;
+}
+
+describe('a link that launches the app', () => {
+  it.each(['/', '/riddle', '/practice'])('opens %s', async (path) => {
+    const { router } = await launchWithLink(`commandlinetutor://${path}`);
+
+    expect(router.getPathname()).toBe(path);
+  });
+
+  it('leaves Home below its screen', async () => {
+    const { router } = await launchWithLink('commandlinetutor:///riddle');
+
+    await pressButton('Close');
+
+    expect(router.getPathname()).toBe('/');
+  });
+
+  it('does not skip onboarding', async () => {
+    await launchWithLink('commandlinetutor:///riddle', 'new-user');
+
+    expect(screen.getByRole('button', { name: 'Step inside' })).toBeOnTheScreen();
+  });
+});
 
 describe('a database that cannot be opened', () => {
   it('is reported', async () => {
