@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 import type { ScenarioName } from '../../dev/scenarios';
 
-export type CaptureScreenshot = (stateName: string) => Promise<void>;
+type CaptureScreenshot = (stateName: string) => Promise<void>;
 
 /** Opens `path` on the data of `scenario` and drives the page through states to capture. */
 export interface ScreenFlow {
