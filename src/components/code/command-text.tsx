@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { highlightSource } from '@/engine/syntax/highlight';
@@ -22,10 +22,13 @@ export function HighlightedSpans({ source }: HighlightedSpansProps): ReactElemen
   ));
 }
 
-export function CommandText({ source, ...props }: HighlightedSpansProps & Omit<TextProps, 'children'>): ReactElement {
+export const CommandText = memo(function CommandText({
+  source,
+  ...props
+}: HighlightedSpansProps & Omit<TextProps, 'children'>): ReactElement {
   return (
     <Text variant="code" aria-label={getSpokenCode(source)} {...props}>
       <HighlightedSpans source={source} />
     </Text>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { parseProse } from '@/engine/text/prose';
@@ -11,7 +11,7 @@ interface ProseProps extends TextProps {
 }
 
 /** Text in which everything between backticks is set as code. */
-export function Prose({ children, ...props }: ProseProps): ReactElement {
+export const Prose = memo(function Prose({ children, ...props }: ProseProps): ReactElement {
   const segments = parseProse(children);
   const hasCode = segments.some(({ isCode }) => isCode);
   return (
@@ -27,7 +27,7 @@ export function Prose({ children, ...props }: ProseProps): ReactElement {
       )}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   code: { fontFamily: FONT_FAMILIES.monoStrong },

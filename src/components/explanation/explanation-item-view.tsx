@@ -1,6 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Span } from '@/engine/syntax/span';
@@ -39,7 +39,10 @@ function PartHeading({ number, title }: { number: number; title: string }): Reac
   );
 }
 
-export function ExplanationItemView({ item, selectedSpan }: ExplanationItemViewProps): ReactElement {
+export const ExplanationItemView = memo(function ExplanationItemView({
+  item,
+  selectedSpan,
+}: ExplanationItemViewProps): ReactElement {
   switch (item.kind) {
     case 'heading':
       return <PartHeading number={item.number} title={item.title} />;
@@ -70,7 +73,7 @@ export function ExplanationItemView({ item, selectedSpan }: ExplanationItemViewP
         </Card>
       );
   }
-}
+});
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.sm },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { WordsStep } from '@/engine/explainer/explanation';
 import type { Span } from '@/engine/syntax/span';
 import { formatCount } from '@/engine/text/prose';
-import { Card, Divider } from '@/ui/display/card';
+import { ListCardSegment } from '@/ui/display/card';
 import { Text } from '@/ui/display/text';
 import { SPACING } from '@/ui/theme/metrics';
 
@@ -40,11 +40,9 @@ function WordList({ words }: Pick<WordsStep, 'words'>): ReactElement {
   );
 }
 
-/** One step. Consecutive steps are separate list rows that together draw one card. */
 export function StepView({ item: { step, caption, isFirst, isLast }, selectedSpan }: StepViewProps): ReactElement {
   return (
-    <Card style={[styles.segment, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
-      {!isFirst && <Divider />}
+    <ListCardSegment isFirst={isFirst} isLast={isLast}>
       {caption !== undefined && (
         <Text variant="label" color="textMuted" style={styles.caption}>
           {caption}
@@ -59,14 +57,11 @@ export function StepView({ item: { step, caption, isFirst, isLast }, selectedSpa
           </DefinitionRow>
         </SelectionHighlight>
       )}
-    </Card>
+    </ListCardSegment>
   );
 }
 
 const styles = StyleSheet.create({
-  segment: { paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
-  openTop: { paddingTop: 0, borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  openBottom: { paddingBottom: 0, borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   caption: { marginTop: SPACING.md, marginBottom: -SPACING.xs },
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.md },
   wordCount: { marginRight: SPACING.xs },

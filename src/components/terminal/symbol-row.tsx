@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getSpokenCode } from '@/engine/text/spoken-code';
@@ -14,7 +14,7 @@ const MAX_KEY_FONT_SCALE = 1.15;
 /** The space around each key's face. It belongs to the key, so no tap falls between two keys. */
 const KEY_PADDING = 2;
 
-export function SymbolRow({ onInsert }: { onInsert(symbol: string): void }): ReactElement {
+export const SymbolRow = memo(function SymbolRow({ onInsert }: { onInsert(symbol: string): void }): ReactElement {
   const styles = useStyles();
 
   function insertSymbol(symbol: string): void {
@@ -35,7 +35,7 @@ export function SymbolRow({ onInsert }: { onInsert(symbol: string): void }): Rea
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', marginHorizontal: -KEY_PADDING },

@@ -5,6 +5,8 @@ import type { Span } from '@/engine/syntax/span';
 import { findInsertedSpan } from '@/engine/text/inserted-span';
 import { revertSmartPunctuation } from '@/engine/text/smart-punctuation';
 
+import { useStableCallback } from './use-stable-callback';
+
 interface FieldState {
   text: string;
   selection: Span;
@@ -61,6 +63,9 @@ export function useCommandField({ initialText = '', onChangeText }: CommandField
     focusInput();
   }
 
+  // A stable identity keeps the symbol row from rendering on every keystroke.
+  const insertText = useStableCallback((insertedText: string) => replaceSpan(selection, insertedText));
+
   function handleTextChange(typedText: string): void {
     const nextText = normalizeInput(typedText);
     const textBeforeCursor = typedText.slice(0, findInsertedSpan(text, typedText).end);
@@ -80,7 +85,7 @@ export function useCommandField({ initialText = '', onChangeText }: CommandField
         setState((previous) => ({ ...previous, selection: nativeEvent.selection, isSelectionControlled: false })),
     },
     setText,
-    insertText: (insertedText) => replaceSpan(selection, insertedText),
+    insertText,
     replaceSpan,
     focusInput,
   };

@@ -53,7 +53,7 @@ export function ReferencePanes(): ReactElement {
         {results === null ? (
           <ChapterSections entries={entries} {...selectionProps} />
         ) : (
-          <SearchResults query={deferredQuery} results={results} onClear={() => setQuery('')} {...selectionProps} />
+          <SearchResults results={results} onClear={() => setQuery('')} {...selectionProps} />
         )}
       </View>
       {hasTwoPanes && (

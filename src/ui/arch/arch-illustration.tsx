@@ -1,4 +1,4 @@
-import { type ReactElement, useId } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
@@ -22,7 +22,7 @@ interface ArchIllustrationProps {
   hasFloorLight?: boolean;
 }
 
-export function ArchIllustration({
+export const ArchIllustration = memo(function ArchIllustration({
   width,
   palette = MAIN_ARCH_PALETTE,
   symbol = 'prompt',
@@ -56,4 +56,4 @@ export function ArchIllustration({
       </Svg>
     </View>
   );
-}
+});

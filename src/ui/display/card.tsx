@@ -32,6 +32,21 @@ export function ListCard({ children, style, ...props }: ViewProps): ReactElement
   );
 }
 
+/** One row of a `ListCard` that is split across the items of a virtualized list. */
+export function ListCardSegment({
+  isFirst,
+  isLast,
+  children,
+}: ViewProps & { isFirst: boolean; isLast: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card style={[styles.list, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
+      {!isFirst && <Divider />}
+      {children}
+    </Card>
+  );
+}
+
 /** A card on the terminal's background. Its children get the dark colors. */
 export function TerminalCard({ children, style, ...props }: ViewProps): ReactElement {
   const styles = useStyles();
@@ -52,6 +67,8 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   list: { paddingVertical: SPACING.xs },
+  openTop: { paddingTop: 0, borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openBottom: { paddingBottom: 0, borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   terminal: { backgroundColor: colors.terminalBackground },
   borderless: { borderColor: colors.terminalBackground },
   divider: { height: 1, backgroundColor: colors.border },

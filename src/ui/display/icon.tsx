@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
@@ -14,11 +14,16 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({ icon: Glyph, color = 'text', size = 20, isFilled = false }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 20,
+  isFilled = false,
+}: IconProps): ReactElement {
   const colorValue = useColors()[color];
   return (
     <View aria-hidden>
       <Glyph color={colorValue} fill={isFilled ? colorValue : 'none'} size={size} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 
 import type { Completion } from '@/engine/simulator/shell-types';
@@ -40,6 +40,12 @@ function listSuggestions({ shell, field }: TerminalSession, starterLines: readon
 export function SuggestionList({ session, starterLines = DEFAULT_STARTER_LINES }: SuggestionListProps): ReactElement {
   const styles = useStyles();
   const suggestions = listSuggestions(session, starterLines);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const firstLabel = suggestions[0]?.label;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: 0, animated: false });
+  }, [firstLabel]);
 
   function acceptSuggestion({ span, replacement }: Completion): void {
     playSelectionHaptic();
@@ -48,17 +54,17 @@ export function SuggestionList({ session, starterLines = DEFAULT_STARTER_LINES }
 
   return (
     <ScrollView
-      // A different list starts at its first suggestion.
-      key={suggestions[0]?.label}
+      ref={scrollViewRef}
       horizontal
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       style={styles.list}
       contentContainerStyle={styles.content}
     >
-      {suggestions.map((suggestion) => (
+      {suggestions.map((suggestion, index) => (
         <Touchable
-          key={suggestion.label}
+          // Keying by index reuses the native views from one keystroke to the next.
+          key={index}
           label={`Insert ${suggestion.label}`}
           accessibilityHint={getSpokenCode(suggestion.label)}
           onPress={() => acceptSuggestion(suggestion)}
