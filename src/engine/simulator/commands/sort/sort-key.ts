@@ -1,4 +1,4 @@
-import { splitBeforeBlanks } from '../support/lines';
+import { skipBlankSeparatedFields, skipDelimitedFields } from '../support/lines';
 import { quoteText } from '../support/quoting';
 
 /** One end of a key. Both numbers count from 1. */
@@ -56,20 +56,26 @@ export function parseSortKey(keyText: string, globalModifiers: string): SortKey 
     : { start: { ...start, modifiers: globalModifiers }, end: end && { ...end, modifiers: globalModifiers } };
 }
 
+/** Returns the offset after the first `fieldCount` fields of `line`. */
+function findFieldEnd(line: string, fieldCount: number, separator: string | undefined): number {
+  return separator === undefined
+    ? skipBlankSeparatedFields(line, fieldCount)
+    : Math.max(0, skipDelimitedFields(line, separator, 0, fieldCount) - 1);
+}
+
+function findFieldStart(line: string, { fieldNumber, modifiers }: KeyPosition, separator: string | undefined): number {
+  const offset = findFieldEnd(line, fieldNumber - 1, separator) + (separator !== undefined && fieldNumber > 1 ? 1 : 0);
+  return modifiers.includes('b') ? line.length - line.slice(offset).trimStart().length : offset;
+}
+
 /** Returns the part of `line` that `key` selects. Without `separator`, each field includes the blanks before it. */
 export function extractKeyText(line: string, { start, end }: SortKey, separator: string | undefined): string {
-  const fields = separator === undefined ? splitBeforeBlanks(line) : line.split(separator);
-  const getFieldEnd = (fieldNumber: number): number => fields.slice(0, fieldNumber).join(separator ?? '').length;
-  const getFieldStart = ({ fieldNumber, modifiers }: KeyPosition): number => {
-    const offset = getFieldEnd(fieldNumber - 1) + (separator !== undefined && fieldNumber > 1 ? 1 : 0);
-    return modifiers.includes('b') ? line.length - line.slice(offset).trimStart().length : offset;
-  };
-  const startOffset = getFieldStart(start) + (start.characterNumber ?? 1) - 1;
+  const startOffset = findFieldStart(line, start, separator) + (start.characterNumber ?? 1) - 1;
   if (!end) {
     return line.slice(startOffset);
   }
-  return line.slice(
-    startOffset,
-    end.characterNumber ? getFieldStart(end) + end.characterNumber : getFieldEnd(end.fieldNumber),
-  );
+  const endOffset = end.characterNumber
+    ? findFieldStart(line, end, separator) + end.characterNumber
+    : findFieldEnd(line, end.fieldNumber, separator);
+  return line.slice(startOffset, endOffset);
 }

@@ -2,20 +2,36 @@ import { decodeBytes, encodeBytes } from '../../../filesystem/utf8';
 import { getOptionValue, getOptionValues, hasOption, type Invocation } from '../../../invocation/invocation';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { getInputPaths, readInput } from '../support/input-files';
-import { getLineTerminator, joinLines, splitLines } from '../support/lines';
+import { getLineTerminator, joinLines, skipDelimitedFields, splitLines } from '../support/lines';
 import { quoteLabel } from '../support/quoting';
 import { chargeForItems } from '../support/step-costs';
 import { complementRanges, type IndexRange, parseRangeList } from './range-list';
 
+/** Scans `line` only as far as the last range, and copies only the selected fields. */
+function cutFields(line: string, ranges: readonly IndexRange[], delimiter: string): string {
+  let output: string | undefined;
+  let fieldIndex = 0;
+  let offset = 0;
+  for (const { start, end } of ranges) {
+    const startOffset = skipDelimitedFields(line, delimiter, offset, start - fieldIndex);
+    if (startOffset > line.length) {
+      break;
+    }
+    offset = skipDelimitedFields(line, delimiter, startOffset, end - start);
+    fieldIndex = end;
+    const text = line.slice(startOffset, offset - 1);
+    output = output === undefined ? text : output + delimiter + text;
+  }
+  return output ?? '';
+}
+
 function createFieldCutter(ranges: readonly IndexRange[], invocation: Invocation): (lines: string[]) => string[] {
   const delimiter = (getOptionValue(invocation, '--delimiter') ?? '\t') || '\0';
   const outputDelimiter = getOptionValue(invocation, '--output-delimiter') ?? delimiter;
-  const isSelected = (_field: string, index: number): boolean =>
-    ranges.some(({ start, end }) => index >= start && index < end);
-  const fieldLimit = ranges.at(-1)?.end ?? 0;
-  const cutFields = (line: string): string[] =>
-    line.split(delimiter, Math.min(fieldLimit, line.length + 1)).filter(isSelected);
-  const cutLine = (line: string): string => (line.includes(delimiter) ? cutFields(line).join(outputDelimiter) : line);
+  const cutLine = (line: string): string => {
+    const text = line.includes(delimiter) ? cutFields(line, ranges, delimiter) : line;
+    return outputDelimiter === delimiter ? text : text.split(delimiter).join(outputDelimiter);
+  };
   return hasOption(invocation, '--only-delimited')
     ? (lines) => lines.filter((line) => line.includes(delimiter)).map(cutLine)
     : (lines) => lines.map(cutLine);

@@ -1,49 +1,43 @@
 import { hasOption, type Invocation } from '../../../invocation/invocation';
+import { splitIntoSpans } from '../../../syntax/span';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { readInput, STDIN_OPERAND, STDOUT_OPERAND } from '../support/input-files';
-import { getLineTerminator, joinLines, splitBeforeBlanks, splitLines } from '../support/lines';
+import { getLineTerminator, joinLines, skipBlankSeparatedFields, splitLines } from '../support/lines';
 import { readCount } from '../support/option-values';
 import { quoteLabel, quoteName, quoteText } from '../support/quoting';
+import type { IndexRange } from './range-list';
 
 const COUNT_WIDTH = 7;
 
-/** Returns the function that extracts the compared part of a line. */
-function readKeyExtractor(run: CommandRun): (line: string) => string {
+/** Returns the function that extracts the compared part of each line. */
+function readKeyExtractor(run: CommandRun): (lines: string[]) => string[] {
   const fieldCount = readCount('--skip-fields', (text) => `${text}: invalid number of fields to skip`, run) ?? 0;
   const start = readCount('--skip-chars', (text) => `${text}: invalid number of bytes to skip`, run) ?? 0;
   const length = readCount('--check-chars', (text) => `${text}: invalid number of bytes to compare`, run) ?? Infinity;
   const shouldIgnoreCase = hasOption(run.invocation, '--ignore-case');
-  return (line) => {
-    const remainder = fieldCount > 0 ? splitBeforeBlanks(line).slice(fieldCount).join('') : line;
-    const key = remainder.slice(start, start + length);
-    return shouldIgnoreCase ? key.toUpperCase() : key;
+  return (lines) => {
+    const remainders =
+      fieldCount > 0 ? lines.map((line) => line.slice(skipBlankSeparatedFields(line, fieldCount))) : lines;
+    const keys =
+      start > 0 || length < Infinity ? remainders.map((text) => text.slice(start, start + length)) : remainders;
+    return shouldIgnoreCase ? keys.map((key) => key.toUpperCase()) : keys;
   };
 }
 
-function groupAdjacentLines(lines: readonly string[], extractKey: (line: string) => string): string[][] {
-  const groups: string[][] = [];
-  let group: string[] = [];
-  let groupKey: string | undefined;
-  for (const line of lines) {
-    const key = extractKey(line);
-    if (key !== groupKey) {
-      group = [];
-      groupKey = key;
-      groups.push(group);
-    }
-    group.push(line);
-  }
-  return groups;
+function groupAdjacentKeys(keys: readonly string[]): IndexRange[] {
+  return splitIntoSpans(keys.length, (index) => keys[index] !== keys[index - 1]);
 }
 
-function formatGroups(groups: readonly string[][], invocation: Invocation): string[] {
+function formatGroups(lines: readonly string[], groups: readonly IndexRange[], invocation: Invocation): string[] {
   const shouldKeepUnique = !hasOption(invocation, '--repeated') && !hasOption(invocation, '-D');
   const shouldKeepRepeated = !hasOption(invocation, '--unique');
-  const keptGroups = groups.filter(({ length }) => (length === 1 ? shouldKeepUnique : shouldKeepRepeated));
+  const keptGroups = groups.filter(({ start, end }) => (end - start === 1 ? shouldKeepUnique : shouldKeepRepeated));
   if (hasOption(invocation, '--count')) {
-    return keptGroups.map((group) => `${String(group.length).padStart(COUNT_WIDTH)} ${group[0]}`);
+    return keptGroups.map(({ start, end }) => `${String(end - start).padStart(COUNT_WIDTH)} ${lines[start]}`);
   }
-  return hasOption(invocation, '-D') ? keptGroups.flat() : keptGroups.flatMap((group) => group.slice(0, 1));
+  return hasOption(invocation, '-D')
+    ? keptGroups.flatMap(({ start, end }) => lines.slice(start, end))
+    : keptGroups.map(({ start }) => lines[start] ?? '');
 }
 
 function writeOutput(path: string, text: string, { context, diagnostics }: CommandRun): number {
@@ -64,7 +58,7 @@ function runUniq(run: CommandRun): number {
   if (hasOption(invocation, '--count') && hasOption(invocation, '-D')) {
     return diagnostics.reportUsageError('printing all duplicated lines and repeat counts is meaningless');
   }
-  const extractKey = readKeyExtractor(run);
+  const extractKeys = readKeyExtractor(run);
   if (diagnostics.hasFailed()) {
     return diagnostics.exitCode;
   }
@@ -77,8 +71,9 @@ function runUniq(run: CommandRun): number {
   // uniq truncates its output file before it reads, which empties a file that is also the input.
   const text = inputPath === outputPath && inputPath !== STDIN_OPERAND ? '' : content.value;
   const terminator = getLineTerminator(invocation);
-  const groups = groupAdjacentLines(splitLines(text, terminator), extractKey);
-  return writeOutput(outputPath, joinLines(formatGroups(groups, invocation), terminator), run);
+  const lines = splitLines(text, terminator);
+  const groups = groupAdjacentKeys(extractKeys(lines));
+  return writeOutput(outputPath, joinLines(formatGroups(lines, groups, invocation), terminator), run);
 }
 
 export const UNIQ_COMMAND = defineCommand(runUniq, {
