@@ -10,6 +10,9 @@ export interface FsChanges {
   removedPaths: string[];
 }
 
+/** `path` is relative to the roots. `before` is undefined for a new node, and `after` for a removed one. */
+type ChangeVisitor = (path: string, before: Inode | undefined, after: Inode | undefined) => void;
+
 const ROOT_PATH = '.';
 const DISPLACED_FILE_SUFFIX = '.file';
 const NO_CHILDREN: ReadonlyMap<string, Inode> = new Map();
@@ -26,11 +29,14 @@ function hasEqualAttributes(left: Inode, right: Inode): boolean {
   );
 }
 
-function collectChanges(path: string, before: Inode | undefined, after: Inode | undefined, changes: FsChanges): void {
-  if (!after) {
-    changes.removedPaths.push(path);
-  } else if (!before || !hasEqualAttributes(before, after)) {
-    changes.changedRecords.push({ path, ...serializeAttributes(after) });
+function visitReplacedSubtree(
+  path: string,
+  before: Inode | undefined,
+  after: Inode | undefined,
+  visitChange: ChangeVisitor,
+): void {
+  if (!before || !after || !hasEqualAttributes(before, after)) {
+    visitChange(path, before, after);
   }
   const childrenBefore = before?.kind === 'dir' ? before.children : NO_CHILDREN;
   const childrenAfter = after?.kind === 'dir' ? after.children : NO_CHILDREN;
@@ -40,20 +46,30 @@ function collectChanges(path: string, before: Inode | undefined, after: Inode | 
   const pathPrefix = path === ROOT_PATH ? '' : `${path}/`;
   childrenAfter.forEach((child, name) => {
     if (child !== childrenBefore.get(name)) {
-      collectChanges(pathPrefix + name, childrenBefore.get(name), child, changes);
+      visitReplacedSubtree(pathPrefix + name, childrenBefore.get(name), child, visitChange);
     }
   });
   childrenBefore.forEach((child, name) => {
     if (!childrenAfter.has(name)) {
-      collectChanges(pathPrefix + name, child, undefined, changes);
+      visitReplacedSubtree(pathPrefix + name, child, undefined, visitChange);
     }
   });
 }
 
 /** Skips the subtrees that `before` and `after` share. */
-export function diffInodes(before: Inode | undefined, after: Inode): FsChanges {
+export function visitChangedInodes(before: Inode | undefined, after: Inode, visitChange: ChangeVisitor): void {
+  visitReplacedSubtree(ROOT_PATH, before, after, visitChange);
+}
+
+export function diffInodes(rootBefore: Inode | undefined, rootAfter: Inode): FsChanges {
   const changes: FsChanges = { changedRecords: [], removedPaths: [] };
-  collectChanges(ROOT_PATH, before, after, changes);
+  visitChangedInodes(rootBefore, rootAfter, (path, _before, after) => {
+    if (after) {
+      changes.changedRecords.push({ path, ...serializeAttributes(after) });
+    } else {
+      changes.removedPaths.push(path);
+    }
+  });
   return changes;
 }
 

@@ -76,7 +76,8 @@ export function findSurplusToken(
 ): string | undefined {
   const acceptedWordLists = acceptedLines.flatMap(listCommands).map(listWordTexts);
   const acceptedKeys = acceptedWordLists.map(getUnorderedKey);
-  const distractors = tokens.filter((token) => !token.startsWith('-') && !acceptedWordLists.flat().includes(token));
+  const acceptedWords = acceptedWordLists.flat();
+  const distractors = tokens.filter((token) => !token.startsWith('-') && !acceptedWords.includes(token));
   return listCommands(line)
     .map(listWordTexts)
     .filter((words) => acceptedKeys.includes(getUnorderedKey(words.filter((word) => !distractors.includes(word)))))

@@ -1,7 +1,8 @@
-import { diffInodes } from '../filesystem/fs-records';
-import { countDescendants, findDescendant, type Inode } from '../filesystem/inode';
-import { getDirectoryName, splitPath } from '../filesystem/path';
+import { visitChangedInodes } from '../filesystem/fs-records';
+import { countDescendants, type Inode } from '../filesystem/inode';
+import { getDirectoryName } from '../filesystem/path';
 import { formatMode } from '../filesystem/permission-mode';
+import { compareValues } from '../simulator/commands/support/comparators';
 import { splitLines } from '../simulator/commands/support/lines';
 import { formatCode, formatCount } from '../text/prose';
 
@@ -25,15 +26,13 @@ type ChangeSummary = Pick<FileChange, 'kind' | 'description'>;
 
 /** Sorted by path. A directory whose only difference is its mtime or its children is omitted. */
 export function listInodeChanges(rootBefore: Inode, rootAfter: Inode): InodeChange[] {
-  const { changedRecords, removedPaths } = diffInodes(rootBefore, rootAfter);
-  return [...changedRecords.map(({ path }) => path), ...removedPaths]
-    .sort()
-    .map((path) => ({
-      absolutePath: `/${path}`,
-      before: findDescendant(rootBefore, splitPath(path)),
-      after: findDescendant(rootAfter, splitPath(path)),
-    }))
-    .filter(({ before, after }) => before?.kind !== 'dir' || after?.kind !== 'dir' || before.mode !== after.mode);
+  const changes: InodeChange[] = [];
+  visitChangedInodes(rootBefore, rootAfter, (path, before, after) => {
+    if (before?.kind !== 'dir' || after?.kind !== 'dir' || before.mode !== after.mode) {
+      changes.push({ absolutePath: `/${path}`, before, after });
+    }
+  });
+  return changes.sort((left, right) => compareValues(left.absolutePath, right.absolutePath));
 }
 
 export function getContent(inode: Inode | undefined): string {

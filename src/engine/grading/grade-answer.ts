@@ -40,11 +40,16 @@ export interface Grade {
 const UNEXPECTED_RUN_FEEDBACK = 'That is not quite what was asked. Compare what your line did with the answer.';
 const UNEXPECTED_LINE_FEEDBACK = 'That line would not do what was asked. Compare it with the answer.';
 
+function createLineMatcher(line: string): (otherLine: string) => boolean {
+  const lineKey = getLineKey(line);
+  return (otherLine) => otherLine === line || getLineKey(otherLine) === lineKey;
+}
+
 function gradeLine(exercise: LineExercise | RepairExercise, line: string, context: GradingContext): Grade {
   const acceptedLines = listAcceptedLines(exercise);
   const runLine = (source: string): LineRun => runExerciseLine(exercise, source, context);
   const run = exercise.isReadOnly ? undefined : runLine(line);
-  const hasAcceptedWords = acceptedLines.map(getLineKey).includes(getLineKey(line));
+  const hasAcceptedWords = acceptedLines.some(createLineMatcher(line));
   const isCorrect = hasAcceptedWords || (run !== undefined && isEquivalentToAny(run, acceptedLines, runLine));
   const defaultFeedback = run ? UNEXPECTED_RUN_FEEDBACK : UNEXPECTED_LINE_FEEDBACK;
   const feedback = isCorrect ? exercise.correctFeedback : defaultFeedback;
@@ -66,8 +71,8 @@ function gradeLineAnswer(exercise: LineExercise, { line }: LineAnswer, context: 
     const feedback = findSilentMistake(exercise, line);
     return feedback === undefined ? grade : { ...grade, isCorrect: false, feedback };
   }
-  const lineKey = getLineKey(line);
-  const wrongAnswer = exercise.wrongAnswers.find((candidate) => getLineKey(candidate.line) === lineKey);
+  const matchesLine = createLineMatcher(line);
+  const wrongAnswer = exercise.wrongAnswers.find((candidate) => matchesLine(candidate.line));
   return { ...grade, feedback: wrongAnswer?.feedback ?? grade.feedback };
 }
 

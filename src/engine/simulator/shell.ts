@@ -55,14 +55,20 @@ function runLine(text: string, shell: ShellProcess): LineResult {
   };
 }
 
-function listUserVariables({ variables }: ShellProcess, options: ShellOptions): [name: string, value: string][] {
-  const defaults = new Map([...createDefaultEnvironment(options), ...INTERNAL_VARIABLES]);
-  return variables.listNames().flatMap((name): [string, string][] => {
+/** Returns the variables whose values differ from those of a new shell with `defaultEnvironment`, sorted by name. */
+function listUserVariables(
+  { variables }: ShellProcess,
+  defaultEnvironment: ReadonlyMap<string, string>,
+): [name: string, value: string][] {
+  const entries: [string, string][] = [];
+  variables.listNames().forEach((name) => {
     const value = variables.getValue(name);
-    return value === undefined || value === defaults.get(name) || MAINTAINED_VARIABLES.includes(name)
-      ? []
-      : [[name, value]];
+    const defaultValue = INTERNAL_VARIABLES.get(name) ?? defaultEnvironment.get(name);
+    if (value !== undefined && value !== defaultValue && !MAINTAINED_VARIABLES.includes(name)) {
+      entries.push([name, value]);
+    }
   });
+  return entries;
 }
 
 function replaceHomeTree(homeTree: FsNode, shell: ShellProcess): void {
@@ -81,6 +87,7 @@ export function createShell(options: ShellOptions): Shell {
   const shell = createInteractiveProcess(options);
   const { terminal, variables, filesystem } = shell;
   const { homeDirectory, volume } = terminal;
+  const defaultEnvironment = createDefaultEnvironment(options);
   let cachedSnapshot: { home: Inode; tree: FsNode } | undefined;
 
   return {
@@ -96,9 +103,11 @@ export function createShell(options: ShellOptions): Shell {
     getWorkingDirectory: () => filesystem.getWorkingDirectory(),
     getPromptPath: () => abbreviateHomePath(shell.logicalDirectory, homeDirectory),
     getVariable: (name) => variables.getValue(name),
-    getVariables: () => new Map(listUserVariables(shell, options)),
+    getVariables: () => new Map(listUserVariables(shell, defaultEnvironment)),
     getEnvironment: () =>
-      new Map(listUserVariables(shell, options).filter(([name]) => variables.hasAttribute(name, 'exported'))),
+      new Map(
+        listUserVariables(shell, defaultEnvironment).filter(([name]) => variables.hasAttribute(name, 'exported')),
+      ),
     getHistory: () => terminal.history,
     getHomeTree() {
       const home = getHomeInode(terminal);
