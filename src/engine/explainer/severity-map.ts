@@ -18,7 +18,11 @@ export function createSeverityMap(sourceLength: number, risks: Risk[]): Severity
 }
 
 export function getHighestSeverity(severityMap: SeverityMap, spans: Span[]): Severity | undefined {
-  return ASCENDING_SEVERITIES.findLast((severity) =>
-    spans.some(({ start, end }) => severityMap.slice(start, end).includes(severity)),
-  );
+  let highestSeverity: Severity | undefined;
+  spans.forEach(({ start, end }) => {
+    for (let offset = start; offset < end && highestSeverity !== 'danger'; offset += 1) {
+      highestSeverity = severityMap[offset] ?? highestSeverity;
+    }
+  });
+  return highestSeverity;
 }

@@ -43,10 +43,13 @@ function listInvocationItems(invocation: LocatedInvocation): UncheckedItem[] {
 
 /** Lists, without duplicates, everything in `analysis` whose effect cannot be read from the text. */
 export function listUncheckedItems({ source, invocations, unparsedCodeWrappers }: ScriptAnalysis): UncheckedItem[] {
-  const codeItems = unparsedCodeWrappers.map(({ span }): UncheckedItem => ({
-    kind: 'inline-code',
-    code: source.slice(span.start, span.end),
-  }));
-  const items = [...invocations.flatMap(listInvocationItems), ...codeItems];
-  return [...new Map(items.map((item) => [`${item.kind} ${item.code}`, item])).values()];
+  const itemsByKey = new Map<string, UncheckedItem>();
+  const addItem = (item: UncheckedItem): void => {
+    itemsByKey.set(`${item.kind} ${item.code}`, item);
+  };
+  invocations.forEach((invocation) => listInvocationItems(invocation).forEach(addItem));
+  unparsedCodeWrappers.forEach(({ span }) =>
+    addItem({ kind: 'inline-code', code: source.slice(span.start, span.end) }),
+  );
+  return [...itemsByKey.values()];
 }

@@ -1,4 +1,5 @@
 import type { LocatedInvocation } from '../invocation/script-analysis';
+import type { Word } from '../syntax/nodes';
 
 const WINDOWS_NAME_PATTERN = /^(?:[A-Z][a-z]+-[A-Z][A-Za-z]+|iex|irm|iwr|powershell|.+\.(?:exe|bat|ps1))$/;
 const WINDOWS_VALUE_PATTERN = /^(?:\w+=)?"?(?:\$env:|[A-Z]:\\|\.\\\w|%[A-Z_]{3,}%)/;
@@ -15,13 +16,15 @@ const CMD_NAMES = new Set(
 /** Unix command names that PowerShell gives to commands of its own. */
 const POWERSHELL_ALIASES = new Set('cat cd cp curl dir kill ls mkdir mv ps rm rmdir sleep sort tee wget'.split(' '));
 
+function hasWindowsArgument(argumentWords: Word[], optionPattern: RegExp): boolean {
+  return argumentWords.some(({ text }) => optionPattern.test(text) || WINDOWS_VALUE_PATTERN.test(text));
+}
+
 /** Returns true for `rmdir /s /q x` and `rm -Recurse x`, which the manual's entry of the same name does not describe. */
 export function isWindowsBuiltin({ nameWord, argumentWords, options }: LocatedInvocation): boolean {
-  const hasArgument = (pattern: RegExp): boolean =>
-    argumentWords.some(({ text }) => pattern.test(text) || WINDOWS_VALUE_PATTERN.test(text));
   return (
-    (CMD_NAMES.has(nameWord.text) && options.length === 0 && hasArgument(CMD_SWITCH_PATTERN)) ||
-    (POWERSHELL_ALIASES.has(nameWord.text) && hasArgument(POWERSHELL_PARAMETER_PATTERN))
+    (CMD_NAMES.has(nameWord.text) && options.length === 0 && hasWindowsArgument(argumentWords, CMD_SWITCH_PATTERN)) ||
+    (POWERSHELL_ALIASES.has(nameWord.text) && hasWindowsArgument(argumentWords, POWERSHELL_PARAMETER_PATTERN))
   );
 }
 

@@ -117,6 +117,7 @@ function collectInvocation(
   const { name, resolution, entry } =
     resolvedName ?? resolveCommandName(nameWord, context.analysis.manual, context.functionNames, wrapper?.commandName);
   const argumentWords = words.slice(1);
+  const lastWord = argumentWords.at(-1);
   const args = argumentWords.map(getUnquotedText);
   const { commandName, subcommands, options, operands, operandBindings } = entry
     ? parseInvocation(entry, args)
@@ -132,7 +133,7 @@ function collectInvocation(
     resolution,
     nameWord,
     argumentWords,
-    span: mergeSpans(nameWord.span, (argumentWords.at(-1) ?? nameWord).span),
+    span: lastWord ? mergeSpans(nameWord.span, lastWord.span) : nameWord.span,
     node,
     wrapper,
     depth,

@@ -1,6 +1,11 @@
 import type { Assignment, SimpleCommand, Word } from '../syntax/nodes';
-import type { Span } from '../syntax/span';
-import { flattenWordParts, getLiteralValue, getUnquotedText } from '../syntax/word-value';
+import {
+  createPlainWord,
+  flattenWordParts,
+  getLiteralValue,
+  getUnquotedText,
+  isAssignmentWord,
+} from '../syntax/word-value';
 
 /** Bounds the work for each use of a variable. */
 const MAX_VALUE_LENGTH = 200;
@@ -12,7 +17,7 @@ export type AssignedValues = Map<string, Word>;
 
 /** Returns the assignments before the command name and the arguments of `export`, `local` and the like. */
 export function listAssignments({ assignments, words }: SimpleCommand): Assignment[] {
-  return words.some(({ assignment }) => assignment)
+  return words.some(isAssignmentWord)
     ? [...assignments, ...words.flatMap(({ assignment }) => assignment ?? [])]
     : assignments;
 }
@@ -34,10 +39,6 @@ export function findAssignedValue(word: Word, assignedValues: AssignedValues): W
   return isPlainVariable ? assignedValues.get(part.name) : undefined;
 }
 
-function createPlainWord(text: string, span: Span): Word {
-  return { text, span, parts: [{ kind: 'literal', text, span, value: text }] };
-}
-
 /** Splits a variable with a literal value into words at the span of `word`. Returns no words for any other `word`. */
 export function expandLiteralVariable(word: Word, assignedValues: AssignedValues): Word[] {
   const valueWord = findAssignedValue(word, assignedValues);
@@ -47,6 +48,9 @@ export function expandLiteralVariable(word: Word, assignedValues: AssignedValues
 
 /** Replaces the variable at the start of `path` with the value that the script assigns to it, unless it is computed. */
 export function expandPathVariable(path: string, assignedValues: AssignedValues): string {
+  if (!path.startsWith('$')) {
+    return path;
+  }
   return path.replace(LEADING_VARIABLE_PATTERN, (variable, name: string | undefined, bracedName: string) => {
     const valueWord = assignedValues.get(name ?? bracedName);
     return valueWord && !SUBSTITUTION_PATTERN.test(valueWord.text) ? getUnquotedText(valueWord) : variable;

@@ -54,9 +54,13 @@ export function hasOption(invocation: Pick<Invocation, 'options'>, name: string)
 }
 
 export function getOptionValues(invocation: Pick<Invocation, 'options'>, name: string): string[] {
-  return invocation.options.flatMap((option) =>
-    isOptionNamed(option, name) && option.value !== undefined ? [option.value] : [],
-  );
+  const values: string[] = [];
+  invocation.options.forEach((option) => {
+    if (option.value !== undefined && isOptionNamed(option, name)) {
+      values.push(option.value);
+    }
+  });
+  return values;
 }
 
 /** Returns the value of the last occurrence of the option `name`. */

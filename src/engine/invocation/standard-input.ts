@@ -11,7 +11,9 @@ const STANDARD_INPUT_PATHS = new Set(['-', '/dev/stdin', '/dev/fd/0', '/proc/sel
 const ECHO_OPTION_PATTERN = /^-[neE]+$/;
 
 export function recordPipeSources({ commands }: Pipeline, pipeSources: PipeSources): void {
-  commands.slice(1).forEach((command, index) => pipeSources.set(command, commands[index]));
+  if (commands.length > 1) {
+    commands.slice(1).forEach((command, index) => pipeSources.set(command, commands[index]));
+  }
 }
 
 export function isStandardInputPath(path: string): boolean {

@@ -127,11 +127,11 @@ function collectFindings(analysis: ScriptAnalysis, depth: number): Finding[] {
 
 /** Keeps the first of the risks that have the same title and either the same reason or the same position. */
 function removeDuplicates(risks: Risk[]): Risk[] {
-  const seenKeys = new Set<string>();
+  const seenKeysByTitle = new Map<string, Set<string | number>>();
   return risks.filter(({ title, reason, span }) => {
-    const keys = [`${title}\n${reason}`, `${title}\n${span.start}`];
-    const isDuplicate = keys.some((key) => seenKeys.has(key));
-    keys.forEach((key) => seenKeys.add(key));
+    const seenKeys = seenKeysByTitle.get(title) ?? new Set();
+    const isDuplicate = seenKeys.has(reason) || seenKeys.has(span.start);
+    seenKeysByTitle.set(title, seenKeys.add(reason).add(span.start));
     return !isDuplicate;
   });
 }

@@ -36,5 +36,5 @@ export function sliceText({ pos, end }: UnbashRange, context: ConversionContext)
 }
 
 export function createToken<Text extends string>(text: Text, pos: number, context: ConversionContext): Token<Text> {
-  return { text, span: convertSpan({ pos, end: pos + text.length }, context) };
+  return { text, span: { start: context.mapOffset(pos), end: context.mapOffset(pos + text.length) } };
 }

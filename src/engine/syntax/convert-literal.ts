@@ -13,9 +13,14 @@ const SPECIAL_TEXT_PATTERNS: Record<QuotingContext, RegExp> = {
   'here-document': /\\[$`\\\n]/g,
 };
 
+/** Returns true if `text` is not empty and can hold neither an escape nor a tilde prefix. */
+export function isSingleLiteralPart(text: string): boolean {
+  return text !== '' && !text.includes('\\') && !text.includes('~');
+}
+
 function createLiteralPart(range: UnbashRange, context: ConversionContext): WordPart {
   const text = sliceText(range, context);
-  return { kind: 'literal', text, value: text, span: convertSpan(range, context) };
+  return { kind: 'literal', text, span: convertSpan(range, context), value: text };
 }
 
 /** A tilde prefix does not expand if it touches another part of its word, as in `"a"~` or `~"a"`. */
@@ -33,7 +38,7 @@ export function convertLiteral(
   context: ConversionContext,
 ): WordPart[] {
   const literalText = sliceText(literal, context);
-  if (literalText !== '' && !literalText.includes('\\') && !literalText.includes('~')) {
+  if (isSingleLiteralPart(literalText)) {
     return [createLiteralPart(literal, context)];
   }
   const parts: WordPart[] = [];

@@ -141,12 +141,12 @@ function locateOperators<Operator extends string>(
 }
 
 function convertPipeline(node: Unbash.PipelineNode, context: ConversionContext): Pipeline {
-  const span = convertSpan(node, context);
   if (node.type !== 'Pipeline') {
-    return { span, commands: [convertCommand(node, context)], operators: [], prefixes: [] };
+    const command = convertCommand(node, context);
+    return { span: command.span, commands: [command], operators: [], prefixes: [] };
   }
   return {
-    span,
+    span: convertSpan(node, context),
     commands: node.commands.map((command) => convertCommand(command, context)),
     operators: locateOperators(node, context),
     prefixes: node.prefixes.map(({ type, pos }) => createToken(type === 'Time' ? 'time' : '!', pos, context)),
@@ -163,12 +163,17 @@ function locateTerminator(node: Unbash.Statement, context: ConversionContext): S
 }
 
 function convertStatement(node: Unbash.Statement, context: ConversionContext): Statement {
-  const list = node.command.type === 'AndOr' ? node.command : { commands: [node.command], operators: [] };
+  const { command } = node;
+  const terminator = locateTerminator(node, context);
+  if (command.type !== 'AndOr') {
+    const pipeline = convertPipeline(command, context);
+    return { span: pipeline.span, pipelines: [pipeline], operators: [], terminator };
+  }
   return {
-    span: convertSpan(node.command, context),
-    pipelines: list.commands.map((pipeline) => convertPipeline(pipeline, context)),
-    operators: locateOperators(list, context),
-    terminator: locateTerminator(node, context),
+    span: convertSpan(command, context),
+    pipelines: command.commands.map((pipeline) => convertPipeline(pipeline, context)),
+    operators: locateOperators(command, context),
+    terminator,
   };
 }
 

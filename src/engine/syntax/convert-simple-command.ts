@@ -4,13 +4,12 @@ import { type ConversionContext, convertSpan, sliceText, type UnbashRange } from
 import { readTokenAt, skipBlanks } from './convert-error';
 import { convertWord } from './convert-word';
 import type { Assignment, Redirection, SimpleCommand, Word } from './nodes';
+import { createPlainWord } from './word-value';
 
 const ASSIGNMENT_PREFIX_PATTERN = /^[A-Za-z_]\w*=/;
 
 function createLiteralWord(range: UnbashRange, context: ConversionContext, value?: string): Word {
-  const text = sliceText(range, context);
-  const span = convertSpan(range, context);
-  return { text, span, parts: [{ kind: 'literal', text, span, value: value ?? text }] };
+  return createPlainWord(sliceText(range, context), convertSpan(range, context), value);
 }
 
 export function convertRedirection(node: Unbash.Redirection, context: ConversionContext): Redirection {

@@ -1,8 +1,9 @@
 import type * as Unbash from 'unbash';
 
 import { type ConversionContext, convertSpan, sliceText, type UnbashRange } from './conversion-context';
-import { convertLiteral, type QuotingContext } from './convert-literal';
+import { convertLiteral, isSingleLiteralPart, type QuotingContext } from './convert-literal';
 import type { ArithmeticExpression, ParameterPart, Word, WordPart } from './nodes';
+import { createPlainWord } from './word-value';
 
 /** unbash omits `parts` if the whole range is literal text. */
 interface UnbashWord extends UnbashRange {
@@ -118,11 +119,11 @@ function convertParts(word: UnbashWord, quoting: QuotingContext, context: Conver
 }
 
 export function convertWord(word: UnbashWord, context: ConversionContext, quoting: QuotingContext = 'unquoted'): Word {
-  return {
-    text: sliceText(word, context),
-    span: convertSpan(word, context),
-    parts: convertParts(word, quoting, context),
-  };
+  const text = sliceText(word, context);
+  const span = convertSpan(word, context);
+  return !word.parts && isSingleLiteralPart(text)
+    ? createPlainWord(text, span)
+    : { text, span, parts: convertParts(word, quoting, context) };
 }
 
 function getOperandParts(

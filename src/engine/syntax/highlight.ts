@@ -86,11 +86,11 @@ export function listCharacterRoles(
 ): SyntaxRole[] {
   const wordRoles: CharacterRoles = new Array(source.length).fill(undefined);
   assignWordRoles(wordRoles, script, wrappedNameWords);
-  const roles: SyntaxRole[] = [];
-  wordRoles.forEach((role, offset) =>
-    roles.push(role ?? getRoleOutsideWords(source.charAt(offset), roles[offset - 1])),
-  );
-  return roles;
+  let currentRole: SyntaxRole | undefined;
+  return wordRoles.map((wordRole, offset) => {
+    currentRole = wordRole ?? getRoleOutsideWords(source.charAt(offset), currentRole);
+    return currentRole;
+  });
 }
 
 /** Returns consecutive tokens that cover `source`, which may be incomplete or invalid, as a line being typed is. */

@@ -63,10 +63,11 @@ function endsWithContinuation(source: string, node: ParsedScript): boolean {
 }
 
 export function parseScript(source: string, options: ParseOptions = {}): ParseResult {
-  const { literalSpans = [], mapOffset = (offset: number): number => offset, parsedSubstitutions } = options;
+  const { literalSpans = [], mapOffset, parsedSubstitutions } = options;
+  const clampOffset = (offset: number): number => (offset < source.length ? Math.max(0, offset) : source.length);
   const context: ConversionContext = {
     text: source,
-    mapOffset: (offset) => mapOffset(offset < source.length ? Math.max(0, offset) : source.length),
+    mapOffset: mapOffset ? (offset) => mapOffset(clampOffset(offset)) : clampOffset,
     convertSubstitution: (substitution, currentContext) =>
       parsedSubstitutions?.get(currentContext.mapOffset(substitution.pos)) ??
       convertSubstitution(substitution, currentContext),
@@ -78,14 +79,14 @@ export function parseScript(source: string, options: ParseOptions = {}): ParseRe
   const nestingOffset = findExcessiveNesting(source);
   if (nestingOffset !== undefined) {
     const script = { span: convertSpan({ pos: 0, end: source.length }, context), statements: [] };
-    return { script, error: { kind: 'nesting-limit', position: mapOffset(nestingOffset) } };
+    return { script, error: { kind: 'nesting-limit', position: context.mapOffset(nestingOffset) } };
   }
 
   const node = parse(`${maskSpans(source, literalSpans, '%')}\n`);
   const script = convertScript(node, context);
   reportFirstError(node, context);
   if (endsWithContinuation(source, node)) {
-    context.errors.push({ kind: 'trailing-operator', operator: '\\', position: mapOffset(source.length - 1) });
+    context.errors.push({ kind: 'trailing-operator', operator: '\\', position: context.mapOffset(source.length - 1) });
   }
   return { script, error: context.errors.sort((left, right) => left.position - right.position)[0] };
 }

@@ -10,7 +10,7 @@ import type {
   Word,
   WordPart,
 } from './nodes';
-import { isPlainWord } from './word-value';
+import { isAssignmentWord, isPlainWord } from './word-value';
 
 /** `depth` is the number of substitutions around the visited node. */
 export interface ScriptVisitor {
@@ -59,7 +59,7 @@ export function listAssignmentWords({ index, value }: Assignment): Word[] {
 }
 
 function listSimpleCommandWords({ assignments, words }: SimpleCommand): Word[] {
-  if (assignments.length === 0 && words.every(({ assignment }) => !assignment)) {
+  if (assignments.length === 0 && !words.some(isAssignmentWord)) {
     return words;
   }
   return [
@@ -125,8 +125,10 @@ export function listNestedParts(part: WordPart): WordPart[] {
     case 'brace':
     case 'glob':
       return part.parts;
-    case 'parameter':
-      return [part.index ?? [], part.operation?.operands ?? []].flat().flatMap(({ parts }) => parts);
+    case 'parameter': {
+      const indexParts = part.index?.parts ?? [];
+      return part.operation ? indexParts.concat(part.operation.operands.flatMap(({ parts }) => parts)) : indexParts;
+    }
     case 'arithmetic':
       return listArithmeticWords(part.expression).flatMap(({ parts }) => parts);
     default:

@@ -1,4 +1,5 @@
 import type { DoubleQuotedPart, TextPart, Word, WordPart } from './nodes';
+import type { Span } from './span';
 
 export function isTextPart(part: WordPart): part is TextPart {
   return 'value' in part;
@@ -8,9 +9,18 @@ function isDoubleQuoted(part: WordPart): part is DoubleQuotedPart {
   return part.kind === 'double-quoted';
 }
 
+export function createPlainWord(text: string, span: Span, value = text): Word {
+  return { text, span, parts: [{ kind: 'literal', text, span, value }] };
+}
+
 /** Returns true if `word` has no quote, escape or expansion. */
 export function isPlainWord({ parts }: Pick<Word, 'parts'>): boolean {
   return parts.length === 1 && parts[0]?.kind === 'literal';
+}
+
+/** Returns true for an argument such as the `a=1` of `export a=1`. */
+export function isAssignmentWord({ assignment }: Word): boolean {
+  return assignment !== undefined;
 }
 
 /** Returns the parts of `word`, with each double-quoted part replaced by its children. */

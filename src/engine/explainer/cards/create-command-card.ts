@@ -33,10 +33,11 @@ function hasItemPlaceholder({ wrapper, args }: LocatedInvocation): boolean {
 
 /** An unlisted option may change what the command does, so the effect is stated only if every option is known. */
 function describeEffect(invocation: LocatedInvocation): string | undefined {
-  if (invocation.options.some(({ spec }) => !spec) || hasOption(invocation, '--help')) {
+  const effects = getActiveEntry(invocation)?.effects;
+  if (!effects || invocation.options.some(({ spec }) => !spec) || hasOption(invocation, '--help')) {
     return undefined;
   }
-  const effect = getActiveEntry(invocation)?.effects?.find(
+  const effect = effects.find(
     (candidate) => matchesCondition(invocation, candidate) && canFillTemplate(candidate.text, invocation),
   );
   const text = effect && fillTemplate(effect.text, invocation);
@@ -84,6 +85,6 @@ export function createCommandCard(invocation: LocatedInvocation, severityMap: Se
     remarks: listRemarks(invocation, ambiguousOption),
     macNote: entry?.macNote,
     rows,
-    severity: getHighestSeverity(severityMap, ownSpans.concat(nameWord.span)),
+    severity: getHighestSeverity(severityMap, [nameWord.span, ...ownSpans]),
   };
 }

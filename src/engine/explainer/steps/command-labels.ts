@@ -29,19 +29,19 @@ function getInvocationName({ nameWord, subcommands }: LocatedInvocation): string
   return subcommands.reduce((text, { name }) => `${text} ${name}`, nameWord.text);
 }
 
+function formatLabel(name: string): string {
+  return name === '[' ? LABELS_BY_KIND.conditional : formatCode(name);
+}
+
 export function createCommandLabeler(invocations: LocatedInvocation[]): CommandLabeler {
-  const namesByNode = new Map<Command, string>();
-  for (const invocation of invocations) {
-    const wrapperName = namesByNode.get(invocation.node);
-    if (wrapperName === undefined) {
-      namesByNode.set(invocation.node, getInvocationName(invocation));
-    } else if (PREFIX_COMMAND_NAMES.has(wrapperName)) {
-      namesByNode.set(invocation.node, `${wrapperName} ${getInvocationName(invocation)}`);
+  const namesByNode = new Map<Command | undefined, { name: string; label: string }>();
+  invocations.forEach((invocation) => {
+    const wrapperName = namesByNode.get(invocation.node)?.name;
+    if (wrapperName === undefined || PREFIX_COMMAND_NAMES.has(wrapperName)) {
+      const ownName = getInvocationName(invocation);
+      const name = wrapperName === undefined ? ownName : `${wrapperName} ${ownName}`;
+      namesByNode.set(invocation.node, { name, label: formatLabel(name) });
     }
-  }
-  const labelsByNode = new Map<Command | undefined, string>();
-  namesByNode.forEach((name, node) =>
-    labelsByNode.set(node, name === '[' ? LABELS_BY_KIND.conditional : formatCode(name)),
-  );
-  return (command) => labelsByNode.get(command) ?? LABELS_BY_KIND[command?.kind ?? 'simple'];
+  });
+  return (command) => namesByNode.get(command)?.label ?? LABELS_BY_KIND[command?.kind ?? 'simple'];
 }

@@ -13,6 +13,9 @@ function getLastCommand({ pipelines }: Statement): Command | undefined {
 }
 
 export function describePipeline({ commands, operators, prefixes }: Pipeline, getLabel: CommandLabeler): SyntaxStep[] {
+  if (operators.length === 0 && prefixes.length === 0) {
+    return [];
+  }
   const pipeSteps = operators.map((operator, index) => {
     const streams = operator.text === '|&' ? 'output and error messages' : 'output';
     const description = `A pipe. Sends the ${streams} of ${getLabel(commands[index])} to ${getLabel(commands[index + 1])} instead of the screen.`;
@@ -22,6 +25,9 @@ export function describePipeline({ commands, operators, prefixes }: Pipeline, ge
 }
 
 export function describeLogicalOperators({ pipelines, operators }: Statement, getLabel: CommandLabeler): SyntaxStep[] {
+  if (operators.length === 0) {
+    return [];
+  }
   // From the first change of operator on, as in `a && b || c`, the result may be that of any earlier command.
   const mixedIndex = operators.findIndex(({ text }) => text !== operators[0]?.text);
   return operators.map((operator, index) => {
@@ -35,17 +41,17 @@ export function describeLogicalOperators({ pipelines, operators }: Statement, ge
 }
 
 export function describeTerminators({ statements }: Script, getLabel: CommandLabeler): SyntaxStep[] {
-  return statements.flatMap((statement, index) => {
+  const steps: SyntaxStep[] = [];
+  statements.forEach((statement, index) => {
     const { terminator } = statement;
     const nextCommand = statements[index + 1]?.pipelines[0]?.commands[0];
     if (terminator?.text === '&') {
       const description = `Runs ${getLabel(getLastCommand(statement))} in the background. The shell carries on without waiting for it.`;
-      return createStep(terminator, 'operator', description);
-    }
-    if (terminator && nextCommand) {
+      steps.push(createStep(terminator, 'operator', description));
+    } else if (terminator && nextCommand) {
       const description = `Runs ${getLabel(nextCommand)} next, whether or not ${getLabel(getLastCommand(statement))} worked.`;
-      return createStep(terminator, 'operator', description);
+      steps.push(createStep(terminator, 'operator', description));
     }
-    return [];
   });
+  return steps;
 }

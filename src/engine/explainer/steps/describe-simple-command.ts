@@ -64,7 +64,9 @@ export function describeSimpleCommand(
   if (words.length === 0) {
     return assignments.flatMap((assignment) => describeAssignment(assignment, ' in this shell'));
   }
-  return assignments
-    .flatMap<ShellStep>((assignment) => describeAssignment(assignment, `, for ${label} only`))
-    .concat(createWordsStep(words, nameWords), words.flatMap(describeArgument));
+  const steps: ShellStep[] = [];
+  assignments.forEach((assignment) => steps.push(...describeAssignment(assignment, `, for ${label} only`)));
+  steps.push(createWordsStep(words, nameWords));
+  words.forEach((word) => steps.push(...describeArgument(word)));
+  return steps;
 }

@@ -1,5 +1,5 @@
 import type { AnalyzedScript, ScriptAnalysis } from '../../invocation/script-analysis';
-import type { Command, Word } from '../../syntax/nodes';
+import type { Command, Redirection, Word } from '../../syntax/nodes';
 import { compareBySpanStart } from '../../syntax/span';
 import { listOwnWords, type ScriptVisitor, walkScript } from '../../syntax/walk-script';
 import type { ShellStep, StepGroup } from '../explanation';
@@ -19,16 +19,18 @@ interface StepContext {
   visitedSubstitutionOffsets: Set<number>;
 }
 
-function describeRedirections(command: Command, { source, getLabel }: StepContext): ShellStep[] {
-  return command.redirections.flatMap((redirection) => {
-    const { span, target, hereDocument } = redirection;
-    const label = command.kind === 'simple' && command.words.length === 0 ? undefined : getLabel(command);
-    const token = { text: source.slice(span.start, span.end), span };
-    return [
-      createStep(token, 'operator', describeRedirection(redirection, label)),
-      ...describeWord(hereDocument?.body ?? target, false),
-    ];
-  });
+function listRedirectionSteps(
+  redirection: Redirection,
+  command: Command,
+  { source, getLabel }: StepContext,
+): ShellStep[] {
+  const { span, target, hereDocument } = redirection;
+  const label = command.kind === 'simple' && command.words.length === 0 ? undefined : getLabel(command);
+  const token = { text: source.slice(span.start, span.end), span };
+  return [
+    createStep(token, 'operator', describeRedirection(redirection, label)),
+    ...describeWord(hereDocument?.body ?? target, false),
+  ];
 }
 
 function describeCommand(command: Command, context: StepContext): ShellStep[] {
@@ -40,12 +42,15 @@ function describeCommand(command: Command, context: StepContext): ShellStep[] {
   return [describeCompoundCommand(command, context.getLabel), ...wordSteps];
 }
 
-function listScriptSteps({ script, depth: scriptDepth }: AnalyzedScript, context: StepContext): ShellStep[] {
+function appendScriptSteps(
+  steps: ShellStep[],
+  { script, depth: scriptDepth }: AnalyzedScript,
+  context: StepContext,
+): void {
   const { getLabel, visitedSubstitutionOffsets } = context;
-  const steps: ShellStep[] = [];
   const addSteps = (nodeSteps: ShellStep[], depth: number): void => {
     if (depth <= MAX_EXPLAINED_DEPTH) {
-      nodeSteps.forEach((step) => steps.push(step));
+      steps.push(...nodeSteps);
     }
   };
   const visitor: ScriptVisitor = {
@@ -55,11 +60,10 @@ function listScriptSteps({ script, depth: scriptDepth }: AnalyzedScript, context
     visitPipeline: (node, depth) => addSteps(describePipeline(node, getLabel), depth),
     visitCommand(node, depth) {
       addSteps(describeCommand(node, context), depth);
-      addSteps(describeRedirections(node, context), depth);
+      node.redirections.forEach((redirection) => addSteps(listRedirectionSteps(redirection, node, context), depth));
     },
   };
   walkScript(script, visitor, scriptDepth);
-  return steps;
 }
 
 function getStepKey(step: ShellStep): string {
@@ -85,31 +89,35 @@ function listSteps({ source, scripts, invocations }: ScriptAnalysis): ShellStep[
     nameWords,
     visitedSubstitutionOffsets: new Set<number>(),
   };
-  const steps = scripts.flatMap((script) => listScriptSteps(script, context));
+  const steps: ShellStep[] = [];
+  scripts.forEach((script) => appendScriptSteps(steps, script, context));
   return (scripts.length > 1 ? removeRepeatedSteps(steps) : steps).sort(compareBySpanStart);
 }
 
 /** Groups the steps by the line on which their top-level statement starts. */
 export function listStepGroups(analysis: ScriptAnalysis): StepGroup[] {
-  const statementOffsets = analysis.scripts[0].script.statements.map(({ span }) => span.start);
+  const { source, scripts } = analysis;
+  const statementOffsets = scripts[0].script.statements.map(({ span }) => span.start);
   const groups: StepGroup[] = [];
-  let statementIndex = 0;
+  let group: StepGroup | undefined;
+  let statementCount = 0;
   let lineNumber = 1;
-  for (const step of listSteps(analysis)) {
-    while (step.span.start >= (statementOffsets[statementIndex] ?? Infinity)) {
-      const skippedText = analysis.source.slice(
-        statementOffsets[statementIndex - 1] ?? 0,
-        statementOffsets[statementIndex],
-      );
-      lineNumber += skippedText.split('\n').length - 1;
-      statementIndex += 1;
+  let newlineOffset = source.indexOf('\n');
+  listSteps(analysis).forEach((step) => {
+    while (step.span.start >= (statementOffsets[statementCount] ?? Infinity)) {
+      statementCount += 1;
     }
-    const lastGroup = groups.at(-1);
-    if (lastGroup?.lineNumber === lineNumber) {
-      lastGroup.steps.push(step);
+    const statementOffset = statementOffsets[statementCount - 1] ?? 0;
+    while (newlineOffset !== -1 && newlineOffset < statementOffset) {
+      lineNumber += 1;
+      newlineOffset = source.indexOf('\n', newlineOffset + 1);
+    }
+    if (group?.lineNumber === lineNumber) {
+      group.steps.push(step);
     } else {
-      groups.push({ lineNumber, steps: [step] });
+      group = { lineNumber, steps: [step] };
+      groups.push(group);
     }
-  }
+  });
   return groups;
 }

@@ -1,7 +1,7 @@
 import { isEnvironmentAssignment } from '../../invocation/analyze-script';
 import { listAssignments } from '../../invocation/assigned-values';
 import type { LocatedInvocation, ScriptAnalysis } from '../../invocation/script-analysis';
-import type { SimpleCommand, Word } from '../../syntax/nodes';
+import type { Command, SimpleCommand, Word } from '../../syntax/nodes';
 import type { Span } from '../../syntax/span';
 import { getUnquotedText } from '../../syntax/word-value';
 
@@ -15,6 +15,10 @@ export interface VariableChange {
   /** False if the change applies to one command only, as in `LANG=C sort`. */
   isPersistent: boolean;
   span: Span;
+}
+
+function hasAssignments(command: Command): command is SimpleCommand {
+  return command.kind === 'simple' && listAssignments(command).length > 0;
 }
 
 function listShellAssignments(command: SimpleCommand): VariableChange[] {
@@ -42,7 +46,7 @@ function listArgumentChanges({ commandName, operands, argumentWords, span }: Loc
 
 export function listVariableChanges({ commands, invocations }: ScriptAnalysis): VariableChange[] {
   return [
-    ...commands.filter((command) => command.kind === 'simple').flatMap(listShellAssignments),
+    ...commands.filter(hasAssignments).flatMap(listShellAssignments),
     ...invocations.flatMap(listArgumentChanges),
   ];
 }

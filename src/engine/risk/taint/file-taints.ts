@@ -7,21 +7,22 @@ import { describeSocketHost, isSocketPath } from '../paths/network-address';
 import { getFileName, normalizePath } from '../paths/normalize-path';
 import { describeSecretPath } from '../paths/secret-path';
 import { getArgumentSpan } from '../trigger-span';
-import { type FileTaints, mergeTaints, NO_TAINT, type Taint } from './taint';
+import { type FileTaints, mergeTaintPair, mergeTaints, NO_TAINT, type Taint } from './taint';
 
 const FIND_NAME_TESTS = ['-name', '-iname', '-path'];
 const FIND_NEGATIONS = ['!', '-not', '-prune'];
 
 /** `${name}` and `$name` give the same key. */
 function getFileKey(path: string): string {
-  return getFileName(normalizePath(path)).replace(/\$\{(\w+)\}/g, '$$$1');
+  const fileName = getFileName(normalizePath(path));
+  return fileName.includes('${') ? fileName.replace(/\$\{(\w+)\}/g, '$$$1') : fileName;
 }
 
 export function saveFileTaint(fileTaints: FileTaints, path: string, taint: Taint): void {
   if (!isStandardInputPath(path)) {
     fileTaints.set(
       getFileKey(path),
-      taint.map((source) => ({ ...source, savedPath: path })),
+      taint.map(({ kind, description, span }) => ({ kind, description, span, savedPath: path })),
     );
   }
 }
@@ -55,7 +56,9 @@ export function getFileTaint(fileTaints: FileTaints, path: string, span: Span): 
   const secretTaint: Taint = secret
     ? [{ kind: 'secret', description: `${secret} (${formatCode(path)})`, span }]
     : NO_TAINT;
-  return mergeTaints([secretTaint, fileTaints.get(getFileKey(path)) ?? NO_TAINT]);
+  return fileTaints.size === 0
+    ? secretTaint
+    : mergeTaintPair(secretTaint, fileTaints.get(getFileKey(path)) ?? NO_TAINT);
 }
 
 /** Gives `{}`, which stands for each match of `find`, the taint of the paths and names that `find` searches for. */

@@ -5,7 +5,7 @@ import { formatCode } from '../../text/prose';
 import { describeHost, listAddresses } from '../paths/network-address';
 import { getArgumentSpan } from '../trigger-span';
 import { getFileTaint } from './file-taints';
-import { type InvocationInputs, mergeTaints, NO_TAINT, type Taint } from './taint';
+import { type InvocationInputs, mergeTaintPair, mergeTaints, NO_TAINT, type Taint } from './taint';
 
 export const HTTP_CLIENT_NAMES: ReadonlySet<string> = new Set(
   'curl wget wget2 fetch http https xh aria2c lwp-request irm iwr Invoke-RestMethod Invoke-WebRequest'.split(' '),
@@ -102,10 +102,6 @@ export function getOutputTaint(invocation: LocatedInvocation, inputs: Invocation
   if (ownTaint[0]?.kind === 'download' || ownTaint[0]?.kind === 'shell-output') {
     return ownTaint;
   }
-  return mergeTaints([
-    inputs.standardInput,
-    ownTaint,
-    mergeTaints(inputs.argumentValues),
-    readFileArguments(invocation, inputs),
-  ]);
+  const argumentTaint = mergeTaintPair(mergeTaints(inputs.argumentValues), readFileArguments(invocation, inputs));
+  return mergeTaintPair(mergeTaintPair(inputs.standardInput, ownTaint), argumentTaint);
 }

@@ -46,13 +46,15 @@ export interface TaintFlow {
   sink: TaintSink;
 }
 
+function appendMissingKinds(taint: Taint, otherTaint: Taint): Taint {
+  return taint.concat(otherTaint.filter(({ kind }) => !taint.some((source) => source.kind === kind)));
+}
+
 export function mergeTaintPair(first: Taint, second: Taint): Taint {
   if (second.length === 0 || first === second) {
     return first;
   }
-  return first.length === 0
-    ? second
-    : [...first, ...second.filter(({ kind }) => !first.some((source) => source.kind === kind))];
+  return first.length === 0 ? second : appendMissingKinds(first, second);
 }
 
 /** Keeps the earliest source of each kind. */

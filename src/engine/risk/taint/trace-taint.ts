@@ -1,8 +1,8 @@
 import { type AssignedValues, listAssignments } from '../../invocation/assigned-values';
 import type { LocatedInvocation, ScriptAnalysis } from '../../invocation/script-analysis';
-import type { Command, Script, SimpleCommand, Word, WordPart } from '../../syntax/nodes';
+import type { Command, Pipeline, Script, SimpleCommand, Word, WordPart } from '../../syntax/nodes';
 import { listAssignmentWords, listNestedParts, listNestedScripts, listOwnWords } from '../../syntax/walk-script';
-import { getUnquotedText, isPlainWord } from '../../syntax/word-value';
+import { getUnquotedText, isPlainWord, isTextPart } from '../../syntax/word-value';
 import { getRedirectionTarget, listWriteTargets } from '../context/file-writes';
 import { describeSocketHost, isSocketPath } from '../paths/network-address';
 import { listDisclosureFlows } from './disclosure-sinks';
@@ -34,17 +34,24 @@ interface TraceState {
 // Each `trace…` function takes the taint of its node's standard input and returns that of its output or value.
 
 function tracePart(part: WordPart, input: Taint, state: TraceState): Taint {
+  if (isTextPart(part)) {
+    return NO_TAINT;
+  }
   if ('script' in part) {
     return traceScript(part.script, input, state);
   }
-  const nestedTaints = listNestedParts(part).map((nestedPart) => tracePart(nestedPart, input, state));
-  const variableTaint =
-    part.kind === 'parameter' ? (state.variableTaints.get(part.name) ?? getVariableTaint(part)) : NO_TAINT;
-  return mergeTaints([variableTaint, ...nestedTaints]);
+  const nestedTaint = traceParts(listNestedParts(part), input, state);
+  return part.kind === 'parameter'
+    ? mergeTaintPair(state.variableTaints.get(part.name) ?? getVariableTaint(part), nestedTaint)
+    : nestedTaint;
+}
+
+function traceParts(parts: WordPart[], input: Taint, state: TraceState): Taint {
+  return parts.reduce((taint, part) => mergeTaintPair(taint, tracePart(part, input, state)), NO_TAINT);
 }
 
 function traceWord(word: Word, input: Taint, state: TraceState): Taint {
-  return isPlainWord(word) ? NO_TAINT : mergeTaints(word.parts.map((part) => tracePart(part, input, state)));
+  return isPlainWord(word) ? NO_TAINT : traceParts(word.parts, input, state);
 }
 
 function traceWords(words: Word[], input: Taint, state: TraceState): Taint {
@@ -102,7 +109,10 @@ function traceSimpleCommand(command: SimpleCommand, input: Taint, state: TraceSt
     state.variableTaints.set(assignment.name, traceWords(listAssignmentWords(assignment), input, state)),
   );
   const invocations = state.invocationsByOffset.get(offset) ?? [];
-  const output = mergeTaints(invocations.map((invocation) => traceInvocation(invocation, input, state)));
+  const output = invocations.reduce(
+    (taint, invocation) => mergeTaintPair(taint, traceInvocation(invocation, input, state)),
+    NO_TAINT,
+  );
   state.outputsByOffset.set(offset, output);
   return output;
 }
@@ -157,10 +167,13 @@ function traceCommand(command: Command, input: Taint, state: TraceState): Taint 
 }
 
 function traceScript({ statements }: Script, input: Taint, state: TraceState): Taint {
-  const outputs = statements
-    .flatMap(({ pipelines }) => pipelines)
-    .map(({ commands }) => commands.reduce((pipeInput, command) => traceCommand(command, pipeInput, state), input));
-  return mergeTaints(outputs);
+  let output = NO_TAINT;
+  const traceStage = (pipeInput: Taint, command: Command): Taint => traceCommand(command, pipeInput, state);
+  const mergePipelineOutput = ({ commands }: Pipeline): void => {
+    output = mergeTaintPair(output, commands.reduce(traceStage, input));
+  };
+  statements.forEach(({ pipelines }) => pipelines.forEach(mergePipelineOutput));
+  return output;
 }
 
 function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {

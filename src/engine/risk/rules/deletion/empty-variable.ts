@@ -79,9 +79,12 @@ function checkPath(word: Word, nonEmptyNames: Set<string>): Risk[] {
     isParameter(part) && !nonEmptyNames.has(part.name) && !hasEmptinessGuard(part);
   const parts = flattenWordParts(word);
   const variable = parts.filter(isParameter).find(canBeEmpty);
+  if (!variable) {
+    return [];
+  }
   const collapsedPath = getUnquotedText({ parts: parts.filter((part) => !canBeEmpty(part)) });
-  const description = variable && describeCollapsedPath(collapsedPath, getUnquotedText(word));
-  if (!variable || !description) {
+  const description = describeCollapsedPath(collapsedPath, getUnquotedText(word));
+  if (!description) {
     return [];
   }
   return [
