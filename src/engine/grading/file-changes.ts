@@ -102,8 +102,11 @@ export function describeFileChanges(
     .filter(({ before, after }) => after !== undefined || !remainingInodes.has(before))
     .map((change) => {
       const sourcePath = removedPathsByInode.get(change.after);
+      const { kind, description } =
+        sourcePath === undefined ? summarizeChange(change) : summarizeMove(change, formatPath(sourcePath));
       return {
-        ...(sourcePath === undefined ? summarizeChange(change) : summarizeMove(change, formatPath(sourcePath))),
+        kind,
+        description,
         path: formatPath(change.absolutePath),
         isDirectory: (change.after ?? change.before)?.kind === 'dir',
       };
