@@ -5,6 +5,7 @@ import { openPhonePage, VIEWPORTS } from '../browser/open-page';
 import { startPreviewServer } from '../browser/preview-server';
 import { COURSE_FLOWS } from './course-flows';
 import { EXPLAINER_FLOWS } from './explainer-flows';
+import { FAILURE_FLOWS } from './failure-flows';
 import { HOME_FLOWS } from './home-flows';
 import { LESSON_FLOWS } from './lesson-flows';
 import { ONBOARDING_FLOWS } from './onboarding-flows';
@@ -24,6 +25,7 @@ const FLOWS = [
   ...RIDDLE_FLOWS,
   ...REFERENCE_FLOWS,
   ...SETTINGS_FLOWS,
+  ...FAILURE_FLOWS,
 ];
 const OUTPUT_DIRECTORY = 'screenshots';
 const CLOCK_TIME = '2027-01-09T09:41';

@@ -77,6 +77,15 @@ describe('a failed write', () => {
     expect(screen.getByText(SAVE_FAILURE_TITLE)).toBeOnTheScreen();
   });
 
+  it('collapses to a button on Hide', async () => {
+    await renderWithWriteFailure();
+
+    await pressButton('Hide');
+
+    expect(screen.queryByText(SAVE_FAILURE_TITLE)).not.toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: SAVE_FAILURE_TITLE })).toBeOnTheScreen();
+  });
+
   it('is no longer reported after a successful retry', async () => {
     const { services } = await renderWithWriteFailure();
     services.database.shouldFailWrites = false;

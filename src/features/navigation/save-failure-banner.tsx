@@ -1,10 +1,13 @@
 import { useAtomValue, useSetAtom } from 'jotai';
-import type { ReactElement } from 'react';
+import SaveOff from 'lucide-react-native/icons/save-off';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hasSaveFailureAtom, retrySaveAtom } from '@/state/save-status';
 import { TextButton } from '@/ui/controls/text-button';
+import { Touchable } from '@/ui/controls/touchable';
+import { Icon } from '@/ui/display/icon';
 import { Text } from '@/ui/display/text';
 import { useAnnouncement } from '@/ui/feedback/use-announcement';
 import { ContentColumn } from '@/ui/layout/screen';
@@ -19,10 +22,23 @@ function Banner(): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const retrySave = useSetAtom(retrySaveAtom);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const position = { position: 'absolute', top: top + HEADER_HEIGHT } as const;
   useAnnouncement(TITLE);
 
+  if (isCollapsed) {
+    return (
+      <Touchable
+        label={TITLE}
+        onPress={() => setIsCollapsed(false)}
+        style={[position, styles.banner, styles.collapsed]}
+      >
+        <Icon icon={SaveOff} color="danger" />
+      </Touchable>
+    );
+  }
   return (
-    <ContentColumn style={[styles.overlay, { top: top + HEADER_HEIGHT }]}>
+    <ContentColumn style={position}>
       <View role="alert" style={styles.banner}>
         <View style={styles.texts}>
           <Text variant="secondaryStrong" color="danger">
@@ -31,6 +47,7 @@ function Banner(): ReactElement {
           <Text variant="secondary">It is kept while the app stays open.</Text>
         </View>
         <TextButton label="Retry" color="danger" onPress={retrySave} />
+        <TextButton label="Hide" color="text" onPress={() => setIsCollapsed(true)} />
       </View>
     </ContentColumn>
   );
@@ -41,7 +58,6 @@ export function SaveFailureBanner(): ReactElement | null {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  overlay: { position: 'absolute' },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -53,5 +69,6 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.danger,
     backgroundColor: colors.dangerBackground,
   },
+  collapsed: { right: 0, paddingHorizontal: SPACING.md, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   texts: { flex: 1 },
 }));

@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ArchSymbol } from '../arch/arch-geometry';
 import { ArchIllustration } from '../arch/arch-illustration';
 import { Text } from '../display/text';
 import { SPACING } from '../theme/metrics';
 import { Screen, ScreenScrollView } from './screen';
+
+const MAX_ARCH_WIDTH = 176;
+const ARCH_TO_WINDOW_HEIGHT_RATIO = 0.21;
 
 interface EmptyStateProps {
   symbol: ArchSymbol;
@@ -17,9 +20,10 @@ interface EmptyStateProps {
 
 /** The layout of every empty, error, denied and finished state. */
 export function EmptyState({ symbol, title, message, children }: EmptyStateProps): ReactElement {
+  const archWidth = Math.min(MAX_ARCH_WIDTH, useWindowDimensions().height * ARCH_TO_WINDOW_HEIGHT_RATIO);
   return (
     <View style={styles.container}>
-      <ArchIllustration width={176} symbol={symbol} hasFloorLight />
+      <ArchIllustration width={archWidth} symbol={symbol} hasFloorLight />
       <Text variant="heading" role="heading" isCentered>
         {title}
       </Text>
