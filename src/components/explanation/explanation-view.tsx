@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -27,6 +27,8 @@ export function ExplanationView({ result }: { result: Explanation | ParseFailure
   const listRef = useRef<FlashListRef<ExplanationItem>>(null);
   const isMotionReduced = useReducedMotion();
   const items = useMemo(() => listExplanationItems(result), [result]);
+  // The first frame shows only the source and the count of warnings, so that the tap is answered at once.
+  const renderedItems = useDeferredValue(items, []);
   const [selection, setSelection] = useState<ExplanationTarget>();
 
   const scrollToItem = useCallback(
@@ -48,7 +50,7 @@ export function ExplanationView({ result }: { result: Explanation | ParseFailure
   return (
     <FlashList
       ref={listRef}
-      data={items}
+      data={renderedItems}
       extraData={selection}
       keyboardShouldPersistTaps="handled"
       getItemType={({ kind }) => kind}
@@ -65,13 +67,15 @@ export function ExplanationView({ result }: { result: Explanation | ParseFailure
         </ContentColumn>
       }
       ListEmptyComponent={
-        <ContentColumn>
-          <EmptyState
-            symbol="question"
-            title="Not checked for risks"
-            message="The app checks a line once the shell could read all of it. A terminal may still run part of this text."
-          />
-        </ContentColumn>
+        items.length > 0 ? null : (
+          <ContentColumn>
+            <EmptyState
+              symbol="question"
+              title="Not checked for risks"
+              message="The app checks a line once the shell could read all of it. A terminal may still run part of this text."
+            />
+          </ContentColumn>
+        )
       }
       renderItem={({ item, index }) => (
         <ContentColumn style={(item.kind !== 'step' || item.isLast) && styles.item}>
