@@ -12,6 +12,8 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
 
 module.exports = {
   testTimeout: 60_000,
+  // Each screen test file loads the whole app, and a worker's heap would otherwise grow to about 2 GB.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     {
       displayName: 'engine',
