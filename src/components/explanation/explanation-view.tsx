@@ -27,7 +27,7 @@ export function ExplanationView({ result }: { result: Explanation | ParseFailure
   const listRef = useRef<FlashListRef<ExplanationItem>>(null);
   const isMotionReduced = useReducedMotion();
   const items = useMemo(() => listExplanationItems(result), [result]);
-  // The first frame shows only the source and the count of warnings, so that the tap is answered at once.
+  // Rendering only the header in the first frame reduces input latency.
   const renderedItems = useDeferredValue(items, []);
   const [selection, setSelection] = useState<ExplanationTarget>();
 

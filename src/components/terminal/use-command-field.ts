@@ -3,6 +3,7 @@ import type { TextInput, TextInputProps } from 'react-native';
 
 import type { Span } from '@/engine/syntax/span';
 import { findInsertedSpan } from '@/engine/text/inserted-span';
+import { normalizeLineEndings } from '@/engine/text/line-endings';
 import { revertSmartPunctuation } from '@/engine/text/smart-punctuation';
 
 import { useStableCallback } from './use-stable-callback';
@@ -44,7 +45,7 @@ function createState(text: string, cursorOffset: number, isSelectionControlled: 
 }
 
 function normalizeInput(text: string): string {
-  return revertSmartPunctuation(text).replace(/\r\n?/g, '\n');
+  return normalizeLineEndings(revertSmartPunctuation(text));
 }
 
 /** The text and cursor of a field in which commands are typed. */

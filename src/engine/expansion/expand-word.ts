@@ -38,7 +38,7 @@ function expandField(field: readonly Segment[], context: ExpansionContext): stri
   return paths.length > 0 || context.options.has('nullglob') ? paths : [text];
 }
 
-function isPlainWord({ parts, text }: Word): boolean {
+function isUnchangedByExpansion({ parts, text }: Word): boolean {
   return parts.length === 1 && parts[0]?.kind === 'literal' && parts[0].value === text && !text.includes('{');
 }
 
@@ -52,7 +52,7 @@ export function expandWords(words: readonly Word[], context: ExpansionContext): 
   }
 
   for (const word of words) {
-    if (isPlainWord(word)) {
+    if (isUnchangedByExpansion(word)) {
       addField(word.text);
     } else if (word.assignment) {
       addField(expandWordToText(word, context));

@@ -4,6 +4,7 @@ import type { LocatedInvocation } from '../invocation/script-analysis';
 import { findRisks } from '../risk/find-risks';
 import type { Manual } from '../schema/manual-entry';
 import { compareBySpanStart } from '../syntax/span';
+import { normalizeLineEndings } from '../text/line-endings';
 import { annotateSource } from './annotate-source';
 import { createCommandCard } from './cards/create-command-card';
 import { describeParseError } from './describe-parse-error';
@@ -37,8 +38,7 @@ export function explainSource(text: string, manual: Manual): ExplainResult {
     return refusal;
   }
 
-  // A terminal reads CRLF and a lone CR as Return.
-  const source = text.replace(/\r\n?/g, '\n');
+  const source = normalizeLineEndings(text);
   const paste = parsePaste(source);
   const analysis = analyzeScript(source, paste.script, manual);
   const explainedRisks = findRisks(analysis);

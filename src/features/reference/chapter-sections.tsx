@@ -26,7 +26,7 @@ function ChapterHeading({ chapter }: { chapter: Chapter }): ReactElement {
   );
 }
 
-function listItems(entries: readonly ReferenceEntry[]): TopicListItem[] {
+function listTopicItems(entries: readonly ReferenceEntry[]): TopicListItem[] {
   return course.chapters.flatMap((chapter) =>
     entries
       .filter(({ chapterId }) => chapterId === chapter.id)
@@ -35,7 +35,8 @@ function listItems(entries: readonly ReferenceEntry[]): TopicListItem[] {
 }
 
 export function ChapterSections({ entries, ...selection }: ChapterSectionsProps): ReactElement {
-  return <TopicList items={useMemo(() => listItems(entries), [entries])} {...selection} />;
+  const items = useMemo(() => listTopicItems(entries), [entries]);
+  return <TopicList items={items} {...selection} />;
 }
 
 const styles = StyleSheet.create({

@@ -32,12 +32,13 @@ export function ListCard({ children, style, ...props }: ViewProps): ReactElement
   );
 }
 
+interface ListCardSegmentProps extends Pick<ViewProps, 'children'> {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
 /** One row of a `ListCard` that is split across the items of a virtualized list. */
-export function ListCardSegment({
-  isFirst,
-  isLast,
-  children,
-}: ViewProps & { isFirst: boolean; isLast: boolean }): ReactElement {
+export function ListCardSegment({ isFirst, isLast, children }: ListCardSegmentProps): ReactElement {
   const styles = useStyles();
   return (
     <Card style={[styles.list, !isFirst && styles.openTop, !isLast && styles.openBottom]}>

@@ -1,9 +1,10 @@
 import { isEnvironmentAssignment } from '../../invocation/analyze-script';
 import { isRemainderOperand } from '../../invocation/bind-operands';
 import type { OperandBinding, ParsedOption, ParsedSubcommand } from '../../invocation/invocation';
+import { getArgumentSpan, getOptionSpan } from '../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import type { OperandSpec, OptionSpec } from '../../schema/manual-entry';
-import { compareBySpanStart, mergeSpans, type Span } from '../../syntax/span';
+import { compareBySpanStart, mergeSpans } from '../../syntax/span';
 import type { ArgumentRow } from '../explanation';
 import { describeMode } from './describe-mode';
 
@@ -11,13 +12,6 @@ const ENVIRONMENT_ASSIGNMENT_SPEC: OperandSpec = {
   name: 'assignment',
   meaning: 'Sets a variable for the command that follows.',
 };
-
-function getArgumentSpan({ argumentWords }: LocatedInvocation, firstIndex: number, lastIndex = firstIndex): Span {
-  return argumentWords
-    .slice(firstIndex, lastIndex + 1)
-    .map(({ span }) => span)
-    .reduce(mergeSpans);
-}
 
 function describeValue({ meaning, kind }: OptionSpec | OperandSpec, value: string | undefined): string {
   const modeDescription = kind === 'mode' && value !== undefined ? describeMode(value) : undefined;
@@ -58,8 +52,8 @@ function describeOption({ spec, value }: ParsedOption): string {
 }
 
 function createOptionRow(option: ParsedOption, invocation: LocatedInvocation): ArgumentRow {
-  const { spec, argumentIndex, lastArgumentIndex } = option;
-  const wrapsCommand =
+  const { spec, argumentIndex } = option;
+  const hasWrappedCommand =
     spec?.kind === 'terminated-command' || spec?.kind === 'python-module' || spec?.kind === 'command';
   return {
     kind: 'option',
@@ -67,7 +61,7 @@ function createOptionRow(option: ParsedOption, invocation: LocatedInvocation): A
     description: describeOption(option),
     isKnown: spec !== undefined,
     macNote: spec?.macNote,
-    span: getArgumentSpan(invocation, argumentIndex, wrapsCommand ? argumentIndex : lastArgumentIndex),
+    span: hasWrappedCommand ? getArgumentSpan(invocation, argumentIndex) : getOptionSpan(invocation, option),
   };
 }
 

@@ -1,5 +1,6 @@
 import { type AssignedValues, expandPathVariable } from '../../invocation/assigned-values';
 import { getOptionValue, hasOption } from '../../invocation/invocation';
+import { getArgumentSpan } from '../../invocation/invocation-spans';
 import type { LocatedInvocation, PipeSources, ScriptAnalysis } from '../../invocation/script-analysis';
 import { listInputTexts, listPrintedTexts } from '../../invocation/standard-input';
 import { listTypedValues } from '../../invocation/typed-values';
@@ -10,7 +11,6 @@ import { getDirectoryKind } from '../paths/directory-kind';
 import { type FileKind, getFileKind } from '../paths/file-kind';
 import { listAddresses } from '../paths/network-address';
 import { getFileName, normalizePath } from '../paths/normalize-path';
-import { getArgumentSpan } from '../trigger-span';
 
 const COPY_COMMAND_NAMES = new Set(['cp', 'mv', 'install', 'ln', 'scp', 'rsync']);
 const DESCRIPTOR_TARGET_PATTERN = /^(?:\d*-?|\$.*)$/;
@@ -38,7 +38,7 @@ export function getRedirectionTarget({ operator, target, span }: Redirection): W
   return { path, isOverwrite: !operator.endsWith('>>'), span };
 }
 
-function joinPath(directoryPath: string, fileName: string): string {
+function joinNormalizedPath(directoryPath: string, fileName: string): string {
   return normalizePath(`${directoryPath}/${fileName}`);
 }
 
@@ -50,7 +50,10 @@ function listRemoteNameTargets(
 ): WriteTarget[] {
   const directoryPath = getOptionValue(invocation, directoryOption) ?? '.';
   return listAddresses(invocation).map((url) => ({
-    path: joinPath(directoryPath, getFileName(expandPathVariable(url, assignedValues).replace(/[?#].*/s, ''))),
+    path: joinNormalizedPath(
+      directoryPath,
+      getFileName(expandPathVariable(url, assignedValues).replace(/[?#].*/s, '')),
+    ),
     isOverwrite: invocation.commandName === 'curl',
     span: invocation.span,
   }));
@@ -83,7 +86,9 @@ function listCopyTargets(invocation: LocatedInvocation): WriteTarget[] {
   return listDeclaredTargets(invocation).flatMap(({ path, span }) => {
     const isDirectory = path.endsWith('/') || getDirectoryKind(path) !== undefined;
     const sourcePaths = invocation.operands.filter((operand) => operand !== path);
-    const paths = isDirectory ? sourcePaths.map((sourcePath) => joinPath(path, getFileName(sourcePath))) : [path];
+    const paths = isDirectory
+      ? sourcePaths.map((sourcePath) => joinNormalizedPath(path, getFileName(sourcePath)))
+      : [path];
     return paths.map((targetPath) => ({ path: targetPath, isOverwrite, span }));
   });
 }

@@ -1,9 +1,9 @@
 import { findMatchingOption, matchesCondition } from '../../invocation/condition';
+import { getCommandSpan, getOptionSpan } from '../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { fillTemplate } from '../../invocation/template';
 import type { RiskSpec } from '../../schema/manual-entry';
 import type { Risk } from '../risk';
-import { getCommandSpan, getOptionSpan } from '../trigger-span';
 
 const FIND_PLACEHOLDER_PATTERN = / `\{\}`/g;
 

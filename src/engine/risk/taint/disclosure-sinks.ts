@@ -1,8 +1,8 @@
 import { isOptionNamed, type ParsedOption } from '../../invocation/invocation';
+import { getArgumentSpan, getOptionSpan } from '../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { formatCode } from '../../text/prose';
 import { describeHost, isRemotePath, isUrl, listAddresses } from '../paths/network-address';
-import { getArgumentSpan, getOptionSpan } from '../trigger-span';
 import { getFileTaint } from './file-taints';
 import { HTTP_CLIENT_NAMES, SOCKET_CLIENT_NAMES } from './sources';
 import { type InvocationInputs, mergeTaints, type Taint, type TaintFlow, type TaintSink } from './taint';

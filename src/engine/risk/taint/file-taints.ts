@@ -1,4 +1,5 @@
 import { hasOption, isOptionNamed } from '../../invocation/invocation';
+import { getArgumentSpan } from '../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { isStandardInputPath } from '../../invocation/standard-input';
 import type { Span } from '../../syntax/span';
@@ -6,7 +7,6 @@ import { formatCode } from '../../text/prose';
 import { describeSocketHost, isSocketPath } from '../paths/network-address';
 import { getFileName, normalizePath } from '../paths/normalize-path';
 import { describeSecretPath } from '../paths/secret-path';
-import { getArgumentSpan } from '../trigger-span';
 import { type FileTaints, mergeTaintPair, mergeTaints, NO_TAINT, type Taint } from './taint';
 
 const FIND_NAME_TESTS = ['-name', '-iname', '-path'];

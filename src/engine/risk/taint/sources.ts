@@ -1,9 +1,9 @@
+import { getArgumentSpan } from '../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { readsShellCodeFromInput, SHELL_NAMES } from '../../invocation/standard-input';
 import type { ParameterPart } from '../../syntax/nodes';
 import { formatCode } from '../../text/prose';
 import { describeHost, listAddresses } from '../paths/network-address';
-import { getArgumentSpan } from '../trigger-span';
 import { getFileTaint } from './file-taints';
 import { type InvocationInputs, mergeTaintPair, mergeTaints, NO_TAINT, type Taint } from './taint';
 

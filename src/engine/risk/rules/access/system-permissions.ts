@@ -1,11 +1,11 @@
 import { hasOption } from '../../../invocation/invocation';
+import { getArgumentSpan } from '../../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
 import { formatCode } from '../../../text/prose';
 import { getDirectoryKind, isSystemPath } from '../../paths/directory-kind';
 import { getFileKind } from '../../paths/file-kind';
 import type { Risk } from '../../risk';
 import type { Finding } from '../../rule';
-import { getArgumentSpan } from '../../trigger-span';
 
 const CHANGED_ATTRIBUTES = new Map([
   ['chmod', 'permissions'],

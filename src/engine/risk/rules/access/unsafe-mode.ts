@@ -1,11 +1,11 @@
 import { applyMode, type ParsedMode, parseMode, SETGID_BIT, SETUID_BIT } from '../../../filesystem/permission-mode';
 import { hasOption } from '../../../invocation/invocation';
+import { getArgumentSpan } from '../../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
 import { listTypedValues } from '../../../invocation/typed-values';
 import { formatCodeList } from '../../../text/prose';
 import { getFileKind } from '../../paths/file-kind';
 import type { Risk } from '../../risk';
-import { getArgumentSpan } from '../../trigger-span';
 import { describeSuppliedOperands } from '../../wrappers';
 
 const MODE_SETTING_NAMES = new Set(['chmod', 'mkdir', 'install', 'mkfifo', 'mknod']);

@@ -1,8 +1,8 @@
+import { getArgumentSpan } from '../../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
 import { formatCode } from '../../../text/prose';
 import { isUrl, parseAddress } from '../../paths/network-address';
 import type { Risk } from '../../risk';
-import { getArgumentSpan } from '../../trigger-span';
 
 /** Matches a user name that reads as a site. `jane.doe` and an email address do not. */
 const SITE_NAME_PATTERN = /^(?!.*(?:@|%40))[^:]*\.(?:com|org|net|io|dev|sh|app|co|gov|edu|rs|ai)(?![a-z])/i;

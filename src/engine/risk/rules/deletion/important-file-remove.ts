@@ -1,9 +1,9 @@
 import { hasOption } from '../../../invocation/invocation';
+import { getArgumentSpan } from '../../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
 import { formatCode } from '../../../text/prose';
 import { type FileKind, getFileKind } from '../../paths/file-kind';
 import type { Risk } from '../../risk';
-import { getArgumentSpan } from '../../trigger-span';
 
 /** Each text continues a sentence that starts with the path. */
 const CONSEQUENCES: Partial<Record<FileKind, string>> = {

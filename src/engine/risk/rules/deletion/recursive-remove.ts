@@ -1,12 +1,12 @@
 import { expandPathVariable } from '../../../invocation/assigned-values';
 import { isOptionNamed } from '../../../invocation/invocation';
+import { getOptionSpan } from '../../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
 import { mergeSpans } from '../../../syntax/span';
 import { formatCode, formatCodeList } from '../../../text/prose';
 import type { RiskContext } from '../../context/risk-context';
 import { type DirectoryKind, getDirectoryKind } from '../../paths/directory-kind';
 import type { Risk } from '../../risk';
-import { getOptionSpan } from '../../trigger-span';
 import { describeSuppliedOperands } from '../../wrappers';
 
 type Wording = Pick<Risk, 'title' | 'reason' | 'saferWay'>;

@@ -1,5 +1,5 @@
-import type { ParsedOption } from '../invocation/invocation';
-import type { LocatedInvocation } from '../invocation/script-analysis';
+import type { ParsedOption } from './invocation';
+import type { LocatedInvocation } from './script-analysis';
 import { mergeSpans, type Span } from '../syntax/span';
 
 export function getArgumentSpan({ argumentWords, nameWord }: LocatedInvocation, argumentIndex: number): Span {
