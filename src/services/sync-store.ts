@@ -27,12 +27,16 @@ export interface PullRequest {
 }
 
 export interface PullResult {
-  /** The revisions in the caller's stored manifest, or null if the current account has no trace of the caller. */
+  /** The revisions in the caller's stored manifest, or null if the caller is not registered in the current account. */
   ownRevisions: number[] | null;
-  /** The readable documents that are newer than `mergedRevisions`. */
+  /** True if the caller's manifest has outlived its files, as it does when the user deletes them. */
+  hasLostOwnFiles: boolean;
+  /** The readable documents that are newer than `mergedRevisions`. One can be older than its manifest. */
   documents: SyncDocument[];
-  /** The number of documents that a manifest lists but that cannot be read yet. */
-  pendingDocumentCount: number;
+  /** True if the store has a document that this device has not downloaded yet. */
+  isDownloadPending: boolean;
+  /** True if another writer's manifest lists a revision that the store lacks. It may arrive later, or never. */
+  hasMissingRevision: boolean;
 }
 
 /** The user's cloud storage. `pushRecords` and `pullRecords` reject on failure, and both are safe to repeat. */

@@ -1,6 +1,7 @@
 import { completeLesson, getSummary, launchDevice, relaunchDevice } from '@test/sync/test-device';
 
 import { dailyGoalAtom } from './progress/progress';
+import { retrySaveAtom } from './save-status';
 import { completeOnboardingAtom, deviceSettingsAtom, setDailyGoalAtom } from './settings';
 
 let device;
@@ -15,6 +16,15 @@ it('saves that onboarding is done', async () => {
   const { store } = await relaunchDevice(device);
 
   expect(store.get(deviceSettingsAtom).isOnboardingDone).toBe(true);
+});
+
+it('saves onboarding in one transaction', async () => {
+  device.database.committedBatches.length = 0;
+
+  device.store.set(completeOnboardingAtom, 5);
+  await device.store.set(retrySaveAtom);
+
+  expect(device.database.committedBatches).toHaveLength(1);
 });
 
 it.each([

@@ -8,6 +8,14 @@ import {
 type Version = Pick<RecordMetadata, 'updatedAt' | 'deviceId'>;
 type VersionVector = RecordMetadata['versionVector'];
 
+/** Older than every edit, so a version with this `updatedAt` loses every merge against one. */
+export const MIN_UPDATED_AT = 0;
+
+/** Returns `time`, or a later value if that is needed to supersede `previousRecord`. */
+export function getNextUpdatedAt(previousRecord: Version | undefined, time: number): number {
+  return Math.max(time, (previousRecord?.updatedAt ?? MIN_UPDATED_AT) + 1);
+}
+
 function getFullVector({ versionVector, deviceId, updatedAt }: RecordMetadata): VersionVector {
   return [...versionVector, [deviceId, updatedAt]];
 }
@@ -34,13 +42,13 @@ export function mergeVersionVectors(records: RecordMetadata[], ownDeviceId: stri
 }
 
 export function createRecord(change: RecordChange, version: Version, previousRecord?: UserRecord): UserRecord {
-  const deleted = change.body === null;
+  const isDeleted = change.body === null;
   return {
     ...change,
     ...version,
     schemaVersion: RECORD_SCHEMA_VERSION,
-    deleted,
-    lastDeletedAt: deleted ? version.updatedAt : (previousRecord?.lastDeletedAt ?? 0),
+    deleted: isDeleted,
+    lastDeletedAt: isDeleted ? version.updatedAt : (previousRecord?.lastDeletedAt ?? 0),
     versionVector: previousRecord ? mergeVersionVectors([previousRecord], version.deviceId) : [],
   };
 }

@@ -5,12 +5,9 @@ import type { Services } from '@/services/services';
 import { DEFAULT_DEVICE_VALUES, type DeviceValues } from './device-values';
 import { migrateDatabase, type MigrationResult } from './migrations';
 import { RecordCache } from './record-cache';
-import { createRecord } from './record-versions';
+import { createRecord, getNextUpdatedAt, MIN_UPDATED_AT } from './record-versions';
 import { createStatements, readStoredData, type Transaction } from './tables';
 import { WriteQueue } from './write-queue';
-
-/** Older than every edit, so a default loses every merge against one. */
-const DEFAULT_RECORD_UPDATED_AT = 0;
 
 /**
  * The user's data. A transaction takes effect in memory at once and reaches SQLite through `writeQueue`, so actions
@@ -71,7 +68,7 @@ export class Repository {
     const records = changes.map((change, index) => {
       const previousRecord = this.records.getRecord(change.entity, change.id);
       // The index keeps the conflict copies of two long names apart after the names are truncated.
-      const updatedAt = Math.max(time + index, (previousRecord?.updatedAt ?? 0) + 1);
+      const updatedAt = getNextUpdatedAt(previousRecord, time + index);
       return createRecord(change, { updatedAt, deviceId }, previousRecord);
     });
     this.commitTransaction({ records, enqueuedKeys: records.map(getRecordKey), deviceValues });
@@ -80,7 +77,7 @@ export class Repository {
   /** Saves a value that the user did not choose. It never replaces a record, here or on another device. */
   saveDefault(change: RecordChange): void {
     if (!this.records.getRecord(change.entity, change.id)) {
-      const record = createRecord(change, { updatedAt: DEFAULT_RECORD_UPDATED_AT, deviceId: this.getDeviceId() });
+      const record = createRecord(change, { updatedAt: MIN_UPDATED_AT, deviceId: this.getDeviceId() });
       this.commitTransaction({ records: [record], enqueuedKeys: [getRecordKey(record)] });
     }
   }
@@ -97,7 +94,9 @@ export class Repository {
     transaction.records?.forEach((record) => this.records.setRecord(record));
     transaction.enqueuedKeys?.forEach((key) => this.queuedKeys.add(key));
     transaction.dequeuedKeys?.forEach((key) => this.queuedKeys.delete(key));
-    this.deviceValues = { ...this.deviceValues, ...transaction.deviceValues };
+    if (transaction.deviceValues) {
+      this.deviceValues = { ...this.deviceValues, ...transaction.deviceValues };
+    }
     this.transactions.emit(transaction);
   }
 }

@@ -1,7 +1,10 @@
 import type { Database, SqlStatement } from '@/services/database';
 import { Emitter } from '@/services/emitter';
 
-/** Commits batches in order. A batch that fails stays at the head, and the next flush tries it again. */
+/**
+ * Commits all pending batches, in order, in one SQLite transaction. The batches of one synchronous call therefore
+ * survive a kill together or not at all. After a failure they stay pending, and the next flush tries them again.
+ */
 export class WriteQueue {
   private readonly pendingBatches: SqlStatement[][] = [];
   private readonly results = new Emitter<boolean>();
@@ -26,9 +29,10 @@ export class WriteQueue {
 
   private async commitPendingBatches(): Promise<boolean> {
     try {
-      while (this.pendingBatches[0]) {
-        await this.database.executeBatch(this.pendingBatches[0]);
-        this.pendingBatches.shift();
+      while (this.pendingBatches.length > 0) {
+        const batchCount = this.pendingBatches.length;
+        await this.database.executeBatch(this.pendingBatches.flat());
+        this.pendingBatches.splice(0, batchCount);
       }
       return true;
     } catch {

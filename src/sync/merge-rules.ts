@@ -66,15 +66,13 @@ export function mergeVersions(local: UserRecord, remote: UserRecord): MergeResul
   const [older, newer] = isNewerVersion(remote, local) ? [local, remote] : [remote, local];
   const lastDeletedAt = Math.max(older.lastDeletedAt, newer.lastDeletedAt);
   const versionVector = mergeVersionVectors([older, newer], newer.deviceId);
-  const bodySource = older.updatedAt >= lastDeletedAt && shouldKeepOlderBody(older, newer) ? older : newer;
-  const isNewerComplete =
-    bodySource === newer &&
-    lastDeletedAt === newer.lastDeletedAt &&
-    JSON.stringify(versionVector) === JSON.stringify(newer.versionVector);
-  return {
-    record: isNewerComplete
-      ? newer
-      : { ...bodySource, updatedAt: newer.updatedAt, deviceId: newer.deviceId, lastDeletedAt, versionVector },
-    conflictCopy: createConflictCopy(older, newer),
-  };
+  const conflictCopy = createConflictCopy(older, newer);
+  const isOlderDeleted = older.updatedAt < lastDeletedAt;
+  if (!isOlderDeleted && shouldKeepOlderBody(older, newer)) {
+    const { updatedAt, deviceId } = newer;
+    return { record: { ...older, updatedAt, deviceId, lastDeletedAt, versionVector }, conflictCopy };
+  }
+  const hasNewMetadata =
+    lastDeletedAt !== newer.lastDeletedAt || JSON.stringify(versionVector) !== JSON.stringify(newer.versionVector);
+  return { record: hasNewMetadata ? { ...newer, lastDeletedAt, versionVector } : newer, conflictCopy };
 }

@@ -10,6 +10,12 @@ import { assignRecordsToDocuments } from './document-layout';
 /** `databaseIncomplete` means that the stored documents may hold data that the database has lost. Nothing is pushed. */
 type PushResult = 'upToDate' | 'databaseIncomplete';
 
+interface PushOptions {
+  storedManifest: SyncManifest;
+  /** Includes the records that were merged from other writers, and rewrites every document. */
+  shouldPushAllRecords: boolean;
+}
+
 async function waitUntilSaved(repository: Repository): Promise<void> {
   if (!(await repository.writeQueue.flushBatches())) {
     throw new Error('Push aborted: the write queue has an uncommitted batch.');
@@ -35,19 +41,20 @@ function canRewriteDocuments(
 export async function pushChanges(
   repository: Repository,
   { database, syncStore }: Pick<Services, 'database' | 'syncStore'>,
-  storedManifest: SyncManifest,
+  { storedManifest, shouldPushAllRecords }: PushOptions,
 ): Promise<PushResult> {
   await waitUntilSaved(repository);
   const previousLayouts = await readDocumentLayouts(database);
-  const snapshot = new Map(repository.records.listRecords().map((record) => [getRecordKey(record), record]));
-  if (previousLayouts === null || !canRewriteDocuments(previousLayouts, snapshot, storedManifest)) {
+  const recordsByKey = new Map(repository.records.listRecords().map((record) => [getRecordKey(record), record]));
+  if (previousLayouts === null || !canRewriteDocuments(previousLayouts, recordsByKey, storedManifest)) {
     return 'databaseIncomplete';
   }
-  repository.commitTransaction({ dequeuedKeys: [...repository.getQueuedKeys()].filter((key) => !snapshot.has(key)) });
+  const corruptRecordKeys = [...repository.getQueuedKeys()].filter((key) => !recordsByKey.has(key));
+  repository.commitTransaction({ dequeuedKeys: corruptRecordKeys });
 
-  const queuedKeys = new Set(repository.getQueuedKeys());
+  const queuedKeys = new Set(shouldPushAllRecords ? recordsByKey.keys() : repository.getQueuedKeys());
   const layouts = assignRecordsToDocuments(previousLayouts, queuedKeys, (key) =>
-    getByteLength(JSON.stringify(snapshot.get(key))),
+    getByteLength(JSON.stringify(recordsByKey.get(key))),
   );
   const outdatedLayouts = layouts.filter(({ index, revision }) => revision !== storedManifest.revisions[index]);
   if (outdatedLayouts.length === 0) {
@@ -64,13 +71,13 @@ export async function pushChanges(
     writerId,
     index,
     revision,
-    records: recordKeys.map((key) => snapshot.get(key)),
+    records: recordKeys.map((key) => recordsByKey.get(key)),
   }));
   await syncStore.pushRecords({ writerId, revisions: layouts.map((layout) => layout.revision) }, documents);
 
   // A record that changed during the push stays in the queue.
   const dequeuedKeys = [...queuedKeys].filter((key) => {
-    const pushedRecord = snapshot.get(key);
+    const pushedRecord = recordsByKey.get(key);
     return pushedRecord && pushedRecord === repository.records.getRecord(pushedRecord.entity, pushedRecord.id);
   });
   repository.commitTransaction({ dequeuedKeys });

@@ -1,10 +1,12 @@
 import { getRecordKey, type UserRecord } from '@/engine/schema/user-record';
 import { Emitter } from '@/services/emitter';
 import type { Services } from '@/services/services';
+import type { PullResult } from '@/services/sync-store';
 import type { SyncState } from '@/storage/device-values';
 import type { Repository } from '@/storage/repository';
 import type { Transaction } from '@/storage/tables';
 
+import { createAccountMergeVersions } from './account-merge';
 import { hasNewerRecords, mergeDocuments } from './merge-documents';
 import { pushChanges } from './push-changes';
 
@@ -15,9 +17,16 @@ export interface SyncReport {
   isUpdateNeeded: boolean;
   /** True if the sync failed, or if documents are still downloading. */
   isRetryNeeded: boolean;
+  /** True if another writer's upload has not arrived. It is not a failure, because a retired writer's never will. */
+  hasMissingRevision: boolean;
 }
 
-export const INITIAL_SYNC_REPORT: SyncReport = { isAvailable: false, isUpdateNeeded: false, isRetryNeeded: false };
+export const INITIAL_SYNC_REPORT: SyncReport = {
+  isAvailable: false,
+  isUpdateNeeded: false,
+  isRetryNeeded: false,
+  hasMissingRevision: false,
+};
 
 type Writer = NonNullable<SyncState['writer']>;
 
@@ -67,15 +76,20 @@ export class SyncEngine {
   async acceptAccountChange(): Promise<void> {
     await this.latestSync;
     if (this.getState().hasAccountChanged) {
-      this.updateState({ writer: null, isEnabled: true, hasAccountChanged: false });
+      const records = createAccountMergeVersions(this.repository, this.services.clock.getTime());
+      this.updateState({ writer: null, isEnabled: true, hasAccountChanged: false }, { records });
     }
     return this.requestSync();
   }
 
   private async runSync(): Promise<void> {
     this.report.isRetryNeeded = false;
+    this.report.hasMissingRevision = false;
     try {
       this.report.isAvailable = (await this.services.syncStore.getStatus()) === 'available';
+      if (this.report.isAvailable && this.getState().hasAccountChanged) {
+        await this.resumeIfAccountUnchanged();
+      }
       if (this.report.isAvailable && this.getState().isEnabled) {
         await this.exchangeRecords(this.getState().writer ?? (await this.registerWriter()));
       }
@@ -85,55 +99,77 @@ export class SyncEngine {
     this.reports.emit({ ...this.report });
   }
 
+  /** The writer's manifest identifies its account. It can arrive late, on a restored device or after a sign-in. */
+  private async resumeIfAccountUnchanged(): Promise<void> {
+    const { writer } = this.getState();
+    const isSameAccount = writer !== null && (await this.hasPushedDocuments(writer));
+    if (isSameAccount && this.getState().hasAccountChanged) {
+      this.updateState({ isEnabled: true, hasAccountChanged: false });
+    }
+  }
+
   private async exchangeRecords(writer: Writer): Promise<void> {
-    const { ownRevisions, documents, pendingDocumentCount } = await this.services.syncStore.pullRecords({
-      writerId: writer.id,
-      mergedRevisions: new Map(this.getState().mergedRevisions),
-    });
+    const pullResult = await this.pullRecords(writer);
     if (!this.getState().isEnabled) {
       return;
     }
     // No event reports an account change made while the app was closed, but the new account lacks this writer.
-    if (ownRevisions === null) {
+    if (pullResult.ownRevisions === null) {
       return this.handleAccountChange();
     }
     // The database came from a backup, and the original device may still write under the same writer id.
     if (writer.deviceId !== this.repository.getDeviceId()) {
       return this.exchangeRecords(await this.registerWriter());
     }
-
-    if (documents.length > 0) {
-      this.merges.emit(mergeDocuments(this.repository, documents));
-    }
-    this.report.isUpdateNeeded = documents.some(hasNewerRecords);
-    const result = await pushChanges(this.repository, this.services, { writerId: writer.id, revisions: ownRevisions });
+    this.mergePulledDocuments(pullResult);
+    const pushResult = await pushChanges(this.repository, this.services, {
+      storedManifest: { writerId: writer.id, revisions: pullResult.ownRevisions },
+      // A deletion also takes the files of retired writers, whose records only the remaining devices hold.
+      shouldPushAllRecords: pullResult.hasLostOwnFiles,
+    });
     // The next sync pulls the documents of the retired writer, which restores what the database lost.
-    if (result === 'databaseIncomplete') {
+    if (pushResult === 'databaseIncomplete') {
       await this.registerWriter();
     }
-    if (result === 'databaseIncomplete' || pendingDocumentCount > 0) {
+    if (pushResult === 'databaseIncomplete' || pullResult.isDownloadPending) {
       this.report.isRetryNeeded = true;
     } else {
       this.updateState({ lastSyncedAt: this.services.clock.getTime() });
     }
   }
 
+  private mergePulledDocuments({ documents, hasMissingRevision }: PullResult): void {
+    if (documents.length > 0) {
+      this.merges.emit(mergeDocuments(this.repository, documents));
+    }
+    this.report.isUpdateNeeded = documents.some(hasNewerRecords);
+    this.report.hasMissingRevision = hasMissingRevision;
+  }
+
   /** Starts an empty set of documents in the current account, and queues every record for it. */
   private async registerWriter(registrationCount = this.getState().registrationCount + 1): Promise<Writer> {
-    const { syncStore } = this.services;
     const deviceId = this.repository.getDeviceId();
     const writer = { id: `${deviceId}-${registrationCount}`, deviceId };
     // An id is in use only if the database has lost its `registrationCount`.
-    const { ownRevisions } = await syncStore.pullRecords({ writerId: writer.id, mergedRevisions: new Map() });
-    if (ownRevisions !== null && ownRevisions.length > 0) {
+    if (await this.hasPushedDocuments(writer)) {
       return this.registerWriter(registrationCount + 1);
     }
-    await syncStore.pushRecords({ writerId: writer.id, revisions: [] }, []);
+    await this.services.syncStore.pushRecords({ writerId: writer.id, revisions: [] }, []);
     this.updateState(
       { writer, registrationCount, mergedRevisions: [] },
       { enqueuedKeys: this.repository.records.listRecords().map(getRecordKey), shouldClearDocumentLayouts: true },
     );
     return writer;
+  }
+
+  private async hasPushedDocuments(writer: Writer): Promise<boolean> {
+    const { ownRevisions } = await this.pullRecords(writer);
+    return ownRevisions !== null && ownRevisions.length > 0;
+  }
+
+  private pullRecords(writer: Writer): Promise<PullResult> {
+    const mergedRevisions = new Map(this.getState().mergedRevisions);
+    return this.services.syncStore.pullRecords({ writerId: writer.id, mergedRevisions });
   }
 
   private getState(): SyncState {

@@ -29,10 +29,10 @@ export function startSyncScheduler(
     void engine.requestSync();
   }
 
-  function scheduleRetry({ isRetryNeeded }: SyncReport): void {
+  function scheduleRetry({ isRetryNeeded, hasMissingRevision }: SyncReport): void {
     clearTimeout(retryTimer);
     const delayMs = RETRY_DELAYS_MS[retryCount];
-    if (isRetryNeeded && delayMs !== undefined) {
+    if ((isRetryNeeded || hasMissingRevision) && delayMs !== undefined) {
       retryCount += 1;
       retryTimer = setTimeout(() => void engine.requestSync(), delayMs);
     }

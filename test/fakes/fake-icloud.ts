@@ -20,7 +20,7 @@ function createNativeError(code: string): Error {
  */
 export class FakeICloudDevice {
   isAvailable = true;
-  canDownload = true;
+  shouldStallDownloads = false;
   /** The number of writes that succeed before each further one fails. */
   remainingWriteCount = Infinity;
   readonly files = new Map<string, string>();
@@ -46,11 +46,13 @@ export class FakeICloudDevice {
       },
       readFile: async (path: string) => this.files.get(path) ?? Promise.reject(createNativeError('ERR_FILE_NOT_FOUND')),
       triggerSync: async (path: string) => {
-        const upload = this.listRemoteUploads().findLast(({ name }) => name === path);
-        if (!upload || !this.canDownload) {
+        const upload = this.account.findLast(({ name }) => name === path);
+        if (!upload) {
           throw createNativeError('ERR_FILE_NOT_DOWNLOADABLE');
         }
-        this.deliverUpload(upload);
+        if (!this.shouldStallDownloads) {
+          this.deliverUpload(upload);
+        }
       },
       onCloudAvailabilityChanged: () => ({ remove: () => {} }),
     },
@@ -64,19 +66,21 @@ export class FakeICloudDevice {
 
   switchAccount(account: FakeICloudAccount): void {
     this.account = account;
-    this.deleteFiles();
+    this.clearLocalFiles();
     this.keyValues.clear();
     this.keyValueChanges.emit({ reason: 'account_change', changedKeys: [] });
   }
 
+  /** Deletes the files from the account and from this device's replica. The key-value entries stay. */
   deleteFiles(): void {
-    this.files.clear();
-    this.directories.clear();
+    const keyValueUploads = this.account.filter(({ kind }) => kind === 'keyValue');
+    this.account.splice(0, Infinity, ...keyValueUploads);
+    this.clearLocalFiles();
   }
 
   clearFailures(): void {
     this.isAvailable = true;
-    this.canDownload = true;
+    this.shouldStallDownloads = false;
     this.remainingWriteCount = Infinity;
   }
 
@@ -98,6 +102,11 @@ export class FakeICloudDevice {
     this.listRemoteUploads()
       .filter(({ kind }) => kind === 'keyValue')
       .forEach((upload) => this.deliverUpload(upload));
+  }
+
+  private clearLocalFiles(): void {
+    this.files.clear();
+    this.directories.clear();
   }
 
   private uploadValue(kind: Upload['kind'], name: string, value: string): void {

@@ -54,7 +54,7 @@ export class FakeSyncStore implements SyncStore {
         writerId !== request.writerId && revision > (request.mergedRevisions.get(writerId)?.[index] ?? 0),
     );
     const ownRevisions = this.account.revisionsByWriterId.get(request.writerId) ?? null;
-    return { ownRevisions, documents, pendingDocumentCount: 0 };
+    return { ownRevisions, hasLostOwnFiles: false, documents, isDownloadPending: false, hasMissingRevision: false };
   }
 
   subscribeToChanges(listener: (change: SyncStoreChange) => void): Unsubscribe {

@@ -12,6 +12,7 @@ import {
   getSummary,
   launchSyncedDevices,
   listCompletedLessons,
+  relaunchDevice,
   saveRiddleAttempt,
   syncDevices,
 } from './test-device';
@@ -102,6 +103,20 @@ describe('day activity', () => {
     tablet.store.set(setDailyGoalAtom, 1);
 
     await expectAfterSync((device) => getSummary(device).streak.current, 1);
+  });
+
+  it('keeps a goal that a merge met if no later write is saved', async () => {
+    tablet.store.set(setDailyGoalAtom, 1);
+    await syncDevices(tablet);
+    const executeBatch = phone.database.executeBatch.bind(phone.database);
+    phone.database.executeBatch = async (statements) => {
+      await executeBatch(statements);
+      phone.database.shouldFailWrites = true;
+    };
+
+    await syncDevices(phone);
+
+    expect(getSummary(await relaunchDevice(phone)).streak.current).toBe(1);
   });
 });
 

@@ -12,7 +12,7 @@ import { listSandboxNodes, runLine } from './test-sandbox';
 
 export const DEVICE_IDS = ['phone', 'tablet', 'mac'];
 
-const MAX_SETTLE_ROUND_COUNT = 20;
+const MAX_CONVERGENCE_ROUND_COUNT = 20;
 const STEP_DURATION_MS = 1000;
 /** A file of this size nearly fills a sync document, which spreads a device's records over several. */
 const LARGE_WRITE_BYTES = 64_000;
@@ -83,8 +83,9 @@ export const STEP_RUNNERS = {
     }
     return store.set(requestSyncAtom);
   },
+  deleteCloudFiles: () => iCloudStores.forEach(({ iCloud }) => iCloud.deleteFiles()),
   signOut: ({ iCloud }) => (iCloud.isAvailable = false),
-  failDownloads: ({ iCloud }) => (iCloud.canDownload = false),
+  stallDownloads: ({ iCloud }) => (iCloud.shouldStallDownloads = true),
   failUploads: ({ iCloud }, { index }) => (iCloud.remainingWriteCount = index % 3),
   failDatabaseWrites: ({ database }) => (database.shouldFailWrites = true),
   clearFailures: ({ iCloud, database }) => {
@@ -113,10 +114,10 @@ function launchDevices(clockOffsetsDays) {
   );
 }
 
-async function syncUntilSettled(devices) {
+async function syncUntilConverged(devices) {
   const [{ account }] = devices;
   devices.forEach(STEP_RUNNERS.clearFailures);
-  for (let roundIndex = 0; roundIndex < MAX_SETTLE_ROUND_COUNT; roundIndex += 1) {
+  for (let roundIndex = 0; roundIndex < MAX_CONVERGENCE_ROUND_COUNT; roundIndex += 1) {
     const uploadCount = account.length;
     for (const device of devices) {
       await receiveAllUploads(device);
@@ -129,7 +130,7 @@ async function syncUntilSettled(devices) {
       return;
     }
   }
-  throw new Error(`Sync did not settle in ${MAX_SETTLE_ROUND_COUNT} rounds.`);
+  throw new Error(`Sync did not converge in ${MAX_CONVERGENCE_ROUND_COUNT} rounds.`);
 }
 
 /**
@@ -154,7 +155,7 @@ export async function runSimulation({ clockOffsetsDays, steps }) {
     }
     listRecords(device).forEach((record) => recordVersions.add(record));
   }
-  await syncUntilSettled(devices);
+  await syncUntilConverged(devices);
   const undeletedTokens = [...writtenTokens].filter((token) => !deletedTokens.has(token));
   return { devices, recordVersions: [...recordVersions], undeletedTokens };
 }

@@ -83,7 +83,7 @@ describe.each([
   it("returns only the revisions of the caller's own documents", async () => {
     await pushDocuments([3], [createDocument(0, 3)]);
 
-    expect(await pullAsWriter()).toEqual({ ownRevisions: [3], documents: [], pendingDocumentCount: 0 });
+    expect(await pullAsWriter()).toMatchObject({ ownRevisions: [3], hasLostOwnFiles: false, documents: [] });
   });
 
   it('registers a writer that has no documents', async () => {
@@ -92,7 +92,7 @@ describe.each([
     expect((await pullAsWriter()).ownRevisions).toEqual([]);
   });
 
-  it('has no trace of the writer in another account', async () => {
+  it('returns null revisions for the writer in another account', async () => {
     await pushDocuments([1], [createDocument(0, 1)]);
 
     harness.switchAccount();

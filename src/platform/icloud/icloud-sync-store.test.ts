@@ -2,6 +2,7 @@ import { createICloudTestStore } from '@test/sync/icloud-test-store';
 
 const DOCUMENT_PATH = '/records/phone-1/0.json';
 const DOCUMENT = { writerId: 'phone-1', index: 0, revision: 2, records: ['current'] };
+const STALE_CONTENT = '{"revision":1,"records":["stale"]}';
 
 let phone;
 let tablet;
@@ -18,26 +19,57 @@ beforeEach(async () => {
   tablet.iCloud.deliverKeyValues();
 });
 
-it('reports a file that cannot be downloaded as pending', async () => {
-  tablet.iCloud.canDownload = false;
+it('reports a download that has not finished', async () => {
+  tablet.iCloud.shouldStallDownloads = true;
 
-  expect(await pullRecords(tablet)).toMatchObject({ documents: [], pendingDocumentCount: 1 });
+  expect(await pullRecords(tablet)).toMatchObject({ documents: [], isDownloadPending: true });
 });
 
-it.each([
-  ['older than its manifest', '{"revision":1,"records":["stale"]}'],
-  ['truncated', '{"revision":2,"rec'],
-  ['of the wrong shape', '[]'],
-])('reports a file that is %s as pending', async (_condition, content) => {
-  tablet.iCloud.files.set(DOCUMENT_PATH, content);
-
-  expect(await pullRecords(tablet)).toMatchObject({ documents: [], pendingDocumentCount: 1 });
-});
-
-it('downloads a pending file for the next pull', async () => {
+it('downloads a file for the next pull', async () => {
   await pullRecords(tablet);
 
-  expect(await pullRecords(tablet)).toMatchObject({ documents: [DOCUMENT], pendingDocumentCount: 0 });
+  expect(await pullRecords(tablet)).toMatchObject({ documents: [DOCUMENT], isDownloadPending: false });
+});
+
+it('reports the revision of a deleted file as missing', async () => {
+  tablet.iCloud.deleteFiles();
+
+  expect(await pullRecords(tablet)).toMatchObject({ isDownloadPending: false, hasMissingRevision: true });
+});
+
+describe.each([
+  ['older than its manifest', STALE_CONTENT],
+  ['truncated', '{"revision":2,"rec'],
+  ['of the wrong shape', '[]'],
+])('a local copy that is %s', (_condition, content) => {
+  beforeEach(() => {
+    tablet.iCloud.files.set(DOCUMENT_PATH, content);
+  });
+
+  it('is reported as a missing revision', async () => {
+    expect((await pullRecords(tablet)).hasMissingRevision).toBe(true);
+  });
+
+  it('is replaced for the next pull', async () => {
+    await pullRecords(tablet);
+
+    expect((await pullRecords(tablet)).documents).toEqual([DOCUMENT]);
+  });
+});
+
+it('returns a copy that is older than its manifest', async () => {
+  tablet.iCloud.files.set(DOCUMENT_PATH, STALE_CONTENT);
+
+  expect((await pullRecords(tablet)).documents).toMatchObject([{ revision: 1, records: ['stale'] }]);
+});
+
+it('omits an older copy that the caller has merged', async () => {
+  tablet.iCloud.files.set(DOCUMENT_PATH, STALE_CONTENT);
+  const mergedRevisions = new Map([['phone-1', [1]]]);
+
+  const { documents } = await tablet.syncStore.pullRecords({ writerId: 'tablet-1', mergedRevisions });
+
+  expect(documents).toEqual([]);
 });
 
 it.each([
@@ -47,7 +79,7 @@ it.each([
 ])('ignores the key-value entry %s = %s', async (key, value) => {
   phone.iCloud.keyValues.set(key, value);
 
-  expect((await pullRecords(phone, 'phone-1')).pendingDocumentCount).toBe(0);
+  expect((await pullRecords(phone, 'phone-1')).hasMissingRevision).toBe(false);
 });
 
 it('recognizes a writer whose manifest was discarded', async () => {
@@ -56,10 +88,16 @@ it('recognizes a writer whose manifest was discarded', async () => {
   expect((await pullRecords(phone, 'phone-1')).ownRevisions).toEqual([]);
 });
 
-it('reports no stored revisions after the user deleted the files from iCloud', async () => {
+it("reports the deletion of the caller's files", async () => {
   phone.iCloud.deleteFiles();
 
-  expect((await pullRecords(phone, 'phone-1')).ownRevisions).toEqual([]);
+  expect((await pullRecords(phone, 'phone-1')).hasLostOwnFiles).toBe(true);
+});
+
+it('does not report an evicted local copy as a deletion', async () => {
+  phone.iCloud.files.delete(DOCUMENT_PATH);
+
+  expect((await pullRecords(phone, 'phone-1')).hasLostOwnFiles).toBe(false);
 });
 
 it('rejects when the key-value store cannot synchronize', async () => {

@@ -21,6 +21,13 @@ import {
   serializeManifest,
 } from './icloud-format';
 
+interface DocumentReadResult {
+  /** The status of the revision that the manifest lists. */
+  status: 'available' | 'downloading' | 'missing';
+  /** The local copy, if it is valid and newer than the merged revision. */
+  document: SyncDocument | null;
+}
+
 /** Keeps documents in iCloud Drive, and manifests in the key-value store, which alone has a change event. */
 export class ICloudSyncStore implements SyncStore {
   constructor(
@@ -49,11 +56,11 @@ export class ICloudSyncStore implements SyncStore {
         .filter((manifest) => manifest.writerId !== writerId)
         .flatMap((manifest) => this.readNewDocuments(manifest, mergedRevisions.get(manifest.writerId) ?? [])),
     );
-    const documents = results.filter((document) => document !== null);
     return {
-      ownRevisions: await this.findRevisions(writerId, manifests),
-      documents,
-      pendingDocumentCount: results.length - documents.length,
+      ...(await this.getWriterState(writerId, manifests)),
+      documents: results.flatMap(({ document }) => document ?? []),
+      isDownloadPending: results.some(({ status }) => status === 'downloading'),
+      hasMissingRevision: results.some(({ status }) => status === 'missing'),
     };
   }
 
@@ -76,33 +83,73 @@ export class ICloudSyncStore implements SyncStore {
   }
 
   /**
-   * The manifest and the directory each identify a writer, because either can vanish: iCloud discards key-value writes
-   * made before its first download, and the user can delete the files. The writer must then push everything again.
+   * The manifest and the directory each identify a writer, because either can be lost: iCloud discards key-value writes
+   * made before its first download, and the user can delete the files.
    */
-  private async findRevisions(writerId: string, manifests: SyncManifest[]): Promise<number[] | null> {
+  private async getWriterState(
+    writerId: string,
+    manifests: SyncManifest[],
+  ): Promise<Pick<PullResult, 'ownRevisions' | 'hasLostOwnFiles'>> {
     const manifest = manifests.find((candidate) => candidate.writerId === writerId);
     const hasDirectory = await this.fileStorage.exists(getWriterDirectory(writerId));
-    if (manifest && hasDirectory) {
-      return manifest.revisions;
+    if (!manifest) {
+      return { ownRevisions: hasDirectory ? [] : null, hasLostOwnFiles: false };
     }
-    return manifest || hasDirectory ? [] : null;
+    const hasAllFiles = hasDirectory && (await this.hasAllDocuments(manifest));
+    return { ownRevisions: manifest.revisions, hasLostOwnFiles: !hasAllFiles };
   }
 
-  private readNewDocuments(manifest: SyncManifest, mergedRevisions: number[]): Promise<SyncDocument | null>[] {
-    return manifest.revisions.flatMap((revision, index) =>
-      revision > (mergedRevisions[index] ?? 0) ? [this.readDocument(manifest.writerId, index, revision)] : [],
-    );
+  /** iOS can evict the local copy of a file that is still in iCloud. */
+  private async hasAllDocuments({ writerId, revisions }: SyncManifest): Promise<boolean> {
+    for (const index of revisions.keys()) {
+      const path = getDocumentPath(writerId, index);
+      const isStored = (await this.fileStorage.exists(path)) || (await this.requestDownload(path));
+      if (!isStored) {
+        return false;
+      }
+    }
+    return true;
   }
 
-  /** Requests a download and resolves to null if the local copy is missing, invalid or older than `minRevision`. */
-  private async readDocument(writerId: string, index: number, minRevision: number): Promise<SyncDocument | null> {
+  private readNewDocuments(
+    { writerId, revisions }: SyncManifest,
+    mergedRevisions: number[],
+  ): Promise<DocumentReadResult>[] {
+    return revisions.flatMap((revision, index) => {
+      const mergedRevision = mergedRevisions[index] ?? 0;
+      return revision > mergedRevision ? [this.readDocument({ writerId, index, revision }, mergedRevision)] : [];
+    });
+  }
+
+  /**
+   * Requests a download unless the local copy has `revision`. An older copy is still returned: a manifest uploads even
+   * when iCloud Drive is full, so that copy may be the last that its writer ever uploads.
+   */
+  private async readDocument(
+    { writerId, index, revision }: Omit<SyncDocument, 'records'>,
+    mergedRevision: number,
+  ): Promise<DocumentReadResult> {
     const path = getDocumentPath(writerId, index);
-    const content = await this.fileStorage.readFile(path).then(parseDocument, () => null);
-    if (content !== null && content.revision >= minRevision) {
-      return { writerId, index, ...content };
+    const text = await this.fileStorage.readFile(path).catch(() => null);
+    if (text === null) {
+      return { status: (await this.requestDownload(path)) ? 'downloading' : 'missing', document: null };
     }
-    // triggerSync rejects until the file's metadata has reached this device. The next pull repeats the request.
-    await this.fileStorage.triggerSync(path).catch(() => {});
-    return null;
+    const content = parseDocument(text);
+    const document = content && content.revision > mergedRevision ? { writerId, index, ...content } : null;
+    if (document && document.revision >= revision) {
+      return { status: 'available', document };
+    }
+    await this.requestDownload(path);
+    return { status: 'missing', document };
+  }
+
+  /** Resolves to false if this device has no metadata for `path`. */
+  private async requestDownload(path: string): Promise<boolean> {
+    try {
+      await this.fileStorage.triggerSync(path);
+      return true;
+    } catch {
+      return false;
+    }
   }
 }
