@@ -13,6 +13,7 @@ import {
 } from '@test/sync/test-device';
 
 import { startBackgroundTasks } from './background-tasks';
+import { currentTimeAtom } from './current-time';
 import { loadAppDataAtom } from './load-status';
 import { daySummaryAtom } from './progress/progress';
 import { hasSaveFailureAtom } from './save-status';
@@ -25,6 +26,11 @@ let stopTasks;
 
 function getWaitingChangeCount({ store }) {
   return store.get(syncStatusAtom).waitingChangeCount;
+}
+
+function launchTablet() {
+  const syncStore = new FakeSyncStore(device.syncStore.account);
+  return launchDevice({ deviceIdentity: new FakeDeviceIdentity('tablet'), syncStore });
 }
 
 async function completeLessonDuringOutage(outageMs) {
@@ -56,6 +62,27 @@ describe('the current time', () => {
     await jest.advanceTimersByTimeAsync(24 * HOUR_MS);
 
     expect(device.store.get(daySummaryAtom).dueReviews).toHaveLength(1);
+  });
+
+  it('advances when a merge brings a review that has fallen due', async () => {
+    const tablet = await launchTablet();
+    tablet.clock.setTime(Date.now() - 23 * HOUR_MS);
+    completeLesson(tablet, 'you-are-here');
+    await jest.advanceTimersByTimeAsync(2 * HOUR_MS);
+
+    await syncDevices(tablet);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(device.store.get(daySummaryAtom).dueReviews).toHaveLength(1);
+  });
+
+  it('does not advance for a review that is due later', () => {
+    const launchTime = Date.now();
+    jest.advanceTimersByTime(HOUR_MS);
+
+    completeLesson(device, 'you-are-here');
+
+    expect(device.store.get(currentTimeAtom)).toBe(launchTime);
   });
 
   it('advances in the foreground', () => {
@@ -115,8 +142,7 @@ describe('sync', () => {
   });
 
   it('merges when another device pushes', async () => {
-    const syncStore = new FakeSyncStore(device.syncStore.account);
-    const tablet = await launchDevice({ deviceIdentity: new FakeDeviceIdentity('tablet'), syncStore });
+    const tablet = await launchTablet();
 
     completeLesson(tablet, 'pwd');
     await syncDevices(tablet);

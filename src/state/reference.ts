@@ -6,11 +6,14 @@ import { indexLessonsByTopic, type ReferenceEntry } from '@/engine/reference/ref
 import { createSearchIndex } from '@/engine/reference/search-entries';
 
 import { lessonProgressAtom } from './progress/progress';
+import { createStableAtom } from './stable-atom';
+
+const completedLessonIdsAtom = createStableAtom((get) => [...get(lessonProgressAtom).keys()]);
 
 /** The topics of the completed lessons, in teaching order. */
 export const referenceEntriesAtom = atom((get): ReferenceEntry[] => {
-  const progressByLessonId = get(lessonProgressAtom);
-  const completedLessons = course.lessons.filter(({ id }) => progressByLessonId.has(id));
+  const completedLessonIds = get(completedLessonIdsAtom);
+  const completedLessons = course.lessons.filter(({ id }) => completedLessonIds.includes(id));
   return [...indexLessonsByTopic(completedLessons)].flatMap(([topicId, { chapterId }]) => {
     const topic = getTopic(topicId);
     return topic ? { topic, details: getTopicDetails(topic), chapterId } : [];

@@ -1,12 +1,8 @@
 import { atom } from 'jotai';
 
-import { getDaySummary } from '@/engine/progress/day-summary';
-import { type LessonActivity, suggestActivity } from '@/engine/reminder/suggested-activity';
 import type { NotificationPermission } from '@/services/reminder-scheduler';
 
 import { servicesAtom } from './dependencies';
-import { lessonSuggestionAtom } from './progress/lesson-suggestion';
-import { progressDataAtom } from './progress/progress';
 import { deviceSettingsAtom, updateDeviceSettingsAtom } from './settings';
 
 export interface ReminderStatus {
@@ -76,15 +72,4 @@ export const allowNotificationsAtom = atom(null, async (get, set) => {
   await get(servicesAtom)
     .dialogs.openSystemSettings()
     .catch(() => {});
-});
-
-export const lessonActivityAtom = atom((get): LessonActivity => {
-  const { kind, lesson } = get(lessonSuggestionAtom);
-  return { kind: kind === 'replay' ? 'replay' : 'lesson', lessonId: lesson.id, title: lesson.title };
-});
-
-/** Reads the clock, because a tap on a reminder can arrive before the foreground event refreshes `currentTimeAtom`. */
-export const getSuggestedActivityAtom = atom(null, (get) => {
-  const { date, dueReviews } = getDaySummary(get(progressDataAtom), get(servicesAtom).clock.getTime());
-  return suggestActivity(date, get(lessonActivityAtom), dueReviews.length);
 });

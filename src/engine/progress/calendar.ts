@@ -11,8 +11,14 @@ export function getCalendarDate(time: number): CalendarDate {
   return dayjs(time).format(DATE_FORMAT);
 }
 
+/** `Date.parse` reads a date without a time as UTC, in which every day has 24 hours. */
+export function countDaysSinceEpoch(date: CalendarDate): number {
+  return Date.parse(date) / MILLISECONDS_PER_UTC_DAY;
+}
+
 export function addDaysToDate(date: CalendarDate, dayCount: number): CalendarDate {
-  return dayjs(date).add(dayCount, 'day').format(DATE_FORMAT);
+  const utcMidnight = new Date((countDaysSinceEpoch(date) + dayCount) * MILLISECONDS_PER_UTC_DAY);
+  return utcMidnight.toISOString().slice(0, DATE_FORMAT.length);
 }
 
 /** Keeps the local time of day, also across a daylight saving transition. */
@@ -20,9 +26,8 @@ export function addDaysToTime(time: number, dayCount: number): number {
   return dayjs(time).add(dayCount, 'day').valueOf();
 }
 
-/** `Date.parse` reads a date without a time as UTC, in which every day has 24 hours. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_UTC_DAY;
+  return countDaysSinceEpoch(endDate) - countDaysSinceEpoch(startDate);
 }
 
 export function getNextMidnight(time: number): number {

@@ -1,14 +1,11 @@
-import { createGoalDays } from '@test/fakes/fake-days';
+import { createGoalDays, createProgressData } from '@test/fixtures/progress-fixtures';
 
 import { getDaySummary } from './day-summary';
 
 const SATURDAY = new Date(2027, 0, 9, 9, 41).getTime();
 
 function getSummary(overrides) {
-  return getDaySummary(
-    { dailyGoal: 3, days: new Map(), reviewItems: [], riddleAttempts: new Map(), ...overrides },
-    SATURDAY,
-  );
+  return getDaySummary(createProgressData(overrides), SATURDAY);
 }
 
 it.each([
@@ -37,5 +34,5 @@ it.each([
   { date: '2027-01-08', outcome: 'inProgress', riddleDate: '2027-01-08', riddleStatus: 'inProgress' },
   { date: '2027-01-07', outcome: 'inProgress', riddleDate: '2027-01-09', riddleStatus: 'notPlayed' },
 ])('offers the riddle of $riddleDate when that of $date is $outcome', ({ date, outcome, ...expected }) => {
-  expect(getSummary({ riddleAttempts: new Map([[date, { outcome }]]) })).toMatchObject(expected);
+  expect(getSummary({ riddleOutcomes: new Map([[date, outcome]]) })).toMatchObject(expected);
 });

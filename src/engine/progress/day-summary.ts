@@ -9,7 +9,8 @@ export interface ProgressData {
   /** The activity of all devices, summed. */
   days: ReadonlyMap<CalendarDate, DayActivity>;
   reviewItems: readonly ReviewItem[];
-  riddleAttempts: ReadonlyMap<CalendarDate, RiddleAttempt>;
+  /** The outcome of each scored attempt, by the date on which it began. */
+  riddleOutcomes: ReadonlyMap<CalendarDate, RiddleAttempt['outcome']>;
 }
 
 type HabitStatus = 'firstDay' | 'inProgress' | 'goalMet' | 'freezePending' | 'streakLapsed';
@@ -69,9 +70,9 @@ function listWeekDays({ days }: ProgressData, today: CalendarDate, streak: Strea
   return listWeekDates(today).map((date) => ({ date, status: getStatus(date) }));
 }
 
-function getRiddleDate({ riddleAttempts }: ProgressData, today: CalendarDate): CalendarDate {
+function getRiddleDate({ riddleOutcomes }: ProgressData, today: CalendarDate): CalendarDate {
   const yesterday = addDaysToDate(today, -1);
-  return riddleAttempts.get(yesterday)?.outcome === 'inProgress' && !riddleAttempts.has(today) ? yesterday : today;
+  return riddleOutcomes.get(yesterday) === 'inProgress' && !riddleOutcomes.has(today) ? yesterday : today;
 }
 
 /** Returns what Home shows at `time`. A future `time` gives an entry of the widget timeline. */
@@ -89,6 +90,6 @@ export function getDaySummary(data: ProgressData, time: number): DaySummary {
     dueReviews: listDueReviews(data.reviewItems, time),
     nextReviewTime: getNextReviewTime(data.reviewItems, time),
     riddleDate,
-    riddleStatus: data.riddleAttempts.get(riddleDate)?.outcome ?? 'notPlayed',
+    riddleStatus: data.riddleOutcomes.get(riddleDate) ?? 'notPlayed',
   };
 }

@@ -1,4 +1,4 @@
-import { createDay } from '@test/fakes/fake-days';
+import { createDay } from '@test/fixtures/progress-fixtures';
 
 import { getGoalProgress } from './goal';
 
@@ -17,7 +17,7 @@ it('starts a day without activity at zero', () => {
   expect(getGoalProgress(undefined, 3)).toMatchObject({ completedCount: 0, completedFraction: 0 });
 });
 
-it('reports what remains', () => {
+it('reports the remaining counts', () => {
   const progress = getGoalProgress(createDay(DATE, { lessonIds: ['a'], reviewCount: 7 }), 3);
 
   expect(progress).toMatchObject({ completedCount: 2, remainingLessonCount: 1, remainingReviewCount: 3 });

@@ -1,4 +1,4 @@
-import { createDay, createGoalDays } from '@test/fakes/fake-days';
+import { createDay, createGoalDays } from '@test/fixtures/progress-fixtures';
 
 import { computeStreak } from './streak';
 
@@ -37,6 +37,14 @@ it('keeps the longest streak after a lapse', () => {
 
 it('reports the length of a lapsed streak', () => {
   expect(computeStreak(createGoalDays([1, 2, 3]), TODAY).lapsedLength).toBe(3);
+});
+
+it('computes the streak of one history on each date separately', () => {
+  const days = createGoalDays([10, 11, 20]);
+
+  const lengths = ['2027-01-20', '2027-01-12', '2027-01-15'].map((date) => computeStreak(days, date).current);
+
+  expect(lengths).toEqual([1, 2, 0]);
 });
 
 it('keeps a recorded freeze when a merge adds an earlier goal day', () => {

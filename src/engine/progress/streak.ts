@@ -17,39 +17,61 @@ export interface Streak {
   isFreezePending: boolean;
 }
 
+/** The streak at the end of one goal day. */
+interface GoalDay {
+  date: CalendarDate;
+  streakLength: number;
+  longest: number;
+  freezeUsedOn: CalendarDate | null;
+}
+
+type Days = ReadonlyMap<CalendarDate, DayActivity>;
+
+/** The reminders and the widget timeline need the streak of one history on about 60 dates. */
+const goalDaysCache = new WeakMap<Days, GoalDay[]>();
+
 function isFreezeAvailable(freezeUsedOn: CalendarDate | null, date: CalendarDate): boolean {
   return freezeUsedOn === null || countDaysBetween(freezeUsedOn, date) > FREEZE_COOLDOWN_DAYS;
 }
 
-/** Tomorrow can be a goal day after travel to the west. Later dates come from a wrong clock and do not count yet. */
-function listGoalDates(days: ReadonlyMap<CalendarDate, DayActivity>, today: CalendarDate): CalendarDate[] {
-  const tomorrow = addDaysToDate(today, 1);
-  return [...days.values()]
-    .filter((day) => day.isGoalMet && day.date <= tomorrow)
-    .map((day) => day.date)
-    .sort();
-}
-
-export function computeStreak(days: ReadonlyMap<CalendarDate, DayActivity>, today: CalendarDate): Streak {
-  let length = 0;
+/** Sorted by date. */
+function listGoalDays(days: Days): GoalDay[] {
+  const goalDates = [...days.keys()].filter((date) => days.get(date)?.isGoalMet).sort();
+  const goalDays: GoalDay[] = [];
+  let streakLength = 0;
   let longest = 0;
-  let lastGoalDate: CalendarDate | null = null;
   let freezeUsedOn: CalendarDate | null = null;
-  for (const date of listGoalDates(days, today)) {
-    const gapDays = countDaysBetween(lastGoalDate ?? date, date);
+  for (const date of goalDates) {
+    const gapDays = countDaysBetween(goalDays.at(-1)?.date ?? date, date);
     // A recorded freeze always holds, so that merging in an earlier goal day cannot shorten a streak.
     if (gapDays === FREEZE_GAP_DAYS && (days.get(date)?.isFreezeUsed || isFreezeAvailable(freezeUsedOn, date))) {
       freezeUsedOn = date;
     } else if (gapDays > 1) {
-      length = 0;
+      streakLength = 0;
     }
-    length += 1;
-    longest = Math.max(longest, length);
-    lastGoalDate = date;
+    streakLength += 1;
+    longest = Math.max(longest, streakLength);
+    goalDays.push({ date, streakLength, longest, freezeUsedOn });
   }
+  return goalDays;
+}
 
-  const daysSinceGoal = countDaysBetween(lastGoalDate ?? today, today);
+/** Tomorrow can be a goal day after travel to the west. Later dates come from a wrong clock and do not count yet. */
+function findLastGoalDay(days: Days, today: CalendarDate): GoalDay | undefined {
+  const goalDays = goalDaysCache.get(days) ?? listGoalDays(days);
+  goalDaysCache.set(days, goalDays);
+  const tomorrow = addDaysToDate(today, 1);
+  return goalDays.findLast(({ date }) => date <= tomorrow);
+}
+
+export function computeStreak(days: Days, today: CalendarDate): Streak {
+  const lastGoalDay = findLastGoalDay(days, today);
+  if (!lastGoalDay) {
+    return { current: 0, longest: 0, lapsedLength: 0, freezeUsedOn: null, isFreezePending: false };
+  }
+  const { date, streakLength, longest, freezeUsedOn } = lastGoalDay;
+  const daysSinceGoal = countDaysBetween(date, today);
   const isFreezePending = daysSinceGoal === FREEZE_GAP_DAYS && isFreezeAvailable(freezeUsedOn, today);
-  const current = daysSinceGoal <= 1 || isFreezePending ? length : 0;
-  return { current, longest, lapsedLength: length - current, freezeUsedOn, isFreezePending };
+  const current = daysSinceGoal <= 1 || isFreezePending ? streakLength : 0;
+  return { current, longest, lapsedLength: streakLength - current, freezeUsedOn, isFreezePending };
 }

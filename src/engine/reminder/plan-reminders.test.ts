@@ -1,4 +1,4 @@
-import { createDay, createGoalDays } from '@test/fakes/fake-days';
+import { createDay, createGoalDays, createProgressData } from '@test/fixtures/progress-fixtures';
 import { restoreTimeZone, setTimeZone } from '@test/fakes/fake-time-zone';
 import dayjs from 'dayjs';
 
@@ -9,12 +9,12 @@ import { EMPTY_REMINDER_HISTORY, getTriggerTime } from './reminder';
 const NEXT_LESSON = { kind: 'lesson', lessonId: 'pwd', title: 'You Are Here' };
 const DUE_REVIEWS = ['pwd', 'ls'].map((name) => createReviewItem('command', name, 0));
 
-function createPlan({ now = '2027-01-09 09:41', progress = {}, ...overrides } = {}) {
+function createPlan({ localTime = '2027-01-09 09:41', progress = {}, ...overrides } = {}) {
   return planReminders({
-    currentTime: dayjs(now).valueOf(),
+    currentTime: dayjs(localTime).valueOf(),
     timeOfDay: '19:00',
     history: EMPTY_REMINDER_HISTORY,
-    progress: { dailyGoal: 3, days: new Map(), reviewItems: [], riddleAttempts: new Map(), ...progress },
+    progress: createProgressData(progress),
     lesson: NEXT_LESSON,
     ...overrides,
   });
@@ -33,8 +33,8 @@ describe('the planned dates', () => {
     expect(createPlan({ timeOfDay: null }).reminders).toEqual([]);
   });
 
-  it('skip today once its time has come', () => {
-    expect(createPlan({ now: '2027-01-09 19:00' }).reminders[0].date).toBe('2027-01-10');
+  it('skip today from its trigger time on', () => {
+    expect(createPlan({ localTime: '2027-01-09 19:00' }).reminders[0].date).toBe('2027-01-10');
   });
 
   it('skip today once its goal is met', () => {
@@ -44,7 +44,7 @@ describe('the planned dates', () => {
   it('keep the time of day across daylight saving', () => {
     setTimeZone('Europe/London');
 
-    const { reminders } = createPlan({ now: '2027-03-20 09:00' });
+    const { reminders } = createPlan({ localTime: '2027-03-20 09:00' });
 
     expect(new Set(reminders.map((reminder) => new Date(getTriggerTime(reminder)).getHours()))).toEqual(new Set([19]));
   });
@@ -54,31 +54,31 @@ describe('a changed time', () => {
   it('applies today if no reminder has been delivered', () => {
     const { history } = createPlan();
 
-    const { reminders } = createPlan({ now: '2027-01-09 18:00', timeOfDay: '21:00', history });
+    const { reminders } = createPlan({ localTime: '2027-01-09 18:00', timeOfDay: '21:00', history });
 
     expect(reminders[0]).toMatchObject({ date: '2027-01-09', timeOfDay: '21:00' });
   });
 
   it('applies today if the earlier time had passed before it was set', () => {
-    const { history } = createPlan({ now: '2027-01-09 20:00' });
+    const { history } = createPlan({ localTime: '2027-01-09 20:00' });
 
-    const { reminders } = createPlan({ now: '2027-01-09 20:01', timeOfDay: '21:00', history });
+    const { reminders } = createPlan({ localTime: '2027-01-09 20:01', timeOfDay: '21:00', history });
 
     expect(reminders[0].date).toBe('2027-01-09');
   });
 
   it("applies tomorrow if today's was delivered from a plan made days ago", () => {
-    const { history } = createPlan({ now: '2027-01-05 09:00' });
+    const { history } = createPlan({ localTime: '2027-01-05 09:00' });
 
-    const { reminders } = createPlan({ now: '2027-01-09 20:00', timeOfDay: '21:00', history });
+    const { reminders } = createPlan({ localTime: '2027-01-09 20:00', timeOfDay: '21:00', history });
 
     expect(reminders[0].date).toBe('2027-01-10');
   });
 
   it('applies tomorrow if the reminder was turned off after its delivery', () => {
-    const { history } = createPlan({ now: '2027-01-09 19:30', timeOfDay: null, history: createPlan().history });
+    const { history } = createPlan({ localTime: '2027-01-09 19:30', timeOfDay: null, history: createPlan().history });
 
-    const { reminders } = createPlan({ now: '2027-01-09 20:00', timeOfDay: '21:00', history });
+    const { reminders } = createPlan({ localTime: '2027-01-09 20:00', timeOfDay: '21:00', history });
 
     expect(reminders[0].date).toBe('2027-01-10');
   });

@@ -1,6 +1,4 @@
-import { type CalendarDate, countDaysBetween } from '../progress/calendar';
-
-const EPOCH_DATE = '1970-01-01';
+import { type CalendarDate, countDaysSinceEpoch } from '../progress/calendar';
 
 /** The next lesson of the course or, once the course is finished, the lesson most in need of a replay. */
 export interface LessonActivity {
@@ -14,7 +12,7 @@ export type SuggestedActivity = LessonActivity | { kind: 'practice'; dueCount: n
 
 /** Cycles through `items`, one for each consecutive date. */
 export function selectByDate<Item>(items: readonly [Item, ...Item[]], date: CalendarDate): Item {
-  return items[countDaysBetween(EPOCH_DATE, date) % items.length] ?? items[0];
+  return items[countDaysSinceEpoch(date) % items.length] ?? items[0];
 }
 
 /** Due reviews alternate with new lessons, and take precedence over a replay. */

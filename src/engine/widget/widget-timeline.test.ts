@@ -1,13 +1,12 @@
-import { createGoalDays } from '@test/fakes/fake-days';
+import { createGoalDays, createProgressData } from '@test/fixtures/progress-fixtures';
 import { restoreTimeZone, setTimeZone } from '@test/fakes/fake-time-zone';
 import dayjs from 'dayjs';
 
 import { createReviewItem } from '../progress/reviews';
 import { createWidgetTimeline, findWidgetSnapshot } from './widget-timeline';
 
-function createTimeline(progress = {}, now = '2027-01-09 09:41') {
-  const emptyProgress = { dailyGoal: 3, days: new Map(), reviewItems: [], riddleAttempts: new Map() };
-  return createWidgetTimeline({ ...emptyProgress, ...progress }, dayjs(now).valueOf());
+function createTimeline(progress = {}, localTime = '2027-01-09 09:41') {
+  return createWidgetTimeline(createProgressData(progress), dayjs(localTime).valueOf());
 }
 
 function createReviews(dueTimes) {
@@ -72,7 +71,7 @@ describe('createWidgetTimeline', () => {
   });
 
   it('offers a new riddle at midnight', () => {
-    const timeline = createTimeline({ riddleAttempts: new Map([['2027-01-09', { outcome: 'solved' }]]) });
+    const timeline = createTimeline({ riddleOutcomes: new Map([['2027-01-09', 'solved']]) });
 
     expect(timeline.slice(0, 2).map(({ snapshot }) => snapshot.riddleStatus)).toEqual(['solved', 'notPlayed']);
   });

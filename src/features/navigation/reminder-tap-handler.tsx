@@ -3,7 +3,7 @@ import { useSetAtom } from 'jotai';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/services/services-context';
-import { getSuggestedActivityAtom } from '@/state/reminder';
+import { getSuggestedActivityAtom } from '@/state/progress/suggested-activity';
 
 /** The routes on which the user is already in the middle of something. */
 const BUSY_PATH_PATTERN = /^\/(lesson|practice|riddle|onboarding)(\/|$)/;

@@ -3,7 +3,8 @@ import { atom } from 'jotai';
 import { getCalendarDate } from '@/engine/progress/calendar';
 import { compareLessonProgress } from '@/engine/progress/course-progress';
 import { createReviewItem, getReviewId, isReviewDue, scheduleMistake, scheduleReview } from '@/engine/progress/reviews';
-import type { ReviewItem, RiddleAttempt } from '@/engine/schema/user-data';
+import type { AttemptState } from '@/engine/riddle/riddle-attempt';
+import type { ReviewItem } from '@/engine/schema/user-data';
 import type { Entity, RecordChange } from '@/engine/schema/user-record';
 import type { Repository } from '@/storage/repository';
 
@@ -16,7 +17,7 @@ const PROGRESS_ENTITIES: Entity[] = ['lessonProgress', 'reviewItem', 'dayActivit
 interface LessonCompletion {
   lessonId: string;
   topicIds: readonly string[];
-  /** The share of first answers that were correct, from 0 to 1. */
+  /** The fraction of first answers that were correct, from 0 to 1. */
   accuracy: number;
 }
 
@@ -35,8 +36,11 @@ function createReviewChange(item: ReviewItem): RecordChange {
 }
 
 function createMistakeChanges({ records }: Repository, answer: ExerciseAnswer, time: number): RecordChange[] {
+  if (answer.isCorrect) {
+    return [];
+  }
   const existingItem = records.getBody('reviewItem', getReviewId('mistake', answer.exerciseId));
-  const item = answer.isCorrect ? null : scheduleMistake(answer.exerciseId, existingItem, time);
+  const item = scheduleMistake(answer.exerciseId, existingItem, time);
   return item ? [createReviewChange(item)] : [];
 }
 
@@ -84,7 +88,7 @@ export const answerReviewAtom = atom(null, (get, _set, answer: ExerciseAnswer & 
 });
 
 /** Stores the scored attempt of `attempt.date`. Once that attempt is finished, later plays are ignored. */
-export const saveRiddleAttemptAtom = atom(null, (get, _set, attempt: Omit<RiddleAttempt, 'finishedAt'>) => {
+export const saveRiddleAttemptAtom = atom(null, (get, _set, attempt: AttemptState) => {
   const repository = get(repositoryAtom);
   const storedAttempt = repository.records.getBody('riddleAttempt', attempt.date);
   if (storedAttempt === null || storedAttempt.outcome === 'inProgress') {

@@ -7,6 +7,7 @@ import { getDaySummary, type ProgressData } from '@/engine/progress/day-summary'
 import { DEFAULT_DAILY_GOAL } from '@/engine/progress/goal';
 
 import { currentTimeAtom } from '../current-time';
+import { createStableAtom } from '../stable-atom';
 import { createBodiesAtom } from '../stored-data';
 
 export const PROFILE_ID = 'profile';
@@ -31,12 +32,16 @@ export const reviewItemsAtom = atom((get) => {
 
 export const daysAtom = atom((get) => sumActivitiesByDate(get(deviceActivitiesAtom).values()));
 
-/** The input of `getDaySummary`. It changes with progress and merges, but not with the time. */
+const riddleOutcomeEntriesAtom = createStableAtom((get) =>
+  Array.from(get(riddleAttemptsAtom).values(), ({ date, outcome }) => [date, outcome] as const),
+);
+
+/** The input of `getDaySummary`. It changes with progress and merges, but not with the time or a riddle move. */
 export const progressDataAtom = atom((get): ProgressData => ({
   dailyGoal: get(dailyGoalAtom),
   days: get(daysAtom),
   reviewItems: get(reviewItemsAtom),
-  riddleAttempts: get(riddleAttemptsAtom),
+  riddleOutcomes: new Map(get(riddleOutcomeEntriesAtom)),
 }));
 
-export const daySummaryAtom = atom((get) => getDaySummary(get(progressDataAtom), get(currentTimeAtom)));
+export const daySummaryAtom = createStableAtom((get) => getDaySummary(get(progressDataAtom), get(currentTimeAtom)));

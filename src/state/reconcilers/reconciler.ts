@@ -5,17 +5,17 @@ import { combineSubscriptions, type Unsubscribe } from '@/services/emitter';
 import type { AppStore } from '../app-store';
 import { servicesAtom } from '../dependencies';
 
-/** Keeps the work out of the frame that answers a tap, and merges the turns of a time picker's wheel. */
+/** Moves the work after the frame that follows a tap, and coalesces a time picker's change events. */
 export const RECONCILE_DEBOUNCE_MS = 300;
 
 /**
- * Keeps a part of the system in step with `inputAtoms`. Calls `reconcile`, which must not reject, shortly after the
- * start and after each change, and at once when the app's visibility or the clock changes. Calls never overlap.
+ * Calls `reconcileState`, which must not reject, shortly after the start and after each change of `inputAtoms`, and at
+ * once when the app's visibility or the clock changes. Calls never overlap.
  */
 export function startReconciler(
   store: AppStore,
   inputAtoms: Atom<unknown>[],
-  reconcile: () => Promise<void>,
+  reconcileState: () => Promise<void>,
 ): Unsubscribe {
   const { appLifecycle, clock } = store.get(servicesAtom);
   let latestRun = Promise.resolve();
@@ -23,7 +23,7 @@ export function startReconciler(
 
   function enqueueRun(): void {
     clearTimeout(debounceTimer);
-    latestRun = latestRun.then(reconcile);
+    latestRun = latestRun.then(reconcileState);
   }
 
   function scheduleRun(): void {

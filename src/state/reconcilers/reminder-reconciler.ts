@@ -6,7 +6,8 @@ import type { ReminderScheduler } from '@/services/reminder-scheduler';
 import type { AppStore } from '../app-store';
 import { repositoryAtom, servicesAtom } from '../dependencies';
 import { daySummaryAtom, progressDataAtom } from '../progress/progress';
-import { hasSchedulingFailureAtom, lessonActivityAtom, notificationPermissionAtom } from '../reminder';
+import { lessonActivityAtom } from '../progress/suggested-activity';
+import { hasSchedulingFailureAtom, notificationPermissionAtom } from '../reminder';
 import { deviceSettingsAtom } from '../settings';
 import { deviceValuesAtom } from '../stored-data';
 import { startReconciler } from './reconciler';
@@ -39,7 +40,7 @@ async function applyPlan(
 }
 
 /** Saves the history before anything is scheduled, so that an interrupted run cannot cause a second reminder. */
-function recordPlan(store: AppStore): Reminder[] {
+async function recordPlan(store: AppStore): Promise<Reminder[]> {
   const { settings, reminderHistory } = store.get(deviceValuesAtom);
   const isDeliverable = settings.isReminderEnabled && store.get(notificationPermissionAtom) === 'granted';
   const { reminders, history } = planReminders({
@@ -50,7 +51,9 @@ function recordPlan(store: AppStore): Reminder[] {
     lesson: store.get(lessonActivityAtom),
   });
   if (JSON.stringify(history) !== JSON.stringify(reminderHistory)) {
-    store.get(repositoryAtom).saveChanges([], { reminderHistory: history });
+    const repository = store.get(repositoryAtom);
+    repository.saveChanges([], { reminderHistory: history });
+    await repository.writeQueue.flushBatches();
   }
   return reminders;
 }
@@ -61,7 +64,7 @@ async function reconcileReminders(store: AppStore, fingerprints: Fingerprints): 
     if (store.get(deviceSettingsAtom).isReminderEnabled) {
       store.set(notificationPermissionAtom, await reminderScheduler.getPermission());
     }
-    await applyPlan(reminderScheduler, recordPlan(store), fingerprints);
+    await applyPlan(reminderScheduler, await recordPlan(store), fingerprints);
     if (store.get(daySummaryAtom).goal.isMet) {
       await reminderScheduler.dismissDeliveredReminders();
     }
