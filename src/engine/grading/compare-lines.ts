@@ -74,13 +74,15 @@ export function findSurplusToken(
   acceptedLines: readonly string[],
   tokens: readonly string[],
 ): string | undefined {
+  if (acceptedLines.includes(line)) {
+    return undefined;
+  }
   const acceptedWordLists = acceptedLines.flatMap(listCommands).map(listWordTexts);
   const acceptedKeys = acceptedWordLists.map(getUnorderedKey);
   const acceptedWords = acceptedWordLists.flat();
-  const distractors = tokens.filter((token) => !token.startsWith('-') && !acceptedWords.includes(token));
-  return listCommands(line)
-    .map(listWordTexts)
-    .filter((words) => acceptedKeys.includes(getUnorderedKey(words.filter((word) => !distractors.includes(word)))))
-    .flat()
-    .find((word) => distractors.includes(word));
+  const isDistractor = (word: string): boolean =>
+    tokens.includes(word) && !word.startsWith('-') && !acceptedWords.includes(word);
+  const isAcceptedWithoutDistractors = (words: string[]): boolean =>
+    acceptedKeys.includes(getUnorderedKey(words.filter((word) => !isDistractor(word))));
+  return listCommands(line).map(listWordTexts).filter(isAcceptedWithoutDistractors).flat().find(isDistractor);
 }

@@ -1,5 +1,8 @@
 import type { Exercise } from '../schema/exercise';
-import { shuffleItems } from './shuffle';
+import { rotateItems, shuffleItems } from './permutations';
+
+/** An order that starts with this many choices in content order reveals the answer. */
+const REVEALING_PREFIX_LENGTH = 2;
 
 /** Returns the tokens, replacements or effects of `exercise` in content order, which starts with the answer. */
 export function listChoices(exercise: Exercise): string[] {
@@ -21,9 +24,9 @@ function hasPrefix(order: readonly string[], prefix: readonly string[]): boolean
 /** The order neither starts as content order does nor repeats the previous attempt, so position reveals nothing. */
 export function shuffleChoices(exercise: Exercise, seed: string, attemptIndex = 0): string[] {
   const contentOrder = listChoices(exercise);
-  const answerPrefix = contentOrder.slice(0, 2);
+  const answerPrefix = contentOrder.slice(0, REVEALING_PREFIX_LENGTH);
   const previousOrder = attemptIndex === 0 ? contentOrder : shuffleChoices(exercise, seed, attemptIndex - 1);
   const choices = shuffleItems(contentOrder, `${seed}:${exercise.id}:${attemptIndex}`);
-  const rotations = choices.map((_choice, index) => [...choices.slice(index), ...choices.slice(0, index)]);
+  const rotations = choices.map((_choice, index) => rotateItems(choices, index));
   return rotations.find((order) => !hasPrefix(order, answerPrefix) && !hasPrefix(order, previousOrder)) ?? choices;
 }

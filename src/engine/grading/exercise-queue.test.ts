@@ -4,7 +4,7 @@ function answerInOrder(items, results) {
   return results.reduce(advanceQueue, createExerciseQueue(items));
 }
 
-it('moves on to the next item after a wrong answer', () => {
+it('advances to the next item after a wrong answer', () => {
   expect(getCurrentEntry(answerInOrder(['a', 'b'], [false]))).toEqual({ item: 'b', attemptIndex: 0 });
 });
 

@@ -3,7 +3,7 @@ import { createTypeExercise, REPAIR_EXERCISE, TEST_GRADING_CONTEXT } from '@test
 import { getOutputText } from '../simulator/output-text';
 import { prepareExercise, runExerciseLine } from './exercise-setup';
 
-it('tells the directories among the context files', () => {
+it('marks the directories among the context files', () => {
   const exercise = createTypeExercise('ls', { contextPaths: ['logs', 'note.txt'] });
 
   expect(prepareExercise(exercise, TEST_GRADING_CONTEXT).contextFiles).toEqual([

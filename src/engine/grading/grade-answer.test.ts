@@ -73,7 +73,7 @@ describe('a line answer', () => {
     ['ls -l note.txt', 'ls -l -a note.txt', '-a'],
     ['cat note.txt', 'cat ./note.txt', './note.txt'],
     ['export BOAT=Puffin', 'BOAT=Puffin; export BOAT', 'BOAT'],
-  ])('for %s accepts %s although %s is a spare token', (modelLine, line, token) => {
+  ])('for %s accepts %s although %s is a distractor', (modelLine, line, token) => {
     expect(gradeLine(modelLine, line, { tokens: [token] }).isCorrect).toBe(true);
   });
 
@@ -148,7 +148,7 @@ describe('a read-only exercise', () => {
     ['cd logs && rm *', 'cd logs; rm *'],
     ['ls > out', 'ls 2> out'],
     ['export A=1', 'export B=1'],
-  ])('tells %s from %s', (modelLine, line) => {
+  ])('distinguishes %s from %s', (modelLine, line) => {
     expect(gradeLine(modelLine, line, { isReadOnly: true }).isCorrect).toBe(false);
   });
 });

@@ -47,13 +47,17 @@ function createLineMatcher(line: string): (otherLine: string) => boolean {
 
 function gradeLine(exercise: LineExercise | RepairExercise, line: string, context: GradingContext): Grade {
   const acceptedLines = listAcceptedLines(exercise);
+  const [modelLine] = acceptedLines;
   const runLine = (source: string): LineRun => runExerciseLine(exercise, source, context);
   const run = exercise.isReadOnly ? undefined : runLine(line);
-  const hasAcceptedWords = acceptedLines.some(createLineMatcher(line));
-  const isCorrect = hasAcceptedWords || (run !== undefined && isEquivalentToAny(run, acceptedLines, runLine));
+  const hasSameWords = createLineMatcher(line);
+  if (acceptedLines.some(hasSameWords) || (run && isEquivalentToAny(run, acceptedLines, runLine))) {
+    return { isCorrect: true, feedback: exercise.correctFeedback, run, modelLine };
+  }
+  const wrongAnswers = exercise.type === 'repair' ? [] : exercise.wrongAnswers;
+  const wrongAnswer = wrongAnswers.find((candidate) => hasSameWords(candidate.line));
   const defaultFeedback = run ? UNEXPECTED_RUN_FEEDBACK : UNEXPECTED_LINE_FEEDBACK;
-  const feedback = isCorrect ? exercise.correctFeedback : defaultFeedback;
-  return { isCorrect, feedback, run, modelLine: acceptedLines[0] };
+  return { isCorrect: false, feedback: wrongAnswer?.feedback ?? defaultFeedback, run, modelLine };
 }
 
 /** Returns feedback for a mistake in `line` that its outcome does not show. */
@@ -67,13 +71,8 @@ function findSilentMistake({ acceptedLines, tokens, requirement }: LineExercise,
 
 function gradeLineAnswer(exercise: LineExercise, { line }: LineAnswer, context: GradingContext): Grade {
   const grade = gradeLine(exercise, line, context);
-  if (grade.isCorrect) {
-    const feedback = findSilentMistake(exercise, line);
-    return feedback === undefined ? grade : { ...grade, isCorrect: false, feedback };
-  }
-  const matchesLine = createLineMatcher(line);
-  const wrongAnswer = exercise.wrongAnswers.find((candidate) => matchesLine(candidate.line));
-  return { ...grade, feedback: wrongAnswer?.feedback ?? grade.feedback };
+  const mistakeFeedback = grade.isCorrect ? findSilentMistake(exercise, line) : undefined;
+  return mistakeFeedback === undefined ? grade : { ...grade, isCorrect: false, feedback: mistakeFeedback };
 }
 
 function gradeRepairAnswer(exercise: RepairExercise, answer: RepairAnswer, context: GradingContext): Grade {

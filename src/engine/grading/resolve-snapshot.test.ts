@@ -26,11 +26,11 @@ it('starts in the home directory of userName', () => {
   expect(shell.getWorkingDirectory()).toBe('/home/pilot');
 });
 
-it('gives files outside the home directory to root', () => {
+it('makes root the owner of files outside the home directory', () => {
   expect(createExtendedShell().findInode('/etc/harbour/fares.txt')).toMatchObject({ owner: 'root', content: 'free\n' });
 });
 
-it('stamps a new file with currentTime', () => {
+it('sets the mtime of a new file to currentTime', () => {
   const shell = createExtendedShell({ currentTime: '2026-03-22T10:00:00Z' });
 
   shell.runLine('touch new');

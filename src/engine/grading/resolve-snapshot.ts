@@ -58,7 +58,8 @@ function buildTree(entries: ReadonlyMap<string, SnapshotEntry>, pathPrefix: stri
 /** `loadSnapshotFile` is needed only if `file` extends another. Cache the result: shells share its inodes. */
 export function resolveSnapshot(file: SnapshotFile, loadSnapshotFile?: SnapshotFileLoader): Snapshot {
   const files = listFileChain(file, loadSnapshotFile);
-  const { userName, currentTime } = files.reduce((baseFile, nextFile) => ({ ...baseFile, ...nextFile }));
+  const userName = files.findLast((candidate) => candidate.userName !== undefined)?.userName;
+  const currentTime = files.findLast((candidate) => candidate.currentTime !== undefined)?.currentTime;
   if (userName === undefined || currentTime === undefined) {
     throw new Error(`userName=${userName} and currentTime=${currentTime} must be set by a snapshot or its base`);
   }

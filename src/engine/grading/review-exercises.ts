@@ -1,6 +1,7 @@
 import type { Course, LessonSummary } from '../schema/course';
 import type { Exercise } from '../schema/exercise';
 import type { ReviewItem } from '../schema/user-data';
+import { rotateItems } from './permutations';
 
 export interface ReviewExercise {
   reviewItem: ReviewItem;
@@ -34,7 +35,7 @@ export function isReviewAvailable(
     : listCompletedLessons(subjectId, course, completedLessonIds).length > 0;
 }
 
-/** Returns the exercises that can serve `reviewItem`, starting with the one whose turn it is. */
+/** Returns the exercises that can serve `reviewItem`, rotated by its `answerCount`. */
 function listCandidates(reviewItem: ReviewItem, course: Course, completedLessonIds: LessonIdSet): Exercise[] {
   const { kind, subjectId, answerCount } = reviewItem;
   if (kind === 'mistake') {
@@ -44,8 +45,7 @@ function listCandidates(reviewItem: ReviewItem, course: Course, completedLessonI
   const exercises = listCompletedLessons(subjectId, course, completedLessonIds).flatMap(
     ({ id }) => course.getLesson(id)?.exercises ?? [],
   );
-  const startIndex = (answerCount + FIRST_REVIEW_INDEX) % exercises.length;
-  return [...exercises.slice(startIndex), ...exercises.slice(0, startIndex)];
+  return rotateItems(exercises, (answerCount + FIRST_REVIEW_INDEX) % exercises.length);
 }
 
 /**

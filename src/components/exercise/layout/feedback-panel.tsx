@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CommandText } from '@/components/code/command-text';
 import { Prose } from '@/components/code/prose';
 import type { Grade } from '@/engine/grading/grade-answer';
-import { shuffleItems } from '@/engine/grading/shuffle';
+import { shuffleItems } from '@/engine/grading/permutations';
 import { getSpokenProse } from '@/engine/text/spoken-code';
 import { OneShotButton } from '@/ui/controls/one-shot-button';
 import { Icon } from '@/ui/display/icon';

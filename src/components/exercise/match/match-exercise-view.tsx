@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CommandText } from '@/components/code/command-text';
 import { Prose } from '@/components/code/prose';
-import { shuffleItems } from '@/engine/grading/shuffle';
+import { shuffleItems } from '@/engine/grading/permutations';
 import { getSpokenLabel } from '@/engine/grading/spoken-label';
 import type { MatchExercise } from '@/engine/schema/exercise';
 import { getPlainText } from '@/engine/text/plain-text';

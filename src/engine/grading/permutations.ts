@@ -20,3 +20,8 @@ export function shuffleItems<Item>(items: readonly Item[], seed: string): Item[]
   }
   return shuffledItems;
 }
+
+/** Moves the items before `startIndex` to the end. */
+export function rotateItems<Item>(items: readonly Item[], startIndex: number): Item[] {
+  return [...items.slice(startIndex), ...items.slice(0, startIndex)];
+}
