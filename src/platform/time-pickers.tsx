@@ -40,6 +40,7 @@ export function AndroidTimePicker({ time, onChange, onClose }: TimePickerProps):
         onClose();
       },
       onDismiss: onClose,
+      onError: onClose,
     }),
   );
   useEffect(() => {
