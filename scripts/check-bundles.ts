@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist/bundles';
 const PLATFORMS = ['ios', 'android'];
+const BYTES_PER_MEGABYTE = 1e6;
 const ENTRY_MODULE = '/src/register-app.tsx';
 const DEVELOPMENT_MODULE_PATTERN = /^\/(dev|test|scripts)\/|\.test\.tsx?$|\/node_modules\/sql\.js\//;
 
@@ -18,7 +19,7 @@ function checkBundle(platform: string): void {
   if (developmentModules.length > 0) {
     throw new Error(`The ${platform} bundle contains development modules: ${developmentModules.join(', ')}`);
   }
-  const megabytes = statSync(sourceMapPath.replace(/\.map$/, '')).size / 1e6;
+  const megabytes = statSync(sourceMapPath.replace(/\.map$/, '')).size / BYTES_PER_MEGABYTE;
   console.log(`${platform}: ${sources.length} modules, ${megabytes.toFixed(2)} MB, none from dev/ or test/`);
 }
 

@@ -1,5 +1,6 @@
 import type { Chapter, ChapterFile, Course, Epilogue, Lesson } from '@/engine/schema/course';
 
+import { cacheById } from './cache-by-id';
 import { CHAPTER_FILES, LESSON_LOADERS } from './course-files';
 
 function createChapter(file: ChapterFile, chapterIndex: number): Chapter {
@@ -19,19 +20,15 @@ function createChapter(file: ChapterFile, chapterIndex: number): Chapter {
 
 const chapters = CHAPTER_FILES.map(createChapter);
 const lessonSummaries = chapters.flatMap(({ lessons }) => lessons);
-const loadedLessons = new Map<string, Lesson>();
 
-function getLesson(lessonId: string): Lesson | undefined {
+function loadLesson(lessonId: string): Lesson | undefined {
   const summary = lessonSummaries.find(({ id }) => id === lessonId);
-  const loadFile = LESSON_LOADERS.get(lessonId);
-  if (summary && loadFile && !loadedLessons.has(lessonId)) {
-    loadedLessons.set(lessonId, { ...summary, ...loadFile() });
-  }
-  return loadedLessons.get(lessonId);
+  const file = LESSON_LOADERS.get(lessonId)?.();
+  return summary && file ? { ...summary, ...file } : undefined;
 }
 
 /** The bundled course. Importing it evaluates only the chapter files. */
-export const course: Course = { chapters, lessons: lessonSummaries, getLesson };
+export const course: Course = { chapters, lessons: lessonSummaries, getLesson: cacheById(loadLesson) };
 
 /** Returns the text that closes the course. */
 export function getEpilogue(): Epilogue {

@@ -1,8 +1,8 @@
 import type { Manual, ManualEntry } from '@/engine/schema/manual-entry';
 
+import { cacheById } from './cache-by-id';
 import { listManualFileLoaders, type ManualFileLoader } from './manual-index.generated';
 
-const resolvedEntries = new Map<string, ManualEntry>();
 let loadersByKey: Map<string, ManualFileLoader> | undefined;
 
 function loadEntry(key: string): ManualEntry | undefined {
@@ -32,13 +32,10 @@ function resolveReferences(entry: ManualEntry): ManualEntry {
   return { ...baseEntry, ...entry, subcommands };
 }
 
-function getEntry(key: string): ManualEntry | undefined {
-  const unresolvedEntry = resolvedEntries.has(key) ? undefined : loadEntry(key);
-  if (unresolvedEntry) {
-    resolvedEntries.set(key, resolveReferences(unresolvedEntry));
-  }
-  return resolvedEntries.get(key);
-}
+const getEntry = cacheById((key) => {
+  const entry = loadEntry(key);
+  return entry && resolveReferences(entry);
+});
 
 /** The bundled manual. An entry's JSON is evaluated on first use. */
 export const manual: Manual = {

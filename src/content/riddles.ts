@@ -2,10 +2,9 @@ import { resolveSnapshot } from '@/engine/grading/resolve-snapshot';
 import { RIDDLES_PER_WEEK } from '@/engine/riddle/riddle-calendar';
 import type { Riddle } from '@/engine/schema/riddle';
 
+import { cacheById } from './cache-by-id';
 import { RIDDLE_LOADERS } from './riddle-files';
 import { riddleSchedule } from './riddle-schedule';
-
-const loadedRiddles = new Map<string, Riddle>();
 
 function loadRiddle(riddleId: string): Riddle {
   const scheduleIndex = riddleSchedule.findIndex(({ id }) => id === riddleId);
@@ -19,8 +18,4 @@ function loadRiddle(riddleId: string): Riddle {
 }
 
 /** Evaluates the riddle's JSON on first use. */
-export function getRiddle(riddleId: string): Riddle {
-  const riddle = loadedRiddles.get(riddleId) ?? loadRiddle(riddleId);
-  loadedRiddles.set(riddleId, riddle);
-  return riddle;
-}
+export const getRiddle = cacheById(loadRiddle);

@@ -1,5 +1,7 @@
 import { resolveSnapshot } from '@/engine/grading/resolve-snapshot';
-import type { Snapshot, SnapshotFile } from '@/engine/schema/snapshot';
+import type { SnapshotFile } from '@/engine/schema/snapshot';
+
+import { cacheById } from './cache-by-id';
 
 /** Keyed by snapshot id, in story order. */
 export const SNAPSHOT_LOADERS = new Map<string, () => SnapshotFile>([
@@ -17,8 +19,6 @@ export const SNAPSHOT_LOADERS = new Map<string, () => SnapshotFile>([
   ['shelf-named', () => require('../../content/snapshots/shelf-named.json')],
 ]);
 
-const resolvedSnapshots = new Map<string, Snapshot>();
-
 function loadSnapshotFile(snapshotId: string): SnapshotFile {
   const loadFile = SNAPSHOT_LOADERS.get(snapshotId);
   if (!loadFile) {
@@ -28,8 +28,4 @@ function loadSnapshotFile(snapshotId: string): SnapshotFile {
 }
 
 /** Evaluates the snapshot's JSON, and that of its bases, on first use. */
-export function getSnapshot(snapshotId: string): Snapshot {
-  const snapshot = resolvedSnapshots.get(snapshotId) ?? resolveSnapshot(loadSnapshotFile(snapshotId), loadSnapshotFile);
-  resolvedSnapshots.set(snapshotId, snapshot);
-  return snapshot;
-}
+export const getSnapshot = cacheById((snapshotId) => resolveSnapshot(loadSnapshotFile(snapshotId), loadSnapshotFile));

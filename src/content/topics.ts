@@ -1,6 +1,7 @@
 import type { OptionSpec } from '@/engine/schema/manual-entry';
 import type { Definition, Topic, TopicDetails } from '@/engine/schema/topic';
 
+import { cacheById } from './cache-by-id';
 import { manual } from './manual';
 
 /** Returns every topic, in the order in which the course teaches them. */
@@ -16,9 +17,7 @@ export function listTopics(): Topic[] {
   ];
 }
 
-export function getTopic(topicId: string): Topic | undefined {
-  return listTopics().find(({ id }) => id === topicId);
-}
+export const getTopic = cacheById((topicId) => listTopics().find(({ id }) => id === topicId));
 
 function createDefinition({ names, meaning, macNote }: OptionSpec, code = names[0] ?? ''): Definition {
   return { code, aliases: names.filter((name) => name !== code), meaning, macNote };

@@ -4,8 +4,11 @@ export function splitLineIntoTokens(line: string, tokens: readonly string[]): st
     return [line];
   }
   for (const [index, token] of tokens.entries()) {
+    if (!line.startsWith(`${token} `)) {
+      continue;
+    }
     const otherTokens = tokens.filter((_token, otherIndex) => otherIndex !== index);
-    const laterTokens = line.startsWith(`${token} `) && splitLineIntoTokens(line.slice(token.length + 1), otherTokens);
+    const laterTokens = splitLineIntoTokens(line.slice(token.length + 1), otherTokens);
     if (laterTokens) {
       return [token, ...laterTokens];
     }

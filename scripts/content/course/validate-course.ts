@@ -1,7 +1,6 @@
 import { course, getEpilogue } from '@/content/course';
 import { CHAPTER_FILES, LESSON_LOADERS } from '@/content/course-files';
 import { SNAPSHOT_LOADERS } from '@/content/snapshots';
-import { joinTokens } from '@/engine/grading/exercise-lines';
 import { createLessonShell } from '@/engine/grading/exercise-setup';
 import { ChapterFileSchema, EpilogueSchema, type Lesson, LessonFileSchema } from '@/engine/schema/course';
 import { SnapshotFileSchema } from '@/engine/schema/snapshot';
@@ -10,7 +9,7 @@ import { getOutputText } from '@/engine/simulator/output-text';
 import { checkCondition, checkFullySimulated, checkUnique, listSchemaErrors, prefixErrors } from '../validation-checks';
 import { GRADING_CONTEXT } from './grading-context';
 import { validateExercise } from './validate-exercise';
-import { validateTeachingOrder } from './validate-teaching-order';
+import { getExampleLine, validateTeachingOrder } from './validate-teaching-order';
 
 const EXERCISE_TYPES = ['bank', 'repair', 'match', 'type'];
 const MIN_TAP_ONLY_FRACTION = 0.85;
@@ -21,8 +20,12 @@ const REVEAL_LESSON_NUMBER = 41;
 function validateSchemas(): string[] {
   return [
     ...CHAPTER_FILES.flatMap((file) => prefixErrors(file.id, listSchemaErrors(ChapterFileSchema, file))),
-    ...[...LESSON_LOADERS].flatMap(([id, load]) => prefixErrors(id, listSchemaErrors(LessonFileSchema, load()))),
-    ...[...SNAPSHOT_LOADERS].flatMap(([id, load]) => prefixErrors(id, listSchemaErrors(SnapshotFileSchema, load()))),
+    ...[...LESSON_LOADERS].flatMap(([id, loadFile]) =>
+      prefixErrors(id, listSchemaErrors(LessonFileSchema, loadFile())),
+    ),
+    ...[...SNAPSHOT_LOADERS].flatMap(([id, loadFile]) =>
+      prefixErrors(id, listSchemaErrors(SnapshotFileSchema, loadFile())),
+    ),
     ...prefixErrors('epilogue', listSchemaErrors(EpilogueSchema, getEpilogue())),
   ];
 }
@@ -35,7 +38,7 @@ function listSnapshotIds(lessons: readonly Lesson[]): string[] {
 function validateReferences(lessons: readonly Lesson[]): string[] {
   const lessonIds = course.lessons.map(({ id }) => id);
   const exerciseIds = lessons.flatMap(({ exercises }) => exercises.map(({ id }) => id));
-  const baseSnapshotIds = [...SNAPSHOT_LOADERS.values()].flatMap((load) => load().extends ?? []);
+  const baseSnapshotIds = [...SNAPSHOT_LOADERS.values()].flatMap((loadFile) => loadFile().extends ?? []);
   return [
     ...checkUnique('lesson id', lessonIds),
     ...checkUnique('exercise id', exerciseIds),
@@ -49,7 +52,7 @@ function validateReferences(lessons: readonly Lesson[]): string[] {
 
 function validateConceptCard({ concept }: Lesson): string[] {
   const shell = createLessonShell(concept, GRADING_CONTEXT);
-  const exampleLine = joinTokens(concept.exampleParts.map(({ text }) => text));
+  const exampleLine = getExampleLine(concept);
   return [
     ...checkCondition(shell.getWorkingDirectory() === concept.cwd, `concept.cwd="${concept.cwd}" is not a directory`),
     ...checkCondition(

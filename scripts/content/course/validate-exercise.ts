@@ -28,10 +28,13 @@ function checkCorrectAnswer(exercise: Exercise, answer: Answer): string[] {
     return [];
   }
   // A typed answer has many spellings, which can be recognized only by their outcome.
-  const mayBeSilent = exercise.type !== 'type' && getOutputText(run.result, 'stderr') === '';
+  const isEmptyOutcomeAllowed = exercise.type !== 'type' && getOutputText(run.result, 'stderr') === '';
   return [
     ...checkFullySimulated(run.line, run.result),
-    ...checkCondition(hasDistinctiveOutcome(run) || mayBeSilent, `answer "${run.line}" has no output or effect`),
+    ...checkCondition(
+      hasDistinctiveOutcome(run) || isEmptyOutcomeAllowed,
+      `answer "${run.line}" has no output or effect`,
+    ),
   ];
 }
 
@@ -92,13 +95,14 @@ function validateMatchExercise(exercise: MatchExercise): string[] {
 
 function validateSetup(exercise: Exercise): string[] {
   const shell = createLessonShell(exercise, GRADING_CONTEXT);
-  const { setupRuns, brokenLineRun = [], workingDirectory } = prepareExercise(exercise, GRADING_CONTEXT);
+  const { setupRuns, brokenLineRun, workingDirectory } = prepareExercise(exercise, GRADING_CONTEXT);
+  const runs = brokenLineRun ? [...setupRuns, brokenLineRun] : setupRuns;
   return [
     ...checkCondition(shell.getWorkingDirectory() === exercise.cwd, `cwd="${exercise.cwd}" is not a directory`),
     ...exercise.contextPaths
       .filter((path) => !shell.findInode(normalizePath(workingDirectory, path)))
       .map((path) => `context path "${path}" does not exist`),
-    ...setupRuns.concat(brokenLineRun).flatMap(({ line, result }) => checkFullySimulated(line, result)),
+    ...runs.flatMap(({ line, result }) => checkFullySimulated(line, result)),
   ];
 }
 

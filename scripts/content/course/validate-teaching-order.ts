@@ -22,9 +22,13 @@ function listExerciseLines(exercise: Exercise): string[] {
   }
 }
 
+export function getExampleLine({ exampleParts }: Lesson['concept']): string {
+  return joinTokens(exampleParts.map(({ text }) => text));
+}
+
 function listCommandLines({ concept, exercises }: Lesson): string[] {
   return [
-    joinTokens(concept.exampleParts.map(({ text }) => text)),
+    getExampleLine(concept),
     ...concept.terminalLines,
     ...exercises.flatMap((exercise) => [...(exercise.setupLines ?? []), ...listExerciseLines(exercise)]),
   ];

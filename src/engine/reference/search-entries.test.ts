@@ -30,7 +30,7 @@ it.each([
   ['a question', 'How do I delete a folder?', 'rm'],
   ['"directory" for "folder"', 'remove directory', 'rm'],
   ['capitals', 'GREP', 'grep'],
-  ['stray spaces', ' \u00A0count   lines ', 'wc'],
+  ['extra whitespace', ' \u00A0count   lines ', 'wc'],
   ['a word in curly quotes', '“grep”', 'grep'],
   ['a curly quote alone', '‘', 'single-quotes'],
   ['a long dash for two dashes', '—parents', 'mkdir'],
@@ -39,7 +39,7 @@ it.each([
   ['an option with its value', '--lines=5', 'head'],
   ['a whole command line', 'tail -n 3 door.log', 'tail'],
   ['a symbol in use', '*.txt', 'wildcards'],
-])('understands %s', (_description, query, expectedTopicId) => {
+])('ranks the expected topic first for %s', (_description, query, expectedTopicId) => {
   expect(searchTopicIds(query)[0]).toBe(expectedTopicId);
 });
 

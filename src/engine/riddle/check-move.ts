@@ -45,7 +45,7 @@ function isModeChanged({ before, after }: InodeChange): boolean {
 }
 
 /** Omits the paths that the player created. */
-function listSuppliedFileChanges({ initialRoot, shell }: MoveContext): InodeChange[] {
+function listInitialFileChanges({ initialRoot, shell }: MoveContext): InodeChange[] {
   return listInodeChanges(initialRoot, getRootInode(shell)).filter(({ before }) => before);
 }
 
@@ -53,8 +53,8 @@ function formatPath(path: string, shell: Shell): string {
   return formatCode(abbreviateHomePath(resolveCheckerPath(path, shell), shell.getHomeDirectory()));
 }
 
-/** Decides a move that has met the goal. */
-function checkSideEffects([forbiddenChange]: readonly InodeChange[], { shell }: MoveContext): Verdict {
+/** Returns the verdict on a move that produced the expected result. */
+function checkSideEffect(forbiddenChange: InodeChange | undefined, { shell }: MoveContext): Verdict {
   if (!forbiddenChange) {
     return { isSolved: true };
   }
@@ -80,7 +80,7 @@ function checkOutput(expectedLines: readonly string[], context: MoveContext): Ve
   if (!hasReadSource) {
     return { isSolved: false, feedback: 'Right answer. Now make the files give it.' };
   }
-  return checkSideEffects(listSuppliedFileChanges(context).filter(isContentChanged), context);
+  return checkSideEffect(listInitialFileChanges(context).find(isContentChanged), context);
 }
 
 function matchesExpectedFile(path: string, expectedFile: ExpectedFile, context: MoveContext): boolean {
@@ -102,10 +102,11 @@ function checkFiles(checker: FileStateChecker, context: MoveContext): Verdict {
   if (entries.some(([path, file]) => file && !matchesExpectedFile(path, file, context))) {
     return UNSOLVED;
   }
-  const [remainingPath] = entries.find(([path, file]) => !file && shell.findInode(path)) ?? [];
+  const pathsToRemove = entries.filter(([, file]) => file === null).map(([path]) => path);
+  const remainingPath = pathsToRemove.find((path) => shell.findInode(path));
   if (remainingPath !== undefined) {
     // If the task is only to remove something, its path is the answer and must not be revealed.
-    const isRemovalOnly = entries.every(([, file]) => !file);
+    const isRemovalOnly = pathsToRemove.length === entries.length;
     return isRemovalOnly
       ? UNSOLVED
       : { isSolved: false, feedback: `Nearly. ${formatPath(remainingPath, shell)} is still there.` };
@@ -116,10 +117,10 @@ function checkFiles(checker: FileStateChecker, context: MoveContext): Verdict {
   const mutablePaths = [...Object.keys(expectedFiles), ...unprotectedPaths].map((path) =>
     resolveCheckerPath(path, shell),
   );
-  const forbiddenChanges = listSuppliedFileChanges(context)
+  const forbiddenChange = listInitialFileChanges(context)
     .filter((change) => isContentChanged(change) || isModeChanged(change))
-    .filter(({ absolutePath }) => !mutablePaths.some((mutablePath) => isPathWithin(absolutePath, mutablePath)));
-  return checkSideEffects(forbiddenChanges, context);
+    .find(({ absolutePath }) => !mutablePaths.some((mutablePath) => isPathWithin(absolutePath, mutablePath)));
+  return checkSideEffect(forbiddenChange, context);
 }
 
 export function checkMove(checker: RiddleChecker, context: MoveContext): Verdict {

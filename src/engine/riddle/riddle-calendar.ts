@@ -37,7 +37,7 @@ export function selectDailyRiddle(
 
 /**
  * Returns the dates before `today` that can be opened, newest first: every date with an attempt, and the days of the
- * latest cycle. The cycle stops short of the day that had today's riddle, which would allow an unscored rehearsal.
+ * latest cycle. The previous date of today's riddle is excluded, so that it cannot be played unscored first.
  */
 export function listEarlierDates(today: CalendarDate, riddleCount: number, attempts: RiddleAttempts): CalendarDate[] {
   const dayCount = Math.max(0, Math.min(countDaysBetween(FIRST_RIDDLE_DATE, today), riddleCount - 1));

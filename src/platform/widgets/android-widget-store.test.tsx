@@ -108,8 +108,8 @@ describe('the headless task', () => {
     ['missing', () => timelineFile.delete()],
     ['truncated', () => timelineFile.write('[{"time":')],
     ['of another shape', () => timelineFile.write('[{"time":0,"snapshot":{}}]')],
-  ])('draws "Open the app" if the file is %s', async (_condition, damageFile) => {
-    damageFile();
+  ])('draws "Open the app" if the file is %s', async (_condition, corruptFile) => {
+    corruptFile();
 
     await runHeadlessTask(MIDNIGHT);
 

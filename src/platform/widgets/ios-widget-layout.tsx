@@ -51,16 +51,24 @@ export function IosWidgetLayout(props: IosWidgetProps, environment: WidgetEnviro
   const isAccessory = family.startsWith('accessory');
   const SYMBOLS = { riddle: 'key.horizontal', practice: 'arrow.2.squarepath', done: 'checkmark' } as const;
   const MARGIN = 16;
+  const MIN_TEXT_SCALE = 0.7;
+  const MEDIUM_ARCH_WIDTH = 160;
+  const EMPTY_STATE_ARCH_WIDTH = 108;
+  const ARCH_ASPECT_RATIO = 1.2;
+  const ARCH_WIDTH_IN_RINGS = 14.6;
+  const TINTED_RING_OPACITY = 0.1;
 
   function renderText(text: string, fontOptions: Parameters<typeof font>[0], color = colors.text): ReactElement {
     return (
-      <Text modifiers={[font(fontOptions), foregroundStyle(color), lineLimit(1), minimumScaleFactor(0.7)]}>{text}</Text>
+      <Text modifiers={[font(fontOptions), foregroundStyle(color), lineLimit(1), minimumScaleFactor(MIN_TEXT_SCALE)]}>
+        {text}
+      </Text>
     );
   }
 
   function renderArch(width: number): ReactElement {
-    const height = width / 1.2;
-    const ringThickness = width / 14.6;
+    const height = width / ARCH_ASPECT_RATIO;
+    const ringThickness = width / ARCH_WIDTH_IN_RINGS;
     // A tinted home screen and the Mac desktop discard colors, so there the rings differ in opacity.
     const isFullColor = environment.widgetRenderingMode === 'fullColor';
     const rings = colors.archRamp.map((color, ringIndex) => {
@@ -73,7 +81,7 @@ export function IosWidgetLayout(props: IosWidgetProps, environment: WidgetEnviro
           topTrailingRadius={radius}
           modifiers={[
             foregroundStyle(isFullColor ? color : colors.text),
-            opacity(isFullColor ? 1 : 0.1),
+            opacity(isFullColor ? 1 : TINTED_RING_OPACITY),
             frame({ width: 2 * radius, height: height - inset }),
           ]}
         />
@@ -123,7 +131,7 @@ export function IosWidgetLayout(props: IosWidgetProps, environment: WidgetEnviro
           {tasks.map(renderTask)}
         </VStack>
         <Spacer minLength={0} />
-        {isMedium && renderArch(160)}
+        {isMedium && renderArch(MEDIUM_ARCH_WIDTH)}
       </HStack>
     );
   }
@@ -177,7 +185,7 @@ export function IosWidgetLayout(props: IosWidgetProps, environment: WidgetEnviro
       default:
         return (
           <VStack spacing={12}>
-            {renderArch(108)}
+            {renderArch(EMPTY_STATE_ARCH_WIDTH)}
             {renderText(label, { size: 16, weight: 'semibold' })}
           </VStack>
         );

@@ -21,7 +21,7 @@ export interface WidgetContent extends WidgetSnapshot {
   streakUnit: string;
   streakLabel: string;
   tasks: WidgetTask[];
-  /** The most pressing unfinished task, for a layout with one line or one tap target. */
+  /** The unfinished task with the highest priority, for a layout with one line or one tap target. */
   primaryLink: WidgetLink;
   homeUrl: string;
   spokenSummary: string;
