@@ -5,42 +5,53 @@ import { listPlaceholders } from '@/engine/invocation/template';
 import { type Condition, type ManualEntry, ManualEntrySchema, type OptionSpec } from '@/engine/schema/manual-entry';
 import { parseProse } from '@/engine/text/prose';
 
+import { checkCondition, checkUnique, listSchemaErrors, prefixErrors } from '../validation-checks';
 import { listCommandFiles, readManualFile } from './manual-files';
 import { createManualIndexSource, MANUAL_INDEX_PATH } from './manual-index-source';
-import { checkCondition, checkUnique, listSchemaErrors, prefixErrors } from '../validation-checks';
+
+/** Matches a name that includes its value, as a synopsis does: `-o file`, `-o<file>` or `--output=file`. */
+const MALFORMED_NAME_PATTERN = /\s|.[<[]|^-.*=/;
+
+function listOwnOptions({ options = [], macOptions = [] }: ManualEntry): OptionSpec[] {
+  return [...options, ...macOptions];
+}
+
+function listKnownValues(entry: ManualEntry): NonNullable<OptionSpec['knownValues']> {
+  return [...listOwnOptions(entry), ...(entry.operands ?? [])].flatMap(({ knownValues = [] }) => knownValues);
+}
 
 function validateSchema(path: string): string[] {
   return prefixErrors(path, listSchemaErrors(ManualEntrySchema, readManualFile(path)));
 }
 
-function validateNames({ options = [], subcommands = [] }: ManualEntry): string[] {
-  return [options, subcommands].flatMap((specs) => {
+function validateNames({ options = [], macOptions = [], subcommands = [] }: ManualEntry): string[] {
+  return [options, macOptions, subcommands].flatMap((specs) => {
     const names = specs.flatMap((spec) => spec.names);
     return [
       ...checkUnique('name', names),
-      ...names.filter((name) => /\s|.[<[]|^-.*=/.test(name)).map((name) => `malformed name "${name}"`),
+      ...names.filter((name) => MALFORMED_NAME_PATTERN.test(name)).map((name) => `malformed name "${name}"`),
     ];
   });
 }
 
-function validateSentences({
-  summary,
-  macNote,
-  options = [],
-  operands = [],
-  effects = [],
-  risks = [],
-}: ManualEntry): string[] {
-  const sentences = [
+function listSentences(entry: ManualEntry): string[] {
+  const { summary, macNote, operands = [], effects = [], risks = [] } = entry;
+  return [
     summary,
     macNote,
-    ...options.flatMap((option) => [option.meaning, option.macNote]),
-    ...operands.map((operand) => operand.meaning),
+    ...listOwnOptions(entry).flatMap((option) => [option.meaning, option.macNote]),
+    ...[...operands, ...listKnownValues(entry)].map(({ meaning }) => meaning),
     ...effects.map((effect) => effect.text),
     ...risks.flatMap((risk) => [risk.reason, risk.saferWay]),
   ].filter((sentence) => sentence !== undefined);
-  const hasUnpairedBacktick = (sentence: string): boolean =>
-    parseProse(sentence).some(({ text, isCode }) => !isCode && text.includes('`'));
+}
+
+function hasUnpairedBacktick(sentence: string): boolean {
+  return parseProse(sentence).some(({ text, isCode }) => !isCode && text.includes('`'));
+}
+
+function validateSentences(entry: ManualEntry): string[] {
+  const sentences = listSentences(entry);
   return [
     ...sentences.filter((sentence) => !/[.?]”?$/.test(sentence)).map((sentence) => `no full stop in "${sentence}"`),
     ...sentences.filter(hasUnpairedBacktick).map((sentence) => `unpaired backtick in "${sentence}"`),
@@ -82,13 +93,14 @@ function validateTemplates({ operands = [], effects = [], risks = [] }: ManualEn
 
 function validateEntry(entry: ManualEntry, ancestorOptions: OptionSpec[]): string[] {
   const { operands = [], effects = [], risks = [], subcommands = [], parsing } = entry;
-  const options = [...ancestorOptions, ...(entry.options ?? [])];
+  const options = [...ancestorOptions, ...listOwnOptions(entry)];
   const optionNames = options.flatMap(({ names }) => names);
   const errors = [
     ...validateNames(entry),
     ...validateSentences(entry),
     ...validateTemplates(entry, optionNames),
     ...validatePattern(parsing?.dashOperandPattern),
+    ...listKnownValues(entry).flatMap(({ pattern }) => validatePattern(pattern)),
     ...[...operands, ...effects, ...risks].flatMap((condition) => validateCondition(condition, optionNames)),
     ...subcommands.flatMap((subcommand) => validateEntry(subcommand, options)),
   ];

@@ -5,17 +5,17 @@ import type { ParseFailure } from './explanation';
 
 type ErrorText = Pick<ParseFailure, 'title' | 'description'>;
 
+const QUOTE_CHARACTERS = new Set(['"', "'", '`']);
 const INCOMPLETE_COPY_ADVICE = 'Check that you copied the whole command.';
 
 function describeUnclosed(opening: string, expected: string, position: number): ErrorText {
-  const isQuote = opening === '"' || opening === "'";
   const isKeyword = /^[a-z]/.test(opening);
   const missingToken = isKeyword ? formatCode(expected) : `closing ${formatCode(expected)}`;
   const description = `The ${formatCode(opening)} at position ${position} has no ${missingToken}. ${INCOMPLETE_COPY_ADVICE}`;
   if (isKeyword) {
     return { title: 'Unfinished block', description };
   }
-  return { title: isQuote || opening === '`' ? 'Unclosed quote' : 'Unclosed bracket', description };
+  return { title: QUOTE_CHARACTERS.has(opening) ? 'Unclosed quote' : 'Unclosed bracket', description };
 }
 
 function describeUnexpectedToken(token: string, position: number, source: string): ErrorText {

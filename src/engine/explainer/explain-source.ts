@@ -1,15 +1,17 @@
 import { analyzeScript } from '../invocation/analyze-script';
-import { createUnparsedInvocation } from '../invocation/parse-invocation';
+import { createLocatedInvocation } from '../invocation/locate-invocation';
+import type { ResolvedName } from '../invocation/resolve-command-name';
 import type { LocatedInvocation } from '../invocation/script-analysis';
 import { findRisks } from '../risk/find-risks';
 import type { Manual } from '../schema/manual-entry';
 import { compareBySpanStart } from '../syntax/span';
+import { getUnquotedText } from '../syntax/word-value';
 import { normalizeLineEndings } from '../text/line-endings';
 import { annotateSource } from './annotate-source';
 import { createCommandCard } from './cards/create-command-card';
 import { describeParseError } from './describe-parse-error';
 import type { ExplainResult } from './explanation';
-import { checkLength, MAX_EXPLAINED_DEPTH, MAX_REREAD_COMMAND_COUNT } from './limits';
+import { checkLength, MAX_EXPLAINED_DEPTH, MAX_VERBATIM_COMMAND_COUNT } from './limits';
 import { findVerbatimRisks, listMaskedItems } from './paste/find-verbatim-risks';
 import { listPasteNotes } from './paste/list-paste-notes';
 import { parsePaste } from './paste/parse-paste';
@@ -20,15 +22,16 @@ import { isWindowsBuiltin } from './windows-commands';
 
 /** The entry of `RM` or `rmdir /s` applies only on some systems. That is enough for a warning, but not for a card. */
 function removeUncertainEntry(invocation: LocatedInvocation): LocatedInvocation {
-  const { resolution, nameWord, args } = invocation;
-  if (resolution !== 'case-variant' && !isWindowsBuiltin(invocation)) {
+  const { entry, resolution, nameWord, argumentWords } = invocation;
+  if (!entry || (resolution === 'manual' && !isWindowsBuiltin(invocation))) {
     return invocation;
   }
-  return {
-    ...invocation,
-    ...createUnparsedInvocation(nameWord.text, args),
+  const name: ResolvedName = {
+    name: getUnquotedText(nameWord),
     resolution: resolution === 'manual' ? 'unknown' : resolution,
+    entry: undefined,
   };
+  return createLocatedInvocation(name, nameWord, argumentWords, invocation);
 }
 
 /** Explains `text` as bash would read it, without running anything. */
@@ -42,8 +45,8 @@ export function explainSource(text: string, manual: Manual): ExplainResult {
   const paste = parsePaste(source);
   const analysis = analyzeScript(source, paste.script, manual);
   const explainedRisks = findRisks(analysis);
-  const canReread = analysis.commands.length <= MAX_REREAD_COMMAND_COUNT;
-  const verbatimRisks = canReread ? findVerbatimRisks(paste, manual, explainedRisks) : [];
+  const shouldParseVerbatim = analysis.commands.length <= MAX_VERBATIM_COMMAND_COUNT;
+  const verbatimRisks = shouldParseVerbatim ? findVerbatimRisks(paste, manual, explainedRisks) : [];
   const risks = [...explainedRisks, ...verbatimRisks].sort(compareBySpanStart);
   const severityMap = createSeverityMap(source.length, risks);
   const tokens = annotateSource(paste, analysis, severityMap);
@@ -61,6 +64,8 @@ export function explainSource(text: string, manual: Manual): ExplainResult {
     cards: invocations
       .filter(({ depth }) => depth <= MAX_EXPLAINED_DEPTH)
       .map((invocation) => createCommandCard(invocation, severityMap)),
-    uncheckedItems: listUncheckedItems({ ...analysis, invocations }).concat(canReread ? [] : listMaskedItems(paste)),
+    uncheckedItems: listUncheckedItems({ ...analysis, invocations }).concat(
+      shouldParseVerbatim ? [] : listMaskedItems(paste),
+    ),
   };
 }

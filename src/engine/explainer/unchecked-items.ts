@@ -1,6 +1,6 @@
 import type { LocatedInvocation, NameResolution, ScriptAnalysis } from '../invocation/script-analysis';
-import { listTypedValues } from '../invocation/typed-values';
 import type { ValueKind } from '../schema/manual-entry';
+import { sliceSpan } from '../syntax/span';
 import type { UncheckedItem, UncheckedKind } from './explanation';
 import { MAX_EXPLAINED_DEPTH } from './limits';
 
@@ -31,7 +31,7 @@ function listInvocationItems(invocation: LocatedInvocation): UncheckedItem[] {
   const optionItems = options
     .filter(({ spec }) => !spec)
     .map(({ name }): UncheckedItem => ({ kind: 'unknown-option', code: `${commandName} ${name}` }));
-  const valueItems = listTypedValues(invocation).flatMap(({ kind: valueKind, value }) => {
+  const valueItems = invocation.typedValues.flatMap(({ kind: valueKind, value }) => {
     const kind = KINDS_BY_VALUE_KIND[valueKind];
     return kind && value !== '-' ? [{ kind, code: value }] : [];
   });
@@ -48,8 +48,6 @@ export function listUncheckedItems({ source, invocations, unparsedCodeWrappers }
     itemsByKey.set(`${item.kind} ${item.code}`, item);
   };
   invocations.forEach((invocation) => listInvocationItems(invocation).forEach(addItem));
-  unparsedCodeWrappers.forEach(({ span }) =>
-    addItem({ kind: 'inline-code', code: source.slice(span.start, span.end) }),
-  );
+  unparsedCodeWrappers.forEach(({ span }) => addItem({ kind: 'inline-code', code: sliceSpan(source, span) }));
   return [...itemsByKey.values()];
 }

@@ -1,17 +1,18 @@
 import type { Manual } from '../schema/manual-entry';
 import { MAX_NESTING_DEPTH } from '../syntax/nesting-limit';
 import type { Script, Word } from '../syntax/nodes';
-import { compareBySpanStart, mergeSpans } from '../syntax/span';
+import { compareBySpanStart } from '../syntax/span';
 import { type ScriptVisitor, walkScript } from '../syntax/walk-script';
-import { flattenWordParts, getUnquotedText, isTextPart } from '../syntax/word-value';
+import { flattenWordParts, hasAssignmentPrefix, isTextPart } from '../syntax/word-value';
 import { expandLiteralVariable, findAssignedValue, recordAssignedValues } from './assigned-values';
 import { expandBraceWord, hasBracePart } from './brace-words';
-import { createUnparsedInvocation, isCommandTerminator, parseInvocation } from './parse-invocation';
+import { createLocatedInvocation, type InvocationOrigin } from './locate-invocation';
+import { isCommandTerminator } from './parse-invocation';
 import { parseShellCode } from './parse-shell-code';
-import { type ResolvedName, resolveCommandName } from './resolve-command-name';
+import { resolveCommandName, type ResolvedName } from './resolve-command-name';
 import type { AnalysisOptions, AnalyzedScript, LocatedInvocation, ScriptAnalysis } from './script-analysis';
 import { listInputTexts, readsShellCodeFromInput, recordPipeSources } from './standard-input';
-import { listTypedValues, type TypedValue } from './typed-values';
+import type { TypedValue } from './typed-values';
 
 /** Bounds the characters of nested code plus the words of wrapped commands, which `eval eval …` makes quadratic. */
 const MAX_NESTED_SIZE = 8000;
@@ -27,13 +28,6 @@ interface AnalysisContext {
   visitedCommandOffsets: Set<number>;
   nestedSize: number;
   braceWordCount: number;
-}
-
-type InvocationOrigin = Pick<LocatedInvocation, 'node' | 'wrapper' | 'depth'>;
-
-/** Returns true for the `LANG=C` of `env LANG=C sort`. */
-export function isEnvironmentAssignment(argument: string): boolean {
-  return /^[A-Za-z_]\w*=/.test(argument);
 }
 
 /** Returns false, and records `wrapper` as unparsed, if analysing nested code of `size` would exceed a limit. */
@@ -80,8 +74,9 @@ function collectTypedValue(typedValue: TypedValue, wrapper: LocatedInvocation, c
     const entry = context.analysis.manual.getPythonModuleEntry(value);
     collectInvocation(words, origin, context, { name: value, entry, resolution: entry ? 'manual' : 'unknown' });
   } else if (kind === 'command' || kind === 'terminated-command') {
-    const nameIndex = args.findIndex((argument) => !isEnvironmentAssignment(argument));
-    if (args[nameIndex]?.startsWith('-') === false && reserveNestedSize(words.length, wrapper, context)) {
+    const nameIndex = args.findIndex((argument) => !hasAssignmentPrefix(argument));
+    const hasCommandName = nameIndex !== -1 && !args[nameIndex]?.startsWith('-');
+    if (hasCommandName && reserveNestedSize(words.length, wrapper, context)) {
       collectInvocation(words.slice(nameIndex), origin, context);
     }
   }
@@ -91,8 +86,8 @@ function collectTypedValue(typedValue: TypedValue, wrapper: LocatedInvocation, c
 function collectInlineInput(invocation: LocatedInvocation, context: AnalysisContext): void {
   const { node, wrapper } = invocation;
   const ownTexts = listInputTexts(node, context.analysis.pipeSources);
-  const canInheritInput = wrapper && ownTexts.length === 0 && !readsShellCodeFromInput(wrapper);
-  const texts = canInheritInput ? listInputTexts(wrapper.node, context.analysis.pipeSources) : ownTexts;
+  const shouldInheritInput = wrapper && ownTexts.length === 0 && !readsShellCodeFromInput(wrapper);
+  const texts = shouldInheritInput ? listInputTexts(wrapper.node, context.analysis.pipeSources) : ownTexts;
   texts.forEach((words) => collectShellCode(words, 0, invocation, context));
 }
 
@@ -106,7 +101,7 @@ function collectVariableCommand(wrapper: LocatedInvocation, context: AnalysisCon
 
 function collectInvocation(
   words: Word[],
-  { node, wrapper, depth }: InvocationOrigin,
+  origin: InvocationOrigin,
   context: AnalysisContext,
   resolvedName?: ResolvedName,
 ): void {
@@ -114,33 +109,13 @@ function collectInvocation(
   if (!nameWord) {
     return;
   }
-  const { name, resolution, entry } =
-    resolvedName ?? resolveCommandName(nameWord, context.analysis.manual, context.functionNames, wrapper?.commandName);
-  const argumentWords = words.slice(1);
-  const lastWord = argumentWords.at(-1);
-  const args = argumentWords.map(getUnquotedText);
-  const { commandName, subcommands, options, operands, operandBindings } = entry
-    ? parseInvocation(entry, args)
-    : createUnparsedInvocation(name, args);
-  const invocation: LocatedInvocation = {
-    commandName,
-    entry,
-    args,
-    subcommands,
-    options,
-    operands,
-    operandBindings,
-    resolution,
-    nameWord,
-    argumentWords,
-    span: lastWord ? mergeSpans(nameWord.span, lastWord.span) : nameWord.span,
-    node,
-    wrapper,
-    depth,
-  };
-  context.analysis.invocations.push(invocation);
-  listTypedValues(invocation).forEach((typedValue) => collectTypedValue(typedValue, invocation, context));
-  if (resolution === 'dynamic') {
+  const { analysis, functionNames } = context;
+  const name =
+    resolvedName ?? resolveCommandName(nameWord, analysis.manual, functionNames, origin.wrapper?.commandName);
+  const invocation = createLocatedInvocation(name, nameWord, words.slice(1), origin);
+  analysis.invocations.push(invocation);
+  invocation.typedValues.forEach((typedValue) => collectTypedValue(typedValue, invocation, context));
+  if (invocation.resolution === 'dynamic') {
     collectVariableCommand(invocation, context);
   } else if (readsShellCodeFromInput(invocation)) {
     collectInlineInput(invocation, context);

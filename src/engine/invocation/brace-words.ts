@@ -1,5 +1,6 @@
 import { expandBraces } from '../expansion/expand-braces';
 import type { Word } from '../syntax/nodes';
+import { hasPartOfKind } from '../syntax/word-value';
 
 const MAX_WORD_COUNT = 16;
 const MAX_WORD_LENGTH = 200;
@@ -16,8 +17,8 @@ const EXPANSION_LIMITS = {
   },
 };
 
-export function hasBracePart({ parts }: Word): boolean {
-  return parts.some(({ kind }) => kind === 'brace');
+export function hasBracePart(word: Word): boolean {
+  return hasPartOfKind(word, 'brace');
 }
 
 /** Returns the words that `word` expands to, each at its span. Undefined if it has no braces or exceeds a limit. */

@@ -1,10 +1,19 @@
 import type { Condition } from '../schema/manual-entry';
-import { hasOption, type Invocation, isOptionNamed, type ParsedOption } from './invocation';
+import { hasAnyName, hasAnyOption, hasOption, type Invocation, type ParsedOption } from './invocation';
+
+const SUBSTITUTION_START_PATTERN = /^(?:\$\(|`)/;
 
 type ConditionSubject = Pick<Invocation, 'options' | 'operands'>;
 
-function matchesPattern(text: string, pattern: string | undefined): boolean {
+export function matchesPattern(text: string, pattern: string | undefined): boolean {
   return pattern === undefined || new RegExp(pattern, 'i').test(text);
+}
+
+/** A substitution loses its spaces, so that a pattern does not take `$(git tag)` for two operands. */
+function joinOperands({ operands }: ConditionSubject): string {
+  return operands
+    .map((operand) => (SUBSTITUTION_START_PATTERN.test(operand) ? operand.replace(/\s/g, '') : operand))
+    .join(' ');
 }
 
 /** Returns the first option that satisfies `withAnyOption` and `valuePattern`. */
@@ -13,8 +22,7 @@ export function findMatchingOption(
   { withAnyOption = [], valuePattern }: Condition,
 ): ParsedOption | undefined {
   return options.find(
-    (option) =>
-      withAnyOption.some((name) => isOptionNamed(option, name)) && matchesPattern(option.value ?? '', valuePattern),
+    (option) => hasAnyName(option, withAnyOption) && matchesPattern(option.value ?? '', valuePattern),
   );
 }
 
@@ -23,7 +31,7 @@ export function matchesCondition(subject: ConditionSubject, condition: Condition
   return (
     (withAnyOption === undefined || findMatchingOption(subject, condition) !== undefined) &&
     withAllOptions.every((name) => hasOption(subject, name)) &&
-    !withoutOptions.some((name) => hasOption(subject, name)) &&
-    (operandPattern === undefined || matchesPattern(subject.operands.join(' '), operandPattern))
+    !hasAnyOption(subject, withoutOptions) &&
+    (operandPattern === undefined || matchesPattern(joinOperands(subject), operandPattern))
   );
 }

@@ -1,6 +1,6 @@
+import { mergeSpans, type Span } from '../syntax/span';
 import type { ParsedOption } from './invocation';
 import type { LocatedInvocation } from './script-analysis';
-import { mergeSpans, type Span } from '../syntax/span';
 
 export function getArgumentSpan({ argumentWords, nameWord }: LocatedInvocation, argumentIndex: number): Span {
   return (argumentWords[argumentIndex] ?? nameWord).span;

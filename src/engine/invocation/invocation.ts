@@ -48,9 +48,22 @@ export function isOptionNamed(option: ParsedOption, name: string): boolean {
   return option.spec?.names.includes(name) ?? false;
 }
 
+export function hasAnyName(option: ParsedOption, names: readonly string[]): boolean {
+  return names.some((name) => isOptionNamed(option, name));
+}
+
+/** Returns true if `option` requires a value and has none. */
+export function isValueMissing({ spec, value }: ParsedOption): boolean {
+  return spec?.value !== undefined && spec.valueForm === undefined && value === undefined;
+}
+
 /** `name` is any spelling of the option in the manual, such as `--recursive` or `-r`. */
 export function hasOption(invocation: Pick<Invocation, 'options'>, name: string): boolean {
   return invocation.options.some((option) => isOptionNamed(option, name));
+}
+
+export function hasAnyOption(invocation: Pick<Invocation, 'options'>, names: readonly string[]): boolean {
+  return invocation.options.some((option) => hasAnyName(option, names));
 }
 
 export function getOptionValues(invocation: Pick<Invocation, 'options'>, name: string): string[] {

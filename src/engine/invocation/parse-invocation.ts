@@ -10,6 +10,8 @@ const END_OF_OPTIONS_SPEC: OptionSpec = {
   meaning: 'Ends the flags. What follows is passed on as it is, even if it starts with a dash.',
 };
 
+const NUMBER_OR_EXPANSION_PATTERN = /^(?:\d+$|[$`])/;
+
 interface ParserState {
   invocation: Invocation;
   scope: OptionScope;
@@ -47,7 +49,7 @@ function countValueWords({ spec, attachedValue }: OptionMatch, { invocation, nex
     case 'attached-or-empty':
       return nextWord === '' ? 1 : 0;
     case 'optional-number':
-      return /^(\d+$|[$`])/.test(nextWord) ? 1 : 0;
+      return NUMBER_OR_EXPANSION_PATTERN.test(nextWord) ? 1 : 0;
     case 'optional-word':
       return nextWord.startsWith('-') ? 0 : 1;
     case undefined:
@@ -89,6 +91,17 @@ function matchOptions(
   return isDashlessCluster ? splitDashlessCluster(word, scope) : splitOptionWord(word, scope);
 }
 
+/** Returns true if every word from the next operand on is an operand, even if it starts with a dash. */
+function shouldEndOptionsAtOperand({ invocation, scope }: ParserState): boolean {
+  if (scope.style.shouldStopAtFirstOperand) {
+    return true;
+  }
+  const hasRemainderOperand = getActiveEntry(invocation)?.operands?.some(isRemainderOperand) ?? false;
+  return (
+    hasRemainderOperand && getOperandSpecs(invocation).findIndex(isRemainderOperand) === invocation.operands.length
+  );
+}
+
 function consumePositionalWord(word: string, argumentIndex: number, state: ParserState): void {
   const { invocation } = state;
   const activeEntry = getActiveEntry(invocation);
@@ -100,10 +113,7 @@ function consumePositionalWord(word: string, argumentIndex: number, state: Parse
       return;
     }
   }
-  state.hasOptionParsingEnded ||=
-    state.scope.style.shouldStopAtFirstOperand === true ||
-    (activeEntry?.operands?.some(isRemainderOperand) === true &&
-      getOperandSpecs(invocation).findIndex(isRemainderOperand) === invocation.operands.length);
+  state.hasOptionParsingEnded ||= shouldEndOptionsAtOperand(state);
   invocation.operands.push(word);
   invocation.operandBindings.push({ value: word, spec: undefined, argumentIndex });
 }

@@ -3,6 +3,7 @@ import type { Command, Script, SimpleCommand, Word } from '../syntax/nodes';
 import type { Span } from '../syntax/span';
 import type { AssignedValues } from './assigned-values';
 import type { Invocation } from './invocation';
+import type { TypedValue } from './typed-values';
 
 /**
  * What a command name refers to: a manual entry, nothing known, a file such as `./rm`, a function that the script
@@ -17,6 +18,7 @@ export interface LocatedInvocation extends Invocation {
   nameWord: Word;
   /** `argumentWords[index]` is the source of `args[index]`. The words of a brace expansion share one span. */
   argumentWords: Word[];
+  typedValues: TypedValue[];
   /** From `nameWord` to the last argument. */
   span: Span;
   /** Holds the assignments and redirections. A wrapper and the command that it wraps share one node. */

@@ -21,22 +21,32 @@ function findSpecByAbbreviation(abbreviation: string, { specsByName }: OptionSco
 
 function matchLongOption(word: string, scope: OptionScope): OptionMatch {
   const match = splitAtEqualsSign(word, scope);
-  const canAbbreviate = !match.spec && scope.style.hasAbbreviations;
-  return canAbbreviate ? { ...match, spec: findSpecByAbbreviation(match.name, scope) } : match;
+  const shouldTryAbbreviation = !match.spec && scope.style.hasAbbreviations;
+  return shouldTryAbbreviation ? { ...match, spec: findSpecByAbbreviation(match.name, scope) } : match;
 }
 
 /** Matches `-Xmx1g` and `-I/usr/include` by the longest option name that takes an attached value. */
 function matchSingleDashOption(word: string, scope: OptionScope): OptionMatch {
   let longestMatch: OptionMatch | undefined;
   for (const [name, spec] of scope.specsByName) {
-    const canAttachValue = spec.valueForm === 'attached' || (spec.value !== undefined && name.length === 2);
+    const isValueAttachable = spec.valueForm === 'attached' || (spec.value !== undefined && name.length === 2);
     // In `-iname`, the rest after `-i` is more likely the name of an unlisted option than a value.
     const isAmbiguous = spec.valueForm !== 'attached' && /^-[a-z][a-z_:-]/.test(word);
-    if (canAttachValue && word.startsWith(name) && !isAmbiguous && name.length > (longestMatch?.name.length ?? 0)) {
+    if (isValueAttachable && word.startsWith(name) && !isAmbiguous && name.length > (longestMatch?.name.length ?? 0)) {
       longestMatch = { name, spec, attachedValue: word.slice(name.length) };
     }
   }
   return longestMatch ?? splitAtEqualsSign(word, scope);
+}
+
+/** Splits the `20v` of `head -20v` into the numeric option and the options after its digits. */
+function splitNumericCluster(letters: string, scope: OptionScope): OptionMatch[] {
+  const [digits = ''] = letters.split(/\D/, 1);
+  const spec = scope.specsByName.get(scope.style.numericOption ?? '');
+  return [
+    { name: `-${digits}`, spec, attachedValue: digits },
+    ...splitCluster(`-${letters.slice(digits.length)}`, scope),
+  ];
 }
 
 /** Splits `-rf` or `+eu`. The first option that takes a value takes the rest of `word`. */
@@ -52,9 +62,7 @@ function splitCluster(word: string, scope: OptionScope): OptionMatch[] {
       return [...matches, { name, spec, attachedValue: letters.slice(index + 1).join('') || undefined }];
     }
     if (!spec && style.numericOption !== undefined && /\d/.test(letter)) {
-      const [, digits = '', remainder = ''] = /^(\d+)([^]*)/.exec(letters.slice(index).join('')) ?? [];
-      const numericMatch = { name: sign + digits, spec: specsByName.get(style.numericOption), attachedValue: digits };
-      return sign === '-' ? [...matches, numericMatch, ...splitCluster(sign + remainder, scope)] : [];
+      return sign === '-' ? [...matches, ...splitNumericCluster(letters.slice(index).join(''), scope)] : [];
     }
     // The letters after an unlisted option may be its value, so they are split only if all are valueless options.
     if (!spec && specs.slice(index + 1).some((laterSpec) => !laterSpec || laterSpec.value !== undefined)) {

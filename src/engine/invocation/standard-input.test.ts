@@ -4,6 +4,8 @@ it.each([
   'echo pwd | sh',
   `echo -e 'ls\\npwd' | bash -`,
   `printf '%s\\n' ls pwd | sudo bash -s`,
+  `printf 'pwd %s' -P | sh`,
+  'echo -n -e pwd | sh',
   '{ echo ls; echo pwd; } | bash /dev/stdin',
   'cat <<END | sh\npwd\nEND',
   'ssh example.com bash <<END\npwd\nEND',

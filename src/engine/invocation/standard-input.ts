@@ -1,14 +1,16 @@
+import { getBaseName } from '../filesystem/path';
 import type { Command, Pipeline, Word } from '../syntax/nodes';
+import { isInlineInput } from '../syntax/redirection';
 import { flattenWordParts, getUnquotedText, isTextPart } from '../syntax/word-value';
-import { hasOption } from './invocation';
+import { hasAnyOption, hasOption } from './invocation';
 import type { LocatedInvocation, PipeSources } from './script-analysis';
-import { listTypedValues } from './typed-values';
 
 export const SHELL_NAMES: ReadonlySet<string> = new Set('sh bash zsh dash ash ksh mksh fish csh tcsh'.split(' '));
 /** Commands that pass their standard input to a shell if they are given no command. */
 const SHELL_LAUNCHER_NAMES = new Set(['su', 'ssh', 'at', 'batch', 'parallel']);
 const STANDARD_INPUT_PATHS = new Set(['-', '/dev/stdin', '/dev/fd/0', '/proc/self/fd/0']);
 const ECHO_OPTION_PATTERN = /^-[neE]+$/;
+const BARE_FORMAT_PATTERN = /^(?:%[sbq]|\\[nt0]|\s)*$/;
 
 export function recordPipeSources({ commands }: Pipeline, pipeSources: PipeSources): void {
   if (commands.length > 1) {
@@ -25,13 +27,13 @@ export function readsShellCodeFromInput(invocation: LocatedInvocation): boolean 
   const { commandName, operands } = invocation;
   if (SHELL_NAMES.has(commandName)) {
     const isInputSelected = hasOption(invocation, '-s') || isStandardInputPath(operands[0] ?? '-');
-    return isInputSelected && !['-c', '-n', '--version'].some((name) => hasOption(invocation, name));
+    return isInputSelected && !hasAnyOption(invocation, ['-c', '-n', '--version']);
   }
   if (commandName === 'source' || commandName === '.') {
     return isStandardInputPath(operands[0] ?? '-');
   }
   const isSudoShell = commandName === 'sudo' && (hasOption(invocation, '-s') || hasOption(invocation, '-i'));
-  return (isSudoShell || SHELL_LAUNCHER_NAMES.has(commandName)) && listTypedValues(invocation).length === 0;
+  return (isSudoShell || SHELL_LAUNCHER_NAMES.has(commandName)) && invocation.typedValues.length === 0;
 }
 
 /** Replaces each `\n` with a space and a line break, which preserves all offsets. */
@@ -42,10 +44,18 @@ function expandNewlineEscapes(word: Word): Word {
   return { ...word, parts };
 }
 
-function listHereTexts({ redirections }: Command): Word[][] {
-  return redirections
-    .filter(({ operator }) => operator.startsWith('<<'))
-    .map(({ target, hereDocument }) => [hereDocument?.body ?? target]);
+function listEchoOperands(argumentWords: Word[]): Word[] {
+  const operandIndex = argumentWords.findIndex(({ text }) => !ECHO_OPTION_PATTERN.test(text));
+  return operandIndex === -1 ? [] : argumentWords.slice(operandIndex);
+}
+
+/** Returns true for a printf format such as `%s\n`, which adds no text to its arguments. */
+function isBareFormat(word: Word): boolean {
+  return BARE_FORMAT_PATTERN.test(getUnquotedText(word));
+}
+
+function listInlineInputTexts({ redirections }: Command): Word[][] {
+  return redirections.filter(isInlineInput).map(({ target, hereDocument }) => [hereDocument?.body ?? target]);
 }
 
 /** Returns the texts that `echo`, `printf` or `cat <<EOF` prints. Each text is a list of space-separated words. */
@@ -58,15 +68,13 @@ export function listPrintedTexts(command: Command | undefined): Word[][] {
     return [];
   }
   const [nameWord, ...argumentWords] = command.words;
-  switch (nameWord && getUnquotedText(nameWord).split('/').at(-1)) {
+  switch (nameWord && getBaseName(getUnquotedText(nameWord))) {
     case 'echo':
-      return [
-        argumentWords.slice(ECHO_OPTION_PATTERN.test(argumentWords[0]?.text ?? '') ? 1 : 0).map(expandNewlineEscapes),
-      ];
+      return [listEchoOperands(argumentWords).map(expandNewlineEscapes)];
     case 'printf':
-      return argumentWords.slice(argumentWords.length > 1 ? 1 : 0).map((word) => [expandNewlineEscapes(word)]);
+      return argumentWords.filter((word) => !isBareFormat(word)).map((word) => [expandNewlineEscapes(word)]);
     case 'cat':
-      return listHereTexts(command);
+      return listInlineInputTexts(command);
     default:
       return [];
   }
@@ -74,6 +82,6 @@ export function listPrintedTexts(command: Command | undefined): Word[][] {
 
 /** Returns the texts in the source that are the standard input of `command`. */
 export function listInputTexts(command: Command, pipeSources: PipeSources): Word[][] {
-  const hereTexts = listHereTexts(command);
-  return hereTexts.length > 0 ? hereTexts : listPrintedTexts(pipeSources.get(command));
+  const inlineTexts = listInlineInputTexts(command);
+  return inlineTexts.length > 0 ? inlineTexts : listPrintedTexts(pipeSources.get(command));
 }

@@ -13,19 +13,22 @@ export interface TypedValue {
   isAttached: boolean;
 }
 
-export function listTypedValues({ options, operandBindings, args }: Invocation): TypedValue[] {
-  if (args.length === 0) {
-    return [];
-  }
+function listTypedOptionValues({ options, args }: Invocation): TypedValue[] {
   const typedValues: TypedValue[] = [];
   for (const { spec, value, argumentIndex, lastArgumentIndex, isValueAttached: isAttached } of options) {
     if (spec?.kind && value !== undefined) {
+      // In a dashless cluster such as `tar fI a.tar zstd`, a value need not be the word after its option.
       const isSingleWord = value === args[lastArgumentIndex] && spec.kind !== 'python-module';
       const separateStartIndex = isSingleWord ? lastArgumentIndex : argumentIndex + 1;
       const startIndex = isAttached ? argumentIndex : separateStartIndex;
       typedValues.push({ kind: spec.kind, value, startIndex, endIndex: lastArgumentIndex + 1, isAttached });
     }
   }
+  return typedValues;
+}
+
+function listTypedOperands({ operandBindings, args }: Invocation): TypedValue[] {
+  const typedValues: TypedValue[] = [];
   for (const { spec, value, argumentIndex: startIndex } of operandBindings) {
     if (spec?.kind && isRemainderOperand(spec)) {
       const remainder = args.slice(startIndex).join(' ');
@@ -37,4 +40,9 @@ export function listTypedValues({ options, operandBindings, args }: Invocation):
     }
   }
   return typedValues;
+}
+
+/** Returns the typed option values of `invocation`, then its typed operands. */
+export function listTypedValues(invocation: Invocation): TypedValue[] {
+  return invocation.args.length === 0 ? [] : listTypedOptionValues(invocation).concat(listTypedOperands(invocation));
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { AbsolutePathSchema, createProseSchema, IdSchema, TextSchema } from './content-fields';
+import { AbsolutePathSchema, createProseSchema, IdSchema, OptionalTrueSchema, TextSchema } from './content-fields';
 import { ExerciseSchema } from './exercise';
 
 const StoryLineSchema = createProseSchema(25);
@@ -14,7 +14,7 @@ const ConceptCardSchema = v.strictObject({
     v.nonEmpty(),
   ),
   /** Marks a "Read" example, which is never run. */
-  isReadOnly: v.optional(v.literal(true)),
+  isReadOnly: OptionalTrueSchema,
   /** What the card's terminal runs. Beside a read-only example, these are other, harmless lines. */
   terminalLines: v.pipe(v.array(TextSchema), v.nonEmpty()),
   snapshotId: IdSchema,

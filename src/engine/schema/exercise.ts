@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { AbsolutePathSchema, createProseSchema, IdSchema, TextSchema } from './content-fields';
+import { AbsolutePathSchema, createProseSchema, IdSchema, OptionalTrueSchema, TextSchema } from './content-fields';
 
 const MAX_PROMPT_LENGTH = 95;
 const MAX_EFFECT_LENGTH = 44;
@@ -22,9 +22,9 @@ const commonEntries = {
   /** The files to show, absolute or relative to the working directory after `setupLines`. */
   contextPaths: v.array(TextSchema),
   /** Marks an exercise that asks for the working directory, which is then shown only after the answer. */
-  isDirectoryHidden: v.optional(v.literal(true)),
+  isDirectoryHidden: OptionalTrueSchema,
   /** Marks a "Read" exercise, whose lines and answers are never run. */
-  isReadOnly: v.optional(v.literal(true)),
+  isReadOnly: OptionalTrueSchema,
   correctFeedback: FeedbackSchema,
 };
 

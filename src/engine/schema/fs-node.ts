@@ -1,22 +1,22 @@
 import * as v from 'valibot';
 
+import { IsoTimestampSchema, TextSchema } from './content-fields';
+
 const MAX_MODE = 0o7777;
 
 function isValidName(name: string): boolean {
   return name !== '' && name !== '.' && name !== '..' && !name.includes('/');
 }
 
-const AccountNameSchema = v.pipe(v.string(), v.nonEmpty());
-
 const FsAttributesSchema = v.object({
   kind: v.picklist(['file', 'dir']),
   /** Defaults to 0o644 (420) for a file and 0o755 (493) for a directory. */
   mode: v.optional(v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_MODE))),
-  /** Such as `2026-03-21T02:10:00Z`. Defaults to the value of the parent directory, as `owner` does. */
-  mtime: v.optional(v.pipe(v.string(), v.isoTimestamp())),
-  owner: v.optional(AccountNameSchema),
+  /** Defaults to the value of the parent directory, as `owner` does. */
+  mtime: v.optional(IsoTimestampSchema),
+  owner: v.optional(TextSchema),
   /** Defaults to `owner`. */
-  group: v.optional(AccountNameSchema),
+  group: v.optional(TextSchema),
   content: v.optional(v.string()),
 });
 

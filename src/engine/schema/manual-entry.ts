@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-const TextSchema = v.pipe(v.string(), v.nonEmpty());
+import { OptionalTrueSchema, TextSchema } from './content-fields';
+
 const TextListSchema = v.pipe(v.array(TextSchema), v.nonEmpty());
-const TrueSchema = v.optional(v.literal(true));
 
 /** What an operand or option value is, where the explainer or a risk rule treats it specially. */
 const ValueKindSchema = v.picklist([
@@ -37,6 +37,15 @@ const ConditionSchema = v.strictObject({
   operandPattern: v.optional(TextSchema),
 });
 
+/** On a card, the first item that matches a value replaces the `meaning` of its option or operand. */
+const KnownValuesSchema = v.array(
+  v.strictObject({
+    /** Case-insensitive regular expression for one value. */
+    pattern: TextSchema,
+    meaning: TextSchema,
+  }),
+);
+
 const OptionSpecSchema = v.strictObject({
   /** Every spelling: `-r`, `--recursive`, `-name`, `+short`, `of=`, or a bare word such as `!`. */
   names: TextListSchema,
@@ -52,15 +61,17 @@ const OptionSpecSchema = v.strictObject({
   /** The number of words in the value, if more than one (`jq --arg name text`). */
   valueCount: v.optional(v.pipe(v.number(), v.integer(), v.minValue(2))),
   kind: v.optional(ValueKindSchema),
+  knownValues: v.optional(KnownValuesSchema),
   macNote: v.optional(TextSchema),
 });
 
 const OperandSpecSchema = v.strictObject({
   name: TextSchema,
   meaning: TextSchema,
-  isOptional: TrueSchema,
-  isRepeated: TrueSchema,
+  isOptional: OptionalTrueSchema,
+  isRepeated: OptionalTrueSchema,
   kind: v.optional(ValueKindSchema),
+  knownValues: v.optional(KnownValuesSchema),
   ...v.pick(ConditionSchema, ['withAnyOption', 'withoutOptions', 'operandPattern']).entries,
 });
 
@@ -78,15 +89,15 @@ const RiskSpecSchema = v.strictObject({
 
 const ParsingStyleSchema = v.strictObject({
   /** `-name` is one option, not a cluster of four. */
-  hasSingleDashLongOptions: TrueSchema,
+  hasSingleDashLongOptions: OptionalTrueSchema,
   /** The first argument may be a cluster without a dash (`tar tzf`, `ps aux`). */
-  hasDashlessOptions: TrueSchema,
+  hasDashlessOptions: OptionalTrueSchema,
   /** An unambiguous prefix stands for a long option, as in GNU getopt_long. */
-  hasAbbreviations: TrueSchema,
+  hasAbbreviations: OptionalTrueSchema,
   /** The options of this entry are also valid after its subcommands. */
-  hasGlobalOptions: TrueSchema,
+  hasGlobalOptions: OptionalTrueSchema,
   /** Every word after the first operand is an operand (`bash script.sh -x`). */
-  shouldStopAtFirstOperand: TrueSchema,
+  shouldStopAtFirstOperand: OptionalTrueSchema,
   /** The option for which `-20` is short (`-n` for `head`). */
   numericOption: v.optional(TextSchema),
   /** Regular expression for words that are operands although they start with a dash (`chmod -x`). */
@@ -106,6 +117,11 @@ const EntryFieldsSchema = v.strictObject({
   /** A subcommand without `parsing` uses that of its parent. */
   parsing: v.optional(ParsingStyleSchema),
   options: v.optional(v.array(OptionSpecSchema)),
+  /**
+   * Options of the macOS version that the GNU version lacks or reads differently. Only the explainer uses them, for a
+   * command line that `options` cannot explain.
+   */
+  macOptions: v.optional(v.array(OptionSpecSchema)),
   operands: v.optional(v.array(OperandSpecSchema)),
   /** The first effect whose condition holds and whose placeholders all have values is shown. */
   effects: v.optional(v.array(EffectSpecSchema)),

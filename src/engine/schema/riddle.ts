@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { createProseSchema, IdSchema, TextSchema } from './content-fields';
+import { createProseSchema, IdSchema, OctalModeSchema, TextSchema } from './content-fields';
 import { type Snapshot, SnapshotFileSchema } from './snapshot';
 
 const MAX_TITLE_LENGTH = 24;
@@ -18,8 +18,8 @@ const ExpectedFileSchema = v.strictObject({
   lines: v.optional(v.array(v.string())),
   /** The supplied file whose initial content this file must have. */
   copyOf: v.optional(PathSchema),
-  /** Three octal digits. Any mode passes if it is absent. */
-  mode: v.optional(v.pipe(v.string(), v.regex(/^[0-7]{3}$/))),
+  /** Any mode passes if it is absent. */
+  mode: v.optional(OctalModeSchema),
 });
 
 const RiddleCheckerSchema = v.variant('kind', [
@@ -57,7 +57,7 @@ export const RiddleFileSchema = v.strictObject({
   task: v.pipe(TextSchema, v.maxLength(MAX_TASK_LENGTH)),
   /** The insight, then the command. */
   hints: v.strictTuple([createProseSchema(MAX_HINT_WORD_COUNT), createProseSchema(MAX_HINT_WORD_COUNT)]),
-  /** The reference solution, one move a line, including the moves that only look around. */
+  /** The reference solution, one move a line, including the read-only moves. */
   route: RouteSchema,
   explanation: createProseSchema(MAX_EXPLANATION_WORD_COUNT),
   /** A second solution, which may use commands that the course does not teach. */

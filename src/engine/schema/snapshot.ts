@@ -1,15 +1,12 @@
 import * as v from 'valibot';
 
-import { IdSchema, TextSchema } from './content-fields';
+import { IdSchema, IsoTimestampSchema, OctalModeSchema, TextSchema } from './content-fields';
 import type { FsNode } from './fs-node';
-
-const TimestampSchema = v.pipe(v.string(), v.isoTimestamp());
 
 /** A field that is absent keeps its value from the base snapshot, or else takes the default of `FsNode`. */
 const SnapshotEntrySchema = v.strictObject({
-  /** Three octal digits, as given to chmod. */
-  mode: v.optional(v.pipe(v.string(), v.regex(/^[0-7]{3}$/))),
-  mtime: v.optional(TimestampSchema),
+  mode: v.optional(OctalModeSchema),
+  mtime: v.optional(IsoTimestampSchema),
   owner: v.optional(TextSchema),
   group: v.optional(TextSchema),
   /** The content of a file. Each line gets a terminating newline. */
@@ -23,7 +20,7 @@ export const SnapshotFileSchema = v.strictObject({
   extends: v.optional(IdSchema),
   /** Required without `extends`, as `currentTime` is. */
   userName: v.optional(TextSchema),
-  currentTime: v.optional(TimestampSchema),
+  currentTime: v.optional(IsoTimestampSchema),
   environment: v.optional(v.record(TextSchema, v.string())),
   /**
    * Keyed by a path that starts with `~/` or `/`. The path of a directory ends with `/`, and a missing parent is

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { createProseSchema, IdSchema, TextSchema } from './content-fields';
+import { createProseSchema, IdSchema, OptionalTrueSchema, TextSchema } from './content-fields';
 
 const SentenceSchema = createProseSchema(30);
 
@@ -8,7 +8,7 @@ const ExampleSchema = v.strictObject({
   line: TextSchema,
   caption: SentenceSchema,
   /** Marks a line that demonstrates a failure, so that validation expects a non-zero exit code. */
-  isErrorExpected: v.optional(v.literal(true)),
+  isErrorExpected: OptionalTrueSchema,
 });
 
 const commonEntries = {

@@ -7,6 +7,8 @@ const TOKEN_SOURCE = String.raw`;;&|;;|;&|&&|\|\||\|&|>>|<<<|<<|[;&|()<>]|(?:"[^
 const NEXT_TOKEN_PATTERN = new RegExp(`(?!#)(?:${TOKEN_SOURCE})`, 'y');
 const TOKEN_PATTERN = new RegExp(TOKEN_SOURCE, 'g');
 const TRAILING_OPERATOR_PATTERN = /^expected command after '(&&|\|\||\|&?)'$/;
+const BLANK_OR_COMMENT_PATTERN = /^\s*(#.*\s*)?$/;
+/** Matches the quote or bracket at which an unterminated construct starts, such as `$((` or the `@(` of a glob. */
 const OPENING_PATTERN = /^(\$\(\(|\(\(|[$<>]\(|\$[{[]|.?\(|.)/;
 
 const CLOSING_TOKENS = new Map(
@@ -79,7 +81,7 @@ export function convertError(error: Unbash.ParseError, context: ConversionContex
   if (message.startsWith('unterminated')) {
     return createUnclosedError(OPENING_PATTERN.exec(text.slice(pos))?.[0] ?? '', mapOffset(pos));
   }
-  const isAtEndOfInput = pos > text.length || /^\s*(#.*\s*)?$/.test(text.slice(pos));
+  const isAtEndOfInput = pos > text.length || BLANK_OR_COMMENT_PATTERN.test(text.slice(pos));
   const operator = TRAILING_OPERATOR_PATTERN.exec(message)?.[1];
   if (operator !== undefined && isAtEndOfInput) {
     return { kind: 'trailing-operator', operator, position: mapOffset(text.lastIndexOf(operator, pos)) };

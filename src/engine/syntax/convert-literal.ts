@@ -25,9 +25,9 @@ function createLiteralPart(range: UnbashRange, context: ConversionContext): Word
 
 /** A tilde prefix does not expand if it touches another part of its word, as in `"a"~` or `~"a"`. */
 function isTildePrefix(tilde: UnbashRange, literal: UnbashRange, word: UnbashRange): boolean {
-  const followsOtherPart = tilde.pos === literal.pos && literal.pos > word.pos;
-  const precedesOtherPart = tilde.end === literal.end && literal.end < word.end;
-  return !followsOtherPart && !precedesOtherPart;
+  const isAfterOtherPart = tilde.pos === literal.pos && literal.pos > word.pos;
+  const isBeforeOtherPart = tilde.end === literal.end && literal.end < word.end;
+  return !isAfterOtherPart && !isBeforeOtherPart;
 }
 
 /** Splits `literal`, a range of `word` that unbash leaves whole, into literal, escape and tilde parts. */

@@ -4,9 +4,7 @@ import { type ConversionContext, convertSpan, sliceText, type UnbashRange } from
 import { readTokenAt, skipBlanks } from './convert-error';
 import { convertWord } from './convert-word';
 import type { Assignment, Redirection, SimpleCommand, Word } from './nodes';
-import { createPlainWord } from './word-value';
-
-const ASSIGNMENT_PREFIX_PATTERN = /^[A-Za-z_]\w*=/;
+import { createPlainWord, hasAssignmentPrefix } from './word-value';
 
 function createLiteralWord(range: UnbashRange, context: ConversionContext, value?: string): Word {
   return createPlainWord(sliceText(range, context), convertSpan(range, context), value);
@@ -48,11 +46,7 @@ function convertAssignment(node: Unbash.Assignment, context: ConversionContext):
 
 function convertArgument(node: Unbash.CommandArgument, context: ConversionContext): Word {
   if (node.type === 'Word') {
-    return convertWord(
-      node,
-      context,
-      ASSIGNMENT_PREFIX_PATTERN.test(sliceText(node, context)) ? 'assignment-like' : 'unquoted',
-    );
+    return convertWord(node, context, hasAssignmentPrefix(sliceText(node, context)) ? 'assignment-like' : 'unquoted');
   }
   const assignment = convertAssignment(node, context);
   const word = createLiteralWord(node, context);
@@ -64,7 +58,7 @@ function convertArgument(node: Unbash.CommandArgument, context: ConversionContex
 }
 
 /** unbash drops a `(` after a command name. Bash starts a function definition there and rejects the next token. */
-function reportStrayParenthesis(node: Unbash.Command, name: Unbash.Word, context: ConversionContext): void {
+function reportDroppedParenthesis(node: Unbash.Command, name: Unbash.Word, context: ConversionContext): void {
   const pos = skipBlanks(context.text, name.end);
   if (context.text[pos] === '(') {
     const unexpectedToken = node.prefix.length > 0 ? '(' : readTokenAt(context.text, pos + 1).token;
@@ -74,7 +68,7 @@ function reportStrayParenthesis(node: Unbash.Command, name: Unbash.Word, context
 
 export function convertSimpleCommand(node: Unbash.Command, context: ConversionContext): SimpleCommand {
   if (node.name) {
-    reportStrayParenthesis(node, node.name, context);
+    reportDroppedParenthesis(node, node.name, context);
   }
   return {
     kind: 'simple',

@@ -2,7 +2,7 @@ import type { Script, Token, Word, WordPart } from './nodes';
 import { parseScript } from './parse-script';
 import { type Span, splitIntoSpans } from './span';
 import { walkScript } from './walk-script';
-import { isPlainWord } from './word-value';
+import { hasOptionPrefix, isAssignmentWord, isPlainWord } from './word-value';
 
 export type SyntaxRole = 'plain' | 'command' | 'option' | 'string' | 'expansion' | 'operator' | 'comment';
 
@@ -50,7 +50,7 @@ function assignWordRoles(roles: CharacterRoles, script: Script, wrappedNameWords
       if (command.kind === 'simple') {
         // `visitWord` receives only the value of an assignment, so its name is covered here.
         command.assignments.forEach(({ span }) => assignRole(roles, span, 'plain'));
-        command.words.forEach(({ assignment, span }) => assignment && assignRole(roles, span, 'plain'));
+        command.words.filter(isAssignmentWord).forEach(({ span }) => assignRole(roles, span, 'plain'));
         literalRoles.set(command.words[0], 'command');
       } else if (command.kind === 'function') {
         assignRole(roles, command.name.span, 'command');
@@ -58,8 +58,7 @@ function assignWordRoles(roles: CharacterRoles, script: Script, wrappedNameWords
       command.redirections.forEach(({ hereDocument }) => literalRoles.set(hereDocument?.body, 'string'));
     },
     visitWord(word) {
-      const isOption = word.text.length > 1 && word.text.startsWith('-');
-      const literalRole = literalRoles.get(word) ?? (isOption ? 'option' : 'plain');
+      const literalRole = literalRoles.get(word) ?? (hasOptionPrefix(word.text) ? 'option' : 'plain');
       assignRole(roles, word.span, literalRole);
       if (!isPlainWord(word)) {
         assignPartRoles(roles, word.parts, literalRole);

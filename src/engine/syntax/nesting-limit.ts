@@ -14,7 +14,8 @@ function isBracket(delimiter: string): boolean {
   return delimiter === '(' || delimiter === '{';
 }
 
-function canOpen(
+/** Nothing opens inside a comment. Inside quotes and here-documents, only `$(` and `${` do. */
+function isOpeningAllowed(
   delimiter: string,
   enclosing: OpenDelimiter | undefined,
   previousCharacter: string | undefined,
@@ -46,7 +47,7 @@ export function findExcessiveNesting(source: string): number | undefined {
     const closingDelimiter = hereDocumentDelimiter ?? CLOSING_DELIMITERS.get(delimiter);
     if (delimiter === enclosing?.closingDelimiter) {
       stack.pop();
-    } else if (closingDelimiter !== undefined && canOpen(delimiter, enclosing, source[index - 1])) {
+    } else if (closingDelimiter !== undefined && isOpeningAllowed(delimiter, enclosing, source[index - 1])) {
       const bracketDepth = (enclosing?.bracketDepth ?? 0) + (isBracket(delimiter) ? 1 : 0);
       if (bracketDepth > MAX_NESTING_DEPTH) {
         return index;

@@ -14,6 +14,9 @@ import type { Script } from './nodes';
 import type { ParseError } from './parse-error';
 import { maskSpans, type Span } from './span';
 
+/** An ordinary word character that cannot extend a variable name before it. */
+const LITERAL_MASK_CHARACTER = '%';
+
 export interface ParseResult {
   /** If `error` is set, this holds only what could be recovered and must not be executed. */
   script: Script;
@@ -82,7 +85,7 @@ export function parseScript(source: string, options: ParseOptions = {}): ParseRe
     return { script, error: { kind: 'nesting-limit', position: context.mapOffset(nestingOffset) } };
   }
 
-  const node = parse(`${maskSpans(source, literalSpans, '%')}\n`);
+  const node = parse(`${maskSpans(source, literalSpans, LITERAL_MASK_CHARACTER)}\n`);
   const script = convertScript(node, context);
   reportFirstError(node, context);
   if (endsWithContinuation(source, node)) {

@@ -1,4 +1,4 @@
-import type { Span } from './span';
+import { listMatches, type Span } from './span';
 
 /** Excludes two forms of real redirection: `cat <a.iso>/dev/sdb` by its target, and `sort <a.txt>b` by its source. */
 const PLACEHOLDER_PATTERN =
@@ -13,7 +13,7 @@ export function findPlaceholders(source: string): Span[] {
   if (!source.includes('<')) {
     return [];
   }
-  return Array.from(source.matchAll(PLACEHOLDER_PATTERN))
-    .filter(([text]) => !DESCRIPTOR_SUFFIX_PATTERN.test(text) && !PIPELINE_PATTERN.test(text))
-    .map(({ 0: text, index }) => ({ start: index, end: index + text.length }));
+  return listMatches(source, PLACEHOLDER_PATTERN)
+    .filter(({ text }) => !DESCRIPTOR_SUFFIX_PATTERN.test(text) && !PIPELINE_PATTERN.test(text))
+    .map(({ span }) => span);
 }

@@ -37,3 +37,15 @@ export function splitIntoSpans(length: number, isBoundary: (offset: number) => b
   }
   return spans;
 }
+
+export function sliceSpan(source: string, { start, end }: Span): string {
+  return source.slice(start, end);
+}
+
+/** Returns each match of the global `pattern` in `source`. */
+export function listMatches(source: string, pattern: RegExp): { text: string; span: Span }[] {
+  return Array.from(source.matchAll(pattern), ({ 0: text, index }) => ({
+    text,
+    span: { start: index, end: index + text.length },
+  }));
+}

@@ -55,7 +55,8 @@ function listConditionalWords(expression: ConditionalExpression): Word[] {
 }
 
 export function listAssignmentWords({ index, value }: Assignment): Word[] {
-  return [index ?? [], value].flat();
+  const valueWords = Array.isArray(value) ? value : [value];
+  return index ? [index, ...valueWords] : valueWords;
 }
 
 function listSimpleCommandWords({ assignments, words }: SimpleCommand): Word[] {
@@ -101,8 +102,10 @@ function listCommandWords(command: Command): Word[] {
 
 export function listNestedScripts(command: Command): Script[] {
   switch (command.kind) {
-    case 'if':
-      return [...command.branches.flatMap(({ condition, body }) => [condition, body]), command.elseBody ?? []].flat();
+    case 'if': {
+      const branchScripts = command.branches.flatMap(({ condition, body }) => [condition, body]);
+      return command.elseBody ? [...branchScripts, command.elseBody] : branchScripts;
+    }
     case 'while':
     case 'until':
       return [command.condition, command.body];

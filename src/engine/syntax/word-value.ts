@@ -1,6 +1,8 @@
 import type { DoubleQuotedPart, TextPart, Word, WordPart } from './nodes';
 import type { Span } from './span';
 
+const ASSIGNMENT_PREFIX_PATTERN = /^[A-Za-z_]\w*=/;
+
 export function isTextPart(part: WordPart): part is TextPart {
   return 'value' in part;
 }
@@ -23,6 +25,24 @@ export function isAssignmentWord({ assignment }: Word): boolean {
   return assignment !== undefined;
 }
 
+/** Returns true if `text` has the form `name=value`, as the `LANG=C` of `env LANG=C sort` does. */
+export function hasAssignmentPrefix(text: string): boolean {
+  return ASSIGNMENT_PREFIX_PATTERN.test(text);
+}
+
+/** A lone `-` is an operand. */
+export function hasOptionPrefix(text: string): boolean {
+  return text.length > 1 && text.startsWith('-');
+}
+
+export function isProcessSubstitution({ parts }: Word): boolean {
+  return parts[0]?.kind === 'process-substitution';
+}
+
+export function hasPartOfKind({ parts }: Word, partKind: WordPart['kind']): boolean {
+  return parts.some(({ kind }) => kind === partKind);
+}
+
 /** Returns the parts of `word`, with each double-quoted part replaced by its children. */
 export function flattenWordParts({ parts }: Pick<Word, 'parts'>): WordPart[] {
   return parts.some(isDoubleQuoted) ? parts.flatMap((part) => (isDoubleQuoted(part) ? part.parts : part)) : parts;
@@ -40,7 +60,16 @@ export function getUnquotedText({ parts }: Pick<Word, 'parts'>): string {
   return parts.reduce(appendUnquotedText, '');
 }
 
+/** Returns the unquoted texts of `words`, separated by spaces. */
+export function joinUnquotedTexts(words: readonly Word[]): string {
+  return words.map(getUnquotedText).join(' ');
+}
+
+export function hasExpansion(word: Pick<Word, 'parts'>): boolean {
+  return !isPlainWord(word) && !flattenWordParts(word).every(isTextPart);
+}
+
 /** Returns the value of `word`, or undefined if any part of it expands. */
 export function getLiteralValue(word: Pick<Word, 'parts'>): string | undefined {
-  return flattenWordParts(word).every(isTextPart) ? getUnquotedText(word) : undefined;
+  return hasExpansion(word) ? undefined : getUnquotedText(word);
 }

@@ -2,6 +2,7 @@
 const HIDDEN_CHARACTER_PATTERN = /(?![\t\n\r ])[\p{Cc}\p{Cf}\p{Z}\p{Default_Ignorable_Code_Point}\u2800]/gu;
 const EMOJI_SEQUENCE_END_PATTERN = /(?:\p{Extended_Pictographic}|\p{Emoji_Modifier})\uFE0F?$/u;
 const EMOJI_JOINERS = new Set(['\u200D', '\uFE0F']);
+/** In UTF-16 code units: a surrogate pair and a variation selector. */
 const MAX_EMOJI_LENGTH = 3;
 const PRINTABLE_ASCII_PATTERN = /^[\t\n\r -~]*$/;
 

@@ -38,6 +38,7 @@ export const SYMBOL_NAMES = new Map(
 );
 
 const SHORT_OPTION_PATTERN = /^-[A-Za-z]{1,3}$/;
+/** Matches one ASCII punctuation character, or a run of other characters. */
 const FRAGMENT_PATTERN = /[!-/:-@[-`{-~]|[^!-/:-@[-`{-~]+/g;
 
 function spellLetter(letter: string): string {

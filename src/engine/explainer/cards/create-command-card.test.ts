@@ -101,6 +101,62 @@ describe('argument rows', () => {
   });
 });
 
+describe('known values', () => {
+  const knownValues = [{ pattern: '^start$', meaning: 'Starts it.' }];
+  const entry = {
+    names: ['tool'],
+    summary: 'A tool.',
+    options: [{ names: ['-a'], value: 'action', meaning: 'An action.', knownValues }],
+    operands: [{ name: 'action', meaning: 'An action.', isRepeated: true, knownValues }],
+  };
+  const listRows = (source) => explainSource(source, { getEntry: () => entry }).cards[0].rows;
+
+  it.each(['tool start', 'tool -a START'])('gives the meaning of the value in %j', (source) => {
+    expect(listRows(source)).toMatchObject([{ description: 'Starts it.' }]);
+  });
+
+  it('joins only the adjacent operands that have the same meaning', () => {
+    expect(listRows('tool a b start').map(({ code }) => code)).toEqual(['a b', 'start']);
+  });
+});
+
+describe('macOS options', () => {
+  it.each([
+    ['date -v-7d +%F', '-v-7d'],
+    ['find -E . -regex a', '-E'],
+    ['ls -le@', '-@'],
+    ['cp -c a b', '-c'],
+    ['chmod -RN site', '-N'],
+    ['chmod +a "ada allow read" a', '+a ada allow read'],
+  ])('in %j, marks %s as Mac-only', (source, code) => {
+    expect(findRow(source, code)).toMatchObject({ isKnown: true, macNote: expect.stringContaining('Mac only') });
+  });
+
+  it('does not mark a portable option beside a Mac-only one', () => {
+    expect(findRow('ls -l@', '-l').macNote).toBeUndefined();
+  });
+
+  it('gives an option its macOS meaning beside a Mac-only one', () => {
+    expect(findRow('date -j -f %s 0', '-f %s').description).toContain('is written');
+  });
+
+  it.each(['date -f a', 'date -f a --frob'])('gives an option its Linux meaning in %j', (source) => {
+    expect(findRow(source, '-f a').description).toContain('listed in this file');
+  });
+
+  it('uses the macOS meaning of an option that lacks its Linux value', () => {
+    expect(findRow('ls -lT', '-T').description).toContain('full date');
+  });
+
+  it('binds no mode for chmod -N', () => {
+    expect(findRow('chmod -N 644', '644').description).toContain('file or folder');
+  });
+
+  it('finds the command after the placeholder of xargs -J', () => {
+    expect(listCards('xargs -J % cp % backup').map(({ name }) => name)).toEqual(['xargs', 'cp']);
+  });
+});
+
 describe('effects', () => {
   it('names the operands', () => {
     expect(listCards('cp a.txt backup/')[0].effect).toBe('Copies `a.txt` to `backup/`.');

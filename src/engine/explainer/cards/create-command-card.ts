@@ -1,5 +1,5 @@
 import { matchesCondition } from '../../invocation/condition';
-import { getActiveEntry, hasOption, type ParsedOption } from '../../invocation/invocation';
+import { getActiveEntry, hasAnyOption, hasOption, type ParsedOption } from '../../invocation/invocation';
 import type { LocatedInvocation, NameResolution } from '../../invocation/script-analysis';
 import { canFillTemplate, fillTemplate } from '../../invocation/template';
 import { getUnquotedText } from '../../syntax/word-value';
@@ -9,6 +9,8 @@ import { getHighestSeverity, type SeverityMap } from '../severity-map';
 import { listArgumentRows } from './list-argument-rows';
 
 const UNKNOWN_COMMAND_SUMMARY = 'Not in the manual — no explanation given';
+
+const XARGS_PLACEHOLDER_OPTIONS = ['-I', '-i', '-J'];
 
 const SUMMARIES_BY_RESOLUTION: Partial<Record<NameResolution, string>> = {
   'local-file': 'Runs the file at this path. The app cannot see what is in it.',
@@ -46,9 +48,7 @@ function describeEffect(invocation: LocatedInvocation): string | undefined {
 
 /** `xargs` appends operands that are not in the text, unless it substitutes them for a placeholder. */
 function hasAppendedOperands({ wrapper, node }: LocatedInvocation): boolean {
-  return (
-    wrapper?.commandName === 'xargs' && wrapper.node === node && !hasOption(wrapper, '-I') && !hasOption(wrapper, '-i')
-  );
+  return wrapper?.commandName === 'xargs' && wrapper.node === node && !hasAnyOption(wrapper, XARGS_PLACEHOLDER_OPTIONS);
 }
 
 function listRemarks(invocation: LocatedInvocation, ambiguousOption: ParsedOption | undefined): string[] {

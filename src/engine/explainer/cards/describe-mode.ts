@@ -3,6 +3,7 @@ import {
   type ModeClause,
   type ModeOperator,
   parseMode,
+  PERMISSION_BITS,
   SETGID_BIT,
   SETUID_BIT,
   STICKY_BIT,
@@ -10,7 +11,6 @@ import {
 } from '../../filesystem/permission-mode';
 import { formatList } from '../../text/prose';
 
-const PERMISSION_BITS = 0o777;
 const USER_CLASSES: UserClass[] = ['owner', 'group', 'others'];
 const CLASS_NAMES: Record<UserClass, string> = { owner: 'the owner', group: 'the group', others: 'everyone else' };
 const VERBS: Record<ModeOperator, string> = { '=': 'may', '+': 'may now', '-': 'may no longer' };
@@ -22,8 +22,10 @@ const SPECIAL_BIT_SENTENCES: [bit: number, sentence: string][] = [
   [STICKY_BIT, 'In a folder, people may delete only their own files.'],
 ];
 
-function describeSpecialBits(bits: number): string[] {
-  return SPECIAL_BIT_SENTENCES.filter(([bit]) => bits & bit).map(([, sentence]) => sentence);
+function describeSpecialBits(bits: number, operator: ModeOperator): string[] {
+  return SPECIAL_BIT_SENTENCES.filter(([bit]) => bits & bit).map(([, sentence]) =>
+    operator === '-' ? `This rule is lifted: “${sentence}”` : sentence,
+  );
 }
 
 function describeSpecialPermissions({ userClasses, operator, permissions }: ModeClause): string[] {
@@ -33,9 +35,7 @@ function describeSpecialPermissions({ userClasses, operator, permissions }: Mode
     (hasSetId('owner') ? SETUID_BIT : 0) |
     (hasSetId('group') ? SETGID_BIT : 0) |
     (permissions.includes('t') ? STICKY_BIT : 0);
-  return describeSpecialBits(bits).map((sentence) =>
-    operator === '-' ? `This rule is lifted: “${sentence}”` : sentence,
-  );
+  return describeSpecialBits(bits, operator);
 }
 
 function describeClause({ userClasses, operator, permissions, sourceClass }: ModeClause): string[] {
@@ -50,6 +50,17 @@ function describeClause({ userClasses, operator, permissions, sourceClass }: Mod
     return [`${subject} ${VERBS[operator]} ${formatList(actions)} it.`];
   }
   return operator === '=' ? [`${subject} may do nothing with it.`] : [];
+}
+
+/** In a clause without a class, such as `+w`, the default umask limits the write permission to the owner. */
+function applyDefaultUmask(clause: ModeClause): ModeClause[] {
+  if (clause.userClasses.length > 0 || !clause.permissions.includes('w')) {
+    return [clause];
+  }
+  return [
+    { ...clause, userClasses: ['owner'] },
+    { ...clause, userClasses: ['group', 'others'], permissions: clause.permissions.replaceAll('w', '') },
+  ];
 }
 
 /** Returns one clause for each distinct digit, so that `755` reads as two sentences. */
@@ -68,10 +79,10 @@ export function describeMode(text: string): string | undefined {
   if (mode?.kind === 'octal') {
     return [
       ...convertToClauses(mode.bits, mode.operator).flatMap(describeClause),
-      ...describeSpecialBits(mode.bits),
+      ...describeSpecialBits(mode.bits, mode.operator),
     ].join(' ');
   }
   return mode?.clauses
-    .flatMap((clause) => [...describeClause(clause), ...describeSpecialPermissions(clause)])
+    .flatMap((clause) => [...applyDefaultUmask(clause).flatMap(describeClause), ...describeSpecialPermissions(clause)])
     .join(' ');
 }

@@ -1,21 +1,35 @@
-import { isEnvironmentAssignment } from '../../invocation/analyze-script';
 import { isRemainderOperand } from '../../invocation/bind-operands';
-import type { OperandBinding, ParsedOption, ParsedSubcommand } from '../../invocation/invocation';
+import { matchesPattern } from '../../invocation/condition';
+import {
+  isValueMissing,
+  type OperandBinding,
+  type ParsedOption,
+  type ParsedSubcommand,
+} from '../../invocation/invocation';
 import { getArgumentSpan, getOptionSpan } from '../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import type { OperandSpec, OptionSpec } from '../../schema/manual-entry';
 import { compareBySpanStart, mergeSpans } from '../../syntax/span';
+import { hasAssignmentPrefix } from '../../syntax/word-value';
 import type { ArgumentRow } from '../explanation';
 import { describeMode } from './describe-mode';
 
+const MAC_ONLY_NOTE = 'Mac only. The usual Linux version does not have this flag.';
+const UNKNOWN_OPERAND_DESCRIPTION = 'Passed to the command. The manual cannot say what for.';
 const ENVIRONMENT_ASSIGNMENT_SPEC: OperandSpec = {
   name: 'assignment',
   meaning: 'Sets a variable for the command that follows.',
 };
 
-function describeValue({ meaning, kind }: OptionSpec | OperandSpec, value: string | undefined): string {
-  const modeDescription = kind === 'mode' && value !== undefined ? describeMode(value) : undefined;
-  return modeDescription ? `${meaning} ${modeDescription}` : meaning;
+function describeValue({ meaning, kind, knownValues }: OptionSpec | OperandSpec, value: string | undefined): string {
+  if (value === undefined) {
+    return meaning;
+  }
+  const modeDescription = kind === 'mode' ? describeMode(value) : undefined;
+  if (modeDescription) {
+    return `${meaning} ${modeDescription}`;
+  }
+  return knownValues?.find(({ pattern }) => matchesPattern(value, pattern))?.meaning ?? meaning;
 }
 
 function createSubcommandRow(
@@ -43,12 +57,16 @@ function formatOption(
   return value === undefined ? name : `${name} ${value || '""'}`;
 }
 
-function describeOption({ spec, value }: ParsedOption): string {
+function describeOption(option: ParsedOption): string {
+  const { spec, value } = option;
   if (!spec) {
     return 'flag not in the manual';
   }
-  const isValueMissing = spec.value !== undefined && spec.valueForm === undefined && value === undefined;
-  return isValueMissing ? `${spec.meaning} Its value is missing here.` : describeValue(spec, value);
+  return isValueMissing(option) ? `${spec.meaning} Its value is missing here.` : describeValue(spec, value);
+}
+
+function getMacNote(spec: OptionSpec, { entry }: LocatedInvocation): string | undefined {
+  return spec.macNote ?? (entry?.macOptions?.includes(spec) ? MAC_ONLY_NOTE : undefined);
 }
 
 function createOptionRow(option: ParsedOption, invocation: LocatedInvocation): ArgumentRow {
@@ -60,44 +78,56 @@ function createOptionRow(option: ParsedOption, invocation: LocatedInvocation): A
     code: formatOption(option, invocation),
     description: describeOption(option),
     isKnown: spec !== undefined,
-    macNote: spec?.macNote,
+    macNote: spec && getMacNote(spec, invocation),
     span: hasWrappedCommand ? getArgumentSpan(invocation, argumentIndex) : getOptionSpan(invocation, option),
   };
 }
 
-/** Adjacent operands with the same role share one row. */
+/** Gives the `LANG=C` of `env LANG=C sort` its own role, apart from the wrapped command. */
+function bindEnvironmentAssignments(bindings: OperandBinding[]): OperandBinding[] {
+  const nameBinding = bindings.find(({ spec, value }) => spec?.kind === 'command' && !hasAssignmentPrefix(value));
+  const nameIndex = nameBinding?.argumentIndex ?? Infinity;
+  return bindings.map((binding) =>
+    binding.spec?.kind === 'command' && binding.argumentIndex < nameIndex
+      ? { ...binding, spec: ENVIRONMENT_ASSIGNMENT_SPEC }
+      : binding,
+  );
+}
+
+/** In a list of operands, one that is empty or contains a space keeps its quotes. */
+function formatOperand({ value, spec, argumentIndex }: OperandBinding, { argumentWords }: LocatedInvocation): string {
+  return spec?.isRepeated && /\s|^$/.test(value) ? (argumentWords[argumentIndex]?.text ?? value) : value;
+}
+
+/** Adjacent operands with the same description share one row. */
 function listOperandRows(bindings: OperandBinding[], invocation: LocatedInvocation): ArgumentRow[] {
   const rows: ArgumentRow[] = [];
-  let previous: OperandBinding | undefined;
-  for (const { value, argumentIndex, spec: boundSpec } of bindings) {
-    const isAssignment =
-      boundSpec?.kind === 'command' && previous?.spec !== boundSpec && isEnvironmentAssignment(value);
-    const spec = isAssignment ? ENVIRONMENT_ASSIGNMENT_SPEC : boundSpec;
+  bindings.forEach((binding, index) => {
+    const { value, spec, argumentIndex } = binding;
+    const isAdjacent = bindings[index - 1]?.argumentIndex === argumentIndex - 1;
+    const code = formatOperand(binding, invocation);
     const span = getArgumentSpan(invocation, argumentIndex);
-    const code =
-      spec?.isRepeated && /\s|^$/.test(value) ? (invocation.argumentWords[argumentIndex]?.text ?? value) : value;
+    const description = spec ? describeValue(spec, value) : UNKNOWN_OPERAND_DESCRIPTION;
     const lastRow = rows.at(-1);
-    if (lastRow && previous?.spec === spec && previous?.argumentIndex === argumentIndex - 1) {
+    if (isAdjacent && lastRow?.description === description) {
       lastRow.code += ` ${code}`;
       lastRow.span = mergeSpans(lastRow.span, span);
     } else {
       const kind = spec && isRemainderOperand(spec) ? 'wrapped-command' : 'operand';
-      const description = spec ? describeValue(spec, value) : 'Passed to the command. The manual cannot say what for.';
       rows.push({ kind, code, description, isKnown: spec !== undefined, span });
     }
-    previous = { value, argumentIndex, spec };
-  }
+  });
   return rows;
 }
 
-/** Returns the rows in pasted order. Operands get no role unless `areOperandRolesCertain` is true. */
-export function listArgumentRows(invocation: LocatedInvocation, areOperandRolesCertain: boolean): ArgumentRow[] {
+/** Returns the rows in pasted order. Operands get no role unless `hasCertainOperandRoles` is true. */
+export function listArgumentRows(invocation: LocatedInvocation, hasCertainOperandRoles: boolean): ArgumentRow[] {
   const { args, subcommands, options, operandBindings } = invocation;
   if (args.length === 0) {
     return [];
   }
-  const bindings = areOperandRolesCertain
-    ? operandBindings
+  const bindings = hasCertainOperandRoles
+    ? bindEnvironmentAssignments(operandBindings)
     : operandBindings.map((binding) => ({ ...binding, spec: undefined }));
   // `-vvv` repeats one option, which needs one row.
   const distinctOptions = options.filter(

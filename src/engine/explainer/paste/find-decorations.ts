@@ -72,8 +72,11 @@ function listProseLines(lines: Token[]): Token[] {
 /** Finds the backticks around a source that is one Markdown code span. */
 function findInlineFences(source: string): Decoration[] {
   const fence = INLINE_CODE_PATTERN.exec(source.trim())?.[1];
-  const offsets = fence === undefined ? [] : [source.indexOf(fence), source.lastIndexOf(fence)];
-  return offsets.map((start) => ({ kind: 'fence', span: { start, end: start + (fence?.length ?? 0) } }));
+  if (fence === undefined) {
+    return [];
+  }
+  const offsets = [source.indexOf(fence), source.lastIndexOf(fence)];
+  return offsets.map((start) => ({ kind: 'fence', span: { start, end: start + fence.length } }));
 }
 
 /** Returns the prompts, list markers, Markdown fences and prose around the fences, sorted by offset. */

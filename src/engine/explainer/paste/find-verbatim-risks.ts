@@ -5,6 +5,7 @@ import type { Risk } from '../../risk/risk';
 import type { Manual } from '../../schema/manual-entry';
 import type { Script, Statement } from '../../syntax/nodes';
 import { parseScript } from '../../syntax/parse-script';
+import { sliceSpan, type Span } from '../../syntax/span';
 import type { UncheckedItem } from '../explanation';
 import { listMultilineWordSpans, type ParsedPaste } from './parse-paste';
 import { listLogicalLines } from './source-lines';
@@ -22,7 +23,7 @@ function canMasksHideCode({ source, script, decorations, placeholderSpans }: Par
     firstCommands.map((command) => (command?.kind === 'simple' ? command.span.start : undefined)),
   );
   return decorations.some(
-    ({ span }) => !PLAIN_PREFIX_PATTERN.test(source.slice(span.start, span.end)) || !commandStarts.has(span.end + 1),
+    ({ span }) => !PLAIN_PREFIX_PATTERN.test(sliceSpan(source, span)) || !commandStarts.has(span.end + 1),
   );
 }
 
@@ -35,16 +36,22 @@ function parseRemainingLines(source: string, script: Script): Statement[] {
     .flatMap(({ text, span }) => parseScript(text, { mapOffset: (offset) => span.start + offset }).script.statements);
 }
 
+function listMaskedSpans({ decorations, placeholderSpans }: ParsedPaste): Span[] {
+  return [...decorations.map(({ span }) => span), ...placeholderSpans];
+}
+
 /** Returns a predicate for the risks that any fence or placeholder causes, and that its note already covers. */
-function createNotedRiskPredicate({ source, decorations, placeholderSpans }: ParsedPaste): (risk: Risk) => boolean {
-  const maskEnds = new Set([...placeholderSpans, ...decorations.map(({ span }) => span)].map(({ end }) => end));
-  const placeholderStarts = new Set(placeholderSpans.map(({ start }) => start));
-  return ({ span: { start, end } }) => {
-    const code = source.slice(start, end);
-    if (code.startsWith('>') && maskEnds.has(start + 1)) {
-      return ['ordinary', 'system'].includes(getFileKind(code.replace(/^> *|["']/g, '')));
+function createNotedRiskPredicate(paste: ParsedPaste): (risk: Risk) => boolean {
+  const maskEnds = new Set(listMaskedSpans(paste).map(({ end }) => end));
+  const placeholderStarts = new Set(paste.placeholderSpans.map(({ start }) => start));
+  return ({ span }) => {
+    const code = sliceSpan(paste.source, span);
+    const isMaskedRedirection = code.startsWith('>') && maskEnds.has(span.start + 1);
+    if (isMaskedRedirection) {
+      const fileKind = getFileKind(code.replace(/^> *|["']/g, ''));
+      return fileKind === 'ordinary' || fileKind === 'system';
     }
-    return code.startsWith('```') || placeholderStarts.has(end);
+    return code.startsWith('```') || placeholderStarts.has(span.end);
   };
 }
 
@@ -75,9 +82,7 @@ export function findVerbatimRisks(paste: ParsedPaste, manual: Manual, knownRisks
 }
 
 /** Returns the masked texts, for a paste that is too large for `findVerbatimRisks`. */
-export function listMaskedItems({ source, decorations, placeholderSpans }: ParsedPaste): UncheckedItem[] {
-  const texts = [...decorations.map(({ span }) => span), ...placeholderSpans].map(({ start, end }) =>
-    source.slice(start, end),
-  );
+export function listMaskedItems(paste: ParsedPaste): UncheckedItem[] {
+  const texts = listMaskedSpans(paste).map((span) => sliceSpan(paste.source, span));
   return [...new Set(texts)].map((code) => ({ kind: 'inline-code', code }));
 }

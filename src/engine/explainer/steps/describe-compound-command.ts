@@ -16,7 +16,7 @@ const OPENING_TEXTS: Partial<Record<Command['kind'], string>> = {
   arithmetic: '(( ))',
 };
 
-function labelCondition(condition: Script | undefined, getLabel: CommandLabeler): string {
+function getConditionLabel(condition: Script | undefined, getLabel: CommandLabeler): string {
   const pipelines = condition?.statements.at(-1)?.pipelines ?? [];
   const isSingleCommand = pipelines.length === 1 && pipelines[0]?.prefixes.length === 0;
   return isSingleCommand ? getLabel(pipelines[0]?.commands.at(-1)) : 'the condition';
@@ -24,7 +24,7 @@ function labelCondition(condition: Script | undefined, getLabel: CommandLabeler)
 
 function describeIf({ branches, elseBody }: IfCommand, getLabel: CommandLabeler): string {
   return [
-    `Runs the commands after \`then\` only if ${labelCondition(branches[0]?.condition, getLabel)} succeeds.`,
+    `Runs the commands after \`then\` only if ${getConditionLabel(branches[0]?.condition, getLabel)} succeeds.`,
     ...(branches.length > 1 ? ['If not, it tries each `elif` in the same way.'] : []),
     ...(elseBody ? ['Otherwise it runs those after `else`.'] : []),
     '`fi` ends the block.',
@@ -51,7 +51,7 @@ function describeStructure(command: CompoundCommand, getLabel: CommandLabeler): 
     case 'while':
     case 'until': {
       const duration = command.kind === 'while' ? 'for as long as' : 'until';
-      return `A loop. Repeats the commands between \`do\` and \`done\` ${duration} ${labelCondition(command.condition, getLabel)} succeeds.`;
+      return `A loop. Repeats the commands between \`do\` and \`done\` ${duration} ${getConditionLabel(command.condition, getLabel)} succeeds.`;
     }
     case 'case':
       return `Compares ${formatCode(command.subject.text)} with each pattern in turn, and runs the commands of the first that matches. \`esac\` ends the block.`;

@@ -24,12 +24,8 @@ function describeWildcard({ text }: WordPart): string {
 }
 
 function describeSearchedDirectory({ parts }: Word): string {
-  const prefix = getUnquotedText({
-    parts: parts.slice(
-      0,
-      parts.findIndex(({ kind }) => kind === 'glob'),
-    ),
-  });
+  const wildcardIndex = parts.findIndex(({ kind }) => kind === 'glob');
+  const prefix = getUnquotedText({ parts: parts.slice(0, wildcardIndex) });
   const directory = prefix.slice(0, prefix.lastIndexOf('/') + 1);
   return directory === '' || directory === './' ? 'your current folder' : formatCode(directory);
 }

@@ -8,8 +8,20 @@ const PREFIX_DESCRIPTIONS = {
   time: 'Measures how long what follows takes, and prints the time afterwards.',
 };
 
+function getFirstCommand(statement: Statement | undefined): Command | undefined {
+  return statement?.pipelines[0]?.commands[0];
+}
+
 function getLastCommand({ pipelines }: Statement): Command | undefined {
   return pipelines.at(-1)?.commands.at(-1);
+}
+
+function getStatementLabel(statement: Statement, getLabel: CommandLabeler): string {
+  const firstCommand = getFirstCommand(statement);
+  const lastCommand = getLastCommand(statement);
+  return firstCommand === lastCommand
+    ? getLabel(lastCommand)
+    : `everything from ${getLabel(firstCommand)} to ${getLabel(lastCommand)}`;
 }
 
 export function describePipeline({ commands, operators, prefixes }: Pipeline, getLabel: CommandLabeler): SyntaxStep[] {
@@ -44,9 +56,9 @@ export function describeTerminators({ statements }: Script, getLabel: CommandLab
   const steps: SyntaxStep[] = [];
   statements.forEach((statement, index) => {
     const { terminator } = statement;
-    const nextCommand = statements[index + 1]?.pipelines[0]?.commands[0];
+    const nextCommand = getFirstCommand(statements[index + 1]);
     if (terminator?.text === '&') {
-      const description = `Runs ${getLabel(getLastCommand(statement))} in the background. The shell carries on without waiting for it.`;
+      const description = `Runs ${getStatementLabel(statement, getLabel)} in the background. The shell carries on without waiting for it.`;
       steps.push(createStep(terminator, 'operator', description));
     } else if (terminator && nextCommand) {
       const description = `Runs ${getLabel(nextCommand)} next, whether or not ${getLabel(getLastCommand(statement))} worked.`;

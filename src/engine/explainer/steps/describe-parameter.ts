@@ -2,12 +2,15 @@ import type { ParameterPart } from '../../syntax/nodes';
 import { getUnquotedText } from '../../syntax/word-value';
 import { formatCode } from '../../text/prose';
 
+const ARGUMENT_COUNT_DESCRIPTION = 'the number of arguments given to the script or function';
+const ARRAY_SELECTIONS = { '#': 'the number of items', '!': 'the position of every item' };
+
 const SPECIAL_PARAMETERS = new Map(
   Object.entries({
     '?': 'the exit code of the last command, which is 0 if it worked',
     $: 'the process number of this shell',
     '!': 'the process number of the last background command',
-    '#': 'the number of arguments given to the script or function',
+    '#': ARGUMENT_COUNT_DESCRIPTION,
     '@': 'all the arguments given to the script or function',
     '*': 'all the arguments given to the script or function',
     '-': 'the letters of the shell settings that are on',
@@ -39,25 +42,28 @@ export function describeVariable(name: string): string {
   return purpose === undefined ? formatCode(name) : `${formatCode(name)} (${purpose})`;
 }
 
-function describeValue({ name, prefix, index }: ParameterPart): string {
-  const variable = describeVariable(name);
-  if (index?.text === '@' || index?.text === '*') {
-    const selection = { '#': 'the number of items', '!': 'the position of every item', none: 'every item' }[
-      prefix ?? 'none'
-    ];
-    return `${selection} in the list ${variable}`;
-  }
-  const value = index
-    ? `item ${formatCode(index.text)} of the list ${variable}`
-    : (SPECIAL_PARAMETERS.get(name) ?? describeNamedValue(name));
-  if (prefix === '!') {
-    return `the value of the variable whose name is stored in ${variable}`;
-  }
-  return prefix === '#' ? `the number of characters in ${value}` : value;
-}
-
 function describeNamedValue(name: string): string {
   return /^\d+$/.test(name) ? `argument ${name} of the script or function` : `the value of ${describeVariable(name)}`;
+}
+
+function isAllItemsSelector(text: string | undefined): boolean {
+  return text === '@' || text === '*';
+}
+
+function describeValue({ name, prefix, index }: ParameterPart): string {
+  if (isAllItemsSelector(index?.text)) {
+    return `${prefix ? ARRAY_SELECTIONS[prefix] : 'every item'} in the list ${describeVariable(name)}`;
+  }
+  if (prefix === '!') {
+    return `the value of the variable whose name is stored in ${describeVariable(name)}`;
+  }
+  if (prefix === '#' && isAllItemsSelector(name)) {
+    return ARGUMENT_COUNT_DESCRIPTION;
+  }
+  const value = index
+    ? `item ${formatCode(index.text)} of the list ${describeVariable(name)}`
+    : (SPECIAL_PARAMETERS.get(name) ?? describeNamedValue(name));
+  return prefix === '#' ? `the number of characters in ${value}` : value;
 }
 
 function describeOperation(value: string, operator: string, [first, second]: (string | undefined)[]): string {
@@ -90,7 +96,7 @@ function describeOperation(value: string, operator: string, [first, second]: (st
     case '/%':
       return `${value}, with ${operand} at its ${operator === '/#' ? 'start' : 'end'} ${replacement}`;
     case ':':
-      return `part of ${value}: from position ${operand}${second ? `, with length ${formatCode(second)}` : ' on'}`;
+      return `part of ${value}: from position ${formatCode(first || '0')}${second ? `, with length ${formatCode(second)}` : ' on'}`;
     case '^':
     case ',':
       return `${value}, starting with a ${operator === '^' ? 'capital' : 'small'} letter`;

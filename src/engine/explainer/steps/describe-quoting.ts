@@ -6,11 +6,13 @@ const EXPANDING_TEXT_PATTERN = /[*?]|\$\(|\$\{?\w+\}?|^~/g;
 const OPERATOR_PATTERN = /&&|\|\||[|;&<>]/g;
 
 /** Says what the shell would have done to `text` without the quotes around it. */
-function describeProtection(text: string, hasExpansion: boolean): string {
+function describeSuppressedSyntax(text: string, hasExpandingPart: boolean): string {
   const expandingTexts = [...new Set(text.match(EXPANDING_TEXT_PATTERN))];
   const operators = [...new Set(text.match(OPERATOR_PATTERN))];
-  const keepsOneWord = hasExpansion || /\s/.test(text);
-  const sentences = [keepsOneWord ? 'The quotes are removed and keep it one word.' : 'The quotes are removed.'];
+  const isSplittingSuppressed = hasExpandingPart || /\s/.test(text);
+  const sentences = [
+    isSplittingSuppressed ? 'The quotes are removed and keep it one word.' : 'The quotes are removed.',
+  ];
   if (expandingTexts.length > 0) {
     sentences.push(`The shell does not expand the quoted ${formatCodeList(expandingTexts)}.`);
   }
@@ -31,7 +33,7 @@ export function describeQuotes(part: TextPart | DoubleQuotedPart): string {
   if (part.kind === 'ansi-c-quoted') {
     return `The quotes are removed and backslash codes become the characters they stand for, which gives ${formatCode(text)}.`;
   }
-  return describeProtection(text, !parts.every(isTextPart));
+  return describeSuppressedSyntax(text, !parts.every(isTextPart));
 }
 
 export function describeEscapes(escapes: TextPart[], isAtWordStart: boolean): string {

@@ -1,9 +1,11 @@
 import type { HereDocument, Redirection } from '../../syntax/nodes';
-import { getUnquotedText, isTextPart } from '../../syntax/word-value';
+import { isOutputDuplication } from '../../syntax/redirection';
+import { getUnquotedText, hasExpansion, isProcessSubstitution } from '../../syntax/word-value';
 import { formatCode } from '../../text/prose';
 
+const STANDARD_OUTPUT = 1;
 const STANDARD_ERROR = 2;
-const DESTINATIONS_BY_DESCRIPTOR = new Map([
+const DESTINATIONS_BY_TARGET = new Map([
   ['1', 'wherever its normal output is going at this point'],
   ['/dev/stdout', 'wherever its normal output is going at this point'],
   ['2', 'wherever its error messages go'],
@@ -11,15 +13,18 @@ const DESTINATIONS_BY_DESCRIPTOR = new Map([
   ['/dev/tty', 'the terminal'],
 ]);
 
-function describeStream({ operator, descriptor = 1, target }: Redirection, commandLabel: string): string {
-  const isBothStreams = operator.startsWith('&') || (operator === '>&' && !/^(\d+|-|\$.*)$/.test(target.text));
+function describeStream(redirection: Redirection, commandLabel: string): string {
+  const { operator, descriptor = STANDARD_OUTPUT } = redirection;
+  const isBothStreams = operator.startsWith('&') || (operator === '>&' && !isOutputDuplication(redirection));
   if (isBothStreams) {
     return `the output and error messages of ${commandLabel}`;
   }
   if (descriptor === STANDARD_ERROR) {
     return `the error messages of ${commandLabel}`;
   }
-  return descriptor === 1 ? `the output of ${commandLabel}` : `what ${commandLabel} writes to channel ${descriptor}`;
+  return descriptor === STANDARD_OUTPUT
+    ? `the output of ${commandLabel}`
+    : `what ${commandLabel} writes to channel ${descriptor}`;
 }
 
 function describeOutput(redirection: Redirection, path: string, commandLabel: string): string {
@@ -32,12 +37,12 @@ function describeOutput(redirection: Redirection, path: string, commandLabel: st
   if (operator === '>&' && path === '-') {
     return `Closes the channel for ${stream}.`;
   }
-  const isDescriptor = operator === '>&' && /^\d+$/.test(path);
+  const isDescriptor = isOutputDuplication(redirection);
   if (isDescriptor || path.startsWith('/dev/')) {
-    const fallback = isDescriptor ? `channel ${path}` : `the device ${file}`;
-    return `Sends ${stream} to ${DESTINATIONS_BY_DESCRIPTOR.get(path) ?? fallback}.`;
+    const fallback = isDescriptor ? `channel ${file}` : `the device ${file}`;
+    return `Sends ${stream} to ${DESTINATIONS_BY_TARGET.get(path) ?? fallback}.`;
   }
-  if (target.parts[0]?.kind === 'process-substitution') {
+  if (isProcessSubstitution(target)) {
     return `Sends ${stream} to the inner command.`;
   }
   return operator.endsWith('>>')
@@ -53,7 +58,7 @@ function describeHereDocument(
   const sentences = [`Feeds the lines that follow, up to ${delimiter}, to ${commandLabel} as its input.`];
   if (isQuoted) {
     sentences.push(`Nothing in them is expanded, because ${delimiter} is quoted.`);
-  } else if (!body.parts.every(isTextPart)) {
+  } else if (hasExpansion(body)) {
     sentences.push('Variables and inner commands in them are expanded first.');
   }
   if (!isTerminated) {
@@ -77,7 +82,7 @@ export function describeRedirection(redirection: Redirection, commandLabel: stri
   const input = descriptor ? `on channel ${descriptor}` : 'as its input';
   switch (operator) {
     case '<':
-      return target.parts[0]?.kind === 'process-substitution'
+      return isProcessSubstitution(target)
         ? `Feeds what the inner command prints to ${command} ${input}.`
         : `Feeds the contents of ${file} to ${command} ${input}.`;
     case '<<<':

@@ -1,7 +1,7 @@
 import type { Assignment, SimpleCommand, Word, WordPart } from '../../syntax/nodes';
 import { mergeSpans } from '../../syntax/span';
 import { listAssignmentWords } from '../../syntax/walk-script';
-import { flattenWordParts, getUnquotedText, isTextPart } from '../../syntax/word-value';
+import { flattenWordParts, getUnquotedText, hasExpansion, hasOptionPrefix } from '../../syntax/word-value';
 import { formatCode, formatCount } from '../../text/prose';
 import type { ShellStep, SyntaxStep, WordsStep } from '../explanation';
 import { describeVariable } from './describe-parameter';
@@ -18,8 +18,8 @@ function describeAssignedValue({ value }: Assignment): string {
   if (text === '') {
     return 'empty text';
   }
-  const hasExpansion = flattenWordParts(value).some(({ kind }) => COMPUTED_PART_KINDS.has(kind));
-  return hasExpansion ? `the result of ${formatCode(text)}` : formatCode(text);
+  const isComputed = flattenWordParts(value).some(({ kind }) => COMPUTED_PART_KINDS.has(kind));
+  return isComputed ? `the result of ${formatCode(text)}` : formatCode(text);
 }
 
 /** `scope` completes the sentence, as in " for `make` only". */
@@ -37,13 +37,13 @@ function describeAssignment(assignment: Assignment, scope: string): SyntaxStep[]
 
 function createWordItem(word: Word, nameWords: ReadonlySet<Word>): WordsStep['words'][number] {
   const text = getUnquotedText(word);
-  if (!flattenWordParts(word).every(isTextPart)) {
+  if (hasExpansion(word)) {
     return { text, role: 'expansion' };
   }
   if (nameWords.has(word)) {
     return { text, role: 'command' };
   }
-  return { text, role: text.length > 1 && text.startsWith('-') ? 'option' : 'plain' };
+  return { text, role: hasOptionPrefix(text) ? 'option' : 'plain' };
 }
 
 function createWordsStep(words: Word[], nameWords: ReadonlySet<Word>): WordsStep {

@@ -11,6 +11,8 @@ import { createStep } from './syntax-step';
 
 const BRACE_SEQUENCE_PATTERN = /^\{(-?\w+)\.\.(-?\w+)(?:\.\.(-?\d+))?\}$/;
 const NUMERIC_PARAMETER_PATTERN = /^\$(?:[?$!#]$|\{#|RANDOM|UID)/;
+/** Matches `$@` and `${name[@]}`, which expand to several words even inside double quotes. */
+const LIST_PARAMETER_PATTERN = /^\$(?:@|\{@\}|\{\w+\[@\]\})$/;
 
 const TILDE_DIRECTORIES = new Map([
   ['', 'your home folder'],
@@ -60,7 +62,7 @@ function describeDoubleQuoted(part: DoubleQuotedPart): SyntaxStep[] {
   if (!firstChild || expansion === undefined) {
     return [createStep(part, 'string', describeQuotes(part)), ...describeParts(part.parts, false)];
   }
-  const isList = /^\$(?:@|\{@\}|\{\w+\[@\]\})$/.test(firstChild.text);
+  const isList = LIST_PARAMETER_PATTERN.test(firstChild.text);
   const quoting = isList ? 'The quotes are removed and keep each one whole.' : describeQuotes(part);
   return [
     createStep(part, 'expansion', `${expansion} ${quoting}`),

@@ -1,123 +1,40 @@
-import type { AnalyzedScript, ScriptAnalysis } from '../../invocation/script-analysis';
-import type { Command, Redirection, Word } from '../../syntax/nodes';
-import { compareBySpanStart } from '../../syntax/span';
-import { listOwnWords, type ScriptVisitor, walkScript } from '../../syntax/walk-script';
-import type { ShellStep, StepGroup } from '../explanation';
-import { MAX_EXPLAINED_DEPTH } from '../limits';
-import { type CommandLabeler, createCommandLabeler } from './command-labels';
-import { describeCompoundCommand } from './describe-compound-command';
-import { describeLogicalOperators, describePipeline, describeTerminators } from './describe-operators';
-import { describeRedirection } from './describe-redirection';
-import { describeSimpleCommand } from './describe-simple-command';
-import { describeWord } from './describe-word';
-import { createStep } from './syntax-step';
+import type { ScriptAnalysis } from '../../invocation/script-analysis';
+import type { Script } from '../../syntax/nodes';
+import type { StepGroup } from '../explanation';
+import { listSteps } from './list-steps';
 
-interface StepContext {
-  source: string;
-  getLabel: CommandLabeler;
-  nameWords: ReadonlySet<Word>;
-  visitedSubstitutionOffsets: Set<number>;
+/** A line on which a top-level statement starts, with the offset of the first such statement. */
+interface StatementLine {
+  lineNumber: number;
+  offset: number;
 }
 
-function listRedirectionSteps(
-  redirection: Redirection,
-  command: Command,
-  { source, getLabel }: StepContext,
-): ShellStep[] {
-  const { span, target, hereDocument } = redirection;
-  const label = command.kind === 'simple' && command.words.length === 0 ? undefined : getLabel(command);
-  const token = { text: source.slice(span.start, span.end), span };
-  return [
-    createStep(token, 'operator', describeRedirection(redirection, label)),
-    ...describeWord(hereDocument?.body ?? target, false),
-  ];
-}
-
-function describeCommand(command: Command, context: StepContext): ShellStep[] {
-  if (command.kind === 'simple') {
-    return describeSimpleCommand(command, context.getLabel(command), context.nameWords);
-  }
-  const hasArgumentWords = command.kind === 'for' || command.kind === 'select';
-  const wordSteps = listOwnWords(command).flatMap((word) => describeWord(word, hasArgumentWords));
-  return [describeCompoundCommand(command, context.getLabel), ...wordSteps];
-}
-
-function appendScriptSteps(
-  steps: ShellStep[],
-  { script, depth: scriptDepth }: AnalyzedScript,
-  context: StepContext,
-): void {
-  const { getLabel, visitedSubstitutionOffsets } = context;
-  const addSteps = (nodeSteps: ShellStep[], depth: number): void => {
-    if (depth <= MAX_EXPLAINED_DEPTH) {
-      steps.push(...nodeSteps);
+function listStatementLines(source: string, { statements }: Script): StatementLine[] {
+  const lines: StatementLine[] = [];
+  let lineNumber = 1;
+  let newlineOffset = source.indexOf('\n');
+  for (const { span } of statements) {
+    while (newlineOffset !== -1 && newlineOffset < span.start) {
+      lineNumber += 1;
+      newlineOffset = source.indexOf('\n', newlineOffset + 1);
     }
-  };
-  const visitor: ScriptVisitor = {
-    visitedSubstitutionOffsets,
-    visitScript: (node, depth) => addSteps(describeTerminators(node, getLabel), depth),
-    visitStatement: (node, depth) => addSteps(describeLogicalOperators(node, getLabel), depth),
-    visitPipeline: (node, depth) => addSteps(describePipeline(node, getLabel), depth),
-    visitCommand(node, depth) {
-      addSteps(describeCommand(node, context), depth);
-      node.redirections.forEach((redirection) => addSteps(listRedirectionSteps(redirection, node, context), depth));
-    },
-  };
-  walkScript(script, visitor, scriptDepth);
-}
-
-function getStepKey(step: ShellStep): string {
-  return `${step.span.start} ${step.span.end} ${step.kind === 'syntax' ? step.role : step.kind}`;
-}
-
-/** In `sh -c "a $b"`, `$b` is in two trees. The outer shell expands it, so the first step for a span is kept. */
-function removeRepeatedSteps(steps: ShellStep[]): ShellStep[] {
-  const stepsByKey = new Map<string, ShellStep>();
-  for (const step of steps) {
-    const key = getStepKey(step);
-    stepsByKey.set(key, stepsByKey.get(key) ?? step);
+    if (lines.at(-1)?.lineNumber !== lineNumber) {
+      lines.push({ lineNumber, offset: span.start });
+    }
   }
-  return [...stepsByKey.values()];
-}
-
-/** Returns the steps in source order. */
-function listSteps({ source, scripts, invocations }: ScriptAnalysis): ShellStep[] {
-  const nameWords = new Set(invocations.map(({ nameWord }) => nameWord));
-  const context = {
-    source,
-    getLabel: createCommandLabeler(invocations),
-    nameWords,
-    visitedSubstitutionOffsets: new Set<number>(),
-  };
-  const steps: ShellStep[] = [];
-  scripts.forEach((script) => appendScriptSteps(steps, script, context));
-  return (scripts.length > 1 ? removeRepeatedSteps(steps) : steps).sort(compareBySpanStart);
+  return lines;
 }
 
 /** Groups the steps by the line on which their top-level statement starts. */
 export function listStepGroups(analysis: ScriptAnalysis): StepGroup[] {
-  const { source, scripts } = analysis;
-  const statementOffsets = scripts[0].script.statements.map(({ span }) => span.start);
-  const groups: StepGroup[] = [];
-  let group: StepGroup | undefined;
-  let statementCount = 0;
-  let lineNumber = 1;
-  let newlineOffset = source.indexOf('\n');
-  listSteps(analysis).forEach((step) => {
-    while (step.span.start >= (statementOffsets[statementCount] ?? Infinity)) {
-      statementCount += 1;
+  const lines = listStatementLines(analysis.source, analysis.scripts[0].script);
+  const groups = lines.map(({ lineNumber }): StepGroup => ({ lineNumber, steps: [] }));
+  let groupIndex = 0;
+  for (const step of listSteps(analysis)) {
+    while (step.span.start >= (lines[groupIndex + 1]?.offset ?? Infinity)) {
+      groupIndex += 1;
     }
-    const statementOffset = statementOffsets[statementCount - 1] ?? 0;
-    while (newlineOffset !== -1 && newlineOffset < statementOffset) {
-      lineNumber += 1;
-      newlineOffset = source.indexOf('\n', newlineOffset + 1);
-    }
-    if (group?.lineNumber === lineNumber) {
-      group.steps.push(step);
-    } else {
-      group = { lineNumber, steps: [step] };
-      groups.push(group);
-    }
-  });
+    groups[groupIndex]?.steps.push(step);
+  }
   return groups;
 }

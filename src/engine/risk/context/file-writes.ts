@@ -1,12 +1,11 @@
 import { type AssignedValues, expandPathVariable } from '../../invocation/assigned-values';
-import { getOptionValue, hasOption } from '../../invocation/invocation';
+import { getOptionValue, hasAnyOption, hasOption } from '../../invocation/invocation';
 import { getArgumentSpan } from '../../invocation/invocation-spans';
 import type { LocatedInvocation, PipeSources, ScriptAnalysis } from '../../invocation/script-analysis';
 import { listInputTexts, listPrintedTexts } from '../../invocation/standard-input';
-import { listTypedValues } from '../../invocation/typed-values';
 import type { Command, Redirection, Word } from '../../syntax/nodes';
 import type { Span } from '../../syntax/span';
-import { getUnquotedText } from '../../syntax/word-value';
+import { getUnquotedText, isProcessSubstitution } from '../../syntax/word-value';
 import { getDirectoryKind } from '../paths/directory-kind';
 import { type FileKind, getFileKind } from '../paths/file-kind';
 import { listAddresses } from '../paths/network-address';
@@ -32,7 +31,7 @@ export interface FileWrite extends WriteTarget {
 export function getRedirectionTarget({ operator, target, span }: Redirection): WriteTarget | undefined {
   const path = getUnquotedText(target);
   const isDuplication = operator === '>&' && DESCRIPTOR_TARGET_PATTERN.test(path);
-  if (operator.startsWith('<') || isDuplication || target.parts[0]?.kind === 'process-substitution') {
+  if (operator.startsWith('<') || isDuplication || isProcessSubstitution(target)) {
     return undefined;
   }
   return { path, isOverwrite: !operator.endsWith('>>'), span };
@@ -68,7 +67,7 @@ function listOperandTargets(invocation: LocatedInvocation, isOverwrite: boolean)
 }
 
 function listDeclaredTargets(invocation: LocatedInvocation): WriteTarget[] {
-  return listTypedValues(invocation)
+  return invocation.typedValues
     .filter(({ kind }) => kind === 'output-path')
     .map(({ value, startIndex }) => ({
       path: value,
@@ -82,7 +81,7 @@ function listCopyTargets(invocation: LocatedInvocation): WriteTarget[] {
   const isOverwrite =
     invocation.commandName === 'ln'
       ? hasOption(invocation, '-f')
-      : !['--no-clobber', '--interactive', '--dry-run'].some((name) => hasOption(invocation, name));
+      : !hasAnyOption(invocation, ['--no-clobber', '--interactive', '--dry-run']);
   return listDeclaredTargets(invocation).flatMap(({ path, span }) => {
     const isDirectory = path.endsWith('/') || getDirectoryKind(path) !== undefined;
     const sourcePaths = invocation.operands.filter((operand) => operand !== path);

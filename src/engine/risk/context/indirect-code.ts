@@ -1,10 +1,9 @@
 import { parseShellCode } from '../../invocation/parse-shell-code';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { listInputTexts } from '../../invocation/standard-input';
-import { listTypedValues } from '../../invocation/typed-values';
 import type { Script, SimpleCommand, Word } from '../../syntax/nodes';
 import type { Span } from '../../syntax/span';
-import { getUnquotedText } from '../../syntax/word-value';
+import { joinUnquotedTexts } from '../../syntax/word-value';
 import { formatCode } from '../../text/prose';
 import { describeRemoteLocation } from '../wrappers';
 import { type FileWrite, listWrittenTexts } from './file-writes';
@@ -32,7 +31,7 @@ function listAliasBodies({ args, argumentWords }: LocatedInvocation, context: Ri
 }
 
 function parseCronJob(words: Word[], context: RiskContext): IndirectCode {
-  const [schedule = ''] = CRON_SCHEDULE_PATTERN.exec(words.map(getUnquotedText).join(' ')) ?? [];
+  const [schedule = ''] = CRON_SCHEDULE_PATTERN.exec(joinUnquotedTexts(words)) ?? [];
   return {
     script: parseShellCode(words, context, schedule.length).script,
     triggerDescription: 'This happens by itself, on a schedule.',
@@ -48,10 +47,7 @@ function createSingleCommandScript(words: Word[], span: Span): Script {
 /** Finds a command in the arguments of a program that the manual does not describe as a wrapper. */
 function listPassedCommands(invocation: LocatedInvocation): IndirectCode[] {
   const { entry, subcommands, args, argumentWords, nameWord } = invocation;
-  if (
-    entry &&
-    (!LAUNCHING_SUBCOMMAND_NAMES.has(subcommands.at(-1)?.name ?? '') || listTypedValues(invocation).length > 0)
-  ) {
+  if (entry && (!LAUNCHING_SUBCOMMAND_NAMES.has(subcommands.at(-1)?.name ?? '') || invocation.typedValues.length > 0)) {
     return [];
   }
   const startIndex = args.findIndex(

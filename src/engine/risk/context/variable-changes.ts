@@ -1,9 +1,8 @@
-import { isEnvironmentAssignment } from '../../invocation/analyze-script';
 import { listAssignments } from '../../invocation/assigned-values';
 import type { LocatedInvocation, ScriptAnalysis } from '../../invocation/script-analysis';
 import type { Command, SimpleCommand, Word } from '../../syntax/nodes';
 import type { Span } from '../../syntax/span';
-import { getUnquotedText } from '../../syntax/word-value';
+import { getUnquotedText, hasAssignmentPrefix, joinUnquotedTexts } from '../../syntax/word-value';
 
 export interface VariableChange {
   name: string;
@@ -25,7 +24,7 @@ function listShellAssignments(command: SimpleCommand): VariableChange[] {
   return listAssignments(command).map(({ name, value, isAppend, span }, index) => {
     const words = Array.isArray(value) ? value : [value];
     const isPersistent = command.words.length === 0 || index >= command.assignments.length;
-    return { name, value: words.map(getUnquotedText).join(' '), words, isAppend, isPersistent, span };
+    return { name, value: joinUnquotedTexts(words), words, isAppend, isPersistent, span };
   });
 }
 
@@ -39,7 +38,7 @@ function listArgumentChanges({ commandName, operands, argumentWords, span }: Loc
     return operands.map((name) => ({ name, value: undefined, words: [], isAppend: false, isPersistent: true, span }));
   }
   if (commandName === 'env' || commandName === 'sudo') {
-    return argumentWords.filter((word) => isEnvironmentAssignment(getUnquotedText(word))).map(parseAssignmentArgument);
+    return argumentWords.filter((word) => hasAssignmentPrefix(getUnquotedText(word))).map(parseAssignmentArgument);
   }
   return [];
 }

@@ -1,4 +1,4 @@
-import { isOptionNamed, type ParsedOption } from '../../invocation/invocation';
+import { hasAnyName, type ParsedOption } from '../../invocation/invocation';
 import { getArgumentSpan, getOptionSpan } from '../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { formatCode } from '../../text/prose';
@@ -30,15 +30,12 @@ interface Disclosure {
 }
 
 function getUploadedPath(option: ParsedOption): string | undefined {
-  const isFileOption = UPLOAD_FILE_OPTIONS.some((name) => isOptionNamed(option, name));
+  const isFileOption = hasAnyName(option, UPLOAD_FILE_OPTIONS);
   return isFileOption ? option.value : FILE_REFERENCE_PATTERN.exec(option.value ?? '')?.[1];
 }
 
 function isAuthenticationOption(option: ParsedOption): boolean {
-  return (
-    AUTHENTICATION_OPTIONS.some((name) => isOptionNamed(option, name)) ||
-    AUTHORIZATION_HEADER_PATTERN.test(option.value ?? '')
-  );
+  return hasAnyName(option, AUTHENTICATION_OPTIONS) || AUTHORIZATION_HEADER_PATTERN.test(option.value ?? '');
 }
 
 function listRequestTaints(invocation: LocatedInvocation, inputs: InvocationInputs): Taint[] {

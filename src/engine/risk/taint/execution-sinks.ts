@@ -1,9 +1,9 @@
 import { hasOption } from '../../invocation/invocation';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { SHELL_NAMES } from '../../invocation/standard-input';
-import { listTypedValues, type TypedValue } from '../../invocation/typed-values';
+import type { TypedValue } from '../../invocation/typed-values';
 import type { Word } from '../../syntax/nodes';
-import { flattenWordParts, isTextPart } from '../../syntax/word-value';
+import { flattenWordParts, isProcessSubstitution, isTextPart } from '../../syntax/word-value';
 import { describeHost, isUrl } from '../paths/network-address';
 import { getSavedFileTaint } from './file-taints';
 import { isInterpreter, isSyntaxCheck, runsStandardInput } from './interpreters';
@@ -30,7 +30,7 @@ function getCodeTaint(
       if (isUrl(value)) {
         return [{ kind: 'download', description: describeHost(value, 'the internet'), span: word.span }];
       }
-      return word.parts[0]?.kind === 'process-substitution' ? valueTaint : getSavedFileTaint(inputs.fileTaints, value);
+      return isProcessSubstitution(word) ? valueTaint : getSavedFileTaint(inputs.fileTaints, value);
     case 'shell-code':
     case 'joined-shell-code':
     case 'foreign-code':
@@ -46,7 +46,7 @@ function runsXargsInput(invocation: LocatedInvocation): boolean {
   if (wrapper?.commandName !== 'xargs' || !SHELL_NAMES.has(commandName) || !hasOption(invocation, '-c')) {
     return false;
   }
-  const code = listTypedValues(invocation)[0]?.value;
+  const code = invocation.typedValues[0]?.value;
   return code === undefined || code === '{}' || wrapper.options.some(({ value }) => value === code);
 }
 
@@ -70,7 +70,7 @@ export function getExecutedTaint(invocation: LocatedInvocation, inputs: Invocati
     return mergeTaints(programPaths.map((path) => getSavedFileTaint(inputs.fileTaints, path)));
   }
   const codeTaint = invocation.entry
-    ? mergeTaints(listTypedValues(invocation).map((typedValue) => getCodeTaint(typedValue, invocation, inputs)))
+    ? mergeTaints(invocation.typedValues.map((typedValue) => getCodeTaint(typedValue, invocation, inputs)))
     : getUnlistedProgramTaint(invocation, inputs);
   const runsTaintedInput =
     inputs.standardInput.length > 0 && (runsStandardInput(invocation) || runsXargsInput(invocation));

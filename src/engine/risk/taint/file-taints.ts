@@ -1,4 +1,4 @@
-import { hasOption, isOptionNamed } from '../../invocation/invocation';
+import { hasAnyName, hasAnyOption } from '../../invocation/invocation';
 import { getArgumentSpan } from '../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { isStandardInputPath } from '../../invocation/standard-input';
@@ -63,10 +63,8 @@ export function getFileTaint(fileTaints: FileTaints, path: string, span: Span): 
 
 /** Gives `{}`, which stands for each match of `find`, the taint of the paths and names that `find` searches for. */
 export function saveFoundFileTaint(fileTaints: FileTaints, find: LocatedInvocation): void {
-  const hasNegation = FIND_NEGATIONS.some((name) => hasOption(find, name));
-  const nameTests = find.options.filter(
-    (option) => !hasNegation && FIND_NAME_TESTS.some((name) => isOptionNamed(option, name)),
-  );
+  const hasNegation = hasAnyOption(find, FIND_NEGATIONS);
+  const nameTests = find.options.filter((option) => !hasNegation && hasAnyName(option, FIND_NAME_TESTS));
   const taints = [...find.operandBindings, ...nameTests].map(({ value = '', argumentIndex }) =>
     getFileTaint(fileTaints, value, getArgumentSpan(find, argumentIndex)),
   );

@@ -1,7 +1,6 @@
 import { hasOption } from '../../invocation/invocation';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { isStandardInputPath, readsShellCodeFromInput, SHELL_NAMES } from '../../invocation/standard-input';
-import { listTypedValues } from '../../invocation/typed-values';
 import { getFileName } from '../paths/normalize-path';
 
 /** Interpreters that run their standard input if they are given no program. */
@@ -30,7 +29,7 @@ function hasProgramArgument(invocation: LocatedInvocation): boolean {
   const [firstOperand] = operandBindings;
   // `php -- --quiet` passes the words after `--` to the program on its standard input.
   const isScriptArgument = commandName === 'php' && firstOperand && args[firstOperand.argumentIndex - 1] === '--';
-  const program = listTypedValues(invocation)[0]?.value ?? firstOperand?.value;
+  const program = invocation.typedValues[0]?.value ?? firstOperand?.value;
   return !isScriptArgument && program !== undefined && !isStandardInputPath(program);
 }
 
@@ -39,7 +38,7 @@ export function getInlineCode(invocation: LocatedInvocation): string {
   if (!invocation.entry) {
     return invocation.args.length > 0 && isInterpreter(invocation) ? invocation.args.join(' ') : '';
   }
-  return listTypedValues(invocation)
+  return invocation.typedValues
     .filter(({ kind }) => kind === 'foreign-code')
     .map(({ value }) => value)
     .join('\n');

@@ -2,7 +2,7 @@ import { type AssignedValues, listAssignments } from '../../invocation/assigned-
 import type { LocatedInvocation, ScriptAnalysis } from '../../invocation/script-analysis';
 import type { Command, Pipeline, Script, SimpleCommand, Word, WordPart } from '../../syntax/nodes';
 import { listAssignmentWords, listNestedParts, listNestedScripts, listOwnWords } from '../../syntax/walk-script';
-import { getUnquotedText, isPlainWord, isTextPart } from '../../syntax/word-value';
+import { getUnquotedText, isPlainWord, isProcessSubstitution, isTextPart } from '../../syntax/word-value';
 import { getRedirectionTarget, listWriteTargets } from '../context/file-writes';
 import { describeSocketHost, isSocketPath } from '../paths/network-address';
 import { listDisclosureFlows } from './disclosure-sinks';
@@ -136,7 +136,7 @@ function traceInputRedirections({ redirections }: Command, pipeInput: Taint, sta
   let input = pipeInput;
   for (const { operator, target, hereDocument } of redirections.filter(({ operator }) => operator.startsWith('<'))) {
     const valueTaint = traceWord(hereDocument?.body ?? target, pipeInput, state);
-    const isFile = !operator.startsWith('<<') && target.parts[0]?.kind !== 'process-substitution';
+    const isFile = !operator.startsWith('<<') && !isProcessSubstitution(target);
     input = isFile ? getFileTaint(state.fileTaints, getUnquotedText(target), target.span) : valueTaint;
   }
   return input;

@@ -1,7 +1,6 @@
-import { isEnvironmentAssignment } from '../../../invocation/analyze-script';
-import { getOptionValue, hasOption } from '../../../invocation/invocation';
+import { getOptionValue, hasAnyOption, hasOption } from '../../../invocation/invocation';
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
-import { listTypedValues } from '../../../invocation/typed-values';
+import { hasAssignmentPrefix } from '../../../syntax/word-value';
 import { formatCode, formatCodeList } from '../../../text/prose';
 import type { Risk } from '../../risk';
 import type { Finding } from '../../rule';
@@ -20,19 +19,19 @@ function getTargetUser(invocation: LocatedInvocation): string | undefined {
 }
 
 function getCommandText(invocation: LocatedInvocation): string | undefined {
-  const [command] = listTypedValues(invocation);
+  const [command] = invocation.typedValues;
   if (command?.kind !== 'command') {
     return invocation.entry ? command?.value : invocation.args.join(' ') || undefined;
   }
   const words = invocation.argumentWords.slice(command.startIndex).map(({ text }) => text);
-  return words.slice(words.findIndex((word) => !isEnvironmentAssignment(word))).join(' ');
+  return words.slice(words.findIndex((word) => !hasAssignmentPrefix(word))).join(' ');
 }
 
 /** Returns true for the forms of sudo that only report or give up rights. */
 function isSudoQuery(invocation: LocatedInvocation): boolean {
   const queryOptions = invocation.operands.length === 0 ? ['-l', '-k', '-K', '-V', '-h'] : ['-l'];
   const startsShell = hasOption(invocation, '-i') || hasOption(invocation, '-s');
-  return invocation.commandName === 'sudo' && !startsShell && queryOptions.some((name) => hasOption(invocation, name));
+  return invocation.commandName === 'sudo' && !startsShell && hasAnyOption(invocation, queryOptions);
 }
 
 function describeAction(invocation: LocatedInvocation, userDescription: string): Pick<Risk, 'reason' | 'saferWay'> {

@@ -2,7 +2,6 @@ import { applyMode, type ParsedMode, parseMode, SETGID_BIT, SETUID_BIT } from '.
 import { hasOption } from '../../../invocation/invocation';
 import { getArgumentSpan } from '../../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
-import { listTypedValues } from '../../../invocation/typed-values';
 import { formatCodeList } from '../../../text/prose';
 import { getFileKind } from '../../paths/file-kind';
 import type { Risk } from '../../risk';
@@ -73,7 +72,7 @@ export function checkUnsafeMode(invocation: LocatedInvocation): Risk[] {
   if (!MODE_SETTING_NAMES.has(invocation.commandName)) {
     return [];
   }
-  const modeValue = listTypedValues(invocation).find(({ kind }) => kind === 'mode');
+  const modeValue = invocation.typedValues.find(({ kind }) => kind === 'mode');
   const mode = modeValue && parseMode(modeValue.value);
   if (!mode) {
     return [];
