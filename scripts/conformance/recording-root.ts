@@ -49,7 +49,7 @@ function writeNode(node: FsNode, path: string): void {
   } else {
     writeFileSync(path, node.content ?? '');
   }
-  chownSync(path, Number(USER_ID), Number(USER_ID));
+  chownSync(path, USER_ID, USER_ID);
   chmodSync(path, node.mode ?? (node.kind === 'dir' ? DEFAULT_DIRECTORY_MODE : DEFAULT_FILE_MODE));
   utimesSync(path, new Date(FIXTURE_MTIME), new Date(FIXTURE_MTIME));
 }

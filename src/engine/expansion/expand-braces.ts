@@ -4,6 +4,12 @@ import type { ExpansionContext } from './expansion-context';
 /** Unquoted text, in which each brace and comma is a string of its own, or a part that braces do not affect. */
 type BraceToken = string | WordPart;
 
+interface BraceGroup {
+  alternatives: BraceToken[][];
+  /** The index after the closing brace. */
+  end: number;
+}
+
 type ExpansionLimits = Pick<ExpansionContext, 'consumeSteps' | 'checkExpansionSize'>;
 
 const SEQUENCE_PATTERN = /^(?:([+-]?\d+)\.\.([+-]?\d+)|([A-Za-z])\.\.([A-Za-z]))(?:\.\.([+-]?\d+))?$/;
@@ -42,32 +48,35 @@ function expandSequence(text: string, context: ExpansionLimits): string[] | unde
   });
 }
 
-/** Returns the alternatives of the group that opens at `start`, or undefined if that brace is ordinary text. */
-function parseGroup(
-  tokens: readonly BraceToken[],
-  start: number,
-  context: ExpansionLimits,
-): { alternatives: BraceToken[][]; end: number } | undefined {
+/** Splits the group that opens at `start` at its own commas. Returns undefined if it is never closed. */
+function splitGroup(tokens: readonly BraceToken[], start: number): BraceGroup | undefined {
   const alternatives: BraceToken[][] = [];
   let alternativeStart = start + 1;
   let depth = 0;
   for (let index = alternativeStart; index < tokens.length; index += 1) {
     const token = tokens[index];
-    if (depth === 0 && (token === ',' || token === '}')) {
+    if (token === '}' && depth === 0) {
+      return { alternatives: [...alternatives, tokens.slice(alternativeStart, index)], end: index + 1 };
+    }
+    if (token === ',' && depth === 0) {
       alternatives.push(tokens.slice(alternativeStart, index));
       alternativeStart = index + 1;
-    }
-    depth += Number(token === '{') - Number(token === '}');
-    if (depth < 0 && alternatives.length > 1) {
-      return { alternatives, end: index + 1 };
-    }
-    if (depth < 0) {
-      const body = index === start + 2 ? tokens[start + 1] : undefined;
-      const items = typeof body === 'string' ? expandSequence(body, context) : undefined;
-      return items && { alternatives: items.map((item) => [item]), end: index + 1 };
+    } else if (token === '{' || token === '}') {
+      depth += token === '{' ? 1 : -1;
     }
   }
   return undefined;
+}
+
+/** Returns undefined if the brace at `start` opens neither a list nor a sequence, and so is ordinary text. */
+function parseGroup(tokens: readonly BraceToken[], start: number, context: ExpansionLimits): BraceGroup | undefined {
+  const group = splitGroup(tokens, start);
+  if (!group || group.alternatives.length > 1) {
+    return group;
+  }
+  const [body, extraToken] = group.alternatives[0] ?? [];
+  const items = typeof body === 'string' && extraToken === undefined ? expandSequence(body, context) : undefined;
+  return items && { alternatives: items.map((item) => [item]), end: group.end };
 }
 
 function expandTokens(tokens: BraceToken[], context: ExpansionLimits): BraceToken[][] {

@@ -78,7 +78,7 @@ function expandPart(
         siblingParts,
         isQuoted,
         context,
-        expandParts: (parts, arePartsQuoted) => expandParts(parts, arePartsQuoted, context),
+        expandParts: (parts, isOperandQuoted) => expandParts(parts, isOperandQuoted, context),
       });
     case 'command-substitution':
       // The parser accepts `${ command; }`, which bash 5.2 does not have.

@@ -2,7 +2,7 @@ import type { Inode } from './inode';
 
 export type Permission = 'read' | 'write' | 'execute';
 
-const PERMISSION_BITS: Record<Permission, number> = { read: 4, write: 2, execute: 1 };
+const BIT_BY_PERMISSION: Record<Permission, number> = { read: 4, write: 2, execute: 1 };
 const OWNER_SHIFT = 6;
 const GROUP_SHIFT = 3;
 
@@ -10,5 +10,5 @@ const GROUP_SHIFT = 3;
 export function isPermitted(inode: Inode, permission: Permission, userName: string): boolean {
   const nonOwnerShift = inode.group === userName ? GROUP_SHIFT : 0;
   const shift = inode.owner === userName ? OWNER_SHIFT : nonOwnerShift;
-  return ((inode.mode >> shift) & PERMISSION_BITS[permission]) !== 0;
+  return ((inode.mode >> shift) & BIT_BY_PERMISSION[permission]) !== 0;
 }

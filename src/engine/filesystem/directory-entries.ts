@@ -6,13 +6,16 @@ import { isPathWithin } from './path';
 import type { Volume } from './volume';
 
 export function checkParentWritable({ parent }: Location, { userName }: Volume): Errno | undefined {
-  if (!parent || parent === UNLINKED_DIRECTORY) {
-    return parent ? 'ENOENT' : 'EBUSY';
+  if (!parent) {
+    return 'EBUSY';
+  }
+  if (parent === UNLINKED_DIRECTORY) {
+    return 'ENOENT';
   }
   return isPermitted(parent, 'write', userName) ? undefined : 'EACCES';
 }
 
-/** Returns the error of rename(2) for putting `source` in the position of the existing `target`. */
+/** Returns the error of rename(2) for replacing `target` with `source`, if there is one. */
 function checkReplacement(source: Inode, target: Inode | undefined): Errno | undefined {
   if (target?.kind !== 'dir') {
     return target && source.kind === 'dir' ? 'ENOTDIR' : undefined;

@@ -1,7 +1,7 @@
 import { isPermitted, type Permission } from './access';
 import { addEntry, checkParentWritable, moveEntry, removeEntry, storeInode } from './directory-entries';
 import { createFailure, createSuccess, type FsResult, SUCCESS } from './errno';
-import { appendContent, getInodeSize, type Inode, type InodeMetadata, listChildNames } from './inode';
+import { appendContent, type FileInode, getInodeSize, type Inode, type InodeMetadata, listChildNames } from './inode';
 import { type ExistingLocation, getAbsolutePath, locatePath, type Location } from './locate-path';
 import { getBaseName, isPathWithin, splitPath } from './path';
 import type { Volume } from './volume';
@@ -70,6 +70,10 @@ export class Filesystem {
     return isPermitted(inode, permission, this.volume.userName);
   }
 
+  isExecutableFile(inode: Inode | undefined): inode is FileInode {
+    return inode?.kind === 'file' && this.hasPermission(inode, 'execute');
+  }
+
   /** Returns the canonical absolute path, which identifies a file. The last component need not exist. */
   resolvePath(path: string): FsResult<string> {
     const location = this.locateEntry(path);
@@ -87,6 +91,12 @@ export class Filesystem {
   getInode(path: string): FsResult<Inode> {
     const location = this.locateExisting(path);
     return location.ok ? createSuccess(location.value.inode) : location;
+  }
+
+  /** Returns undefined if stat(2) fails. */
+  findInode(path: string): Inode | undefined {
+    const location = this.locateExisting(path);
+    return location.ok ? location.value.inode : undefined;
   }
 
   /** open(2) and read(2). Only EISDIR comes from the read. */

@@ -37,7 +37,7 @@ it('creates the missing parents of a record', () => {
   expect(paths).toEqual(['.', 'a', 'a/b', 'a/b/c']);
 });
 
-it('keeps a file under a free name when its path is needed as a directory', () => {
+it('keeps a file under an unused name when its path is needed as a directory', () => {
   const paths = listPaths([
     { path: 'a', kind: 'file' },
     { path: 'a.file', kind: 'file' },

@@ -13,6 +13,8 @@ export interface FsChanges {
 /** `path` is relative to the roots. `before` is undefined for a new node, and `after` for a removed one. */
 type ChangeVisitor = (path: string, before: Inode | undefined, after: Inode | undefined) => void;
 
+type DirectoryNode = FsNode & { children: FsNode[] };
+
 const ROOT_PATH = '.';
 const DISPLACED_FILE_SUFFIX = '.file';
 const NO_CHILDREN: ReadonlyMap<string, Inode> = new Map();
@@ -78,20 +80,31 @@ export function convertTreeToRecords(homeTree: FsNode, userName: string): FsReco
   return diffInodes(undefined, convertSnapshotToInode(homeTree, userName)).changedRecords;
 }
 
+function findUnusedPath(path: string, usedPaths: ReadonlySet<string>): string {
+  return usedPaths.has(path) ? findUnusedPath(path + DISPLACED_FILE_SUFFIX, usedPaths) : path;
+}
+
+/** Uses the attributes of `record` only if it is a directory. */
+function createDirectoryNode(name: string, record: FsRecord | undefined): DirectoryNode {
+  if (record?.kind !== 'dir') {
+    return { name, kind: 'dir', children: [] };
+  }
+  const { path: _path, ...attributes } = record;
+  return { name, ...attributes, children: [] };
+}
+
 /**
  * Accepts any set of records that a merge can produce, in any order. A missing parent becomes a directory with default
  * attributes. A file whose path is also the parent of other records is kept beside that directory as `NAME.file`.
  */
 export function convertRecordsToTree(records: readonly FsRecord[], userName: string): FsNode {
   const recordsByPath = new Map(records.map((record) => [record.path, record]));
-  const directoriesByPath = new Map<string, FsNode & { children: FsNode[] }>();
+  const directoriesByPath = new Map<string, DirectoryNode>();
 
-  function ensureDirectory(path: string): FsNode & { children: FsNode[] } {
+  function ensureDirectory(path: string): DirectoryNode {
     let directory = directoriesByPath.get(path);
     if (!directory) {
-      const record = recordsByPath.get(path);
-      const { path: _path, ...attributes } = record?.kind === 'dir' ? record : { path, kind: 'dir' as const };
-      directory = { name: path === ROOT_PATH ? userName : getBaseName(path), ...attributes, children: [] };
+      directory = createDirectoryNode(path === ROOT_PATH ? userName : getBaseName(path), recordsByPath.get(path));
       directoriesByPath.set(path, directory);
       if (path !== ROOT_PATH) {
         ensureDirectory(getDirectoryName(path)).children.push(directory);
@@ -104,10 +117,7 @@ export function convertRecordsToTree(records: readonly FsRecord[], userName: str
   const usedPaths = new Set([...recordsByPath.keys(), ...directoriesByPath.keys()]);
   recordsByPath.forEach(({ path, ...attributes }) => {
     if (attributes.kind === 'file') {
-      let filePath = path;
-      while (directoriesByPath.has(path) && usedPaths.has(filePath)) {
-        filePath += DISPLACED_FILE_SUFFIX;
-      }
+      const filePath = directoriesByPath.has(path) ? findUnusedPath(path, usedPaths) : path;
       usedPaths.add(filePath);
       ensureDirectory(getDirectoryName(path)).children.push({ name: getBaseName(filePath), ...attributes });
     }

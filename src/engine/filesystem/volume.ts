@@ -13,7 +13,7 @@ export interface Volume {
   /** The absolute paths of the files whose content has been read. */
   readPaths: Set<string>;
   readonly limits: VolumeLimits;
-  /** Charges filesystem work to the step budget of the running line. */
+  /** Deducts filesystem work from the step budget of the running line. */
   readonly consumeSteps: (stepCount: number) => void;
   readonly userName: string;
   /** Returns milliseconds since the epoch. */

@@ -2,25 +2,30 @@ import type { Script } from '../syntax/nodes';
 import { listNestedScripts, walkScript } from '../syntax/walk-script';
 
 /**
- * Counts the pipelines of `script` that do work, wherever they are nested, so that brackets and loops hide none. A
- * substitution with one pipeline is part of the command that contains it.
+ * Counts the pipelines of `script`, including those in compound commands. A pipe joins two commands into one move, and
+ * the first pipeline of a substitution belongs to the move that contains it.
  */
 export function countMoves(script: Script): number {
   const bodies = new Set([script]);
-  let moveCount = 0;
+  let leafCommandCount = 0;
+  let pipeCount = 0;
+  let substitutionCount = 0;
   walkScript(script, {
     visitScript(visitedScript) {
-      const isSubstitution = !bodies.has(visitedScript);
-      moveCount -= isSubstitution && visitedScript.statements.length > 0 ? 1 : 0;
+      if (!bodies.has(visitedScript) && visitedScript.statements.length > 0) {
+        substitutionCount += 1;
+      }
     },
     visitPipeline({ operators }) {
-      moveCount -= operators.length;
+      pipeCount += operators.length;
     },
     visitCommand(command) {
       const nestedScripts = listNestedScripts(command);
       nestedScripts.forEach((body) => bodies.add(body));
-      moveCount += nestedScripts.length === 0 && command.kind !== 'function' ? 1 : 0;
+      if (nestedScripts.length === 0 && command.kind !== 'function') {
+        leafCommandCount += 1;
+      }
     },
   });
-  return moveCount;
+  return leafCommandCount - pipeCount - substitutionCount;
 }

@@ -37,10 +37,18 @@ it('refuses a line over the length limit', () => {
   expect(chunks).toEqual([{ stream: 'note', text: NOTES.lineLength }]);
 });
 
-it('undoes the redirections and local variables of a stopped line', () => {
+it('reverts the redirections of a stopped line', () => {
   const shell = createTestShell();
 
-  shell.runLine('x=outer; f() { local x=inner; while :; do :; done; }; f > /dev/null');
+  shell.runLine('while :; do :; done > /dev/null');
+
+  expect(getOutputText(shell.runLine('echo visible'))).toBe('visible\n');
+});
+
+it('discards the local variables of a stopped line', () => {
+  const shell = createTestShell();
+
+  shell.runLine('x=outer; f() { local x=inner; while :; do :; done; }; f');
 
   expect(getOutputText(shell.runLine('echo $x'))).toBe('outer\n');
 });
@@ -59,7 +67,7 @@ it('refuses node 501', () => {
   expect(getOutputText(result)).toBe('bash: extra: No space left on device\n');
 });
 
-it('still edits files in a tree that a merge has taken past the node limit', () => {
+it('edits files in a tree that already exceeds the node limit', () => {
   const result = createTestShell({ homeTree: createTree(600) }).runLine('echo hi > f1 && mv f1 renamed && rm f2');
 
   expect(result.exitCode).toBe(0);

@@ -8,15 +8,11 @@ export function findCommandFiles(name: string, pathVariable: string, filesystem:
   const candidatePaths = name.includes('/')
     ? [name]
     : pathVariable.split(':').map((directory) => joinPath(directory || '.', name));
-  return candidatePaths.filter((path) => {
-    const inode = filesystem.getInode(path);
-    return inode.ok && inode.value.kind === 'file';
-  });
+  return candidatePaths.filter((path) => filesystem.findInode(path)?.kind === 'file');
 }
 
 export function findExecutables(name: string, pathVariable: string, filesystem: Filesystem): string[] {
-  return findCommandFiles(name, pathVariable, filesystem).filter((path) => {
-    const inode = filesystem.getInode(path);
-    return inode.ok && filesystem.hasPermission(inode.value, 'execute');
-  });
+  return findCommandFiles(name, pathVariable, filesystem).filter((path) =>
+    filesystem.isExecutableFile(filesystem.findInode(path)),
+  );
 }

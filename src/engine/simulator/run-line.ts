@@ -1,4 +1,5 @@
 import type { ParseError } from '../syntax/parse-error';
+import { walkScript } from '../syntax/walk-script';
 import { countMoves } from './count-moves';
 import { findSyntaxHint } from './hints/find-hint';
 import { type ParsedSource, parseSource, runParsedSource } from './interpreter/run-source';
@@ -9,7 +10,6 @@ import { USAGE_EXIT_CODE } from './process/exit-codes';
 import { createTerminalDescriptors } from './process/open-files';
 import type { ShellProcess } from './process/shell-process';
 import type { LineResult } from './shell-types';
-import { walkScript } from '../syntax/walk-script';
 
 type LineOutcome = Pick<LineResult, 'status' | 'exitCode' | 'moveCount'>;
 
@@ -68,15 +68,15 @@ export function runTypedLine(text: string, shell: ShellProcess): LineOutcome {
     }
     moveCount = countMoves(parsed.script);
     return { status: 'completed', exitCode: runParsedSource(parsed, undefined, shell), moveCount };
-  } catch (signal) {
-    if (signal instanceof ShellExit) {
+  } catch (exception) {
+    if (exception instanceof ShellExit) {
       recoverFromExit(shell);
-      return { status: 'completed', exitCode: signal.exitCode, moveCount };
+      return { status: 'completed', exitCode: exception.exitCode, moveCount };
     }
-    if (signal instanceof LineStop) {
-      line.showNote(signal.note);
-      return { status: 'stopped', exitCode: signal.exitCode, moveCount };
+    if (exception instanceof LineStop) {
+      line.showNote(exception.note);
+      return { status: 'stopped', exitCode: exception.exitCode, moveCount };
     }
-    throw signal;
+    throw exception;
   }
 }

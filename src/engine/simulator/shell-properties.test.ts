@@ -31,19 +31,19 @@ it('ends every line with a valid exit code', () => {
   });
 });
 
-it('never passes the output limit', () => {
+it('never exceeds the output limit', () => {
   assertAfterAnyLines((_shell, results) => {
     expect(results.filter((result) => getOutputText(result).length > LIMITS.maxOutputLength)).toEqual([]);
   });
 });
 
-it('never passes the node limit', () => {
+it('never exceeds the node limit', () => {
   assertAfterAnyLines((shell) => {
     expect(listRecords(shell).length).toBeLessThanOrEqual(LIMITS.maxNodeCount);
   });
 });
 
-it('never passes the file size limit', () => {
+it('never exceeds the file size limit', () => {
   assertAfterAnyLines((shell) => {
     expect(listRecords(shell).filter(({ content = '' }) => getByteLength(content) > LIMITS.maxFileBytes)).toEqual([]);
   });

@@ -7,7 +7,7 @@ const SYSTEM_NODES = [
 ];
 
 describe('output', () => {
-  it('keeps the two streams apart and in order', () => {
+  it('starts a new chunk at each change of stream', () => {
     const { chunks } = createTestShell().runLine('echo a; echo b >&2; echo c');
 
     expect(chunks).toEqual([
@@ -17,7 +17,7 @@ describe('output', () => {
     ]);
   });
 
-  it('styles terminal output when colour is enabled', () => {
+  it('styles terminal output when color is enabled', () => {
     const { chunks } = createTestShell({ isColorEnabled: true }).runLine('ls docs');
 
     expect(chunks).toContainEqual({ stream: 'stdout', text: 'reports', style: 'directory' });
@@ -90,13 +90,20 @@ describe('status', () => {
     expect(getOutputText(result, 'stdout')).toBe('next\n');
   });
 
-  it.each(['cat', 'grep apple', 'read name', 'rm -i notes.txt', 'rm readonly.txt', 'bash'])(
-    'stops at %s, which would wait for the keyboard',
+  describe.each(['cat', 'grep apple', 'read name', 'rm -i notes.txt', 'rm readonly.txt', 'bash'])(
+    '%s, which reads from the terminal',
     (command) => {
-      const result = createTestShell().runLine(`${command}; touch after.txt`);
+      it('stops the line', () => {
+        const result = createTestShell().runLine(`${command}; touch after.txt`);
 
-      expect(result).toMatchObject({ status: 'stopped', changedRecords: [], removedPaths: [] });
-      expect(result.chunks.at(-1).stream).toBe('note');
+        expect(result).toMatchObject({ status: 'stopped', changedRecords: [], removedPaths: [] });
+      });
+
+      it('ends with a note', () => {
+        const { chunks } = createTestShell().runLine(command);
+
+        expect(chunks.at(-1).stream).toBe('note');
+      });
     },
   );
 
@@ -119,7 +126,7 @@ describe('features that are not simulated', () => {
     ['ls --author', '`ls --author`'],
     ['set -o vi', '`set -o vi`'],
     ['select a in b; do :; done', '`select`'],
-  ])('answers %s with a note alone', (line, feature) => {
+  ])('shows only a note for %s', (line, feature) => {
     const { chunks } = createTestShell().runLine(line);
 
     expect(chunks).toEqual([{ stream: 'note', text: expect.stringContaining(feature) }]);
@@ -131,7 +138,7 @@ describe('features that are not simulated', () => {
     expect(chunks).toHaveLength(1);
   });
 
-  it('says that a background command ran in the foreground', () => {
+  it('follows the output of a background command with a note', () => {
     const { chunks } = createTestShell().runLine('echo hi &');
 
     expect(chunks).toMatchObject([{ text: 'hi\n' }, { stream: 'note' }]);
@@ -168,7 +175,7 @@ describe('files', () => {
     expect(createTestShell().runLine('ls -l hello.sh').readPaths).toEqual([]);
   });
 
-  it('gives system nodes to root', () => {
+  it('makes root the owner of system nodes', () => {
     const result = createTestShell({ systemNodes: SYSTEM_NODES }).runLine('cat /etc/sealed.txt');
 
     expect(getOutputText(result)).toBe('cat: /etc/sealed.txt: Permission denied\n');
@@ -220,7 +227,7 @@ describe('state', () => {
     expect(shell.getHistory()).toEqual([...history.slice(1), 'pwd']);
   });
 
-  it('returns home when a new tree lacks the working directory', () => {
+  it('changes to the home directory when a new tree lacks the working directory', () => {
     const shell = createTestShell({ workingDirectory: 'docs' });
 
     shell.setHomeTree({ name: 'learner', kind: 'dir', children: [{ name: 'synced.txt', kind: 'file' }] });

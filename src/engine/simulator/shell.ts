@@ -26,7 +26,7 @@ function getHomeInode({ volume, homeDirectory }: Terminal): Inode {
   return home;
 }
 
-/** Every use of the filesystem is charged to a line, so each entry point starts with a fresh budget. */
+/** Every filesystem call consumes steps of `terminal.line`, so each entry point resets that state first. */
 function startLine(terminal: Terminal): void {
   terminal.line = new LineState(terminal.limits);
   terminal.volume.readPaths = new Set();

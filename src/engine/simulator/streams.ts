@@ -1,6 +1,6 @@
 import type { Errno } from '../filesystem/errno';
 
-/** What a piece of output is, in place of the colour that `ls` or `grep` would give it. */
+/** What a piece of output is, in place of the color that `ls` or `grep` would give it. */
 export type TextStyle = 'directory' | 'executable' | 'device' | 'match' | 'path' | 'line-number' | 'separator';
 
 /** Reading from the terminal stops the line with a note, so a command needs no special case for it. */
@@ -23,7 +23,7 @@ export interface OutputStream {
   readonly isTerminal: boolean;
   /** The absolute path, if the stream is redirected to a regular file. */
   readonly path?: string;
-  /** `style` is dropped unless the stream is a terminal with colour. */
+  /** `style` is dropped unless the stream is a terminal with color. */
   write(text: string, style?: TextStyle): void;
 }
 
@@ -43,4 +43,9 @@ export function createTextInput(
     readLine: () => readUntil(text.indexOf('\n', offset) + 1 || text.length),
     readCharacter: () => readUntil(offset + 1),
   };
+}
+
+/** Returns `/dev/null` as an input. */
+export function createNullInput(): InputStream {
+  return createTextInput('', { kind: 'device' });
 }

@@ -10,7 +10,8 @@ import { convertSnapshotToInode, DEFAULT_MTIME } from '../filesystem/snapshot';
 import type { Volume } from '../filesystem/volume';
 import type { FsNode } from '../schema/fs-node';
 
-export const USER_ID = '1000';
+/** The uid and gid of the user. */
+export const USER_ID = 1000;
 
 /** The content of a program file is this header and the name of the command that implements it. */
 const PROGRAM_HEADER = '\x7fELF\0';

@@ -55,8 +55,9 @@ function createSegments(
 function expandDefault(operator: string, parameter: ParameterValue, expansion: ParameterExpansion): Segment[] {
   const { part, isQuoted, context, expandParts } = expansion;
   const isEmptyMissing = operator.startsWith(':');
-  const isMissing = parameter.values.every((value) => isEmptyMissing && value === '');
-  if (isMissing === operator.endsWith('+')) {
+  const isMissing = isEmptyMissing ? parameter.values.every((value) => value === '') : parameter.values.length === 0;
+  const shouldUseOperand = operator.endsWith('+') ? !isMissing : isMissing;
+  if (!shouldUseOperand) {
     return createSegments(parameter, expansion);
   }
   const segments = expandParts(part.operation?.operands[0]?.parts ?? [], isQuoted);

@@ -1,3 +1,4 @@
+import { isIdentifier } from '../../expansion/variable-store';
 import { joinLines } from '../commands/support/lines';
 import { formatSynopsis } from '../manual-page';
 import { USAGE_EXIT_CODE } from '../process/exit-codes';
@@ -49,4 +50,17 @@ export function handleOperands(operands: readonly string[], handleOperand: (oper
 export function printLines(lines: readonly string[], shell: ShellProcess): number {
   shell.stdout.write(joinLines(lines));
   return 0;
+}
+
+/** Runs the operands of `command`, `builtin` or `exec`. Each wrapper counts towards the recursion limit. */
+export function runWrappedCommand(operands: readonly string[], shell: ShellProcess): number {
+  return shell.terminal.line.runNested(() => shell.interpreter.runCommand(operands, shell));
+}
+
+/** Returns 0 if the variable `name` can be assigned, or the exit code after reporting why it cannot. */
+export function checkTargetName(commandName: string, name: string, shell: ShellProcess): number {
+  if (shell.variables.hasAttribute(name, 'readonly')) {
+    return shell.reportError(`${name}: readonly variable`);
+  }
+  return isIdentifier(name) ? 0 : reportInvalidIdentifier(commandName, name, shell);
 }

@@ -23,8 +23,7 @@ function createModeTest(bit: number): UnaryTest {
 
 /** A missing file is older than every file. */
 function getModificationTime(path: string, { filesystem }: ShellProcess): number {
-  const inode = filesystem.getInode(path);
-  return inode.ok ? inode.value.mtime : -Infinity;
+  return filesystem.findInode(path)?.mtime ?? -Infinity;
 }
 
 /** These test for links, block devices, pipes, sockets, access times and name references, none of which exist here. */

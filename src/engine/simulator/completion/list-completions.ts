@@ -1,5 +1,4 @@
 import { escapeWord } from '../../expansion/quote-word';
-import type { Inode } from '../../filesystem/inode';
 import { flattenWordParts, getUnquotedText } from '../../syntax/word-value';
 import { BUILTINS } from '../builtins/builtins';
 import { EXTERNAL_COMMANDS } from '../commands/external-commands';
@@ -14,17 +13,15 @@ import { CURSOR_MARKER, type CursorWord, locateCursorWord } from './locate-word'
 const COMMANDS_WITH_COMMAND_OPERAND = ['command', 'env', 'help', 'man', 'sudo', 'type', 'which', 'xargs'];
 const COMMANDS_WITH_DIRECTORY_OPERANDS = ['cd', 'mkdir', 'pushd', 'rmdir'];
 const MAX_PATH_DIRECTORY_COUNT = 32;
+/** An unescaped `$`, the cursor marker, and the quote that `locateCursorWord` may have closed. */
+const BARE_DOLLAR_PATTERN = /(?:^|[^\\])\$."?$/;
 const WORD_REST_PATTERN = /^(?:\\.|[^\s;&|<>()])*/;
-
-function isExecutable(inode: Inode, { filesystem }: ShellProcess): boolean {
-  return inode.kind === 'file' && filesystem.hasPermission(inode, 'execute');
-}
 
 function listCommandCandidates(prefix: string, shell: ShellProcess): Candidate[] {
   const programNames = getPathVariable(shell)
     .split(':', MAX_PATH_DIRECTORY_COUNT)
     .flatMap((directoryPath) => listEntries(directoryPath, shell))
-    .filter(([, inode]) => isExecutable(inode, shell))
+    .filter(([, inode]) => shell.filesystem.isExecutableFile(inode))
     .map(([name]) => name);
   return [...new Set([...shell.aliases.keys(), ...shell.functions.keys(), ...BUILTINS.keys(), ...programNames])]
     .filter((name) => name.startsWith(prefix) && /^\w/.test(name))
@@ -65,7 +62,7 @@ function listCandidates({ word, precedingWords }: CursorWord, shell: ShellProces
   if (precedingWords?.length === 0 || (COMMANDS_WITH_COMMAND_OPERAND.includes(commandName) && isFirstOperand)) {
     return sortByLabel(
       prefix.includes('/')
-        ? listPathCandidates(word, (inode) => isExecutable(inode, shell), shell)
+        ? listPathCandidates(word, (inode) => shell.filesystem.isExecutableFile(inode), shell)
         : listCommandCandidates(prefix, shell),
     );
   }
@@ -79,7 +76,7 @@ function findTypedVariable({ word }: CursorWord): string | undefined {
   if (previousPart?.kind === 'parameter' && lastPart?.text === CURSOR_MARKER) {
     return previousPart.text;
   }
-  return lastPart?.kind === 'literal' && /(?:^|[^\\])\$.["]?$/.test(word.text) ? '$' : undefined;
+  return lastPart?.kind === 'literal' && BARE_DOLLAR_PATTERN.test(word.text) ? '$' : undefined;
 }
 
 export function listCompletions(line: string, cursorOffset: number, shell: ShellProcess): Completion[] {

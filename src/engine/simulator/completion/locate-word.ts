@@ -17,8 +17,8 @@ const MAX_CLOSED_DELIMITER_COUNT = 4;
 /** Closes the quotes and substitutions that are open at the end of `text`. */
 function parseUnfinished(text: string, remainingAttemptCount = MAX_CLOSED_DELIMITER_COUNT): Script {
   const { script, error } = parseScript(text);
-  const canClose = error?.kind === 'unclosed' && /^\W/.test(error.expected) && remainingAttemptCount > 0;
-  return canClose ? parseUnfinished(text + error.expected, remainingAttemptCount - 1) : script;
+  const isClosable = error?.kind === 'unclosed' && /^\W/.test(error.expected) && remainingAttemptCount > 0;
+  return isClosable ? parseUnfinished(text + error.expected, remainingAttemptCount - 1) : script;
 }
 
 /** Returns undefined where no word can stand, as in a comment. */

@@ -1,11 +1,11 @@
 import { quoteWord } from '../../expansion/quote-word';
 import type { Inode } from '../../filesystem/inode';
 import { getDirectoryName } from '../../filesystem/path';
-import { hasOption, type Invocation } from '../../invocation/invocation';
+import { hasAnyOption, type Invocation } from '../../invocation/invocation';
 import { formatCode } from '../../text/prose';
 import type { ShellProcess } from '../process/shell-process';
 import { parseArguments } from '../programs/parse-arguments';
-import { type FailedCommand, findFirstHint, findInode, type HintRule } from './failed-command';
+import { type FailedCommand, findFirstHint, type HintRule } from './failed-command';
 import { explainMissingPath, explainUnquotedSpace } from './path-hints';
 
 const MAX_CHECKED_OPERAND_COUNT = 20;
@@ -69,12 +69,7 @@ function explainMistypedOption(operand: string, nextOperand = ''): string | unde
 
 function explainDirectoryOperand(path: string, invocation: Invocation): string | undefined {
   const effect = RECURSIVE_OPTION_EFFECTS.get(invocation.commandName);
-  if (
-    effect !== undefined &&
-    !hasOption(invocation, '-r') &&
-    !hasOption(invocation, '-R') &&
-    !hasOption(invocation, '--archive')
-  ) {
+  if (effect !== undefined && !hasAnyOption(invocation, ['-r', '-R', '--archive'])) {
     return `${formatCode(path)} is a folder. Add \`-r\` to ${effect}.`;
   }
   return FILE_READERS.includes(invocation.commandName)
@@ -112,7 +107,7 @@ function explainPathOperands({ name, args, shell }: FailedCommand): string | und
       if (isMissing(path, shell)) {
         return explainMistypedOption(path, paths[index + 1]) ?? explainMissingPath(path, shell);
       }
-      const inode = findInode(path, shell);
+      const inode = shell.filesystem.findInode(path);
       return inode?.kind === 'dir'
         ? explainDirectoryOperand(path, invocation)
         : inode && explainFileOperand(path, inode, invocation, shell);

@@ -4,7 +4,7 @@ import { formatCode } from '../../text/prose';
 import { DEFAULT_PATH, findExecutables } from '../path-lookup';
 import type { ShellProcess } from '../process/shell-process';
 import { getPathVariable } from '../programs/command-hash';
-import { type FailedCommand, findInode, type HintRule } from './failed-command';
+import type { FailedCommand, HintRule } from './failed-command';
 import { explainMissingPath } from './path-hints';
 
 const MAX_COMMAND_NAME_LENGTH = 12;
@@ -54,7 +54,7 @@ function explainChangedPath({ name, shell }: FailedCommand): string | undefined 
 }
 
 function explainPathAsCommand({ name, shell }: FailedCommand): string | undefined {
-  const inode = findInode(name, shell);
+  const inode = shell.filesystem.findInode(name);
   const word = quoteWord(name);
   if (inode?.kind !== 'file') {
     return inode?.kind === 'dir'
@@ -91,7 +91,7 @@ function explainMissingSpace({ name, shell }: FailedCommand): string | undefined
       if (rest.startsWith(' ')) {
         return `The quotes made ${formatCode(name)} a single name. Leave them off the command.`;
       }
-      if (/^(?:-|\.\.|[/~])/.test(rest) || findInode(rest, shell)) {
+      if (/^(?:-|\.\.|[/~])/.test(rest) || shell.filesystem.findInode(rest)) {
         return `A space is missing after the command: ${formatCode(`${commandName} ${rest}`)}.`;
       }
     }
@@ -114,7 +114,7 @@ function explainSwappedLetters({ name, shell }: FailedCommand): string | undefin
 }
 
 function explainMistypedPath({ name, shell }: FailedCommand): string | undefined {
-  return name.includes('/') && !findInode(name, shell) ? explainMissingPath(name, shell) : undefined;
+  return name.includes('/') && !shell.filesystem.findInode(name) ? explainMissingPath(name, shell) : undefined;
 }
 
 function explainHistoryExpansion({ name }: FailedCommand): string | undefined {

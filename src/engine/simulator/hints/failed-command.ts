@@ -1,4 +1,3 @@
-import type { Inode } from '../../filesystem/inode';
 import type { SimpleCommand } from '../../syntax/nodes';
 import type { ShellProcess } from '../process/shell-process';
 
@@ -12,11 +11,6 @@ export interface FailedCommand {
 }
 
 export type HintRule = (failure: FailedCommand) => string | undefined;
-
-export function findInode(path: string, { filesystem }: ShellProcess): Inode | undefined {
-  const inode = filesystem.getInode(path);
-  return inode.ok ? inode.value : undefined;
-}
 
 /** Returns the first hint that `findHint` gives for one of `candidates`. */
 export function findFirstHint<Candidate>(

@@ -1,6 +1,7 @@
 import type { SimpleCommand } from '../../syntax/nodes';
 import type { ParseError } from '../../syntax/parse-error';
 import { findPlaceholders } from '../../syntax/placeholders';
+import { sliceSpan } from '../../syntax/span';
 import { formatCode } from '../../text/prose';
 import type { ShellProcess } from '../process/shell-process';
 import { ARGUMENT_RULES } from './argument-hints';
@@ -24,7 +25,7 @@ export function findCommandHint(
 export function findSyntaxHint(source: string, error: ParseError): string | undefined {
   const [placeholder] = findPlaceholders(source);
   if (placeholder) {
-    const text = source.slice(placeholder.start, placeholder.end);
+    const text = sliceSpan(source, placeholder);
     return `${formatCode(text)} marks a gap to fill. Replace it, brackets and all, with your own value.`;
   }
   const isSplitOperator = error.kind === 'unexpected-token' && /(?:^|[^>])> $/.test(source.slice(0, error.position));

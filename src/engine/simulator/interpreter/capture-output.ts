@@ -28,7 +28,7 @@ function runSubstitution(script: Script, subshell: ShellProcess): number {
 export function captureOutput(script: Script, shell: ShellProcess): string {
   const output = createOutputBuffer(shell.terminal);
   const subshell = shell.forkSubshell();
-  subshell.descriptors = new Map(shell.descriptors).set(STDOUT, { output });
+  subshell.setDescriptor(STDOUT, { output });
   subshell.options.delete('errexit');
   shell.substitutionExitCode = runUntilExit(subshell, () => runSubstitution(script, subshell));
   shell.lastExitCode = shell.substitutionExitCode;

@@ -9,10 +9,10 @@ import { runUntilExit } from './run-source';
 
 function runAndOrList({ pipelines, operators }: Statement, shell: ShellProcess): number {
   for (const [index, pipeline] of pipelines.entries()) {
-    const shouldRun = index === 0 || (operators[index - 1]?.text === '&&') === (shell.lastExitCode === 0);
-    if (shouldRun) {
+    const shortCircuitOperator = shell.lastExitCode === 0 ? '||' : '&&';
+    if (operators[index - 1]?.text !== shortCircuitOperator) {
       const isTested = shell.isTestingExitCode || index < operators.length;
-      shell.lastExitCode = shell.runWith('isTestingExitCode', isTested, () => runPipeline(pipeline, shell));
+      shell.lastExitCode = shell.runWithProperty('isTestingExitCode', isTested, () => runPipeline(pipeline, shell));
     }
   }
   return shell.lastExitCode;

@@ -117,5 +117,5 @@ export function runWithRedirections(
 ): number {
   return redirections.length === 0
     ? run()
-    : shell.runWith('descriptors', shell.descriptors, () => applyRedirections(redirections, shell) || run());
+    : shell.runWithProperty('descriptors', shell.descriptors, () => applyRedirections(redirections, shell) || run());
 }

@@ -9,7 +9,7 @@ import type { ShellProcess } from '../process/shell-process';
 /** Runs `body` as long as `prepareIteration` returns true. */
 function runLoop(body: Script, shell: ShellProcess, prepareIteration: (iterationIndex: number) => boolean): number {
   const depth = shell.loopDepth + 1;
-  return shell.runWith('loopDepth', depth, () => {
+  return shell.runWithProperty('loopDepth', depth, () => {
     let exitCode = 0;
     for (let iterationIndex = 0; ; iterationIndex += 1) {
       try {
@@ -17,12 +17,12 @@ function runLoop(body: Script, shell: ShellProcess, prepareIteration: (iteration
           return exitCode;
         }
         exitCode = shell.interpreter.runScript(body, shell);
-      } catch (signal) {
-        if (!(signal instanceof LoopControl) || signal.targetDepth < depth) {
-          throw signal;
+      } catch (exception) {
+        if (!(exception instanceof LoopControl) || exception.targetDepth < depth) {
+          throw exception;
         }
-        exitCode = signal.exitCode;
-        if (signal.action === 'break') {
+        exitCode = exception.exitCode;
+        if (exception.action === 'break') {
           return exitCode;
         }
       }
@@ -31,7 +31,7 @@ function runLoop(body: Script, shell: ShellProcess, prepareIteration: (iteration
 }
 
 export function isConditionTrue(condition: Script, shell: ShellProcess): boolean {
-  return shell.runWith('isTestingExitCode', true, () => shell.interpreter.runScript(condition, shell)) === 0;
+  return shell.runWithProperty('isTestingExitCode', true, () => shell.interpreter.runScript(condition, shell)) === 0;
 }
 
 export function runWhileLoop({ kind, condition, body }: WhileCommand, shell: ShellProcess): number {

@@ -35,17 +35,19 @@ function runWriter(
   subshell: ShellProcess,
 ): { exitCode: number; pipe: InputStream } {
   const output = createOutputBuffer(subshell.terminal);
-  const descriptors = new Map(subshell.descriptors).set(STDOUT, { output });
-  subshell.descriptors = shouldPipeStderr ? descriptors.set(STDERR, { output }) : descriptors;
+  subshell.setDescriptor(STDOUT, { output });
+  if (shouldPipeStderr) {
+    subshell.setDescriptor(STDERR, { output });
+  }
   try {
     const exitCode = runStage(command, subshell);
     return { exitCode, pipe: createTextInput(output.getText()) };
-  } catch (signal) {
-    if (!(signal instanceof LimitStop) || output.getText() === '') {
-      throw signal;
+  } catch (exception) {
+    if (!(exception instanceof LimitStop) || output.getText() === '') {
+      throw exception;
     }
     subshell.terminal.line.releaseReserveSteps();
-    return { exitCode: BROKEN_PIPE_EXIT_CODE, pipe: createTruncatedInput(output.getText(), signal) };
+    return { exitCode: BROKEN_PIPE_EXIT_CODE, pipe: createTruncatedInput(output.getText(), exception) };
   }
 }
 
@@ -93,5 +95,5 @@ export function runPipeline(pipeline: Pipeline, shell: ShellProcess): number {
   if (negationCount % 2 === 0) {
     return runUnprefixedPipeline(pipeline, shell);
   }
-  return shell.runWith('isTestingExitCode', true, () => runUnprefixedPipeline(pipeline, shell)) === 0 ? 1 : 0;
+  return shell.runWithProperty('isTestingExitCode', true, () => runUnprefixedPipeline(pipeline, shell)) === 0 ? 1 : 0;
 }

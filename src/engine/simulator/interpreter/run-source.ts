@@ -47,9 +47,9 @@ function groupByLine(statements: readonly Statement[], text: string): Script[] {
 function runTopLevelLine(line: Script, shell: ShellProcess): number {
   try {
     return shell.interpreter.runScript(line, shell);
-  } catch (signal) {
-    if (!(signal instanceof CommandAbort) || (signal.isFatal && !shell.isInteractive)) {
-      throw signal;
+  } catch (exception) {
+    if (!(exception instanceof CommandAbort) || (exception.isFatal && !shell.isInteractive)) {
+      throw exception;
     }
     shell.lastExitCode = 1;
     return shell.lastExitCode;
@@ -58,7 +58,7 @@ function runTopLevelLine(line: Script, shell: ShellProcess): number {
 
 /** `errorLocation` is the `location` of `reportSyntaxError`. */
 export function runParsedSource(parsed: ParsedSource, errorLocation: string | undefined, shell: ShellProcess): number {
-  return shell.runWith('source', parsed.source, () => {
+  return shell.runWithProperty('source', parsed.source, () => {
     let exitCode = 0;
     for (const line of groupByLine(listRunnableStatements(parsed), parsed.source.text)) {
       exitCode = shell.options.has('noexec') && !shell.isInteractive ? 0 : runTopLevelLine(line, shell);
@@ -74,30 +74,30 @@ export function runSource(source: SourceCode, errorLocation: string | undefined,
 /** Runs the body of a function or a sourced file, which `return` ends. */
 export function runUntilReturn(shell: ShellProcess, run: () => number): number {
   try {
-    return shell.runWith('canReturn', true, run);
-  } catch (signal) {
-    if (signal instanceof FunctionReturn) {
-      return signal.exitCode;
+    return shell.runWithProperty('isReturnAllowed', true, run);
+  } catch (exception) {
+    if (exception instanceof FunctionReturn) {
+      return exception.exitCode;
     }
-    throw signal;
+    throw exception;
   }
 }
 
 function catchExit(run: () => number): number {
   try {
     return run();
-  } catch (signal) {
-    if (signal instanceof ShellExit || signal instanceof FunctionReturn) {
-      return signal.exitCode;
+  } catch (exception) {
+    if (exception instanceof ShellExit || exception instanceof FunctionReturn) {
+      return exception.exitCode;
     }
-    if (signal instanceof CommandAbort) {
+    if (exception instanceof CommandAbort) {
       return 1;
     }
-    throw signal;
+    throw exception;
   }
 }
 
-/** Runs the whole life of the subshell or script `child`, including its EXIT trap. */
+/** Calls `run` in the subshell or script `child`, then runs its EXIT trap. Returns the exit code of `child`. */
 export function runUntilExit(child: ShellProcess, run: () => number): number {
   const exitCode = catchExit(run);
   const { exitTrap, scriptName } = child;

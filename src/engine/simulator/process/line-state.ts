@@ -37,7 +37,7 @@ export class LineState {
     }
   }
 
-  /** Lets the rest of a pipeline run after an endless producer has used the budget. It works once a line. */
+  /** Lets the rest of a pipeline run after an unbounded writer has exhausted the budget. Later calls do nothing. */
   releaseReserveSteps(): void {
     if (!this.hasUsedReserve) {
       this.hasUsedReserve = true;

@@ -1,7 +1,7 @@
 import { createFailure, createSuccess, type Errno, type FsResult, SUCCESS } from '../../filesystem/errno';
 import type { Filesystem } from '../../filesystem/filesystem';
 import { formatKeyboardNote, NOTES } from '../notes';
-import { createTextInput, type OutputStream, type InputStream } from '../streams';
+import { createNullInput, createTextInput, type InputStream, type OutputStream } from '../streams';
 import { LimitStop, LineStop } from './control-flow';
 import { INTERRUPTED_EXIT_CODE } from './exit-codes';
 import type { Terminal } from './terminal';
@@ -96,8 +96,8 @@ function createFileInput(path: string, openedContent: string, filesystem: Filesy
   let input: InputStream | undefined;
   function getInput(): InputStream {
     if (!input) {
-      const inode = filesystem.getInode(path);
-      input = createTextInput(inode.ok && inode.value.kind === 'file' ? inode.value.content : openedContent);
+      const inode = filesystem.findInode(path);
+      input = createTextInput(inode?.kind === 'file' ? inode.content : openedContent);
     }
     return input;
   }
@@ -117,26 +117,23 @@ export function openInputFile(path: string, filesystem: Filesystem): FsResult<Op
     return errno === 'EISDIR' ? createSuccess({ input: createTextInput('', { kind: 'device', errno }) }) : content;
   }
   const absolutePath = getRegularFilePath(path, filesystem);
-  const input = absolutePath
-    ? createFileInput(absolutePath, content.value, filesystem)
-    : createTextInput('', { kind: 'device' });
+  const input = absolutePath ? createFileInput(absolutePath, content.value, filesystem) : createNullInput();
   return createSuccess({ input });
 }
 
 /** Returns the absolute path if `path` is an existing regular file. */
 export function getRegularFilePath(path: string, filesystem: Filesystem): string | undefined {
-  const inode = filesystem.getInode(path);
   const absolutePath = filesystem.resolvePath(path);
-  return inode.ok && inode.value.kind === 'file' && absolutePath.ok ? absolutePath.value : undefined;
+  return absolutePath.ok && filesystem.findInode(path)?.kind === 'file' ? absolutePath.value : undefined;
 }
 
 /** Two descriptors for one file have separate offsets, so they overwrite each other. A removed file discards writes. */
 function writeAtOffset(path: string, offset: number, text: string, filesystem: Filesystem): FsResult {
-  const inode = filesystem.getInode(path);
-  if (!inode.ok || inode.value.kind !== 'file') {
+  const inode = filesystem.findInode(path);
+  if (inode?.kind !== 'file') {
     return SUCCESS;
   }
-  const { content } = inode.value;
+  const { content } = inode;
   const shouldAppend = offset >= content.length;
   const writtenText = shouldAppend ? text : content.slice(0, offset) + text + content.slice(offset + text.length);
   return filesystem.writeFile(path, writtenText, { shouldAppend, isAlreadyOpen: true });

@@ -11,6 +11,7 @@ import {
   createClosedOutput,
   type DescriptorTable,
   type FallibleOutputStream,
+  type OpenFile,
   STDERR,
   STDIN,
   STDOUT,
@@ -87,7 +88,7 @@ export class ShellProcess implements ExpansionContext, ProcessResources {
   exitTrap: string | undefined;
   /** The functions that are running, outermost first. */
   functionNames: readonly string[] = [];
-  canReturn = false;
+  isReturnAllowed = false;
   loopDepth = 0;
   /** True where `set -e` ignores failures, as in the condition of `if`. */
   isTestingExitCode = false;
@@ -132,8 +133,13 @@ export class ShellProcess implements ExpansionContext, ProcessResources {
     });
   }
 
+  /** Replaces the table, because subshells and saved states share it. */
+  setDescriptor(descriptor: number, file: OpenFile): void {
+    this.descriptors = new Map(this.descriptors).set(descriptor, file);
+  }
+
   /** Runs `run` with the property `key` set to `value`, and restores it however `run` ends. */
-  runWith<Key extends keyof this, Result>(key: Key, value: this[Key], run: () => Result): Result {
+  runWithProperty<Key extends keyof this, Result>(key: Key, value: this[Key], run: () => Result): Result {
     const previousValue = this[key];
     this[key] = value;
     try {

@@ -9,11 +9,11 @@ export const BASH_VERSION = '5.2.15(1)-release';
 /** The variables that bash sets without exporting them. */
 export const INTERNAL_VARIABLES: ReadonlyMap<string, string> = new Map([
   ['BASH_VERSION', BASH_VERSION],
-  ['EUID', USER_ID],
+  ['EUID', String(USER_ID)],
   ['IFS', DEFAULT_SEPARATORS],
   ['OPTIND', '1'],
   ['OSTYPE', 'linux-gnu'],
-  ['UID', USER_ID],
+  ['UID', String(USER_ID)],
 ]);
 
 /** Creates a process that inherits only `resources` and `environment`, as after execve(2). */

@@ -1,4 +1,10 @@
-import { type Invocation, isOptionNamed, type ParsedOption } from '../../invocation/invocation';
+import {
+  hasAnyName,
+  type Invocation,
+  isOptionNamed,
+  isValueMissing,
+  type ParsedOption,
+} from '../../invocation/invocation';
 import type { CommandContext, CommandDefinition } from '../command';
 import { formatHelpText } from '../manual-page';
 import { NOTES } from '../notes';
@@ -13,10 +19,6 @@ function describeUnknownOption({ name, argumentIndex }: ParsedOption, { entry, a
   return candidates.length > 1
     ? `option '${args[argumentIndex]}' is ambiguous; possibilities: '${candidates.join("' '")}'`
     : `unrecognized option '${args[argumentIndex]}'`;
-}
-
-export function isValueMissing({ spec, value }: ParsedOption): boolean {
-  return spec?.value !== undefined && spec.valueForm === undefined && value === undefined;
 }
 
 /** Returns the message of getopt_long(3), or undefined if `option` is well formed. */
@@ -66,8 +68,7 @@ export function checkOptions(
     }
   }
   const unsimulatedOption = options.find(
-    (option) =>
-      option.spec && option.name !== '--' && !definition.simulatedOptions.some((name) => isOptionNamed(option, name)),
+    (option) => option.spec && option.name !== '--' && !hasAnyName(option, definition.simulatedOptions),
   );
   return unsimulatedOption && context.reportNotSimulated(`${commandName} ${unsimulatedOption.name}`);
 }

@@ -9,13 +9,13 @@ export function getPathVariable({ variables }: ShellProcess): string {
   );
 }
 
-/** Returns what the shell remembers of the command `name`. Assigning PATH forgets every command. */
+/** Returns the hash table entry of the command `name`. Assigning PATH invalidates every entry. */
 export function getHashedCommand(name: string, shell: ShellProcess): { path: string; hitCount: number } | undefined {
   const entry = shell.hashedCommands.get(name);
   return entry?.pathVariable === shell.variables.getVariable('PATH') ? entry : undefined;
 }
 
-/** Returns the remembered path of `name`, or searches PATH and remembers the result. */
+/** Returns the hashed path of `name`, or searches PATH and hashes the result. */
 export function hashCommand(name: string, addedHitCount: number, shell: ShellProcess): string | undefined {
   const entry = getHashedCommand(name, shell);
   const path = entry?.path ?? findExecutables(name, getPathVariable(shell), shell.filesystem)[0];

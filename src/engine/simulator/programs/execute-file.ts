@@ -110,7 +110,7 @@ export function executeFile(path: string, args: readonly string[], process: Shel
       ? createSuccess(process.reportNotSimulated(getBaseName(path)))
       : inode;
   }
-  if (inode.value.kind !== 'file' || !filesystem.hasPermission(inode.value, 'execute')) {
+  if (!filesystem.isExecutableFile(inode.value)) {
     return createFailure('EACCES');
   }
   const { content } = inode.value;

@@ -1,9 +1,9 @@
 import { describeErrno } from '../../filesystem/errno';
+import { isValueMissing } from '../../invocation/invocation';
 import { type BuiltinDefinition, reportUsage } from '../builtins/builtin';
 import { formatHelpText } from '../manual-page';
 import { USAGE_EXIT_CODE } from '../process/exit-codes';
 import type { ShellProcess } from '../process/shell-process';
-import { isValueMissing } from './check-options';
 import { type KnownInvocation, parseArguments } from './parse-arguments';
 
 /** Reports and clears a failed write to standard output. Returns the exit code, or undefined if none failed. */

@@ -2,7 +2,7 @@ import { sortByHashOrder } from '../../expansion/hash-order';
 import { describeErrno, type Errno } from '../../filesystem/errno';
 import { BUILTINS } from '../builtins/builtins';
 import { findCommandFiles } from '../path-lookup';
-import { NOT_EXECUTABLE_EXIT_CODE, NOT_FOUND_EXIT_CODE } from '../process/exit-codes';
+import { getLaunchFailureExitCode, NOT_FOUND_EXIT_CODE } from '../process/exit-codes';
 import type { ShellProcess } from '../process/shell-process';
 import { createProcess } from '../process/start-process';
 import { getPathVariable, hashCommand } from './command-hash';
@@ -32,21 +32,21 @@ function reportCommandNotFound(name: string, shell: ShellProcess): number {
 }
 
 function describeExecutionError(path: string, errno: Errno, { dialect, filesystem }: ShellProcess): string {
-  const inode = filesystem.getInode(path);
-  if (dialect === 'dash' || !inode.ok) {
-    return dialect === 'dash' && errno === 'ENOENT' ? 'not found' : describeErrno(errno);
+  if (dialect === 'dash') {
+    return errno === 'ENOENT' ? 'not found' : describeErrno(errno);
   }
-  if (inode.value.kind !== 'file' || !filesystem.hasPermission(inode.value, 'execute')) {
-    return describeErrno(inode.value.kind === 'dir' ? 'EISDIR' : errno);
+  const inode = filesystem.findInode(path);
+  if (!filesystem.isExecutableFile(inode)) {
+    return describeErrno(inode?.kind === 'dir' ? 'EISDIR' : errno);
   }
   // The file itself can run, so `errno` is about its interpreter.
   return errno === 'ENOENT'
     ? 'cannot execute: required file not found'
-    : `${parseShebang(inode.value.content)[0]}: bad interpreter: ${describeErrno(errno)}`;
+    : `${parseShebang(inode.content)[0]}: bad interpreter: ${describeErrno(errno)}`;
 }
 
 function reportExecutionError(path: string, errno: Errno, shell: ShellProcess): number {
-  const exitCode = errno === 'ENOENT' ? NOT_FOUND_EXIT_CODE : NOT_EXECUTABLE_EXIT_CODE;
+  const exitCode = getLaunchFailureExitCode(errno);
   return shell.reportError(`${path}: ${describeExecutionError(path, errno, shell)}`, exitCode);
 }
 

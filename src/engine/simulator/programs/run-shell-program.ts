@@ -6,7 +6,12 @@ import { formatHelpText } from '../manual-page';
 import { NOTES } from '../notes';
 import { findCommandFiles } from '../path-lookup';
 import { LineStop } from '../process/control-flow';
-import { NOT_EXECUTABLE_EXIT_CODE, NOT_FOUND_EXIT_CODE, USAGE_EXIT_CODE } from '../process/exit-codes';
+import {
+  getLaunchFailureExitCode,
+  NOT_EXECUTABLE_EXIT_CODE,
+  NOT_FOUND_EXIT_CODE,
+  USAGE_EXIT_CODE,
+} from '../process/exit-codes';
 import type { ShellProcess } from '../process/shell-process';
 import { BASH_VERSION, initializeShellVariables } from '../process/start-process';
 import { getProgramName } from '../system-tree';
@@ -28,7 +33,7 @@ function reportUnreadableScript(path: string, errno: Errno, shell: ShellProcess)
   }
   // Opening a directory succeeds, so bash has already taken the script's name when reading fails.
   shell.scriptName = errno === 'EISDIR' ? path : shell.scriptName;
-  const exitCode = errno === 'ENOENT' ? NOT_FOUND_EXIT_CODE : NOT_EXECUTABLE_EXIT_CODE;
+  const exitCode = getLaunchFailureExitCode(errno);
   return reportStartupError(`${path}: ${describeErrno(errno)}`, exitCode, shell);
 }
 

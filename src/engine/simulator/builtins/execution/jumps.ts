@@ -21,7 +21,7 @@ export function runExit([exitCodeText]: readonly string[], shell: ShellProcess):
 }
 
 export function runReturn([exitCodeText]: readonly string[], shell: ShellProcess): number {
-  if (!shell.canReturn) {
+  if (!shell.isReturnAllowed) {
     return shell.reportError("return: can only `return' from a function or sourced script", USAGE_EXIT_CODE);
   }
   throw new FunctionReturn(readExitCode('return', exitCodeText, shell));

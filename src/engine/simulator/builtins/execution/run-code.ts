@@ -8,7 +8,7 @@ import type { ShellProcess } from '../../process/shell-process';
 import { getPathVariable } from '../../programs/command-hash';
 import type { KnownInvocation } from '../../programs/parse-arguments';
 import { getProgramName } from '../../system-tree';
-import { reportUsage } from '../builtin';
+import { reportUsage, runWrappedCommand } from '../builtin';
 
 export function runEval({ operands }: Invocation, shell: ShellProcess): number {
   const { name } = shell.source;
@@ -38,12 +38,12 @@ export function runSourceBuiltin(invocation: KnownInvocation, shell: ShellProces
   const errorLocation = shell.isInteractive ? `bash: ${path}` : path;
   const runFile = (): number =>
     runUntilReturn(shell, () => runSource({ text: content.value, name: path }, errorLocation, shell));
-  return args.length > 0 ? shell.runWith('positionalParameters', args, runFile) : runFile();
+  return args.length > 0 ? shell.runWithProperty('positionalParameters', args, runFile) : runFile();
 }
 
 export function runExec({ operands }: Invocation, shell: ShellProcess): number {
   if (operands.length === 0) {
     return 0;
   }
-  throw new ShellExit(shell.terminal.line.runNested(() => shell.interpreter.runCommand(operands, shell)));
+  throw new ShellExit(runWrappedCommand(operands, shell));
 }

@@ -23,9 +23,9 @@ export function padText(text: string, { flags, width }: Conversion): string {
   return flags.includes('-') ? text + padding : padding + text;
 }
 
-function padNumber(prefix: string, digits: string, canPadWithZeros: boolean, conversion: Conversion): string {
+function padNumber(prefix: string, digits: string, isZeroPaddingAllowed: boolean, conversion: Conversion): string {
   const { flags, width, letter } = conversion;
-  const hasZeroPadding = canPadWithZeros && flags.includes('0') && !flags.includes('-');
+  const hasZeroPadding = isZeroPaddingAllowed && flags.includes('0') && !flags.includes('-');
   const text = prefix + digits.padStart(hasZeroPadding ? width - prefix.length : 0, '0');
   return padText(letter === letter.toUpperCase() ? text.toUpperCase() : text, conversion);
 }

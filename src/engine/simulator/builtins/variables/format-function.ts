@@ -1,4 +1,5 @@
 import type { Command, IfCommand, Script, Statement } from '../../../syntax/nodes';
+import { sliceSpan } from '../../../syntax/span';
 import type { ShellFunction } from '../../process/shell-process';
 
 function indentLines(text: string): string {
@@ -36,7 +37,7 @@ function formatCommand(command: Command, sourceText: string): string {
     case 'until':
       return `${command.kind} ${formatStatements(command.condition, sourceText)}; do\n${formatBody(command.body, sourceText)}done`;
     default:
-      return sourceText.slice(command.span.start, command.span.end);
+      return sliceSpan(sourceText, command.span);
   }
 }
 
@@ -45,7 +46,7 @@ function formatStatement({ pipelines, span }: Statement, sourceText: string): st
   const isWholeStatement = command?.span.start === span.start && command.span.end === span.end;
   return isWholeStatement && command.redirections.length === 0
     ? formatCommand(command, sourceText)
-    : sourceText.slice(span.start, span.end);
+    : sliceSpan(sourceText, span);
 }
 
 /** Lays out conditionals and loops as `type` does in bash. Other statements keep their original spelling. */

@@ -1,14 +1,12 @@
 import { assignVariable } from '../../../expansion/parameters/assign-variable';
 import { joinSegments, type Segment } from '../../../expansion/segment';
 import { DEFAULT_SEPARATORS, getFieldSeparators, splitFields } from '../../../expansion/split-fields';
-import { isIdentifier } from '../../../expansion/variable-store';
 import { describeErrno } from '../../../filesystem/errno';
 import { getOptionValue, hasOption, type Invocation } from '../../../invocation/invocation';
-import { splitAfterNewlines } from '../../commands/support/lines';
 import { STDIN } from '../../process/open-files';
 import type { ShellProcess } from '../../process/shell-process';
 import type { InputStream } from '../../streams';
-import { handleOperands, reportInvalidIdentifier } from '../builtin';
+import { checkTargetName, handleOperands } from '../builtin';
 
 interface InputRecord {
   /** A character that followed a backslash is `quoted`, which protects it from splitting. */
@@ -43,7 +41,7 @@ function readRecord(input: InputStream, maxLength: number, invocation: Invocatio
   return { segments: [...segments, { kind: 'substituted', text }], isComplete: character !== undefined };
 }
 
-/** The last field keeps its separators as `substituted` segments. Trailing whitespace and a lone separator go. */
+/** Removes trailing whitespace, and a final separator if it is the only one. Separators are `substituted` segments. */
 function trimLastField(field: readonly Segment[]): Segment[] {
   const segments = [...field];
   const isSeparator = (segment: Segment | undefined): boolean => segment?.kind === 'substituted';
@@ -65,13 +63,6 @@ function assignRecord(segments: readonly Segment[], invocation: Invocation, shel
     const fields = splitFields(segments, separators, names.length);
     names.forEach((name, index) => assignVariable({ name }, joinSegments(trimLastField(fields[index] ?? [])), shell));
   }
-}
-
-function checkTargetName(commandName: string, name: string, shell: ShellProcess): number {
-  if (shell.variables.hasAttribute(name, 'readonly')) {
-    return shell.reportError(`${name}: readonly variable`);
-  }
-  return isIdentifier(name) ? 0 : reportInvalidIdentifier(commandName, name, shell);
 }
 
 export function runRead(invocation: Invocation, shell: ShellProcess): number {
@@ -98,18 +89,4 @@ export function runRead(invocation: Invocation, shell: ShellProcess): number {
   shell.consumeSteps(joinSegments(segments).length * STEPS_PER_CHARACTER);
   assignRecord(segments, invocation, shell);
   return isComplete ? 0 : 1;
-}
-
-/** Runs `mapfile` or `readarray`. */
-export function runMapfile(invocation: Invocation, shell: ShellProcess): number {
-  const [name = 'MAPFILE'] = invocation.operands;
-  const exitCode = checkTargetName(invocation.commandName, name, shell);
-  if (exitCode !== 0) {
-    return exitCode;
-  }
-  const text = shell.stdin.readAll();
-  const lines = splitAfterNewlines(text);
-  shell.checkExpansionSize(lines.length, text.length);
-  shell.variables.setList(name, hasOption(invocation, '-t') ? lines.map((line) => line.replace('\n', '')) : lines);
-  return 0;
 }

@@ -7,8 +7,8 @@ import { type CommandRun, defineCommand } from '../support/define-command';
 import { formatOctalMode } from '../support/inode-details';
 import { findLastOption } from '../support/option-values';
 import { quoteLabel, quoteName, quoteText } from '../support/quoting';
+import { reportIfRootDirectory } from './preserve-root';
 import { readReferenceInode } from './reference-file';
-import { reportIfRootDirectory } from './root-guard';
 
 interface ChmodOperands {
   modeText: string | undefined;

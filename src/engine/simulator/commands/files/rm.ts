@@ -9,7 +9,7 @@ import { type CommandRun, defineCommand } from '../support/define-command';
 import { getDirectory, isDotName } from '../support/directories';
 import { findLastOption, readKeyword } from '../support/option-values';
 import { quoteName, quoteNameIfNeeded } from '../support/quoting';
-import { reportIfRootDirectory } from './root-guard';
+import { reportIfRootDirectory } from './preserve-root';
 
 /** `protected` asks only about write-protected files. `once` also asks one question before it starts. */
 type PromptMode = 'never' | 'protected' | 'once' | 'always';
@@ -40,13 +40,13 @@ function describeFileType(inode: Inode): string {
   return inode.kind === 'dir' ? 'directory' : 'character special file';
 }
 
-function canPrompt({ promptMode, context }: Removal): boolean {
+function isPromptEnabled({ promptMode, context }: Removal): boolean {
   return promptMode === 'always' || (promptMode !== 'never' && context.stdin.kind === 'terminal');
 }
 
 function confirmAction(action: 'remove' | 'descend into', path: string, inode: Inode, removal: Removal): boolean {
   const isProtected = !removal.context.filesystem.hasPermission(inode, 'write');
-  if (!canPrompt(removal) || (!isProtected && removal.promptMode !== 'always')) {
+  if (!isPromptEnabled(removal) || (!isProtected && removal.promptMode !== 'always')) {
     return true;
   }
   const description = `${isProtected ? 'write-protected ' : ''}${describeFileType(inode)}`;
@@ -95,7 +95,7 @@ function removeTree(path: string, removal: Removal): Outcome {
       reportFailure(path, result.errno, removal);
     }
     // GNU rm still attempts the parent if the error came from the check that precedes a prompt.
-    return canPrompt(removal) ? 'done' : 'blocked';
+    return isPromptEnabled(removal) ? 'done' : 'blocked';
   }
   const inode = result.value;
   if (inode.kind === 'dir' && !removal.isRecursive && !hasOption(removal.invocation, '--dir')) {
@@ -120,9 +120,9 @@ function removeOperand(path: string, removal: Removal): void {
 function confirmOperands(removal: Removal): boolean {
   const { invocation, promptMode, isRecursive } = removal;
   const operandCount = invocation.operands.length;
-  const shouldAsk = promptMode === 'once' && (isRecursive || operandCount > MAX_UNCONFIRMED_OPERAND_COUNT);
+  const shouldPrompt = promptMode === 'once' && (isRecursive || operandCount > MAX_UNCONFIRMED_OPERAND_COUNT);
   const question = `remove ${formatCount(operandCount, 'argument')}${isRecursive ? ' recursively' : ''}`;
-  return !shouldAsk || requestPrefixedConfirmation(question, removal);
+  return !shouldPrompt || requestPrefixedConfirmation(question, removal);
 }
 
 function runRm(run: CommandRun): number {

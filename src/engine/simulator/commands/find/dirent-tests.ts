@@ -2,6 +2,7 @@ import { compileGlob } from '../../../expansion/glob-pattern';
 import type { Inode } from '../../../filesystem/inode';
 import { compilePatterns } from '../regex/compile-pattern';
 import { quoteText } from '../support/quoting';
+import { reportExpressionWarning } from './expression-warning';
 import {
   ALWAYS_TRUE,
   type Predicate,
@@ -10,7 +11,6 @@ import {
   type Primary,
   type Search,
 } from './predicate';
-import { reportExpressionWarning } from './expression-warning';
 
 export const TYPE_LETTERS: Record<Inode['kind'], string> = { file: 'f', dir: 'd', device: 'c' };
 

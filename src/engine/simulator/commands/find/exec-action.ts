@@ -1,5 +1,5 @@
 import { getDirectoryName } from '../../../filesystem/path';
-import { createNullInput } from '../support/child-process';
+import { createNullInput } from '../../streams';
 import { requestConfirmation } from '../support/confirmation';
 import { quoteText } from '../support/quoting';
 import type { FoundEntry, Predicate, PredicateResult, Primary, Search } from './predicate';

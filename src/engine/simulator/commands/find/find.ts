@@ -4,7 +4,7 @@ import { hasOption } from '../../../invocation/invocation';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { openDirectory } from '../support/directories';
 import { quoteText } from '../support/quoting';
-import { chargeForEntries } from '../support/step-costs';
+import { consumeEntrySteps } from '../support/step-costs';
 import { createPrintAction, OUTPUT_ACTIONS } from './actions';
 import { parseExpression } from './parse-expression';
 import { type FoundEntry, type Predicate, requireInode, type Search } from './predicate';
@@ -36,7 +36,7 @@ function visitChildren({ path, startPath, depth }: FoundEntry, traversal: Traver
     diagnostics.reportErrno(quoteText(path), directory.errno);
     return;
   }
-  chargeForEntries(directory.value.children.size, context);
+  consumeEntrySteps(directory.value.children.size, context);
   const isSearchable = context.filesystem.hasPermission(directory.value, 'execute');
   for (const name of listChildNames(directory.value)) {
     const child = directory.value.children.get(name);

@@ -2,9 +2,9 @@ import { getInodeSize, type Inode } from '../../../filesystem/inode';
 import { getDirectoryName } from '../../../filesystem/path';
 import { decodeEscapes } from '../../builtins/printing/decode-escapes';
 import { formatTypeAndMode, getAccountId, getAllocatedSize, getLinkCount } from '../support/inode-details';
+import { KIBIBYTE, POSIX_BLOCK_BYTES } from '../support/sizes';
 import { formatTime } from '../time/format-time';
 import { TYPE_LETTERS } from './dirent-tests';
-import { SIZE_BLOCK_BYTES } from './inode-tests';
 import { type FoundEntry, requireInode, type Search } from './predicate';
 
 const DIRECTIVE_PATTERN = /%(-?)(\d{0,3})(?:\.(\d+))?(T.|.)/g;
@@ -22,8 +22,8 @@ const ENTRY_FIELDS = new Map<string, (entry: FoundEntry) => string | number>([
 
 const INODE_FIELDS = new Map<string, (inode: Inode, userName: string) => string | number>([
   ['s', getInodeSize],
-  ['k', (inode) => getAllocatedSize(inode) / 1024],
-  ['b', (inode) => getAllocatedSize(inode) / SIZE_BLOCK_BYTES],
+  ['k', (inode) => getAllocatedSize(inode) / KIBIBYTE],
+  ['b', (inode) => getAllocatedSize(inode) / POSIX_BLOCK_BYTES],
   ['n', getLinkCount],
   ['m', ({ mode }) => mode.toString(8)],
   ['M', formatTypeAndMode],

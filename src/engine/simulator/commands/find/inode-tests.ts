@@ -4,6 +4,7 @@ import { getInodeSize, type Inode } from '../../../filesystem/inode';
 import { applyMode, parseMode } from '../../../filesystem/permission-mode';
 import { getAccountId, getLinkCount } from '../support/inode-details';
 import { quoteText } from '../support/quoting';
+import { KIBIBYTE, POSIX_BLOCK_BYTES } from '../support/sizes';
 import { DAY_MS, MINUTE_MS } from '../time/calendar';
 import { parseDate } from '../time/parse-date';
 import {
@@ -16,15 +17,13 @@ import {
   type Search,
 } from './predicate';
 
-export const SIZE_BLOCK_BYTES = 512;
-
 const SIZE_UNITS = new Map([
   ['c', 1],
   ['w', 2],
-  ['b', SIZE_BLOCK_BYTES],
-  ['k', 1024],
-  ['M', 1024 ** 2],
-  ['G', 1024 ** 3],
+  ['b', POSIX_BLOCK_BYTES],
+  ['k', KIBIBYTE],
+  ['M', KIBIBYTE ** 2],
+  ['G', KIBIBYTE ** 3],
 ]);
 
 function createInodeTest(search: Search, isMatch: (inode: Inode, entry: FoundEntry) => boolean): Predicate {

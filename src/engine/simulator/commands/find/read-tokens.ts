@@ -1,11 +1,11 @@
 import type { Invocation, ParsedOption } from '../../../invocation/invocation';
 import { OUTPUT_ACTIONS, TRAVERSAL_ACTIONS } from './actions';
 import { DIRENT_TESTS } from './dirent-tests';
+import { reportExpressionWarning } from './expression-warning';
 import { findUnsupportedDirective } from './format-entry';
 import { INODE_TESTS } from './inode-tests';
 import { GLOBAL_OPTIONS, POSITIONAL_OPTIONS } from './options';
 import type { Predicate, PredicateFactory, Search } from './predicate';
-import { reportExpressionWarning } from './expression-warning';
 
 const OPERATORS = ['(', ')', '!', '-a', '-o', ','] as const;
 

@@ -1,6 +1,6 @@
 import { compileGlob } from '../../../expansion/glob-pattern';
 import { getBaseName, trimTrailingSlashes } from '../../../filesystem/path';
-import { getOptionValue, hasOption, type Invocation, isOptionNamed } from '../../../invocation/invocation';
+import { getOptionValue, hasAnyName, hasOption, type Invocation, isOptionNamed } from '../../../invocation/invocation';
 import type { CommandRun } from '../support/define-command';
 import { getLineTerminator } from '../support/lines';
 import { findLastOption, parseCount, readCount, readKeyword } from '../support/option-values';
@@ -72,7 +72,7 @@ function readMaximumCount({ invocation, diagnostics }: CommandRun): number {
 /** The last matching glob decides. If none matches, a path is included unless the first option is `--include`. */
 function createPathFilter(invocation: Invocation, optionNames: readonly string[]): (path: string) => boolean {
   const rules = invocation.options
-    .filter((option) => optionNames.some((name) => isOptionNamed(option, name)))
+    .filter((option) => hasAnyName(option, optionNames))
     .map((option) => ({
       isMatch: compileGlob(trimTrailingSlashes(option.value ?? '')),
       isIncluded: isOptionNamed(option, '--include'),

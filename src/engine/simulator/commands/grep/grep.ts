@@ -60,8 +60,8 @@ function searchContent(content: string, { name, isNameShown }: SearchInput, sear
   const { settings, pattern, printer, diagnostics } = search;
   const isBinary = settings.binaryFileAction !== 'print' && settings.lineTerminator === '\n' && content.includes('\0');
   const isSkipped = isBinary && settings.binaryFileAction === 'skip';
-  const canSelect = !isSkipped && (settings.isInverted || pattern.canContainMatch(content));
-  const lines = canSelect ? splitLines(content, settings.lineTerminator) : [];
+  const shouldSearchLines = !isSkipped && (settings.isInverted || pattern.hasCandidateMatch(content));
+  const lines = shouldSearchLines ? splitLines(content, settings.lineTerminator) : [];
   const selectedIndexes = selectLines(lines, search);
   search.hasSelectedLine ||= selectedIndexes.length > 0;
   if (isBinary && selectedIndexes.length > 0 && isPrintingLines(settings)) {

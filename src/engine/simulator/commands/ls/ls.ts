@@ -6,7 +6,7 @@ import { type CommandRun, defineCommand } from '../support/define-command';
 import { isDotName, openDirectory } from '../support/directories';
 import { getAllocatedSize } from '../support/inode-details';
 import { quoteName } from '../support/quoting';
-import { chargeForEntries } from '../support/step-costs';
+import { consumeEntrySteps } from '../support/step-costs';
 import { createCells } from './cells';
 import { type ListEntry, sortEntries } from './list-entry';
 import { type LsSettings, readLsSettings } from './ls-settings';
@@ -37,7 +37,7 @@ function readEntries(
   directory: DirectoryInode,
   { context, diagnostics, settings }: Listing,
 ): ListEntry[] {
-  chargeForEntries(directory.children.size, context);
+  consumeEntrySteps(directory.children.size, context);
   const isSearchable = context.filesystem.hasPermission(directory, 'execute');
   const names = directory === UNLINKED_DIRECTORY ? [] : ['.', '..', ...listChildNames(directory)];
   return names.filter(settings.isNameListed).map((name) => {

@@ -1,7 +1,8 @@
 import { getOptionValue } from '../../../invocation/invocation';
 import type { CommandRun } from '../support/define-command';
-import { findLastOption, parseSize, SIZE_SUFFIXES } from '../support/option-values';
+import { findLastOption } from '../support/option-values';
 import { quoteName } from '../support/quoting';
+import { KIBIBYTE, KILOBYTE, parseSize, SIZE_SUFFIXES } from '../support/sizes';
 
 type SizeFormat = (byteCount: number) => string;
 
@@ -9,9 +10,6 @@ export interface SizeFormats {
   formatFileSize: SizeFormat;
   formatAllocatedSize: SizeFormat;
 }
-
-const KIBIBYTE = 1024;
-const KILOBYTE = 1000;
 
 /** Rounds up, to one decimal below 10, as gnulib's `human_readable` does. */
 function formatHumanSize(byteCount: number, base: number): string {

@@ -25,9 +25,9 @@ function createPadding(startColumn: number, endColumn: number, tabWidth: number)
   let padding = '';
   let column = startColumn;
   while (column < endColumn) {
-    const canUseTab = tabWidth > 0 && Math.floor(endColumn / tabWidth) > Math.floor((column + 1) / tabWidth);
-    padding += canUseTab ? '\t' : ' ';
-    column += canUseTab ? tabWidth - (column % tabWidth) : 1;
+    const shouldUseTab = tabWidth > 0 && Math.floor(endColumn / tabWidth) > Math.floor((column + 1) / tabWidth);
+    padding += shouldUseTab ? '\t' : ' ';
+    column += shouldUseTab ? tabWidth - (column % tabWidth) : 1;
   }
   return padding;
 }

@@ -1,5 +1,5 @@
 import { WORD_CHARACTERS } from '../../../expansion/character-classes';
-import { type RegexNode } from './regex-node';
+import type { RegexNode } from './regex-node';
 
 type Task =
   | RegexNode
@@ -35,7 +35,7 @@ function expandRepetition(node: Extract<RegexNode, { kind: 'repetition' }>, thre
   return node.maxCount > 0 ? [thread, prependTasks(thread, [node.body, progressCheck, remainder])] : [thread];
 }
 
-/** Matches what RE2 cannot. It can take exponential time, so it charges its work to `consumeSteps`. */
+/** Matches what RE2 cannot. It can take exponential time, so it reports its work to `consumeSteps`. */
 export class BacktrackingMatcher {
   private readonly root: RegexNode;
   private readonly shouldIgnoreCase: boolean;

@@ -15,7 +15,7 @@ export interface PatternOptions extends MatchOptions {
 type CompileResult = { pattern: Pattern; warnings: string[] } | { error: string };
 
 const NEVER_MATCHING_PATTERN: Pattern = {
-  canContainMatch: () => false,
+  hasCandidateMatch: () => false,
   isMatch: () => false,
   findMatch: () => undefined,
 };
@@ -34,7 +34,7 @@ function verifyCandidates(candidates: Pattern, matcher: BacktrackingMatcher): Pa
     return undefined;
   };
   return {
-    canContainMatch: candidates.canContainMatch,
+    hasCandidateMatch: candidates.hasCandidateMatch,
     isMatch: (line) => findMatch(line, 0) !== undefined,
     findMatch,
   };

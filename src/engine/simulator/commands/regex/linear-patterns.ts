@@ -11,7 +11,7 @@ const TESTED_CHARACTERS_PER_STEP = 256;
 const SEARCHED_CHARACTERS_PER_STEP = 64;
 const STATE_UPDATES_PER_STEP = 50;
 const STEPS_PER_BUILT_STATE = 2;
-/** With more states, testing a whole text before its lines would be charged for the same states twice. */
+/** With more states, testing a whole text before its lines would consume steps for the same states twice. */
 const MAX_PREFILTER_STATE_COUNT = 1024;
 const NATIVE_COMPARISONS_PER_STEP = 5000;
 /** The limit of RE2, which reports a larger count as an error. */
@@ -22,7 +22,7 @@ const SATURATING_LINE_LENGTH = 400;
 function compileLiteral(literal: string): Pattern {
   const isMatch = (text: string): boolean => text.includes(literal);
   return {
-    canContainMatch: isMatch,
+    hasCandidateMatch: isMatch,
     isMatch,
     findMatch: (line, offset) => {
       const start = line.indexOf(literal, offset);
@@ -67,22 +67,23 @@ function compileFixedLengthBranches(
   const textRegExp = new RegExp(source, `m${flags}`);
   const lineRegExp = new RegExp(source, `g${flags}`);
   const totalLength = branches.reduce((length, branch) => length + getFixedLength(branch), 0);
-  const chargeForSearch = (length: number): void => consumeSteps((length * totalLength) / NATIVE_COMPARISONS_PER_STEP);
-  const canContainMatch = (text: string): boolean => {
-    chargeForSearch(text.length);
+  const consumeSearchSteps = (length: number): void =>
+    consumeSteps((length * totalLength) / NATIVE_COMPARISONS_PER_STEP);
+  const hasCandidateMatch = (text: string): boolean => {
+    consumeSearchSteps(text.length);
     return textRegExp.test(text);
   };
   const findMatch: Pattern['findMatch'] = (line, offset) => {
     lineRegExp.lastIndex = offset;
     const match = lineRegExp.exec(line);
-    chargeForSearch((match?.index ?? line.length) - offset);
+    consumeSearchSteps((match?.index ?? line.length) - offset);
     return match ? { start: match.index, end: lineRegExp.lastIndex } : undefined;
   };
-  return { canContainMatch, isMatch: (line) => findMatch(line, 0) !== undefined, findMatch };
+  return { hasCandidateMatch, isMatch: (line) => findMatch(line, 0) !== undefined, findMatch };
 }
 
 /**
- * RE2 cannot be interrupted, so its work is charged in advance. Each character updates every active state, and the
+ * RE2 cannot be interrupted, so its steps are consumed in advance. Each character updates every active state, and the
  * number of active states can grow along a line up to `programSize`.
  */
 function estimateUpdateSteps(text: string, programSize: number): number {
@@ -114,9 +115,9 @@ function compileRe2Pattern(
     consumeSteps(text.length / TESTED_CHARACTERS_PER_STEP + estimateUpdateSteps(text, programSize));
     return regex.test(text);
   };
-  const canTestWholeText = (flags & RE2JS.MULTILINE) !== 0 && unbuiltStateCount <= MAX_PREFILTER_STATE_COUNT;
+  const shouldTestWholeText = (flags & RE2JS.MULTILINE) !== 0 && unbuiltStateCount <= MAX_PREFILTER_STATE_COUNT;
   return {
-    canContainMatch: canTestWholeText ? isMatch : () => true,
+    hasCandidateMatch: shouldTestWholeText ? isMatch : () => true,
     isMatch,
     findMatch: (line, offset) => {
       consumeSteps(

@@ -1,5 +1,5 @@
 import { type Comparator, compareValues } from '../support/comparators';
-import { SIZE_SUFFIXES } from '../support/option-values';
+import { SIZE_SUFFIXES } from '../support/sizes';
 import { createVersionKey } from '../support/version-key';
 import { findNameIndex, MONTH_NAMES } from '../time/calendar';
 

@@ -1,4 +1,4 @@
-import { skipBlankSeparatedFields, skipDelimitedFields } from '../support/lines';
+import { skipBlankSeparatedFields, skipDelimitedFields } from '../support/fields';
 import { quoteText } from '../support/quoting';
 
 /** One end of a key. Both numbers count from 1. */

@@ -4,7 +4,7 @@ import { type CommandRun, defineCommand } from '../support/define-command';
 import { getInputPaths, readInput, STDIN_OPERAND } from '../support/input-files';
 import { getLineTerminator, joinLines, splitLines } from '../support/lines';
 import { quoteLabel, quoteName } from '../support/quoting';
-import { chargeForItems } from '../support/step-costs';
+import { consumeItemSteps } from '../support/step-costs';
 import { createKeyComparator } from './key-comparator';
 import { extractKeyText, getKeyModifiers } from './sort-key';
 import { readSortSettings, type SortSettings } from './sort-settings';
@@ -81,7 +81,7 @@ function runSort(run: CommandRun): number {
   if (!lines) {
     return diagnostics.exitCode;
   }
-  chargeForItems(lines.length * (1 + settings.keys.length), context);
+  consumeItemSteps(lines.length * (1 + settings.keys.length), context);
   if (settings.checkMode) {
     return checkOrder(lines, settings, run);
   }

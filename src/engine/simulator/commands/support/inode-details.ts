@@ -1,11 +1,11 @@
 import { getInodeSize, type Inode } from '../../../filesystem/inode';
 import { formatMode } from '../../../filesystem/permission-mode';
+import { USER_ID } from '../../system-tree';
 
 /** The first character of a line of `ls -l`. */
 export const TYPE_CHARACTERS: Record<Inode['kind'], string> = { file: '-', dir: 'd', device: 'c' };
 
 const ROOT_ACCOUNT_NAME = 'root';
-const FIRST_USER_ID = 1000;
 const DISK_BLOCK_SIZE = 4096;
 
 export function formatTypeAndMode({ kind, mode }: Inode): string {
@@ -31,5 +31,5 @@ export function getAccountId(accountName: string, userName: string): number {
   if (accountName === ROOT_ACCOUNT_NAME) {
     return 0;
   }
-  return accountName === userName ? FIRST_USER_ID : FIRST_USER_ID + 1;
+  return accountName === userName ? USER_ID : USER_ID + 1;
 }

@@ -75,20 +75,3 @@ export function readCount(
   }
   return count;
 }
-
-/** The suffixes for successive powers of 1,024 or 1,000. */
-export const SIZE_SUFFIXES = 'KMGTPE';
-
-const SIZE_PATTERN = /^\s*\+?(\d*)(?:(b)|([kKmMGTPE])(B|iB)?)?$/;
-const BLOCK_SUFFIX_BYTES = 512;
-
-/** Parses a count with an optional unit, such as `10`, `2K` or `1MB`. */
-export function parseSize(text: string): number | undefined {
-  const [, digits, blockSuffix, powerSuffix, baseSuffix] = SIZE_PATTERN.exec(text) ?? [];
-  if (!digits && !blockSuffix && !powerSuffix) {
-    return undefined;
-  }
-  const exponent = powerSuffix ? SIZE_SUFFIXES.indexOf(powerSuffix.toUpperCase()) + 1 : 0;
-  const unitSize = blockSuffix ? BLOCK_SUFFIX_BYTES : (baseSuffix === 'B' ? 1000 : 1024) ** exponent;
-  return Number(digits || 1) * unitSize;
-}

@@ -1,5 +1,5 @@
 import { getOptionValue, getOptionValues, hasOption } from '../../../invocation/invocation';
-import { getLaunchFailureExitCode } from '../support/child-process';
+import { getLaunchFailureExitCode } from '../../process/exit-codes';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { quoteName, quoteText } from '../support/quoting';
 import { writeEnvironment } from './printenv';

@@ -1,5 +1,5 @@
 import { encodeBytes } from '../../../filesystem/utf8';
-import { hasOption, type Invocation } from '../../../invocation/invocation';
+import { hasAnyOption, hasOption, type Invocation } from '../../../invocation/invocation';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { getInputPaths, isOutputFile, readInput } from '../support/input-files';
 import { splitAfterNewlines } from '../support/lines';
@@ -19,11 +19,10 @@ function escapeByte(byte: string): string {
 }
 
 function escapeNonprinting(text: string, invocation: Invocation): string {
-  const hasAnyOption = (names: string[]): boolean => names.some((name) => hasOption(invocation, name));
-  const shownText = hasAnyOption(['-v', '-A', '-e', '-t'])
+  const shownText = hasAnyOption(invocation, ['-v', '-A', '-e', '-t'])
     ? encodeBytes(text).replace(/[^\t\n -~]/g, escapeByte)
     : text;
-  return hasAnyOption(['-T', '-A', '-t']) ? shownText.replace(/\t/g, escapeByte) : shownText;
+  return hasAnyOption(invocation, ['-T', '-A', '-t']) ? shownText.replace(/\t/g, escapeByte) : shownText;
 }
 
 /** The returned function keeps its state between calls, because a line can continue in the next file. */
@@ -31,7 +30,7 @@ function createLineFormatter(invocation: Invocation): (line: string) => string {
   const shouldNumberText = hasOption(invocation, '-n') || hasOption(invocation, '-b');
   const shouldNumberBlank = shouldNumberText && !hasOption(invocation, '-b');
   const shouldSqueeze = hasOption(invocation, '--squeeze-blank');
-  const shouldShowEnds = ['-E', '-A', '-e'].some((name) => hasOption(invocation, name));
+  const shouldShowEnds = hasAnyOption(invocation, ['-E', '-A', '-e']);
   let lineNumber = 0;
   let isAtLineStart = true;
   let isAfterBlank = false;

@@ -1,10 +1,11 @@
 import { decodeBytes, encodeBytes } from '../../../filesystem/utf8';
 import { getOptionValue, getOptionValues, hasOption, type Invocation } from '../../../invocation/invocation';
 import { type CommandRun, defineCommand } from '../support/define-command';
+import { skipDelimitedFields } from '../support/fields';
 import { getInputPaths, readInput } from '../support/input-files';
-import { getLineTerminator, joinLines, skipDelimitedFields, splitLines } from '../support/lines';
+import { getLineTerminator, joinLines, splitLines } from '../support/lines';
 import { quoteLabel } from '../support/quoting';
-import { chargeForItems } from '../support/step-costs';
+import { consumeItemSteps } from '../support/step-costs';
 import { complementRanges, type IndexRange, parseRangeList } from './range-list';
 
 /** Scans `line` only as far as the last range, and copies only the selected fields. */
@@ -86,7 +87,7 @@ function runCut({ invocation, context, diagnostics }: CommandRun): number {
     const content = readInput(path, context);
     if (content.ok) {
       const lines = splitLines(content.value, terminator);
-      chargeForItems(lines.length, context);
+      consumeItemSteps(lines.length, context);
       context.stdout.write(joinLines(cutLines(lines), terminator));
     } else {
       diagnostics.reportErrno(quoteLabel(path), content.errno);

@@ -3,8 +3,9 @@ import { getOptionValue } from '../../../invocation/invocation';
 import type { CommandRun } from '../support/define-command';
 import { getInputPaths, readInput, STDIN_OPERAND } from '../support/input-files';
 import { splitAfterNewlines } from '../support/lines';
-import { findLastOption, parseSize } from '../support/option-values';
+import { findLastOption } from '../support/option-values';
 import { quoteName, quoteText } from '../support/quoting';
+import { parseSize } from '../support/sizes';
 
 /** The value of `-n` or `-c` for `head` and `tail`. */
 interface ExcerptSize {

@@ -2,7 +2,7 @@ import { getOptionValue, hasOption } from '../../../invocation/invocation';
 import { formatFloat } from '../../builtins/printing/format-number';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { quoteText } from '../support/quoting';
-import { chargeForItems } from '../support/step-costs';
+import { consumeItemSteps } from '../support/step-costs';
 
 const NUMBER_PATTERN = /^[-+]?(?=\.?\d)\d*(?:\.(\d*))?(?:e([-+]?\d{1,2}))?$/i;
 const DIRECTIVE_PATTERN = /%([-+#0 ']*)(\d{0,4})(?:\.(\d*))?(.?)/g;
@@ -82,7 +82,7 @@ function writeNumbers(format: string | undefined, { invocation, context }: Comma
     : 0;
   const separator = getOptionValue(invocation, '--separator') ?? '\n';
   for (let index = 0; index <= lastIndex; index += 1) {
-    chargeForItems(1, context);
+    consumeItemSteps(1, context);
     const value = first + index * step;
     const text = format === undefined ? padWithZeros(value.toFixed(decimalCount), width) : applyFormat(format, value);
     context.stdout.write(text + (index === lastIndex ? '\n' : separator));

@@ -1,4 +1,4 @@
-import { hasOption } from '../../../invocation/invocation';
+import { hasAnyOption, hasOption } from '../../../invocation/invocation';
 import { INTERRUPTED_EXIT_CODE } from '../../process/exit-codes';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { STDIN_OPERAND } from '../support/input-files';
@@ -34,7 +34,7 @@ function runTail(run: CommandRun): number {
   if (!size) {
     return diagnostics.exitCode;
   }
-  const hasFollowOption = ['-f', '-F', '--follow'].some((name) => hasOption(invocation, name));
+  const hasFollowOption = hasAnyOption(invocation, ['-f', '-F', '--follow']);
   // With nothing to print, GNU tail does not open its files.
   if (size.count === 0 && size.sign !== '+' && !hasFollowOption) {
     return 0;

@@ -1,8 +1,9 @@
 import { hasOption, type Invocation } from '../../../invocation/invocation';
 import { splitIntoSpans } from '../../../syntax/span';
 import { type CommandRun, defineCommand } from '../support/define-command';
+import { skipBlankSeparatedFields } from '../support/fields';
 import { readInput, STDIN_OPERAND, STDOUT_OPERAND } from '../support/input-files';
-import { getLineTerminator, joinLines, skipBlankSeparatedFields, splitLines } from '../support/lines';
+import { getLineTerminator, joinLines, splitLines } from '../support/lines';
 import { readCount } from '../support/option-values';
 import { quoteLabel, quoteName, quoteText } from '../support/quoting';
 import type { IndexRange } from './range-list';

@@ -41,7 +41,7 @@ const COUNTERS: Counter[] = [
 /** No count can exceed the total size of the inputs, so the columns are as wide as that number. */
 function getColumnWidth(paths: readonly string[], { filesystem, stdin }: CommandContext): number {
   const filePaths = paths.flatMap((path) => (path === STDIN_OPERAND ? (stdin.path ?? []) : path));
-  const inodes = filePaths.map((path) => filesystem.getInode(path)).flatMap((inode) => (inode.ok ? inode.value : []));
+  const inodes = filePaths.flatMap((path) => filesystem.findInode(path) ?? []);
   const files = inodes.filter(({ kind }) => kind === 'file');
   const hasUnknownSize = filePaths.length < paths.length || files.length < inodes.length;
   const totalSize = files.reduce((sum, file) => sum + getInodeSize(file), 0);

@@ -6,6 +6,8 @@ interface NumericField {
   padding?: string;
 }
 
+const ISO_THURSDAY = 4;
+const NANOSECOND_DIGIT_COUNT = 9;
 const DIRECTIVE_PATTERN = /%([-_0^]*)(\d{0,3})(:z|[^])/g;
 
 const getDayOfYear = (date: Date): number =>
@@ -14,7 +16,7 @@ const getIsoWeekday = (date: Date): number => date.getUTCDay() || DAYS_PER_WEEK;
 const getTwelveHour = (date: Date): number => date.getUTCHours() % 12 || 12;
 
 /** An ISO week belongs to the year that contains its Thursday. */
-const getIsoThursday = (date: Date): Date => new Date(date.getTime() + (4 - getIsoWeekday(date)) * DAY_MS);
+const getIsoThursday = (date: Date): Date => new Date(date.getTime() + (ISO_THURSDAY - getIsoWeekday(date)) * DAY_MS);
 
 /** `weekdayIndex` counts from the first day of the week. The days before the first such day are in week 0. */
 const getWeekNumber = (date: Date, weekdayIndex: number): number =>
@@ -87,7 +89,7 @@ export function formatTime(format: string, time: number): string {
   const date = new Date(time);
   return format.replace(DIRECTIVE_PATTERN, (directive, flags: string, width: string, conversion: string) => {
     if (conversion === 'N') {
-      return formatNanoseconds(date, Number(width || 9));
+      return formatNanoseconds(date, Number(width || NANOSECOND_DIGIT_COUNT));
     }
     const numericField = NUMERIC_FIELDS.get(conversion);
     if (numericField) {

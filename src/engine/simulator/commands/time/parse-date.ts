@@ -37,7 +37,7 @@ const UNIT_OFFSETS = new Map<string, DateItem>([
 ]);
 
 const WORD_VALUES = new Map(Object.entries({ last: -1, this: 0, next: 1, yesterday: -1, today: 0, tomorrow: 1 }));
-/** Bounds the cost of parsing, which is not charged to the step budget. */
+/** Bounds the cost of parsing, which consumes no steps. */
 const MAX_DATE_LENGTH = 100;
 const FIRST_TWENTIETH_CENTURY_SHORT_YEAR = 69;
 

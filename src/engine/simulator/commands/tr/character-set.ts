@@ -12,9 +12,12 @@ export interface SetElement {
   isPadding?: boolean;
 }
 
-export const ALL_BYTES = String.fromCharCode(...Array(256).keys());
+const BYTE_VALUE_COUNT = 256;
+const ASCII_VALUE_COUNT = 128;
 
-const ASCII_BYTES = [...ALL_BYTES.slice(0, 128)];
+export const ALL_BYTES = String.fromCharCode(...Array(BYTE_VALUE_COUNT).keys());
+
+const ASCII_BYTES = [...ALL_BYTES.slice(0, ASCII_VALUE_COUNT)];
 const CHARACTER_SOURCE = String.raw`\\[0-7]{1,3}|\\?[^]`;
 const ELEMENT_PATTERN = new RegExp(
   [

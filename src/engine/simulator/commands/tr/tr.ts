@@ -3,7 +3,7 @@ import { hasOption, type Invocation } from '../../../invocation/invocation';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { readInput, STDIN_OPERAND } from '../support/input-files';
 import { quoteText } from '../support/quoting';
-import { chargeForItems } from '../support/step-costs';
+import { consumeItemSteps } from '../support/step-costs';
 import { ALL_BYTES, expandCharacterSet, parseCharacterSet, type SetElement } from './character-set';
 
 function findOperandError(invocation: Invocation): string | undefined {
@@ -101,7 +101,7 @@ function runTr({ invocation, context, diagnostics }: CommandRun): number {
     return diagnostics.reportErrno('read error', content.errno);
   }
   const bytes = encodeBytes(content.value);
-  chargeForItems(bytes.length, context);
+  consumeItemSteps(bytes.length, context);
   context.stdout.write(decodeBytes(transformBytes(bytes, sourceSet, targetSet, invocation)));
   return 0;
 }

@@ -4,7 +4,7 @@ import { joinPath } from '../../../filesystem/path';
 import { PERMISSION_BITS } from '../../../filesystem/permission-mode';
 import { hasOption } from '../../../invocation/invocation';
 import { quoteName } from '../support/quoting';
-import { checkTransfer, backUpTarget, type TransferRun } from './overwrite-rules';
+import { backUpTarget, checkTransfer, type TransferRun } from './overwrite-rules';
 import { describeTransfer, type InspectedTransfer, inspectTransfer, type Transfer } from './transfers';
 
 export interface CopyRun extends TransferRun {
@@ -16,7 +16,7 @@ export interface CopyRun extends TransferRun {
 /** The copy of one operand. */
 interface TreeCopy extends CopyRun {
   operand: Transfer;
-  /** The absolute paths of the directories that are being filled. Meeting one as a source would never end. */
+  /** The absolute paths of the directories that are being written. Copying one of them would recurse infinitely. */
   targetDirectories: Set<string>;
 }
 

@@ -1,4 +1,4 @@
-import { hasOption, isOptionNamed } from '../../../invocation/invocation';
+import { hasAnyName, hasOption } from '../../../invocation/invocation';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { getDirectory, listAncestorPaths } from '../support/directories';
 import { findLastOption, type KeywordOption, matchKeyword } from '../support/option-values';
@@ -14,7 +14,7 @@ const PRESERVE_OPTION: KeywordOption<string> = {
 
 function readPreservedAttributes({ invocation, diagnostics }: CommandRun): (string | undefined)[] {
   return invocation.options
-    .filter((option) => ['-p', '--archive', '--preserve'].some((name) => isOptionNamed(option, name)))
+    .filter((option) => hasAnyName(option, ['-p', '--archive', '--preserve']))
     .flatMap(({ value = 'all' }) => value.split(','))
     .map((value) => matchKeyword(value, PRESERVE_OPTION, diagnostics));
 }
@@ -29,7 +29,7 @@ function createCopyRun(run: CommandRun): CopyRun {
     createdPaths: new Set(),
     isNoClobber: overwriteOption === '--no-clobber',
     shouldMergeDirectories: true,
-    canOverrideMode: hasOption(invocation, '--force') || hasOption(invocation, '--remove-destination'),
+    shouldOverrideMode: hasOption(invocation, '--force') || hasOption(invocation, '--remove-destination'),
     shouldConfirm: () => overwriteOption === '--interactive',
     isRecursive: hasOption(invocation, '--recursive') || hasOption(invocation, '--archive'),
     shouldPreserveMode: attributes.includes('all') || attributes.includes('mode'),

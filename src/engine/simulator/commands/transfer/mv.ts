@@ -3,7 +3,7 @@ import { type CommandRun, defineCommand } from '../support/define-command';
 import { findLastOption } from '../support/option-values';
 import { quoteName } from '../support/quoting';
 import { readBackupMethod } from './backups';
-import { checkTransfer, backUpTarget, type TransferRun } from './overwrite-rules';
+import { backUpTarget, checkTransfer, type TransferRun } from './overwrite-rules';
 import { describeTransfer, type InspectedTransfer, inspectTransfer, listTransfers } from './transfers';
 
 function moveEntry(transfer: InspectedTransfer, run: TransferRun): void {
@@ -38,7 +38,7 @@ function runMv(run: CommandRun): number {
     createdPaths: new Set(),
     isNoClobber: overwriteOption === '--no-clobber',
     shouldMergeDirectories: false,
-    canOverrideMode: true,
+    shouldOverrideMode: true,
     shouldConfirm: (target) =>
       overwriteOption === '--interactive' ||
       (shouldConfirmProtected && !context.filesystem.hasPermission(target, 'write')),

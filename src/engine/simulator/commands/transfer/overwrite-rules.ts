@@ -17,16 +17,16 @@ export interface TransferRun extends CommandRun {
   /** If true, the rules apply to each file inside a directory, not to the directory as a whole. */
   shouldMergeDirectories: boolean;
   /** True if the command can replace a target that it may not write to. */
-  canOverrideMode: boolean;
+  shouldOverrideMode: boolean;
   shouldConfirm: (target: Inode) => boolean;
 }
 
-function formatQuestion(targetPath: string, target: Inode, { context, canOverrideMode }: TransferRun): string {
+function formatQuestion(targetPath: string, target: Inode, { context, shouldOverrideMode }: TransferRun): string {
   const name = quoteName(targetPath);
   if (context.filesystem.hasPermission(target, 'write')) {
     return `overwrite ${name}`;
   }
-  return canOverrideMode
+  return shouldOverrideMode
     ? `replace ${name}, overriding mode ${formatOctalMode(target.mode)} (${formatMode(target.mode)})`
     : `unwritable ${name} (mode ${formatOctalMode(target.mode)}, ${formatMode(target.mode)}); try anyway`;
 }
@@ -56,7 +56,7 @@ function findConflict(transfer: InspectedTransfer, target: Inode, { createdPaths
     : undefined;
 }
 
-/** Returns true if the transfer may go ahead. Asks and reports errors as the options in `run` require. */
+/** Returns true if the transfer may proceed. Prompts and reports errors as the options in `run` require. */
 export function checkTransfer(transfer: InspectedTransfer, run: TransferRun): boolean {
   const { sourcePath, targetPath, target } = transfer;
   if (!target) {

@@ -1,12 +1,13 @@
 import { getOptionValue, hasOption, type Invocation } from '../../../invocation/invocation';
 import { decodeEscapes } from '../../builtins/printing/decode-escapes';
-import { createNullInput, getLaunchFailureExitCode } from '../support/child-process';
+import { getLaunchFailureExitCode } from '../../process/exit-codes';
+import { createNullInput } from '../../streams';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { readInput, STDIN_OPERAND } from '../support/input-files';
 import { splitLines } from '../support/lines';
 import { findLastOption } from '../support/option-values';
 import { quoteNameIfNeeded, quoteText } from '../support/quoting';
-import { chargeForText } from '../support/step-costs';
+import { consumeTextSteps } from '../support/step-costs';
 import { type InputItems, splitQuotedInput } from './split-input';
 
 const CHILD_ABORT_REQUEST_EXIT_CODE = 255;
@@ -60,7 +61,7 @@ function buildCommands(
   const marker = getMarker(invocation);
   if (marker !== undefined) {
     const markerCount = initialArguments.join('').split(marker).length - 1;
-    chargeForText(markerCount * lines.join('').length, context);
+    consumeTextSteps(markerCount * lines.join('').length, context);
     return lines.flat().map((item) => [commandName, ...initialArguments.map((word) => word.split(marker).join(item))]);
   }
   const units = hasOption(invocation, '-n') ? lines.flat().map((item) => [item]) : lines;

@@ -3,8 +3,7 @@ import { quoteName } from '../support/quoting';
 
 /** Implements `--preserve-root`. Returns true, after reporting an error, if `path` is the root directory. */
 export function reportIfRootDirectory(path: string, { context, diagnostics }: CommandRun): boolean {
-  const absolutePath = context.filesystem.resolvePath(path);
-  if (!absolutePath.ok || absolutePath.value !== '/') {
+  if (!context.filesystem.isSameFile(path, '/')) {
     return false;
   }
   const aliasNote = path === '/' ? '' : " (same as '/')";

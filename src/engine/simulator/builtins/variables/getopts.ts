@@ -2,27 +2,12 @@ import { assignVariableOrAbort } from '../../../expansion/parameters/assign-vari
 import { isIdentifier } from '../../../expansion/variable-store';
 import type { ShellProcess } from '../../process/shell-process';
 import type { KnownInvocation } from '../../programs/parse-arguments';
-import { isInteger, reportInvalidIdentifier, reportNonNumericArgument, reportUsage } from '../builtin';
+import { reportInvalidIdentifier, reportUsage } from '../builtin';
 
 interface ScannedOption {
   /** The option letter, or `?` or `:` for an error. */
   result: string;
   argument?: string;
-}
-
-export function runShift([countText = '1']: readonly string[], shell: ShellProcess): number {
-  const count = Number(countText);
-  if (!isInteger(countText)) {
-    return reportNonNumericArgument('shift', countText, shell);
-  }
-  if (count < 0) {
-    return shell.reportError(`shift: ${countText}: shift count out of range`);
-  }
-  if (count > shell.positionalParameters.length) {
-    return 1;
-  }
-  shell.positionalParameters = shell.positionalParameters.slice(count);
-  return 0;
 }
 
 /** A leading colon in `optionString` asks for errors as values instead of messages. */
