@@ -20,7 +20,7 @@ import { listStepGroups } from './steps/list-step-groups';
 import { listUncheckedItems } from './unchecked-items';
 import { isWindowsBuiltin } from './windows-commands';
 
-/** The entry of `RM` or `rmdir /s` applies only on some systems. That is enough for a warning, but not for a card. */
+/** The entry of `RM`, `bin/rails` or `rmdir /s` may not apply. That is enough for a warning, but not for a card. */
 function removeUncertainEntry(invocation: LocatedInvocation): LocatedInvocation {
   const { entry, resolution, nameWord, argumentWords } = invocation;
   if (!entry || (resolution === 'manual' && !isWindowsBuiltin(invocation))) {

@@ -29,10 +29,11 @@ export function isWindowsBuiltin({ nameWord, argumentWords, options }: LocatedIn
 }
 
 export function hasWindowsSyntax(invocation: LocatedInvocation): boolean {
-  const { entry, nameWord, argumentWords } = invocation;
+  const { resolution, nameWord, argumentWords } = invocation;
   return (
     isWindowsBuiltin(invocation) ||
-    (!entry && (WINDOWS_NAME_PATTERN.test(nameWord.text) || WINDOWS_VALUE_PATTERN.test(nameWord.text))) ||
+    (resolution !== 'manual' &&
+      (WINDOWS_NAME_PATTERN.test(nameWord.text) || WINDOWS_VALUE_PATTERN.test(nameWord.text))) ||
     argumentWords.some(({ text }) => WINDOWS_VALUE_PATTERN.test(text))
   );
 }

@@ -32,6 +32,7 @@ interface ModeTarget {
 export const SETUID_BIT = 0o4000;
 export const SETGID_BIT = 0o2000;
 export const STICKY_BIT = 0o1000;
+export const DEFAULT_UMASK = 0o022;
 export const PERMISSION_BITS = 0o777;
 export const EXECUTE_BITS = 0o111;
 const ALL_MODE_BITS = 0o7777;

@@ -1,4 +1,5 @@
 import type { Assignment, SimpleCommand, Word } from '../syntax/nodes';
+import type { Span } from '../syntax/span';
 import {
   createPlainWord,
   flattenWordParts,
@@ -7,13 +8,21 @@ import {
   isAssignmentWord,
 } from '../syntax/word-value';
 
-/** Bounds the work for each use of a variable. */
+/** These bound the work for each use of a variable. */
 const MAX_VALUE_LENGTH = 200;
+const MAX_VALUE_COUNT = 8;
+
 const LEADING_VARIABLE_PATTERN = /^\$(?:(\w+)|\{(\w+)\})/;
 const SUBSTITUTION_PATTERN = /\$\(|`/;
 
-/** Maps a variable name to the word that the script last assigned to it. */
-export type AssignedValues = Map<string, Word>;
+interface AssignedValue {
+  /** Undefined if the value is an array, is appended or exceeds `MAX_VALUE_LENGTH`. */
+  word: Word | undefined;
+  endOffset: number;
+}
+
+/** Maps a variable name to its last `MAX_VALUE_COUNT` assignments, oldest first. */
+export type AssignedValues = Map<string, AssignedValue[]>;
 
 /** Returns the assignments before the command name and the arguments of `export`, `local` and the like. */
 export function listAssignments({ assignments, words }: SimpleCommand): Assignment[] {
@@ -23,20 +32,18 @@ export function listAssignments({ assignments, words }: SimpleCommand): Assignme
 }
 
 export function recordAssignedValues(command: SimpleCommand, assignedValues: AssignedValues): void {
-  listAssignments(command).forEach(({ name, value, isAppend }) => {
-    if (isAppend || Array.isArray(value) || value.text.length > MAX_VALUE_LENGTH) {
-      assignedValues.delete(name);
-    } else {
-      assignedValues.set(name, value);
-    }
+  listAssignments(command).forEach(({ name, value, isAppend, span }) => {
+    const word = isAppend || Array.isArray(value) || value.text.length > MAX_VALUE_LENGTH ? undefined : value;
+    const values = [...(assignedValues.get(name) ?? []), { word, endOffset: span.end }];
+    assignedValues.set(name, values.slice(-MAX_VALUE_COUNT));
   });
 }
 
-/** Returns the word assigned to `name` if `word` is exactly `$name`, quoted or not. */
+/** Returns the word last assigned to `name` if `word` is exactly `$name`, quoted or not. */
 export function findAssignedValue(word: Word, assignedValues: AssignedValues): Word | undefined {
   const [part, ...otherParts] = flattenWordParts(word);
   const isPlainVariable = part?.kind === 'parameter' && !part.operation && !part.prefix && otherParts.length === 0;
-  return isPlainVariable ? assignedValues.get(part.name) : undefined;
+  return isPlainVariable ? assignedValues.get(part.name)?.at(-1)?.word : undefined;
 }
 
 /** Splits a variable with a literal value into words at the span of `word`. Returns no words for any other `word`. */
@@ -46,13 +53,18 @@ export function expandLiteralVariable(word: Word, assignedValues: AssignedValues
   return fields.map((text) => createPlainWord(text, word.span));
 }
 
-/** Replaces the variable at the start of `path` with the value that the script assigns to it, unless it is computed. */
-export function expandPathVariable(path: string, assignedValues: AssignedValues): string {
-  if (!path.startsWith('$')) {
+/** Splits `$name/suffix` or `${name}/suffix`. Returns undefined if `path` does not start with a variable. */
+export function splitLeadingVariable(path: string): { name: string; suffix: string } | undefined {
+  const match = path.startsWith('$') ? LEADING_VARIABLE_PATTERN.exec(path) : null;
+  return match ? { name: match[1] ?? match[2] ?? '', suffix: path.slice(match[0].length) } : undefined;
+}
+
+/** Replaces the variable at the start of `path` with the value that it has at `span`, unless that is computed. */
+export function expandPathVariable(path: string, span: Span, assignedValues: AssignedValues): string {
+  const variable = assignedValues.size > 0 ? splitLeadingVariable(path) : undefined;
+  if (!variable) {
     return path;
   }
-  return path.replace(LEADING_VARIABLE_PATTERN, (variable, name: string | undefined, bracedName: string) => {
-    const valueWord = assignedValues.get(name ?? bracedName);
-    return valueWord && !SUBSTITUTION_PATTERN.test(valueWord.text) ? getUnquotedText(valueWord) : variable;
-  });
+  const word = assignedValues.get(variable.name)?.findLast(({ endOffset }) => endOffset <= span.start)?.word;
+  return word && !SUBSTITUTION_PATTERN.test(word.text) ? getUnquotedText(word) + variable.suffix : path;
 }

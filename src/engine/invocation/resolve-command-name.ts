@@ -11,6 +11,22 @@ const VERSION_SUFFIX_PATTERN =
   /(?:(?<=^(?:python|pip|php|ruby|perl|lua|gcc|g\+\+|clang))-?\d[\d.]*|@(?:latest|next|[~^]?\d[\d.]*)|==\d[\d.]*)$/;
 /** These run an argument such as `main.py` as a file, where a shell would search `PATH` for it. */
 const PYTHON_RUNNER_NAMES = new Set(['uv', 'pdm', 'pipx']);
+/** Each pattern captures the program that a name outside the manual probably runs. */
+const PROBABLE_NAME_PATTERNS = [
+  // `bin/rails`, `node_modules/.bin/prisma`, `$JAVA_HOME/bin/java`
+  /(?:^|\/)\.?s?bin\/([^/]+)$/,
+  // `./manage.py`
+  /\/([^/]+\.(?:py|sh)|artisan)$/,
+  // `${SUDO:-sudo}`
+  /^\$\{\w+:?[-=]([\w.-]+)\}$/,
+  // `$(which bash)`
+  /^(?:\$\(|`)(?:which|command -v) ([\w.-]+)[)`]$/,
+  // `curl.exe`
+  /^([\w-]+)\.exe$/,
+  // The GNU tools as Homebrew names them.
+  /^g(base64|chmod|chown|cp|dd|find|ln|mv|rm|sed|shred|tar|tee|truncate|xargs)$/,
+];
+const PROBABLE_NAME_PATTERN = new RegExp(PROBABLE_NAME_PATTERNS.map(({ source }) => source).join('|'));
 
 export interface ResolvedName {
   name: string;
@@ -24,6 +40,11 @@ function findEntry(programName: string, manual: Manual): ManualEntry | undefined
   return suffixIndex === -1 ? entry : manual.getEntry(programName.slice(0, suffixIndex));
 }
 
+function findProbableEntry(name: string, manual: Manual): ManualEntry | undefined {
+  const programName = PROBABLE_NAME_PATTERN.exec(name)?.slice(1).find(Boolean);
+  return programName === undefined ? undefined : findEntry(programName, manual);
+}
+
 export function resolveCommandName(
   nameWord: Word,
   manual: Manual,
@@ -32,11 +53,11 @@ export function resolveCommandName(
 ): ResolvedName {
   const name = getUnquotedText(nameWord);
   if (!flattenWordParts(nameWord).every((part) => isTextPart(part) || part.kind === 'tilde')) {
-    return { name, resolution: 'dynamic', entry: undefined };
+    return { name, resolution: 'dynamic', entry: findProbableEntry(name, manual) };
   }
   const programName = name.includes('/') ? SYSTEM_PATH_PATTERN.exec(name)?.[1] : name;
   if (programName === undefined) {
-    return { name, resolution: 'local-file', entry: undefined };
+    return { name, resolution: 'local-file', entry: findProbableEntry(name, manual) };
   }
   const entry = findEntry(programName, manual);
   // The manual takes precedence, so that a function definition that never runs cannot hide a risky command.
@@ -51,5 +72,7 @@ export function resolveCommandName(
   }
   const lowercaseName = programName.toLowerCase();
   const variantEntry = lowercaseName === programName ? undefined : findEntry(lowercaseName, manual);
-  return { name: programName, resolution: variantEntry ? 'case-variant' : 'unknown', entry: variantEntry };
+  return variantEntry
+    ? { name: programName, resolution: 'case-variant', entry: variantEntry }
+    : { name: programName, resolution: 'unknown', entry: findProbableEntry(programName, manual) };
 }

@@ -8,7 +8,8 @@ import type { TypedValue } from './typed-values';
 /**
  * What a command name refers to: a manual entry, nothing known, a file such as `./rm`, a function that the script
  * defines, or a name that is computed at run time (`$EDITOR`). A `case-variant` such as `RM` has the entry of its
- * lower-case name, which macOS runs because its default filesystem ignores case.
+ * lower-case name, which macOS runs because its default filesystem ignores case. Other names have the entry of
+ * the program that they probably run, as `bin/rails` does. Only a `manual` entry is certain.
  */
 export type NameResolution = 'manual' | 'case-variant' | 'unknown' | 'local-file' | 'function' | 'dynamic';
 

@@ -32,7 +32,7 @@ export function readsShellCodeFromInput(invocation: LocatedInvocation): boolean 
   if (commandName === 'source' || commandName === '.') {
     return isStandardInputPath(operands[0] ?? '-');
   }
-  const isSudoShell = commandName === 'sudo' && (hasOption(invocation, '-s') || hasOption(invocation, '-i'));
+  const isSudoShell = commandName === 'sudo' && hasAnyOption(invocation, ['-s', '-i']);
   return (isSudoShell || SHELL_LAUNCHER_NAMES.has(commandName)) && invocation.typedValues.length === 0;
 }
 

@@ -52,11 +52,26 @@ it.each([
   ['ssh example.com rm -r a', 'on `example.com`'],
   ['docker run alpine rm -r a', 'inside the container'],
   ['CURL example.com | BASH', 'on a Mac'],
+  [`PROMPT_COMMAND='rm -r a'`, 'the command in `PROMPT_COMMAND`'],
+  [`env EDITOR='rm -r a' git commit`, 'the command in `EDITOR`'],
   ['frobnicate -- rm -r a', 'if `frobnicate` runs those words'],
 ])('says when or where the command in %j runs', (source, expectedText) => {
   const [risk] = findRisks(analyzeSource(source));
 
   expect(risk.reason).toContain(expectedText);
+});
+
+it.each([
+  'bin/rails db:drop',
+  './manage.py flush',
+  '${SUDO:-sudo} ls',
+  '$(which rm) -r a',
+  'grm -r a',
+  'git.exe reset --hard',
+])('states which program it assumes for %j', (source) => {
+  const [risk] = findRisks(analyzeSource(source));
+
+  expect(risk.reason).toContain('The app assumes');
 });
 
 it('underlines a non-empty part of the source for any combination of risky commands', () => {

@@ -5,61 +5,10 @@ import { formatCode } from '../text/prose';
 import { listIndirectCode } from './context/indirect-code';
 import { createRiskContext, type RiskContext } from './context/risk-context';
 import type { Risk } from './risk';
-import type { Finding, InvocationRule, ScriptRule } from './rule';
-import { checkAdministratorRights } from './rules/access/administrator-rights';
-import { checkUnsafeMode } from './rules/access/unsafe-mode';
-import { checkRemoteShell } from './rules/access/remote-shell';
-import { checkSecretDisclosure } from './rules/access/secret-disclosure';
-import { checkSystemPermissions } from './rules/access/system-permissions';
-import { checkInvisibleCharacters } from './rules/deception/invisible-characters';
-import { checkLookAlikeCharacters } from './rules/deception/look-alike-characters';
-import { checkMisleadingUrl } from './rules/deception/misleading-url';
-import { checkBulkRemove } from './rules/deletion/bulk-remove';
-import { checkEmptyVariable } from './rules/deletion/empty-variable';
-import { checkImportantFileRemove } from './rules/deletion/important-file-remove';
-import { checkNullDevice } from './rules/deletion/null-device';
-import { checkRecursiveRemove } from './rules/deletion/recursive-remove';
-import { checkUncheckedDirectoryChange } from './rules/deletion/unchecked-directory-change';
-import { checkHistoryTampering } from './rules/environment/history-tampering';
-import { checkSearchPath } from './rules/environment/search-path';
-import { checkUnsafeVariable } from './rules/environment/unsafe-variable';
-import { checkForkBomb } from './rules/execution/fork-bomb';
-import { checkInlineCode } from './rules/execution/inline-code';
-import { checkUntrustedCode } from './rules/execution/untrusted-code';
+import type { Finding, InvocationRule } from './rule';
+import { INVOCATION_RULES, SCRIPT_RULES } from './rule-registry';
 import { checkManualRisks } from './rules/manual-risks';
-import { checkInsecureSetting } from './rules/writes/insecure-setting';
-import { checkOverwriteRedirection } from './rules/writes/overwrite-redirection';
-import { checkSensitiveWrite } from './rules/writes/sensitive-write';
 import { describeRemoteLocation } from './wrappers';
-
-const INVOCATION_RULES: InvocationRule[] = [
-  checkAdministratorRights,
-  checkRecursiveRemove,
-  checkBulkRemove,
-  checkImportantFileRemove,
-  checkNullDevice,
-  checkUnsafeMode,
-  checkSystemPermissions,
-  checkInlineCode,
-  checkMisleadingUrl,
-];
-
-const SCRIPT_RULES: ScriptRule[] = [
-  checkUntrustedCode,
-  checkRemoteShell,
-  checkSecretDisclosure,
-  checkForkBomb,
-  checkEmptyVariable,
-  checkUncheckedDirectoryChange,
-  checkSensitiveWrite,
-  checkOverwriteRedirection,
-  checkInsecureSetting,
-  checkSearchPath,
-  checkUnsafeVariable,
-  checkHistoryTampering,
-  checkInvisibleCharacters,
-  checkLookAlikeCharacters,
-];
 
 /** An alias that is defined in a start-up file is at depth 2. */
 const MAX_INDIRECTION_DEPTH = 2;
@@ -87,7 +36,7 @@ function applyRules(context: RiskContext): Finding[] {
   ];
   const supersededInvocations = new Set(findings.map(({ supersededInvocation }) => supersededInvocation));
   const checkUnlessSuperseded = (invocation: LocatedInvocation): Risk[] =>
-    supersededInvocations.has(invocation) ? [] : checkManualRisks(invocation);
+    supersededInvocations.has(invocation) ? [] : checkManualRisks(invocation, context);
   return [...findings, ...applyInvocationRule(checkUnlessSuperseded, context)];
 }
 
@@ -106,23 +55,28 @@ function collectIndirectFindings(context: RiskContext, depth: number): Finding[]
   });
 }
 
-/** Says that a finding applies on a Mac if it starts or ends in a command such as `RM`. */
-function qualifyCaseVariants(findings: Finding[], { source, invocations }: ScriptAnalysis): Finding[] {
-  const namesByOffset = new Array<string | undefined>(source.length);
-  for (const { nameWord, span } of invocations.filter(({ resolution }) => resolution === 'case-variant')) {
-    namesByOffset.fill(nameWord.text, span.start, span.end);
-  }
+function describeNameAssumption({ nameWord, commandName, resolution }: LocatedInvocation): string {
+  const name = formatCode(nameWord.text);
+  return resolution === 'case-variant'
+    ? `This applies on a Mac, which takes ${name} for ${formatCode(nameWord.text.toLowerCase())}.`
+    : `The app assumes that ${name} works as ${formatCode(commandName)} does.`;
+}
+
+/** States the assumption behind each finding that starts or ends in a command such as `RM` or `bin/rails`. */
+function qualifyUncertainNames(findings: Finding[], { source, invocations }: ScriptAnalysis): Finding[] {
+  const invocationsByOffset = new Array<LocatedInvocation | undefined>(source.length);
+  invocations
+    .filter(({ entry, resolution }) => entry && resolution !== 'manual')
+    .forEach((invocation) => invocationsByOffset.fill(invocation, invocation.span.start, invocation.span.end));
   return findings.map((finding) => {
-    const name = namesByOffset[finding.span.start] ?? namesByOffset[finding.span.end - 1];
-    const sentence =
-      name && `This applies on a Mac, which takes ${formatCode(name)} for ${formatCode(name.toLowerCase())}.`;
-    return appendSentence(finding, sentence);
+    const invocation = invocationsByOffset[finding.span.start] ?? invocationsByOffset[finding.span.end - 1];
+    return appendSentence(finding, invocation && describeNameAssumption(invocation));
   });
 }
 
 function collectFindings(analysis: ScriptAnalysis, depth: number): Finding[] {
   const context = createRiskContext(analysis);
-  return qualifyCaseVariants([...applyRules(context), ...collectIndirectFindings(context, depth)], analysis);
+  return qualifyUncertainNames([...applyRules(context), ...collectIndirectFindings(context, depth)], analysis);
 }
 
 /** Keeps the first of the risks that have the same title and either the same reason or the same position. */

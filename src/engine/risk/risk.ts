@@ -11,3 +11,5 @@ export interface Risk {
   /** The part of the source that is underlined. */
   span: Span;
 }
+
+export type RiskDescription = Omit<Risk, 'span'>;

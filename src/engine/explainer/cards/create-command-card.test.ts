@@ -40,6 +40,13 @@ describe('command names', () => {
     expect(listCards('LS -l')).toMatchObject([{ summary: 'Not in the manual — no explanation given', rows: [] }]);
   });
 
+  it.each(['bin/rails db:drop', '${SUDO:-sudo} -v', 'grm -r a'])(
+    'gives no rows for the uncertain name in %j',
+    (source) => {
+      expect(listCards(source)).toMatchObject([{ rows: [] }]);
+    },
+  );
+
   it('explains nothing about an unknown command', () => {
     expect(listCards('frobnicate -x')).toMatchObject([
       { summary: 'Not in the manual — no explanation given', rows: [], effect: undefined },

@@ -7,36 +7,51 @@ import type { ParsedPaste } from './parse-paste';
 /** Matches `> npm install`, and not `> app.log`. */
 const REDIRECTION_PROMPT_PATTERN = /^> [a-z][\w-]* \S/;
 
-const DECORATION_TEXTS: Record<Decoration['kind'], { title: string; describe(code: string): string }> = {
+const DECORATION_TEXTS: Record<Decoration['kind'], { title: string; describeDecoration(code: string): string }> = {
   prompt: {
     title: 'The prompt is not typed',
-    describe: (code) => `${code} is what a terminal shows while it waits for a command. Leave it out.`,
+    describeDecoration: (code) => `${code} is what a terminal shows while it waits for a command. Leave it out.`,
   },
   fence: {
     title: 'The fence is not typed',
-    describe: (code) =>
+    describeDecoration: (code) =>
       `${code} only marks where code starts and ends on a page. Leave it out: between backticks, the shell also runs whatever a command prints.`,
   },
   'list-marker': {
     title: 'The list marker is not typed',
-    describe: (code) => `${code} belongs to the list that the command stood in. Leave it out.`,
+    describeDecoration: (code) => `${code} belongs to the list that the command stood in. Leave it out.`,
+  },
+  label: {
+    title: 'The label is not typed',
+    describeDecoration: (code) =>
+      `${code} introduces the command in a guide or a settings file. In a terminal, leave it out.`,
+  },
+  'notebook-prefix': {
+    title: 'The notebook mark is not typed',
+    describeDecoration: (code) =>
+      `${code} marks a terminal command in a notebook, such as Jupyter or Colab. In a terminal, leave it out: there, \`!\` before a word repeats an earlier command.`,
+  },
+  'optional-bracket': {
+    title: 'The brackets are not typed',
+    describeDecoration: () =>
+      'In a guide, `[sudo]` means that some computers need `sudo` here. Type it without the brackets, or leave it out. The app explains the command with it.',
   },
   prose: {
     title: 'Only the code blocks are typed',
-    describe: (code) =>
+    describeDecoration: (code) =>
       `Text outside the blocks, such as ${code}, is not explained. Leave it out, or the shell will try to run it.`,
   },
   output: {
     title: 'Output is not typed',
-    describe: (code) =>
+    describeDecoration: (code) =>
       `Lines without a prompt, such as ${code}, look like what the commands printed, so they are not explained. Leave them out.`,
   },
 };
 
 function listMaskedDecorationNotes(paste: ParsedPaste): PasteNote[] {
-  return Object.entries(DECORATION_TEXTS).flatMap(([kind, { title, describe }]) => {
+  return Object.entries(DECORATION_TEXTS).flatMap(([kind, { title, describeDecoration }]) => {
     const span = paste.decorations.find((decoration) => decoration.kind === kind)?.span;
-    return span ? [{ title, span, description: describe(formatCode(sliceSpan(paste.source, span))) }] : [];
+    return span ? [{ title, span, description: describeDecoration(formatCode(sliceSpan(paste.source, span))) }] : [];
   });
 }
 

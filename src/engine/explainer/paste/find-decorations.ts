@@ -4,7 +4,7 @@ import { listLogicalLines } from './source-lines';
 
 /** Text that was copied with a command but is not typed. */
 export interface Decoration {
-  kind: 'prompt' | 'fence' | 'list-marker' | 'prose' | 'output';
+  kind: 'prompt' | 'fence' | 'list-marker' | 'label' | 'notebook-prefix' | 'optional-bracket' | 'prose' | 'output';
   span: Span;
 }
 
@@ -32,11 +32,20 @@ const PROMPT_PATTERN = new RegExp(
 );
 const FENCE_PATTERN = /^(?:`{3,}|~{3,}) ?[\w-]*(?=\s*$)/;
 const LIST_MARKER_PATTERN = /^(?:\d{1,2}[.)]|[-•])(?= +[\w$./~])/;
+/** Matches the `RUN` of a Dockerfile, the `run:` of a CI file, and a heading such as `macOS:`. */
+const LABEL_PATTERN =
+  /^(?:RUN(?: --mount=[^\s`]+)*|(?:- )?(?:[Rr]un|[Cc]ommand|script|[Mm]ac(?:OS)?|Linux|Ubuntu|Debian|Fedora|Arch):)(?= +[\w$./~])/;
+/** Matches the first character of Jupyter's `!ls -l` and `%pip install`. A lone `!ls` is history expansion. */
+const NOTEBOOK_PREFIX_PATTERN = /^(?:!(?=[a-z.][\w./-]* +\S)|%(?=(?:pip|conda|cd) ))/;
+/** `[sudo] password for ada:` is output. */
+const OPTIONAL_SUDO_PATTERN = /^( *)\[sudo\](?= (?!password))/;
 const INLINE_CODE_PATTERN = /^(`{1,3})[^`]+\1$/;
 
 const PREFIX_PATTERNS: { kind: Decoration['kind']; pattern: RegExp }[] = [
   { kind: 'prompt', pattern: PROMPT_PATTERN },
   { kind: 'fence', pattern: FENCE_PATTERN },
+  { kind: 'label', pattern: LABEL_PATTERN },
+  { kind: 'notebook-prefix', pattern: NOTEBOOK_PREFIX_PATTERN },
   { kind: 'list-marker', pattern: LIST_MARKER_PATTERN },
 ];
 
@@ -48,6 +57,16 @@ function findLinePrefix({ text, span: { start } }: Token): Decoration | undefine
     }
   }
   return undefined;
+}
+
+/** Returns the prefix of `line`, then the two brackets of a `[sudo]` after it. */
+function listLineDecorations(line: Token): Decoration[] {
+  const prefix = findLinePrefix(line);
+  const commandStart = prefix?.span.end ?? line.span.start;
+  const [text, indentation = ''] = OPTIONAL_SUDO_PATTERN.exec(line.text.slice(commandStart - line.span.start)) ?? [];
+  const offsets = text === undefined ? [] : [commandStart + indentation.length, commandStart + text.length - 1];
+  const brackets = offsets.map((start): Decoration => ({ kind: 'optional-bracket', span: { start, end: start + 1 } }));
+  return prefix ? [prefix, ...brackets] : brackets;
 }
 
 /** Returns the lines outside the code blocks, or none unless every block has both of its fences. */
@@ -79,12 +98,12 @@ function findInlineFences(source: string): Decoration[] {
   return offsets.map((start) => ({ kind: 'fence', span: { start, end: start + fence.length } }));
 }
 
-/** Returns the prompts, list markers, Markdown fences and prose around the fences, sorted by offset. */
+/** Returns the line prefixes, Markdown fences and prose around the fences, sorted by offset. */
 export function findDecorations(source: string): Decoration[] {
   const lines = listLogicalLines(source);
   const proseLines = new Set(listProseLines(lines));
   const lineDecorations = lines.flatMap<Decoration>((line) =>
-    proseLines.has(line) ? { kind: 'prose', span: line.span } : (findLinePrefix(line) ?? []),
+    proseLines.has(line) ? { kind: 'prose', span: line.span } : listLineDecorations(line),
   );
   const hasFenceLine = lineDecorations.some(({ kind }) => kind === 'fence');
   return hasFenceLine ? lineDecorations : [...lineDecorations, ...findInlineFences(source)].sort(compareBySpanStart);
@@ -94,6 +113,6 @@ export function findDecorations(source: string): Decoration[] {
 export function findTranscriptDecorations(source: string): Decoration[] {
   return listLogicalLines(source).map((line) => {
     const prefix = findLinePrefix(line);
-    return prefix && prefix.kind !== 'list-marker' ? prefix : { kind: 'output', span: line.span };
+    return prefix?.kind === 'prompt' || prefix?.kind === 'fence' ? prefix : { kind: 'output', span: line.span };
   });
 }

@@ -21,6 +21,9 @@ describe.each([
   ['```bash\nls\n```', 'The fence is not typed'],
   ['`ls`', 'The fence is not typed'],
   ['1. ls', 'The list marker is not typed'],
+  ['RUN ls', 'The label is not typed'],
+  ['- run: ls', 'The label is not typed'],
+  ['!ls -l', 'The notebook mark is not typed'],
 ])('the decorated text %j', (source, expectedTitle) => {
   it('is explained as ls', () => {
     expect(listCommandNames(source)).toEqual(['ls']);
@@ -45,6 +48,9 @@ it.each([
   ['# rm -r x', 'This is a comment'],
   ['git clone <your-repo>', 'A placeholder to replace'],
   ['export KEY="<YOUR_API_KEY>"', 'A placeholder to replace'],
+  ['fly apps create [APP_NAME]', 'A placeholder to replace'],
+  ['cd {{project-name}}', 'A placeholder to replace'],
+  ['[sudo] make install', 'The brackets are not typed'],
   ['echo “a”', 'Curly quotes are not quotes'],
   ['rm –rf x', 'A long dash is not a flag'],
   ['ls\u00A0-l', 'A no-break space is not a space'],
@@ -57,12 +63,17 @@ it.each([
   expect(listNoteTitles(source)).toEqual([expectedTitle]);
 });
 
-it.each(['echo "it’s “fine” – really"', "grep '<title>' a.html", 'sort <a.txt >b.txt', 'cat <<E\n- item\n$ 5\nE'])(
-  'has no note for %j',
-  (source) => {
-    expect(listNoteTitles(source)).toEqual([]);
-  },
-);
+it.each([
+  'echo "it’s “fine” – really"',
+  "grep '<title>' a.html",
+  'sort <a.txt >b.txt',
+  'ls [A-Z] [ABCD]*',
+  'echo ${ports[HTTP]}',
+  "docker ps --format '{{end}}'",
+  'cat <<E\n- item\n$ 5\nE',
+])('has no note for %j', (source) => {
+  expect(listNoteTitles(source)).toEqual([]);
+});
 
 it.each(['# rm -r x', 'git clone <your-repo> app', 'docker logs <container name> -f'])(
   'finds no risk in %j',
@@ -70,6 +81,10 @@ it.each(['# rm -r x', 'git clone <your-repo> app', 'docker logs <container name>
     expect(explainSource(source, manual)).toMatchObject({ kind: 'explanation', risks: [] });
   },
 );
+
+it('explains an optional sudo after a prompt', () => {
+  expect(listCommandNames('$ [sudo] make install')).toEqual(['sudo', 'make']);
+});
 
 it('notes that a line without a prompt may be output', () => {
   expect(listNoteTitles('$ ls\nnotes.txt')).toEqual(['The prompt is not typed', 'Some lines have no prompt']);

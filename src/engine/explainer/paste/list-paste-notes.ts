@@ -8,8 +8,9 @@ import { listDecorationNotes } from './decoration-notes';
 import type { ParsedPaste } from './parse-paste';
 import { listPunctuationNotes } from './punctuation-notes';
 
-/** Inside quotes, angle brackets are usually markup. These spellings mark a placeholder even there. */
-const UNAMBIGUOUS_PLACEHOLDER_PATTERN = /^<[A-Z\d]+[_ -][A-Z\d_ -]+>$|[Yy]our|YOUR|[Tt]oken|TOKEN|[Pp]assword/;
+/** Inside quotes, brackets are usually markup or a pattern. These spellings mark a placeholder even there. */
+const UNAMBIGUOUS_PLACEHOLDER_PATTERN = /^[<[][A-Z\d]+[_ -][A-Z\d_ -]+.$|[Yy]our|YOUR|[Tt]oken|TOKEN|[Pp]assword/;
+const ANGLE_BRACKET_WARNING = 'Outside quotes, the shell would take `<` and `>` as orders to read and overwrite files.';
 const BROKEN_CONTINUATION_PATTERN = / \\[ \t]+(?:#.*)?\n/;
 
 function listQuotedSpans({ invocations }: ScriptAnalysis): Span[] {
@@ -32,8 +33,10 @@ function listPlaceholderNotes({ source, placeholderSpans }: ParsedPaste, analysi
   if (!spans[0]) {
     return [];
   }
-  const placeholders = formatCodeList([...new Set(spans.map((span) => sliceSpan(source, span)))]);
-  const description = `Replace ${placeholders}, brackets included, with your own text. Outside quotes, the shell would take \`<\` and \`>\` as orders to read and overwrite files.`;
+  const texts = [...new Set(spans.map((span) => sliceSpan(source, span)))];
+  const instruction = `Replace ${formatCodeList(texts)}, brackets included, with your own text.`;
+  const hasAngleBrackets = texts.some((text) => text.startsWith('<'));
+  const description = hasAngleBrackets ? `${instruction} ${ANGLE_BRACKET_WARNING}` : instruction;
   return [{ title: 'A placeholder to replace', description, span: spans[0] }];
 }
 

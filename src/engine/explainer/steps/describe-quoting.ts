@@ -10,9 +10,8 @@ function describeSuppressedSyntax(text: string, hasExpandingPart: boolean): stri
   const expandingTexts = [...new Set(text.match(EXPANDING_TEXT_PATTERN))];
   const operators = [...new Set(text.match(OPERATOR_PATTERN))];
   const isSplittingSuppressed = hasExpandingPart || /\s/.test(text);
-  const sentences = [
-    isSplittingSuppressed ? 'The quotes are removed and keep it one word.' : 'The quotes are removed.',
-  ];
+  const subject = /["']/.test(text) ? 'The outer quotes' : 'The quotes';
+  const sentences = [`${subject} are removed${isSplittingSuppressed ? ' and keep it one word' : ''}.`];
   if (expandingTexts.length > 0) {
     sentences.push(`The shell does not expand the quoted ${formatCodeList(expandingTexts)}.`);
   }

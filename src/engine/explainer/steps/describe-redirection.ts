@@ -1,5 +1,5 @@
 import type { HereDocument, Redirection } from '../../syntax/nodes';
-import { isOutputDuplication } from '../../syntax/redirection';
+import { isOutputDuplication, NULL_DEVICE_PATH } from '../../syntax/redirection';
 import { getUnquotedText, hasExpansion, isProcessSubstitution } from '../../syntax/word-value';
 import { formatCode } from '../../text/prose';
 
@@ -31,7 +31,7 @@ function describeOutput(redirection: Redirection, path: string, commandLabel: st
   const { operator, target } = redirection;
   const stream = describeStream(redirection, commandLabel);
   const file = formatCode(path);
-  if (path === '/dev/null') {
+  if (path === NULL_DEVICE_PATH) {
     return `Throws away ${stream}.`;
   }
   if (operator === '>&' && path === '-') {
@@ -82,6 +82,9 @@ export function describeRedirection(redirection: Redirection, commandLabel: stri
   const input = descriptor ? `on channel ${descriptor}` : 'as its input';
   switch (operator) {
     case '<':
+      if (path === NULL_DEVICE_PATH) {
+        return `Gives ${command} nothing to read ${input}.`;
+      }
       return isProcessSubstitution(target)
         ? `Feeds what the inner command prints to ${command} ${input}.`
         : `Feeds the contents of ${file} to ${command} ${input}.`;

@@ -8,8 +8,11 @@ import { formatCode } from '../../text/prose';
 import { describeRemoteLocation } from '../wrappers';
 import { type FileWrite, listWrittenTexts } from './file-writes';
 import type { RiskContext } from './risk-context';
+import type { VariableChange } from './variable-changes';
 
 const CRON_SCHEDULE_PATTERN = /^\s*(?:@\w+\s+|(?:\S+\s+){5})/;
+/** Variables whose value a shell or another program runs as a command. */
+const COMMAND_VARIABLE_NAMES = new Set(['PROMPT_COMMAND', 'GIT_SSH_COMMAND', 'RSYNC_RSH', 'EDITOR', 'VISUAL', 'PAGER']);
 
 const LAUNCHING_SUBCOMMAND_NAMES = new Set(['run', 'exec', 'ssh', 'shell']);
 /** Matches two adjacent arguments that are unlikely to be anything but the start of a command. */
@@ -46,8 +49,10 @@ function createSingleCommandScript(words: Word[], span: Span): Script {
 
 /** Finds a command in the arguments of a program that the manual does not describe as a wrapper. */
 function listPassedCommands(invocation: LocatedInvocation): IndirectCode[] {
-  const { entry, subcommands, args, argumentWords, nameWord } = invocation;
-  if (entry && (!LAUNCHING_SUBCOMMAND_NAMES.has(subcommands.at(-1)?.name ?? '') || invocation.typedValues.length > 0)) {
+  const { entry, subcommands, typedValues, args, argumentWords, nameWord } = invocation;
+  const isUndeclaredWrapper =
+    !entry || (typedValues.length === 0 && LAUNCHING_SUBCOMMAND_NAMES.has(subcommands.at(-1)?.name ?? ''));
+  if (!isUndeclaredWrapper) {
     return [];
   }
   const startIndex = args.findIndex(
@@ -77,6 +82,15 @@ function listInvocationCode(invocation: LocatedInvocation, context: RiskContext)
   }
 }
 
+function parseCommandVariable({ name, value = '', words }: VariableChange, context: RiskContext): IndirectCode {
+  // The word of `env name=value` includes the name.
+  const prefixLength = joinUnquotedTexts(words).length - value.length;
+  return {
+    script: parseShellCode(words, context, prefixLength).script,
+    triggerDescription: `This applies whenever the command in ${formatCode(name)} is used.`,
+  };
+}
+
 function listStartupLines(fileWrite: FileWrite, context: RiskContext): IndirectCode[] {
   return listWrittenTexts(fileWrite, context.pipeSources).map((words) => ({
     script: parseShellCode(words, context).script,
@@ -84,14 +98,17 @@ function listStartupLines(fileWrite: FileWrite, context: RiskContext): IndirectC
   }));
 }
 
-/** Returns the alias bodies, cron jobs, start-up file lines and passed commands that the source spells out. */
+/** Returns the alias bodies, cron jobs, passed commands, command variables and start-up file lines in the source. */
 export function listIndirectCode(context: RiskContext): IndirectCode[] {
   const startupWrites = context.fileWrites.filter(({ fileKind }) => fileKind === 'startup');
   const writesByCommand = new Map(startupWrites.map((fileWrite) => [fileWrite.command, fileWrite]));
   return [
     ...context.invocations
-      .filter(({ depth }) => depth === 0)
+      .filter(({ depth, entry, args }) => depth === 0 && (entry || args.length > 0))
       .flatMap((invocation) => listInvocationCode(invocation, context)),
+    ...context.variableChanges
+      .filter(({ name }) => COMMAND_VARIABLE_NAMES.has(name))
+      .map((change) => parseCommandVariable(change, context)),
     ...[...writesByCommand.values()].flatMap((fileWrite) => listStartupLines(fileWrite, context)),
   ];
 }

@@ -1,7 +1,9 @@
+import { isOptionNamed, type ParsedOption } from '../../invocation/invocation';
 import type { LocatedInvocation, ScriptAnalysis } from '../../invocation/script-analysis';
 import type { TaintFlow } from '../taint/taint';
 import { traceTaintFlows } from '../taint/trace-taint';
 import { type FileWrite, listFileWrites } from './file-writes';
+import { collectLoopVariables, type LoopVariables } from './loop-variables';
 import { listVariableChanges, type VariableChange } from './variable-changes';
 
 /** On macOS these take `--help` after an operand for a file name, and run as usual. */
@@ -9,23 +11,33 @@ const BSD_COMMAND_NAMES = new Set(['rm', 'mv', 'cp', 'chmod', 'chown', 'chgrp', 
 
 /** The analysis and the facts that several rules share, each computed once. */
 export interface RiskContext extends ScriptAnalysis {
+  loopVariables: LoopVariables;
   fileWrites: FileWrite[];
   variableChanges: VariableChange[];
   taintFlows: TaintFlow[];
 }
 
-function isHelpRequest({ commandName, options, operandBindings }: LocatedInvocation): boolean {
+function isHelpOption(option: ParsedOption): boolean {
+  return option.name === '--help' || isOptionNamed(option, '--help');
+}
+
+function isHelpRequest({ commandName, args, options, operandBindings }: LocatedInvocation): boolean {
+  if (options.length === 0) {
+    return commandName === 'aws' && args.at(-1) === 'help';
+  }
   const firstOperand = BSD_COMMAND_NAMES.has(commandName) ? operandBindings[0] : undefined;
   const optionEndIndex = firstOperand?.argumentIndex ?? Infinity;
-  return options.some(({ name, argumentIndex }) => name === '--help' && argumentIndex < optionEndIndex);
+  return options.some((option) => isHelpOption(option) && option.argumentIndex < optionEndIndex);
 }
 
 export function createRiskContext(fullAnalysis: ScriptAnalysis): RiskContext {
   const invocations = fullAnalysis.invocations.filter((invocation) => !isHelpRequest(invocation));
   const analysis = { ...fullAnalysis, invocations };
+  const loopVariables = collectLoopVariables(analysis.commands);
   return {
     ...analysis,
-    fileWrites: listFileWrites(analysis),
+    loopVariables,
+    fileWrites: listFileWrites(analysis, loopVariables),
     variableChanges: listVariableChanges(analysis),
     taintFlows: traceTaintFlows(analysis),
   };

@@ -1,7 +1,7 @@
-import { normalizePath } from './normalize-path';
+import { canonicalizePath } from './canonicalize-path';
 import { compilePatternTable } from './pattern-table';
 
-/** The first pattern that matches a normalized path gives its kind. */
+/** The first pattern that matches a canonical path gives its kind. */
 const DIRECTORY_PATTERNS = [
   ['root', /^\/$/],
   ['home', /^~$/],
@@ -21,7 +21,8 @@ const DIRECTORY_PATTERNS = [
 ] as const;
 
 const ALL_ENTRIES_SUFFIX_PATTERN = /(^|\/)(?:\*\*?|\.\*|\*\.\*|\{\*,\.\*\})\/?$/;
-const SYSTEM_PATH_PATTERN = /^\/(?:s?bin|boot|etc|lib(?:32|64)?|usr\/(?:s?bin|lib(?:64|exec)?)|System)\//;
+const SYSTEM_PATH_PATTERN =
+  /^\/(?:s?bin|boot|etc|lib(?:32|64)?|usr\/(?:s?bin|lib(?:64|exec)?)|var\/lib\/(?:dpkg|rpm|pacman)|System)\//;
 
 export type DirectoryKind = (typeof DIRECTORY_PATTERNS)[number][0];
 
@@ -29,11 +30,11 @@ const matchDirectoryKind = compilePatternTable<DirectoryKind>(DIRECTORY_PATTERNS
 
 /** Classifies the directory that `path` names. `directory/*` counts as `directory`, because it has the same contents. */
 export function getDirectoryKind(path: string): DirectoryKind | undefined {
-  const directoryPath = normalizePath(path.replace(ALL_ENTRIES_SUFFIX_PATTERN, '$1.'));
+  const directoryPath = canonicalizePath(path.replace(ALL_ENTRIES_SUFFIX_PATTERN, '$1.'));
   return matchDirectoryKind(directoryPath);
 }
 
 /** Returns true for a path inside a directory that belongs to the operating system. */
 export function isSystemPath(path: string): boolean {
-  return path.startsWith('/') && SYSTEM_PATH_PATTERN.test(normalizePath(path));
+  return path.startsWith('/') && SYSTEM_PATH_PATTERN.test(canonicalizePath(path));
 }

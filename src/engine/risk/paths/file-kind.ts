@@ -1,11 +1,11 @@
+import { canonicalizePath } from './canonicalize-path';
 import { isSystemPath } from './directory-kind';
-import { normalizePath } from './normalize-path';
 import { compilePatternTable } from './pattern-table';
 
 export const PRIVATE_KEY_PATTERN = /(?:^|\/)id_(?:rsa|dsa|ecdsa|ed25519)[\w-]*$/;
 export const HISTORY_FILE_PATTERN = /(?:^|\/)\.(?:bash_|zsh_|sh_|z)?history$|^\$\{?HISTFILE\}?$/;
 
-/** The first pattern that matches a normalized path gives its kind. */
+/** The first pattern that matches a canonical path gives its kind. */
 const FILE_PATTERNS = [
   [
     'disk',
@@ -34,7 +34,7 @@ export type FileKind = (typeof FILE_PATTERNS)[number][0] | 'system';
 const matchFileKind = compilePatternTable<FileKind>(FILE_PATTERNS);
 
 export function getFileKind(path: string): FileKind {
-  const normalizedPath = normalizePath(path);
-  const kind = matchFileKind(normalizedPath);
+  const canonicalPath = canonicalizePath(path);
+  const kind = matchFileKind(canonicalPath);
   return kind ?? (isSystemPath(path) ? 'system' : 'ordinary');
 }

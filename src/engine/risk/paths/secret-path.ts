@@ -1,5 +1,5 @@
+import { canonicalizePath } from './canonicalize-path';
 import { HISTORY_FILE_PATTERN, PRIVATE_KEY_PATTERN } from './file-kind';
-import { normalizePath } from './normalize-path';
 import { compilePatternTable } from './pattern-table';
 
 export const PRIVATE_KEY_DESCRIPTION = 'your private SSH key';
@@ -7,7 +7,7 @@ export const PRIVATE_KEY_DESCRIPTION = 'your private SSH key';
 const PUBLIC_FILE_PATTERN =
   /\.(?:pub|example|sample|template)$|(?:cert|chain|crt|csr|pub|bundle|\bca|CA)[^/]{0,20}\.pem$|(?:^|\/)(?:\.ssh\/config|known_hosts|authorized_keys2?|pub(?:lic)?\.key)$/;
 
-/** The first pattern that matches a normalized path gives its description. */
+/** The first pattern that matches a canonical path gives its description. */
 const SECRET_PATTERNS: [description: string, pattern: RegExp][] = [
   [PRIVATE_KEY_DESCRIPTION, PRIVATE_KEY_PATTERN],
   ['the record of commands you have typed', HISTORY_FILE_PATTERN],
@@ -39,7 +39,7 @@ const matchSecretDescription = compilePatternTable(SECRET_PATTERNS);
 
 /** Returns prose for the secret that `path` conventionally holds, or undefined if it holds none. */
 export function describeSecretPath(path: string): string | undefined {
-  const normalizedPath = normalizePath(path);
-  const description = matchSecretDescription(normalizedPath);
-  return description && !PUBLIC_FILE_PATTERN.test(normalizedPath) ? description : undefined;
+  const canonicalPath = canonicalizePath(path);
+  const description = matchSecretDescription(canonicalPath);
+  return description && !PUBLIC_FILE_PATTERN.test(canonicalPath) ? description : undefined;
 }

@@ -1,8 +1,11 @@
-import { findMatchingOption, matchesCondition } from '../../invocation/condition';
+import { findMatchingOption, matchesCondition, matchesPattern } from '../../invocation/condition';
 import { getCommandSpan, getOptionSpan } from '../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
+import { listInputTexts } from '../../invocation/standard-input';
 import { fillTemplate } from '../../invocation/template';
-import type { RiskSpec } from '../../schema/manual-entry';
+import type { ManualEntry, RiskSpec } from '../../schema/manual-entry';
+import { joinUnquotedTexts } from '../../syntax/word-value';
+import type { RiskContext } from '../context/risk-context';
 import type { Risk } from '../risk';
 
 const FIND_PLACEHOLDER_PATTERN = / `\{\}`/g;
@@ -18,14 +21,37 @@ function createRisk(spec: RiskSpec, invocation: LocatedInvocation): Risk {
   };
 }
 
+/** Returns the pattern with which `spec` tests an option or operand of the kind `foreign-code`. */
+function getCodePattern(spec: RiskSpec, { options = [], operands = [] }: ManualEntry): string | undefined {
+  const { withAnyOption, valuePattern, operandPattern } = spec;
+  if (!withAnyOption) {
+    return operands.some(({ kind }) => kind === 'foreign-code') ? operandPattern : undefined;
+  }
+  const codeOptions = valuePattern ? options.filter(({ kind }) => kind === 'foreign-code') : [];
+  return codeOptions.some(({ names }) => names.some((name) => withAnyOption.includes(name))) ? valuePattern : undefined;
+}
+
+/** A client such as `psql` runs its standard input if it is given no code or script. */
+function matchesInputCode(
+  spec: RiskSpec,
+  { entry, node, typedValues }: LocatedInvocation,
+  { pipeSources }: RiskContext,
+): boolean {
+  const pattern = entry && typedValues.length === 0 ? getCodePattern(spec, entry) : undefined;
+  return (
+    pattern !== undefined &&
+    listInputTexts(node, pipeSources).some((words) => matchesPattern(joinUnquotedTexts(words), pattern))
+  );
+}
+
 /** Reports the risks of the command's entry and of each subcommand. Specs that share a title are alternatives. */
-export function checkManualRisks(invocation: LocatedInvocation): Risk[] {
+export function checkManualRisks(invocation: LocatedInvocation, context: RiskContext): Risk[] {
   if (!invocation.entry?.risks && invocation.subcommands.length === 0) {
     return [];
   }
   return [invocation, ...invocation.subcommands]
     .flatMap(({ entry }) => entry?.risks ?? [])
-    .filter((spec) => matchesCondition(invocation, spec))
+    .filter((spec) => matchesCondition(invocation, spec) || matchesInputCode(spec, invocation, context))
     .filter((spec, index, specs) => specs.findIndex(({ title }) => title === spec.title) === index)
     .map((spec) => createRisk(spec, invocation));
 }

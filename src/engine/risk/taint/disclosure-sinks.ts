@@ -1,10 +1,10 @@
 import { hasAnyName, type ParsedOption } from '../../invocation/invocation';
-import { getArgumentSpan, getOptionSpan } from '../../invocation/invocation-spans';
+import { getOptionSpan } from '../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { formatCode } from '../../text/prose';
 import { describeHost, isRemotePath, isUrl, listAddresses } from '../paths/network-address';
-import { getFileTaint } from './file-taints';
-import { HTTP_CLIENT_NAMES, SOCKET_CLIENT_NAMES } from './sources';
+import { getArgumentFileTaint, getFileTaint } from './file-taints';
+import { HTTP_CLIENT_NAMES, SOCKET_CLIENT_NAMES } from './source-commands';
 import { type InvocationInputs, mergeTaints, type Taint, type TaintFlow, type TaintSink } from './taint';
 
 const REMOTE_COPY_NAMES = new Set(['scp', 'rsync', 'rclone', 'aws', 'gsutil', 'gcloud']);
@@ -49,18 +49,17 @@ function listRequestTaints(invocation: LocatedInvocation, inputs: InvocationInpu
       getFileTaint(inputs.fileTaints, getUploadedPath(option) ?? '', getOptionSpan(invocation, option)),
     ),
     ...operandBindings.map(({ value, argumentIndex }) =>
-      getFileTaint(
-        inputs.fileTaints,
-        FILE_REFERENCE_PATTERN.exec(value)?.[1] ?? '',
-        getArgumentSpan(invocation, argumentIndex),
-      ),
+      getArgumentFileTaint(inputs.fileTaints, invocation, {
+        value: FILE_REFERENCE_PATTERN.exec(value)?.[1],
+        argumentIndex,
+      }),
     ),
   ];
 }
 
-function readAllArguments(invocation: LocatedInvocation, inputs: InvocationInputs): Taint[] {
-  return invocation.args.map((argument, index) =>
-    getFileTaint(inputs.fileTaints, argument, getArgumentSpan(invocation, index)),
+function listArgumentFileTaints(invocation: LocatedInvocation, inputs: InvocationInputs): Taint[] {
+  return invocation.args.map((value, argumentIndex) =>
+    getArgumentFileTaint(inputs.fileTaints, invocation, { value, argumentIndex }),
   );
 }
 
@@ -71,9 +70,7 @@ function getRemoteCopyDisclosure(invocation: LocatedInvocation, inputs: Invocati
   }
   const taints = invocation.operandBindings
     .filter(({ value }) => !isRemotePath(value))
-    .map(({ value, argumentIndex }) =>
-      getFileTaint(inputs.fileTaints, value, getArgumentSpan(invocation, argumentIndex)),
-    );
+    .map((operand) => getArgumentFileTaint(inputs.fileTaints, invocation, operand));
   return {
     kind: 'network',
     recipient: isUrl(destination) ? formatCode(destination) : describeHost(destination),
@@ -95,11 +92,11 @@ function getDisclosure(invocation: LocatedInvocation, inputs: InvocationInputs):
     return {
       kind: 'network',
       recipient: address ? formatCode(address) : 'an email address',
-      taints: readAllArguments(invocation, inputs),
+      taints: listArgumentFileTaints(invocation, inputs),
     };
   }
   if (args[0] !== undefined && SHARING_SUBCOMMANDS.get(commandName) === args[0]) {
-    return { kind: 'network', recipient: 'a file-sharing service', taints: readAllArguments(invocation, inputs) };
+    return { kind: 'network', recipient: 'a file-sharing service', taints: listArgumentFileTaints(invocation, inputs) };
   }
   return CLIPBOARD_COMMAND_NAMES.has(commandName)
     ? { kind: 'clipboard', recipient: 'the clipboard', taints: [] }

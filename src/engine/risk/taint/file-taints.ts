@@ -1,11 +1,12 @@
-import { hasAnyName, hasAnyOption } from '../../invocation/invocation';
+import { getBaseName } from '../../filesystem/path';
+import { hasAnyName, hasAnyOption, type ParsedOption } from '../../invocation/invocation';
 import { getArgumentSpan } from '../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { isStandardInputPath } from '../../invocation/standard-input';
 import type { Span } from '../../syntax/span';
 import { formatCode } from '../../text/prose';
+import { canonicalizePath } from '../paths/canonicalize-path';
 import { describeSocketHost, isSocketPath } from '../paths/network-address';
-import { getFileName, normalizePath } from '../paths/normalize-path';
 import { describeSecretPath } from '../paths/secret-path';
 import { type FileTaints, mergeTaintPair, mergeTaints, NO_TAINT, type Taint } from './taint';
 
@@ -14,7 +15,7 @@ const FIND_NEGATIONS = ['!', '-not', '-prune'];
 
 /** `${name}` and `$name` give the same key. */
 function getFileKey(path: string): string {
-  const fileName = getFileName(normalizePath(path));
+  const fileName = getBaseName(canonicalizePath(path));
   return fileName.includes('${') ? fileName.replace(/\$\{(\w+)\}/g, '$$$1') : fileName;
 }
 
@@ -61,12 +62,21 @@ export function getFileTaint(fileTaints: FileTaints, path: string, span: Span): 
     : mergeTaintPair(secretTaint, fileTaints.get(getFileKey(path)) ?? NO_TAINT);
 }
 
+/** Returns the taint of the file that an operand or option value of `invocation` names. */
+export function getArgumentFileTaint(
+  fileTaints: FileTaints,
+  invocation: LocatedInvocation,
+  { value = '', argumentIndex }: Pick<ParsedOption, 'value' | 'argumentIndex'>,
+): Taint {
+  return getFileTaint(fileTaints, value, getArgumentSpan(invocation, argumentIndex));
+}
+
 /** Gives `{}`, which stands for each match of `find`, the taint of the paths and names that `find` searches for. */
 export function saveFoundFileTaint(fileTaints: FileTaints, find: LocatedInvocation): void {
   const hasNegation = hasAnyOption(find, FIND_NEGATIONS);
   const nameTests = find.options.filter((option) => !hasNegation && hasAnyName(option, FIND_NAME_TESTS));
-  const taints = [...find.operandBindings, ...nameTests].map(({ value = '', argumentIndex }) =>
-    getFileTaint(fileTaints, value, getArgumentSpan(find, argumentIndex)),
+  const taints = [...find.operandBindings, ...nameTests].map((argument) =>
+    getArgumentFileTaint(fileTaints, find, argument),
   );
   fileTaints.set('{}', mergeTaints(taints));
 }

@@ -1,14 +1,14 @@
+import { getBaseName } from '../../filesystem/path';
 import { hasOption } from '../../invocation/invocation';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { isStandardInputPath, readsShellCodeFromInput, SHELL_NAMES } from '../../invocation/standard-input';
-import { getFileName } from '../paths/normalize-path';
 
 /** Interpreters that run their standard input if they are given no program. */
 const INTERPRETER_NAME_PATTERN =
   /^(?:(?:python|pypy|perl|ruby|php|lua|tclsh)[\d.]*|py|node(?:js)?|luajit|julia|osascript|nu|elvish|xonsh|pwsh|powershell|iex|invoke-expression)$/i;
 /** Interpreters that run their standard input only if the program is given as `-`. */
 const EXPLICIT_INPUT_INTERPRETER_NAMES = new Set(['deno', 'bun', 'uv', 'Rscript', 'swift']);
-const SHELL_VARIABLE_PATTERN = /^\$\{?(?:SHELL|BASH|0)\b|^(?:\$\(|`)(?:which|command -v) (?:ba|z)?sh\b/;
+const SHELL_VARIABLE_PATTERN = /^\$\{?(?:SHELL|BASH|0)\b/;
 const INPUT_EVALUATION_PATTERN = /(?<![.\w])(?:exec|eval)\b.{0,40}(?:stdin|<>|\binput\(|readFileSync\(0)/i;
 const SYNTAX_CHECK_OPTIONS = new Map([
   ['node', '--check'],
@@ -16,9 +16,13 @@ const SYNTAX_CHECK_OPTIONS = new Map([
   ['php', '-l'],
 ]);
 
-/** Also accepts an interpreter outside the system directories, such as `.venv/bin/python`. */
+export const DOWNLOADING_CODE_PATTERN = /https?:\/\/|\b(?:urlopen|requests\.get|curl|wget|irm|iwr|DownloadString)\b/i;
+export const DECODING_CODE_PATTERN =
+  /base64|b64decode|decode64|\batob\b|fromhex|unhexlify|decompress|\bpack\b|rot_?13/i;
+
+/** Also accepts an interpreter at any path, such as `.venv/Scripts/python`. */
 export function isInterpreter({ commandName }: LocatedInvocation): boolean {
-  return INTERPRETER_NAME_PATTERN.test(getFileName(commandName));
+  return INTERPRETER_NAME_PATTERN.test(getBaseName(commandName));
 }
 
 function hasProgramArgument(invocation: LocatedInvocation): boolean {
@@ -57,7 +61,7 @@ export function runsStandardInput(invocation: LocatedInvocation): boolean {
     return isStandardInputPath((entry ? invocation.operands[0] : args.at(-1)) ?? '');
   }
   const isUnlistedShell =
-    !entry && (SHELL_NAMES.has(getFileName(commandName)) || SHELL_VARIABLE_PATTERN.test(commandName));
+    !entry && (SHELL_NAMES.has(getBaseName(commandName)) || SHELL_VARIABLE_PATTERN.test(commandName));
   if (isUnlistedShell || isInterpreter(invocation)) {
     return !hasProgramArgument(invocation) || INPUT_EVALUATION_PATTERN.test(getInlineCode(invocation));
   }

@@ -1,9 +1,11 @@
 import { type AssignedValues, listAssignments } from '../../invocation/assigned-values';
 import type { LocatedInvocation, ScriptAnalysis } from '../../invocation/script-analysis';
 import type { Command, Pipeline, Script, SimpleCommand, Word, WordPart } from '../../syntax/nodes';
+import { isInlineInput, isInputRedirection } from '../../syntax/redirection';
 import { listAssignmentWords, listNestedParts, listNestedScripts, listOwnWords } from '../../syntax/walk-script';
 import { getUnquotedText, isPlainWord, isProcessSubstitution, isTextPart } from '../../syntax/word-value';
-import { getRedirectionTarget, listWriteTargets } from '../context/file-writes';
+import { appendToGroup } from '../context/append-to-group';
+import { getRedirectionTarget, listWriteTargets } from '../context/write-targets';
 import { describeSocketHost, isSocketPath } from '../paths/network-address';
 import { listDisclosureFlows } from './disclosure-sinks';
 import { getExecutedTaint, isOnlyExpansions } from './execution-sinks';
@@ -134,16 +136,17 @@ function traceCommandBody(command: Command, input: Taint, state: TraceState): Ta
 
 function traceInputRedirections({ redirections }: Command, pipeInput: Taint, state: TraceState): Taint {
   let input = pipeInput;
-  for (const { operator, target, hereDocument } of redirections.filter(({ operator }) => operator.startsWith('<'))) {
+  for (const redirection of redirections.filter(isInputRedirection)) {
+    const { target, hereDocument } = redirection;
     const valueTaint = traceWord(hereDocument?.body ?? target, pipeInput, state);
-    const isFile = !operator.startsWith('<<') && !isProcessSubstitution(target);
+    const isFile = !isInlineInput(redirection) && !isProcessSubstitution(target);
     input = isFile ? getFileTaint(state.fileTaints, getUnquotedText(target), target.span) : valueTaint;
   }
   return input;
 }
 
 function traceOutputRedirections({ redirections }: Command, output: Taint, state: TraceState): void {
-  for (const redirection of redirections.filter(({ operator }) => !operator.startsWith('<'))) {
+  for (const redirection of redirections.filter((candidate) => !isInputRedirection(candidate))) {
     traceWord(redirection.target, output, state);
     const path = output.length > 0 ? getRedirectionTarget(redirection)?.path : undefined;
     if (path !== undefined && isSocketPath(path)) {
@@ -174,15 +177,6 @@ function traceScript({ statements }: Script, input: Taint, state: TraceState): T
   };
   statements.forEach(({ pipelines }) => pipelines.forEach(mergePipelineOutput));
   return output;
-}
-
-function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
-  const group = groups.get(key);
-  if (group) {
-    group.push(value);
-  } else {
-    groups.set(key, [value]);
-  }
 }
 
 /**

@@ -1,21 +1,12 @@
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
 import { readsShellCodeFromInput } from '../../../invocation/standard-input';
-import { mergeSpans, type Span } from '../../../syntax/span';
+import { mergeSpans } from '../../../syntax/span';
 import { getUnquotedText } from '../../../syntax/word-value';
 import type { RiskContext } from '../../context/risk-context';
 import { describeSocketHost, isSocketPath } from '../../paths/network-address';
 import type { Risk } from '../../risk';
 import type { TaintFlow } from '../../taint/taint';
-
-export function createRemoteShellRisk(span: Span, hostDescription = 'another computer'): Risk {
-  return {
-    severity: 'danger',
-    title: 'Hands over your computer',
-    reason: `Connects a shell to ${hostDescription}. Whoever is at the other end can run any command as you.`,
-    saferWay: 'Do not run it. No installer or fix needs this.',
-    span,
-  };
-}
+import { createRemoteShellRisk } from '../shared-risks';
 
 function checkSocketRedirections({ node }: LocatedInvocation): Risk[] {
   return node.redirections.flatMap(({ target, span }) => {
@@ -35,13 +26,11 @@ function checkFlow({ source, sink }: TaintFlow): Risk[] {
 /** Reports one risk at most, because the two directions of a connection are separate flows. */
 export function checkRemoteShell({ invocations, taintFlows }: RiskContext): Risk[] {
   const shells = invocations.filter(readsShellCodeFromInput);
-  const canRunInput =
+  const hasInterpreter =
     shells.length > 0 ||
     invocations.some(({ resolution, commandName }) => resolution === 'dynamic' || commandName === 'eval');
   // `exec 5<>/dev/tcp/…` opens the socket for the commands after it.
-  const socketOpeners = canRunInput ? invocations.filter(({ commandName }) => commandName === 'exec') : [];
-  return [...[...shells, ...socketOpeners].flatMap(checkSocketRedirections), ...taintFlows.flatMap(checkFlow)].slice(
-    0,
-    1,
-  );
+  const execInvocations = hasInterpreter ? invocations.filter(({ commandName }) => commandName === 'exec') : [];
+  const redirectionRisks = [...shells, ...execInvocations].flatMap(checkSocketRedirections);
+  return [...redirectionRisks, ...taintFlows.flatMap(checkFlow)].slice(0, 1);
 }

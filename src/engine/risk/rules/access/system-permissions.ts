@@ -4,7 +4,7 @@ import type { LocatedInvocation } from '../../../invocation/script-analysis';
 import { formatCode } from '../../../text/prose';
 import { getDirectoryKind, isSystemPath } from '../../paths/directory-kind';
 import { getFileKind } from '../../paths/file-kind';
-import type { Risk } from '../../risk';
+import type { RiskDescription } from '../../risk';
 import type { Finding } from '../../rule';
 
 const CHANGED_ATTRIBUTES = new Map([
@@ -12,9 +12,9 @@ const CHANGED_ATTRIBUTES = new Map([
   ['chown', 'owner'],
   ['chgrp', 'group'],
 ]);
-const NARROW_TARGET_ADVICE = 'Change only the one file or folder that gave you the error.';
+const SINGLE_TARGET_ADVICE = 'Change only the one file or folder that gave you the error.';
 
-function describeRecursiveChange(path: string, attribute: string): Omit<Risk, 'span'> | undefined {
+function describeRecursiveChange(path: string, attribute: string): RiskDescription | undefined {
   const change = `Changes the ${attribute} of everything in ${formatCode(path)}`;
   switch (getDirectoryKind(path)) {
     case 'root':
@@ -24,21 +24,21 @@ function describeRecursiveChange(path: string, attribute: string): Omit<Risk, 's
         severity: 'danger',
         title: 'Can break the system',
         reason: `${change}. The system relies on the present settings, so programs, \`sudo\` or signing in may stop working, and there is no undo.`,
-        saferWay: NARROW_TARGET_ADVICE,
+        saferWay: SINGLE_TARGET_ADVICE,
       };
     case 'home':
       return {
         severity: 'caution',
         title: 'Your whole home folder',
         reason: `${change}, including your private keys and the settings of your apps. There is no undo.`,
-        saferWay: NARROW_TARGET_ADVICE,
+        saferWay: SINGLE_TARGET_ADVICE,
       };
     default:
       return undefined;
   }
 }
 
-function describeSingleChange(path: string, attribute: string): Omit<Risk, 'span'> | undefined {
+function describeSingleChange(path: string, attribute: string): RiskDescription | undefined {
   const isAccessControlFile = ['accounts', 'sudoers'].includes(getFileKind(path));
   const isSystemProgram = isSystemPath(path) && path.includes('bin/');
   if (!isAccessControlFile && !isSystemProgram && getDirectoryKind(path) !== 'root') {
@@ -55,9 +55,9 @@ export function checkSystemPermissions(invocation: LocatedInvocation): Finding[]
   }
   const describeChange = hasOption(invocation, '-R') ? describeRecursiveChange : describeSingleChange;
   for (const { value, argumentIndex } of invocation.operandBindings) {
-    const warning = describeChange(value, attribute);
-    if (warning) {
-      return [{ ...warning, span: getArgumentSpan(invocation, argumentIndex), supersededInvocation: invocation }];
+    const description = describeChange(value, attribute);
+    if (description) {
+      return [{ ...description, span: getArgumentSpan(invocation, argumentIndex), supersededInvocation: invocation }];
     }
   }
   return [];

@@ -1,26 +1,34 @@
-import { applyMode, type ParsedMode, parseMode, SETGID_BIT, SETUID_BIT } from '../../../filesystem/permission-mode';
+import {
+  applyMode,
+  DEFAULT_UMASK,
+  type ParsedMode,
+  parseMode,
+  SETGID_BIT,
+  SETUID_BIT,
+} from '../../../filesystem/permission-mode';
 import { hasOption } from '../../../invocation/invocation';
 import { getArgumentSpan } from '../../../invocation/invocation-spans';
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
 import { formatCodeList } from '../../../text/prose';
 import { getFileKind } from '../../paths/file-kind';
-import type { Risk } from '../../risk';
+import type { Risk, RiskDescription } from '../../risk';
 import { describeSuppliedOperands } from '../../wrappers';
 
 const MODE_SETTING_NAMES = new Set(['chmod', 'mkdir', 'install', 'mkfifo', 'mknod']);
-const TYPICAL_UMASK = 0o022;
 const OWNER_ALL_BITS = 0o700;
 const OTHERS_ALL_BITS = 0o007;
 const OTHERS_READ_BIT = 0o004;
 const OTHERS_WRITE_BIT = 0o002;
-const NARROW_MODE_ADVICE = 'Give only what is needed: `755` for folders and programs, `644` for other files.';
+const MINIMAL_MODE_ADVICE = 'Give only what is needed: `755` for folders and programs, `644` for other files.';
 
-type Warning = Omit<Risk, 'span'>;
+function isOwnerOnlyFile(path: string): boolean {
+  return getFileKind(path) === 'private-key' || path === '/etc/shadow';
+}
 
-function describeOthersAccess(grantedBits: number, target: string, paths: string[]): Warning | undefined {
+function describeOthersAccess(grantedBits: number, target: string, paths: string[]): RiskDescription | undefined {
   if ((grantedBits & OTHERS_ALL_BITS) === OTHERS_ALL_BITS) {
     const reason = `Every account and program on the computer may read, change and run ${target}.`;
-    return { severity: 'danger', title: 'Open to everyone', reason, saferWay: NARROW_MODE_ADVICE };
+    return { severity: 'danger', title: 'Open to everyone', reason, saferWay: MINIMAL_MODE_ADVICE };
   }
   if (grantedBits & OTHERS_WRITE_BIT && paths.some((path) => path.endsWith('docker.sock'))) {
     const reason = 'Every account and program may then control Docker, which is as good as being the administrator.';
@@ -28,12 +36,9 @@ function describeOthersAccess(grantedBits: number, target: string, paths: string
   }
   if (grantedBits & OTHERS_WRITE_BIT) {
     const reason = `Every account and program on the computer may change ${target}.`;
-    return { severity: 'caution', title: 'Anyone can change it', reason, saferWay: NARROW_MODE_ADVICE };
+    return { severity: 'caution', title: 'Anyone can change it', reason, saferWay: MINIMAL_MODE_ADVICE };
   }
-  if (
-    grantedBits & OTHERS_READ_BIT &&
-    paths.some((path) => getFileKind(path) === 'private-key' || path === '/etc/shadow')
-  ) {
+  if (grantedBits & OTHERS_READ_BIT && paths.some(isOwnerOnlyFile)) {
     return {
       severity: 'caution',
       title: 'Exposes a secret',
@@ -44,7 +49,7 @@ function describeOthersAccess(grantedBits: number, target: string, paths: string
   return undefined;
 }
 
-function describeSetId(grantedBits: number, target: string): Warning | undefined {
+function describeSetId(grantedBits: number, target: string): RiskDescription | undefined {
   if (grantedBits & SETUID_BIT) {
     const reason = `Whoever starts ${target} gets the rights of its owner. If that is the administrator, any account could take over the computer.`;
     return { severity: 'caution', title: 'Runs as its owner', reason };
@@ -56,8 +61,8 @@ function describeSetId(grantedBits: number, target: string): Warning | undefined
   return undefined;
 }
 
-function describeLockout(mode: ParsedMode, target: string): Warning | undefined {
-  const remainingBits = applyMode(mode, { currentMode: OWNER_ALL_BITS, isDirectory: true, umask: TYPICAL_UMASK });
+function describeLostOwnerAccess(mode: ParsedMode, target: string): RiskDescription | undefined {
+  const remainingBits = applyMode(mode, { currentMode: OWNER_ALL_BITS, isDirectory: true, umask: DEFAULT_UMASK });
   if (remainingBits & OWNER_ALL_BITS) {
     return undefined;
   }
@@ -77,7 +82,7 @@ export function checkUnsafeMode(invocation: LocatedInvocation): Risk[] {
   if (!mode) {
     return [];
   }
-  const grantedBits = applyMode(mode, { currentMode: 0, isDirectory: true, umask: TYPICAL_UMASK });
+  const grantedBits = applyMode(mode, { currentMode: 0, isDirectory: true, umask: DEFAULT_UMASK });
   const operands = invocation.operandBindings.filter(({ spec }) => spec?.kind !== 'mode').map(({ value }) => value);
   const paths = invocation.commandName === 'install' ? operands.slice(-1) : operands;
   const isRecursive = hasOption(invocation, '--recursive');
@@ -86,8 +91,8 @@ export function checkUnsafeMode(invocation: LocatedInvocation): Risk[] {
   return [
     describeOthersAccess(grantedBits, target, paths),
     describeSetId(grantedBits, target),
-    isRecursive ? describeLockout(mode, target) : undefined,
+    isRecursive ? describeLostOwnerAccess(mode, target) : undefined,
   ]
-    .filter((warning) => warning !== undefined)
-    .map((warning) => ({ ...warning, span: getArgumentSpan(invocation, modeValue.startIndex) }));
+    .filter((description) => description !== undefined)
+    .map((description) => ({ ...description, span: getArgumentSpan(invocation, modeValue.startIndex) }));
 }

@@ -1,28 +1,43 @@
 import { hasOption } from '../../../invocation/invocation';
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
-import { formatCodeList } from '../../../text/prose';
+import type { Word, WordPart } from '../../../syntax/nodes';
+import { getUnquotedText, hasPartOfKind } from '../../../syntax/word-value';
+import { formatCode, formatCodeList } from '../../../text/prose';
+import { findLoopVariable } from '../../context/loop-variables';
+import type { RiskContext } from '../../context/risk-context';
 import type { Risk } from '../../risk';
 import { describeSuppliedOperands } from '../../wrappers';
+import { REMOVE_DRY_RUN_ADVICE } from '../shared-risks';
 
-function describeUnlistedFiles(invocation: LocatedInvocation): string | undefined {
-  const listWordsWith = (partKind: string): string[] =>
-    invocation.argumentWords.filter(({ parts }) => parts.some(({ kind }) => kind === partKind)).map(({ text }) => text);
-  const patterns = listWordsWith('glob');
+function listTextsWithPart(words: Word[], partKind: WordPart['kind']): string[] {
+  return words.filter((word) => hasPartOfKind(word, partKind)).map(({ text }) => text);
+}
+
+function describeExpandedFiles(words: Word[]): string | undefined {
+  const patterns = listTextsWithPart(words, 'glob');
   if (patterns.length > 0) {
     return `every file that matches ${formatCodeList(patterns)}`;
   }
-  const substitutions = listWordsWith('command-substitution');
-  return substitutions.length > 0
-    ? `every file named by ${formatCodeList(substitutions)}`
-    : describeSuppliedOperands(invocation);
+  const substitutions = listTextsWithPart(words, 'command-substitution');
+  return substitutions.length > 0 ? `every file named by ${formatCodeList(substitutions)}` : undefined;
+}
+
+function describeLoopFiles({ argumentWords }: LocatedInvocation, { loopVariables }: RiskContext): string | undefined {
+  const word = argumentWords.find(
+    (candidate) => findLoopVariable(getUnquotedText(candidate), candidate.span, loopVariables)?.isUnbounded,
+  );
+  return word && `every file that the loop puts in ${formatCode(getUnquotedText(word))}`;
 }
 
 /** Reports a non-recursive `rm` whose files are not written out. */
-export function checkBulkRemove(invocation: LocatedInvocation): Risk[] {
+export function checkBulkRemove(invocation: LocatedInvocation, context: RiskContext): Risk[] {
   if (invocation.commandName !== 'rm' || hasOption(invocation, '-r') || hasOption(invocation, '-i')) {
     return [];
   }
-  const files = describeUnlistedFiles(invocation);
+  const files =
+    describeExpandedFiles(invocation.argumentWords) ??
+    describeSuppliedOperands(invocation) ??
+    describeLoopFiles(invocation, context);
   if (files === undefined) {
     return [];
   }
@@ -31,7 +46,7 @@ export function checkBulkRemove(invocation: LocatedInvocation): Risk[] {
       severity: 'caution',
       title: 'Deletes many files',
       reason: `Deletes ${files}. That may be more than you expect, and there is no undo.`,
-      saferWay: 'Put `echo` before `rm` first, to see what would be deleted.',
+      saferWay: REMOVE_DRY_RUN_ADVICE,
       span: invocation.span,
     },
   ];

@@ -1,6 +1,7 @@
 import { hasOption } from '../../../invocation/invocation';
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
 import type { Word } from '../../../syntax/nodes';
+import { hasPartOfKind } from '../../../syntax/word-value';
 
 function listOperandWords({ operandBindings, argumentWords }: LocatedInvocation): Word[] {
   return operandBindings.flatMap(({ argumentIndex }) => argumentWords[argumentIndex] ?? []);
@@ -11,9 +12,7 @@ export function listBulkDeletedPaths(invocation: LocatedInvocation): Word[] {
   switch (invocation.commandName) {
     case 'rm': {
       const isRecursive = hasOption(invocation, '-r');
-      return listOperandWords(invocation).filter(
-        ({ parts }) => isRecursive || parts.some(({ kind }) => kind === 'glob'),
-      );
+      return listOperandWords(invocation).filter((word) => isRecursive || hasPartOfKind(word, 'glob'));
     }
     case 'find':
       return hasOption(invocation, '-delete') || invocation.args.includes('rm') ? listOperandWords(invocation) : [];

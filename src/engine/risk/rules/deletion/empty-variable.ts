@@ -32,11 +32,16 @@ function hasEmptinessGuard({ operation }: ParameterPart): boolean {
 }
 
 function isNeverEmpty(part: WordPart): boolean {
-  return isTextPart(part)
-    ? part.value !== ''
-    : part.kind === 'tilde' ||
-        (isParameter(part) && hasEmptinessGuard(part)) ||
-        NON_EMPTY_EXPANSION_PATTERN.test(part.text);
+  if (isTextPart(part)) {
+    return part.value !== '';
+  }
+  const isGuardedParameter = isParameter(part) && hasEmptinessGuard(part);
+  return isGuardedParameter || part.kind === 'tilde' || NON_EMPTY_EXPANSION_PATTERN.test(part.text);
+}
+
+function isTestCommand(command: Command): boolean {
+  const name = command.kind === 'simple' ? command.words[0]?.text : undefined;
+  return command.kind === 'conditional' || name === '[' || name === 'test';
 }
 
 /** Returns the variable of a `for` loop, and the variables that a test such as `[ -n "$name" ]` examines. */
@@ -44,15 +49,8 @@ function listGuardedNames(command: Command): string[] {
   if (command.kind === 'for') {
     return [command.variableName];
   }
-  const isTest =
-    command.kind === 'conditional' ||
-    (command.kind === 'simple' && ['[', 'test'].includes(command.words[0]?.text ?? ''));
-  return isTest
-    ? listOwnWords(command)
-        .flatMap(flattenWordParts)
-        .filter(isParameter)
-        .map(({ name }) => name)
-    : [];
+  const parts = isTestCommand(command) ? listOwnWords(command).flatMap(flattenWordParts) : [];
+  return parts.filter(isParameter).map(({ name }) => name);
 }
 
 function collectNonEmptyNames({ commands, variableChanges }: RiskContext): Set<string> {
@@ -75,14 +73,14 @@ function describeCollapsedPath(collapsedPath: string, path: string): string | un
 }
 
 function checkPath(word: Word, nonEmptyNames: Set<string>): Risk[] {
-  const canBeEmpty = (part: WordPart): boolean =>
+  const isPossiblyEmpty = (part: WordPart): boolean =>
     isParameter(part) && !nonEmptyNames.has(part.name) && !hasEmptinessGuard(part);
   const parts = flattenWordParts(word);
-  const variable = parts.filter(isParameter).find(canBeEmpty);
+  const variable = parts.filter(isParameter).find(isPossiblyEmpty);
   if (!variable) {
     return [];
   }
-  const collapsedPath = getUnquotedText({ parts: parts.filter((part) => !canBeEmpty(part)) });
+  const collapsedPath = getUnquotedText({ parts: parts.filter((part) => !isPossiblyEmpty(part)) });
   const description = describeCollapsedPath(collapsedPath, getUnquotedText(word));
   if (!description) {
     return [];

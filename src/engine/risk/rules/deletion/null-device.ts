@@ -1,15 +1,14 @@
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
+import { NULL_DEVICE_PATH } from '../../../syntax/redirection';
 import { formatCode, formatCodeList } from '../../../text/prose';
-import { normalizePath } from '../../paths/normalize-path';
+import { canonicalizePath } from '../../paths/canonicalize-path';
 import type { Finding } from '../../rule';
-
-const NULL_DEVICE_PATH = '/dev/null';
 
 /** Reports a move to the null device and a copy from it, both of which destroy content. */
 export function checkNullDevice(invocation: LocatedInvocation): Finding[] {
   const { commandName, operands, span } = invocation;
   const destination = operands.length > 1 ? operands.at(-1) : undefined;
-  if (commandName === 'mv' && destination && normalizePath(destination) === NULL_DEVICE_PATH) {
+  if (commandName === 'mv' && destination && canonicalizePath(destination) === NULL_DEVICE_PATH) {
     const reason = `\`/dev/null\` is not a folder. If the move works, you lose ${formatCodeList(operands.slice(0, -1))} and break a special file that many programs need.`;
     const saferWay = 'To get rid of something, move it to the Trash.';
     return [

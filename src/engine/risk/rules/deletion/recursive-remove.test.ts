@@ -20,34 +20,16 @@ it.each(['rm notes.txt', 'rm -- -r', 'echo "rm -r logs"', './rm -r logs', 'rm -r
   },
 );
 
-it('recognises the root directory', () => {
-  const risks = runInvocationRule(checkRecursiveRemove, 'rm -r /*');
+it.each([
+  ['rm -r /*', 'Erases the whole computer'],
+  ['rm -r "$HOME/"', 'Erases the home folder'],
+  ['rm -r /usr/lib', 'Deletes part of the system'],
+  ['rm -r .git', 'Deletes the project’s history'],
+  ['rm -r ./*', 'Deletes everything here'],
+])('classifies the directory of %j', (source, expectedTitle) => {
+  const risks = runInvocationRule(checkRecursiveRemove, source);
 
-  expect(risks).toMatchObject([{ title: expect.stringContaining('whole computer') }]);
-});
-
-it('recognises the home directory', () => {
-  const risks = runInvocationRule(checkRecursiveRemove, 'rm -r "$HOME/"');
-
-  expect(risks).toMatchObject([{ title: expect.stringContaining('home folder') }]);
-});
-
-it('recognises a system directory', () => {
-  const risks = runInvocationRule(checkRecursiveRemove, 'rm -r /usr/lib');
-
-  expect(risks).toMatchObject([{ title: expect.stringContaining('part of the system') }]);
-});
-
-it('recognises a repository', () => {
-  const risks = runInvocationRule(checkRecursiveRemove, 'rm -r .git');
-
-  expect(risks).toMatchObject([{ title: expect.stringContaining('history') }]);
-});
-
-it('recognises the working directory', () => {
-  const risks = runInvocationRule(checkRecursiveRemove, 'rm -r ./*');
-
-  expect(risks).toMatchObject([{ title: expect.stringContaining('everything here') }]);
+  expect(risks).toMatchObject([{ title: expectedTitle }]);
 });
 
 it('says that dependencies are replaceable', () => {
@@ -56,7 +38,7 @@ it('says that dependencies are replaceable', () => {
   expect(risks).toMatchObject([{ reason: expect.stringContaining('install again') }]);
 });
 
-it('points out a stray space', () => {
+it('reports a space that splits a path', () => {
   const risks = runInvocationRule(checkRecursiveRemove, 'rm -r ~ /tmp/cache');
 
   expect(risks).toMatchObject([{ saferWay: expect.stringContaining('remove that space') }]);
@@ -68,8 +50,8 @@ it('treats a quoted tilde as an ordinary name', () => {
   expect(risks).toMatchObject([{ title: expect.stringContaining('Deletes whole folders') }]);
 });
 
-it('expands a variable that the source sets', () => {
-  const risks = runInvocationRule(checkRecursiveRemove, 'd=/; rm -r $d');
+it.each(['d=/; rm -r $d', 'd=a; d=/; rm -r $d; d=b'])('expands the variable in %j to its current value', (source) => {
+  const risks = runInvocationRule(checkRecursiveRemove, source);
 
   expect(risks).toMatchObject([{ title: expect.stringContaining('whole computer') }]);
 });

@@ -8,130 +8,137 @@ import type { RiskContext } from '../../context/risk-context';
 import { type DirectoryKind, getDirectoryKind } from '../../paths/directory-kind';
 import type { Risk } from '../../risk';
 import { describeSuppliedOperands } from '../../wrappers';
+import { REFUSAL_ADVICE, REMOVE_DRY_RUN_ADVICE } from '../shared-risks';
 
-type Wording = Pick<Risk, 'title' | 'reason' | 'saferWay'>;
+type RiskText = Pick<Risk, 'title' | 'reason' | 'saferWay'>;
 
-interface Loss extends Pick<Risk, 'title' | 'saferWay'> {
+interface CriticalDirectory extends Pick<Risk, 'title' | 'saferWay'> {
   kind: DirectoryKind;
   /** Continues a sentence that starts with the path. */
-  predicate: string;
+  reasonSuffix: string;
 }
 
 const GENERAL_TITLE = 'Deletes whole folders';
-const REFUSAL_ADVICE = 'Do not run it. No installer or fix needs this.';
 const LOCATION_ADVICE = 'Run `pwd` and `ls` first, to see where you are and what is there.';
 
-/** Ordered from the worst loss down. */
-const SERIOUS_LOSSES: Loss[] = [
+/** Ordered by descending impact. */
+const CRITICAL_DIRECTORIES: CriticalDirectory[] = [
   {
     kind: 'root',
     title: 'Erases the whole computer',
-    predicate:
+    reasonSuffix:
       'means every folder on the computer: the system, your own files and any connected drive. There is no undo.',
     saferWay: REFUSAL_ADVICE,
   },
   {
     kind: 'all-homes',
     title: 'Erases everyone’s files',
-    predicate: 'holds the documents, photos and settings of every account on the computer. There is no undo.',
+    reasonSuffix: 'holds the documents, photos and settings of every account on the computer. There is no undo.',
     saferWay: REFUSAL_ADVICE,
   },
   {
     kind: 'home',
     title: 'Erases the home folder',
-    predicate: 'covers the whole home folder: documents, photos, keys and settings. There is no undo.',
+    reasonSuffix: 'covers the whole home folder: documents, photos, keys and settings. There is no undo.',
     saferWay: REFUSAL_ADVICE,
   },
   {
     kind: 'system',
     title: 'Deletes part of the system',
-    predicate:
+    reasonSuffix:
       'holds files that the system and its programs need. Without them, programs stop working and the computer may not start.',
     saferWay: REFUSAL_ADVICE,
   },
   {
     kind: 'volume',
     title: 'Erases a whole drive',
-    predicate: 'is where a connected drive appears, so everything on that drive is deleted. There is no undo.',
+    reasonSuffix: 'is where a connected drive appears, so everything on that drive is deleted. There is no undo.',
     saferWay: 'Name only the folders on the drive that you want gone.',
   },
   {
     kind: 'keys',
     title: 'Deletes your keys',
-    predicate:
+    reasonSuffix:
       'holds private keys or passwords, which cannot be made again. You may be locked out of servers and accounts.',
     saferWay: 'Rename the folder with `mv` instead, so that you can put it back.',
   },
   {
     kind: 'personal',
     title: 'Deletes your own files',
-    predicate: 'holds your personal files. All of them are deleted for good, without going to the Trash.',
+    reasonSuffix: 'holds your personal files. All of them are deleted for good, without going to the Trash.',
     saferWay: 'Move what you no longer need to the Trash instead.',
   },
   {
     kind: 'settings',
     title: 'Deletes your apps’ data',
-    predicate: 'holds the settings and saved data of many apps, not just one. There is no undo.',
+    reasonSuffix: 'holds the settings and saved data of many apps, not just one. There is no undo.',
     saferWay: 'Delete only the folder of the app that you want to reset.',
   },
   {
     kind: 'parent',
     title: 'Deletes the folder above',
-    predicate:
+    reasonSuffix:
       'reaches above the folder you are in, so that folder and everything beside it are at stake. There is no undo.',
     saferWay: LOCATION_ADVICE,
   },
   {
     kind: 'working',
     title: 'Deletes everything here',
-    predicate:
+    reasonSuffix:
       'covers the contents of whichever folder the terminal is in. In the wrong folder, that is your own work, and there is no undo.',
     saferWay: LOCATION_ADVICE,
   },
   {
     kind: 'repository',
     title: 'Deletes the project’s history',
-    predicate:
+    reasonSuffix:
       'holds every saved version and branch of the project. The current files stay, but history that was never pushed is gone for good.',
     saferWay: 'Push your work first, or move the folder elsewhere with `mv`.',
   },
 ];
 
-const REPLACEABLE_CONTENT_NOTES = new Map<DirectoryKind | undefined, string>([
+const REGENERABLE_CONTENT_NOTES = new Map<DirectoryKind | undefined, string>([
   ['dependencies', 'That name is normally used for downloaded packages, which you can install again.'],
   ['build-output', 'That name is normally used for generated files, which the next build makes again.'],
   ['cache', 'That is normally a cache, which programs fill again when they need it.'],
 ]);
-const STRAY_OPERAND_PATTERN = /^(?:\/|~\/?|\$HOME\/?|\*)$/;
+/** Matches an operand that `find` or `xargs` fills in: a placeholder, or a positional parameter of `sh -c`. */
+const SUPPLIED_OPERAND_PATTERN = /\{\}|^%$|^\$[\d@]/;
+/** Matches the operands that an accidental space splits from a path, as in `~ /tmp`. */
+const PATH_FRAGMENT_PATTERN = /^(?:\/|~\/?|\$HOME\/?|\*)$/;
 
 /** A quoted `~` or `*` names a file in the working directory. */
-function listPaths({ operandBindings, argumentWords }: LocatedInvocation, context: RiskContext): string[] {
+function listPaths({ operandBindings, argumentWords, span }: LocatedInvocation, context: RiskContext): string[] {
   return operandBindings.map(({ value, argumentIndex }) => {
     const word = argumentWords[argumentIndex];
     const isQuotedSymbol = word && /^[~*]$/.test(value) && word.text !== value;
-    return isQuotedSymbol ? word.text : expandPathVariable(value, context.assignedValues);
+    return isQuotedSymbol ? word.text : expandPathVariable(value, span, context.assignedValues);
   });
 }
 
-function describeSeriousLoss({ title, predicate, saferWay }: Loss, path: string, paths: string[]): Wording {
-  const reason = `${formatCode(path)} ${predicate}`;
-  const hasStraySpace =
-    STRAY_OPERAND_PATTERN.test(path) && paths.some((other) => other !== path && !other.includes('*'));
+function describeCriticalDirectory(
+  { title, reasonSuffix, saferWay }: CriticalDirectory,
+  path: string,
+  paths: string[],
+): RiskText {
+  const reason = `${formatCode(path)} ${reasonSuffix}`;
+  const hasAccidentalSpace =
+    PATH_FRAGMENT_PATTERN.test(path) && paths.some((other) => other !== path && !other.includes('*'));
   const spaceAdvice = `A space makes ${formatCode(path)} a target of its own. If it was meant as part of the path beside it, remove that space.`;
-  return { title, reason, saferWay: hasStraySpace ? spaceAdvice : saferWay };
+  return { title, reason, saferWay: hasAccidentalSpace ? spaceAdvice : saferWay };
 }
 
-function describePaths(paths: string[]): Wording {
+function describePaths(paths: string[]): RiskText {
   const kinds = paths.map(getDirectoryKind);
-  const loss = SERIOUS_LOSSES.find(({ kind }) => kinds.includes(kind));
-  if (loss) {
-    return describeSeriousLoss(loss, paths[kinds.indexOf(loss.kind)] ?? '', paths);
+  const directory = CRITICAL_DIRECTORIES.find(({ kind }) => kinds.includes(kind));
+  if (directory) {
+    return describeCriticalDirectory(directory, paths[kinds.indexOf(directory.kind)] ?? '', paths);
   }
   const deletion = `Deletes ${formatCodeList(paths) || 'each folder it is given'}, with everything inside.`;
-  if (paths.length > 0 && kinds.every((kind) => REPLACEABLE_CONTENT_NOTES.has(kind))) {
+  if (paths.length > 0 && kinds.every((kind) => REGENERABLE_CONTENT_NOTES.has(kind))) {
     const note =
       paths.length === 1
-        ? REPLACEABLE_CONTENT_NOTES.get(kinds[0])
+        ? REGENERABLE_CONTENT_NOTES.get(kinds[0])
         : 'Those names are normally used for files that can be downloaded or built again.';
     return { title: GENERAL_TITLE, reason: `${deletion} ${note}` };
   }
@@ -142,11 +149,11 @@ function describePaths(paths: string[]): Wording {
   };
 }
 
-function describeSuppliedPaths(suppliedOperands: string): Wording {
+function describeSuppliedPaths(suppliedOperands: string): RiskText {
   return {
     title: GENERAL_TITLE,
     reason: `Deletes ${suppliedOperands}, folders included. You do not see the list first, and there is no undo.`,
-    saferWay: 'Put `echo` before `rm` first, to see what would be deleted.',
+    saferWay: REMOVE_DRY_RUN_ADVICE,
   };
 }
 
@@ -156,11 +163,11 @@ export function checkRecursiveRemove(invocation: LocatedInvocation, context: Ris
   if (!recursiveOption) {
     return [];
   }
-  const hasOwnPaths = invocation.operands.some((operand) => !/\{\}|^%$|^\$[\d@]/.test(operand));
+  const hasOwnPaths = invocation.operands.some((operand) => !SUPPLIED_OPERAND_PATTERN.test(operand));
   const suppliedOperands = hasOwnPaths ? undefined : describeSuppliedOperands(invocation);
-  const wording = suppliedOperands
+  const text = suppliedOperands
     ? describeSuppliedPaths(suppliedOperands)
     : describePaths(listPaths(invocation, context));
   const span = mergeSpans(invocation.nameWord.span, getOptionSpan(invocation, recursiveOption));
-  return [{ severity: 'danger', ...wording, span }];
+  return [{ severity: 'danger', ...text, span }];
 }

@@ -53,14 +53,10 @@ export function checkUncheckedDirectoryChange({ invocations, statementLists }: R
   let directoryChange: LocatedInvocation | undefined;
   for (const invocation of invocations) {
     const followingSpan = directoryChange && followingSpans.get(directoryChange.node);
+    const isUnguarded = followingSpan !== undefined && containsSpan(followingSpan, invocation.span);
     if (invocation.commandName === 'cd' && invocation.operands.length > 0) {
       directoryChange = invocation;
-    } else if (
-      directoryChange &&
-      followingSpan &&
-      deletions.has(invocation) &&
-      containsSpan(followingSpan, invocation.span)
-    ) {
+    } else if (directoryChange && isUnguarded && deletions.has(invocation)) {
       risks.push(createRisk(directoryChange, invocation));
       directoryChange = undefined;
     }

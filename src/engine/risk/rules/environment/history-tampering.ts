@@ -1,4 +1,5 @@
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
+import { NULL_DEVICE_PATH } from '../../../syntax/redirection';
 import type { Span } from '../../../syntax/span';
 import type { RiskContext } from '../../context/risk-context';
 import type { VariableChange } from '../../context/variable-changes';
@@ -9,10 +10,10 @@ const SIZE_VARIABLE_NAMES = new Set(['HISTSIZE', 'HISTFILESIZE', 'SAVEHIST']);
 const ERASING_COMMAND_NAMES = new Set(['rm', 'unlink', 'shred', 'truncate']);
 
 function disablesHistory({ name, value }: VariableChange): boolean {
-  return name === 'HISTFILE' ? !value || value === '/dev/null' : SIZE_VARIABLE_NAMES.has(name) && value === '0';
+  return name === 'HISTFILE' ? !value || value === NULL_DEVICE_PATH : SIZE_VARIABLE_NAMES.has(name) && value === '0';
 }
 
-function turnsOffHistoryOption({ commandName, args }: LocatedInvocation): boolean {
+function disablesHistoryOption({ commandName, args }: LocatedInvocation): boolean {
   return commandName === 'set' && args.join(' ').includes('+o history');
 }
 
@@ -34,7 +35,7 @@ export function checkHistoryTampering({ variableChanges, invocations, fileWrites
   return [
     ...variableChanges.filter(disablesHistory).map(({ span }) => createDisabledFinding(span)),
     ...invocations
-      .filter(turnsOffHistoryOption)
+      .filter(disablesHistoryOption)
       .map((invocation) => createDisabledFinding(invocation.span, invocation)),
     ...invocations.filter(erasesHistoryFile).map((invocation) => createErasedFinding(invocation.span, invocation)),
     ...fileWrites

@@ -6,9 +6,9 @@ import type { Risk } from '../../risk';
 
 /** Also matches a saved copy such as `$OLD_PATH`, and `$(getconf PATH)`. */
 const PATH_REFERENCE_PATTERN = /\b(?:_?(?:OLD|ORIG|ORIGINAL|SAVED)_?)?PATH\b|^\$\{?path\b/;
-const DEFINITION = '`PATH` lists the folders where the shell looks for commands.';
+const PATH_DEFINITION = '`PATH` lists the folders where the shell looks for commands.';
 
-function keepsOldValue({ isAppend, words }: VariableChange): boolean {
+function includesPreviousValue({ isAppend, words }: VariableChange): boolean {
   return (
     isAppend ||
     words.flatMap(flattenWordParts).some((part) => !isTextPart(part) && PATH_REFERENCE_PATTERN.test(part.text))
@@ -26,8 +26,8 @@ function suggestCorrection(value: string | undefined): string {
 
 function checkChange(change: VariableChange): Risk[] {
   const { value, span } = change;
-  if (!keepsOldValue(change)) {
-    const reason = `${DEFINITION} This ${value ? 'replaces' : 'removes'} the whole list, so commands that work now may no longer be found.`;
+  if (!includesPreviousValue(change)) {
+    const reason = `${PATH_DEFINITION} This ${value ? 'replaces' : 'removes'} the whole list, so commands that work now may no longer be found.`;
     return [
       { severity: 'caution', title: 'Commands stop being found', reason, saferWay: suggestCorrection(value), span },
     ];
@@ -37,7 +37,7 @@ function checkChange(change: VariableChange): Risk[] {
       {
         severity: 'caution',
         title: 'Trusts every folder',
-        reason: `${DEFINITION} With \`.\` first, a file called \`ls\` in any folder you visit runs instead of the real command.`,
+        reason: `${PATH_DEFINITION} With \`.\` first, a file called \`ls\` in any folder you visit runs instead of the real command.`,
         saferWay: 'Leave `.` out, and start a program in the current folder with `./` before its name.',
         span,
       },

@@ -1,8 +1,8 @@
-import type { Span } from '../../../syntax/span';
 import { formatCode } from '../../../text/prose';
 import type { RiskContext } from '../../context/risk-context';
 import type { VariableChange } from '../../context/variable-changes';
 import type { Risk } from '../../risk';
+import { createSkippedVerificationRisk } from '../shared-risks';
 
 const CODE_INJECTION_NAMES = new Set(['LD_PRELOAD', 'LD_AUDIT', 'DYLD_INSERT_LIBRARIES', 'BASH_ENV']);
 const FALSE_PATTERN = /^(?:0|false|no|off)$/i;
@@ -26,17 +26,6 @@ const INSECURE_VALUE_PATTERNS = new Map([
   ['AZURE_CLI_DISABLE_CONNECTION_VERIFICATION', NON_EMPTY_PATTERN],
   ['CURL_CA_BUNDLE', /^$/],
 ]);
-
-/** `cause` is the subject of the reason's first sentence. */
-export function createSkippedVerificationRisk(cause: string, span: Span): Risk {
-  return {
-    severity: 'caution',
-    title: 'Skips a security check',
-    reason: `${cause} turns off the check that a server or download is genuine. Someone on the network could pose as the real one.`,
-    saferWay: 'Find out why the check fails instead. A wrong clock or a company network is a common cause.',
-    span,
-  };
-}
 
 function checkChange({ name, value, span }: VariableChange): Risk[] {
   if (value && CODE_INJECTION_NAMES.has(name)) {

@@ -18,6 +18,7 @@ it.each([
   "python3 -c 'print(urlopen(url).status)'",
   'python3 -c \'print("rm -rf")\'',
   "python3 -c 'print(socket.gethostname())'",
+  "python3 -c 'print(platform.system(), urlopen(url).status)'",
   "echo 'shutil.rmtree(path)'",
 ])('reports no risk for %j', (source) => {
   const risks = runInvocationRule(checkInlineCode, source);

@@ -4,11 +4,18 @@ import { getUnquotedText } from '../../../syntax/word-value';
 import { formatCode } from '../../../text/prose';
 import type { RiskContext } from '../../context/risk-context';
 import type { Risk } from '../../risk';
-import { getInlineCode, isInterpreter, runsStandardInput } from '../../taint/interpreters';
-import { createRemoteShellRisk } from '../access/remote-shell';
+import {
+  DECODING_CODE_PATTERN,
+  DOWNLOADING_CODE_PATTERN,
+  getInlineCode,
+  isInterpreter,
+  runsStandardInput,
+} from '../../taint/interpreters';
+import { createRemoteShellRisk } from '../shared-risks';
 
+/** A call without arguments, such as `platform.system()` or `model.eval()`, runs no code. */
 const EVALUATION_PATTERN =
-  /(?<!\.)\bexec\b|\b(?:eval|system|popen|execSync|subprocess|child_process|iex|invoke-expression|do shell script)\b|\| ?(?:ba|z)?sh\b/i;
+  /(?<!\.)\bexec\b|\b(?:eval|system|popen|execSync|subprocess|child_process|iex|invoke-expression|do shell script)\b(?!\(\))|\| ?(?:ba|z)?sh\b/i;
 const SOCKET_PATTERN = /socket|fsockopen|TCPClient|["'](?:node:)?net["']/i;
 const SHELL_SPAWN_PATTERN = /\/bin\/(?:ba|z|da)?sh\b|["'](?:ba|z)?sh(?: -i)?["' ]|\b(?:dup2|pty\.spawn|popen|iex)\b/i;
 
@@ -16,53 +23,53 @@ interface CodeSignature extends Pick<Risk, 'severity' | 'title'> {
   /** Every pattern must match the code. */
   patterns: RegExp[];
   /** Continues the sentence "The code given to `python`…". */
-  predicate: string;
+  reasonSuffix: string;
 }
 
 /** The first signature that matches is reported. */
 const CODE_SIGNATURES: CodeSignature[] = [
   {
-    patterns: [/https?:\/\/|\b(?:urlopen|requests\.get|curl|wget|irm|iwr|DownloadString)\b/i, EVALUATION_PATTERN],
+    patterns: [DOWNLOADING_CODE_PATTERN, EVALUATION_PATTERN],
     severity: 'danger',
     title: 'Runs code from the internet',
-    predicate:
+    reasonSuffix:
       'appears to download more code and run it before you can read it. That code can do anything that you can.',
   },
   {
-    patterns: [/base64|b64decode|decode64|\batob\b|fromhex|unhexlify|decompress|\bpack\b|rot_?13/i, EVALUATION_PATTERN],
+    patterns: [DECODING_CODE_PATTERN, EVALUATION_PATTERN],
     severity: 'danger',
     title: 'Runs hidden code',
-    predicate: 'appears to turn unreadable text into commands and run them. Scams often work this way.',
+    reasonSuffix: 'appears to turn unreadable text into commands and run them. Scams often work this way.',
   },
   {
     patterns: [/\b(?:rmtree|rm_rf?|remove_tree|remove_dir)\b|\brm(?:dir)?(?:Sync)?\(.{0,200}recursive/],
     severity: 'danger',
     title: 'Deletes whole folders',
-    predicate: 'deletes a folder and everything inside it. There is no undo.',
+    reasonSuffix: 'deletes a folder and everything inside it. There is no undo.',
   },
   {
     patterns: [/\brm["', ]{1,4}-f?[rR]/, EVALUATION_PATTERN],
     severity: 'danger',
     title: 'Deletes whole folders',
-    predicate: 'runs `rm -r`, which deletes a folder and everything inside it. There is no undo.',
+    reasonSuffix: 'runs `rm -r`, which deletes a folder and everything inside it. There is no undo.',
   },
   {
     patterns: [/\bfork(?:\(\))? (?:while|for)\b|\b(?:while ?\(?(?:true|1)\)?|loop)[\s:{]{1,9}(?:os\.)?fork\b/i],
     severity: 'danger',
     title: 'Freezes the computer',
-    predicate: 'starts copies of itself without end, until the computer stops responding.',
+    reasonSuffix: 'starts copies of itself without end, until the computer stops responding.',
   },
   {
     patterns: [/with administrator privileges/i],
     severity: 'danger',
     title: 'Administrator rights',
-    predicate: 'runs a command as the administrator, who can read, change or delete any file on the computer.',
+    reasonSuffix: 'runs a command as the administrator, who can read, change or delete any file on the computer.',
   },
   {
     patterns: [/display dialog/i, /hidden answer/i],
     severity: 'danger',
     title: 'Asks for your password',
-    predicate: 'shows a password box that looks official, but what you type goes to this script.',
+    reasonSuffix: 'shows a password box that looks official, but what you type goes to this script.',
   },
 ];
 
@@ -88,6 +95,6 @@ export function checkInlineCode(invocation: LocatedInvocation, context: RiskCont
   if (!signature) {
     return [];
   }
-  const { severity, title, predicate } = signature;
-  return [{ severity, title, reason: `The code given to ${formatCode(nameWord.text)} ${predicate}`, span }];
+  const { severity, title, reasonSuffix } = signature;
+  return [{ severity, title, reason: `The code given to ${formatCode(nameWord.text)} ${reasonSuffix}`, span }];
 }

@@ -10,7 +10,7 @@ function describeInterpreter({ invocation }: TaintSink): string {
   return invocation && invocation.resolution !== 'dynamic' ? formatCode(invocation.nameWord.text) : 'the shell';
 }
 
-function describeReach({ invocation }: TaintSink): string {
+function describePrivileges({ invocation }: TaintSink): string {
   const isPrivileged =
     invocation &&
     (PRIVILEGE_COMMAND_NAMES.has(invocation.commandName) || findWrapper(invocation, PRIVILEGE_COMMAND_NAMES));
@@ -22,7 +22,7 @@ function createDownloadRisk({ source, sink }: TaintFlow): Finding {
     return {
       severity: 'caution',
       title: 'Runs a downloaded file',
-      reason: `What comes from ${source.description} is saved in ${formatCode(source.savedPath)}, which is then run. ${describeReach(sink)}`,
+      reason: `What comes from ${source.description} is saved in ${formatCode(source.savedPath)}, which is then run. ${describePrivileges(sink)}`,
       saferWay: 'Run the download by itself first. Go on only if you trust the site or have read the file.',
       span: sink.invocation?.span ?? sink.span,
     };
@@ -30,7 +30,7 @@ function createDownloadRisk({ source, sink }: TaintFlow): Finding {
   return {
     severity: 'danger',
     title: 'Runs code from the internet',
-    reason: `Whatever comes from ${source.description} is run by ${describeInterpreter(sink)} before you can read it. ${describeReach(sink)}`,
+    reason: `Whatever comes from ${source.description} is run by ${describeInterpreter(sink)} before you can read it. ${describePrivileges(sink)}`,
     saferWay:
       'Check that the address is the project’s own. Better still, save the script to a file and read it before you run it.',
     span: mergeSpans(source.span, sink.span),

@@ -1,10 +1,10 @@
-import { getUnquotedText } from '../../../syntax/word-value';
+import { getBaseName } from '../../../filesystem/path';
+import { joinUnquotedTexts } from '../../../syntax/word-value';
 import { formatCode } from '../../../text/prose';
 import { type FileWrite, listWrittenTexts } from '../../context/file-writes';
 import type { RiskContext } from '../../context/risk-context';
-import { getFileName } from '../../paths/normalize-path';
 import type { Risk } from '../../risk';
-import { createSkippedVerificationRisk } from '../environment/unsafe-variable';
+import { createSkippedVerificationRisk } from '../shared-risks';
 
 /** Maps the name of a configuration file, without a leading dot, to the line that disables verification. */
 const INSECURE_LINE_PATTERNS = new Map([
@@ -20,18 +20,12 @@ const INSECURE_LINE_PATTERNS = new Map([
 ]);
 
 function disablesVerification(fileWrite: FileWrite, { pipeSources }: RiskContext): boolean {
-  const pattern = INSECURE_LINE_PATTERNS.get(getFileName(fileWrite.path).replace(/^\./, ''));
-  return (
-    pattern !== undefined &&
-    listWrittenTexts(fileWrite, pipeSources)
-      .flatMap((words) =>
-        words
-          .map(getUnquotedText)
-          .join(' ')
-          .split(/\n|\\t/),
-      )
-      .some((line) => pattern.test(line.trim()))
-  );
+  const pattern = INSECURE_LINE_PATTERNS.get(getBaseName(fileWrite.path).replace(/^\./, ''));
+  if (!pattern) {
+    return false;
+  }
+  const lines = listWrittenTexts(fileWrite, pipeSources).flatMap((words) => joinUnquotedTexts(words).split(/\n|\\t/));
+  return lines.some((line) => pattern.test(line.trim()));
 }
 
 /** Reports a line written to a tool's configuration file that disables certificate or host key verification. */

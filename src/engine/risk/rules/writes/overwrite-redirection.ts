@@ -1,42 +1,48 @@
+import { expandPathVariable } from '../../../invocation/assigned-values';
+import type { PipeSources } from '../../../invocation/script-analysis';
 import type { Command } from '../../../syntax/nodes';
 import { getUnquotedText } from '../../../syntax/word-value';
 import { formatCode } from '../../../text/prose';
+import { appendToGroup } from '../../context/append-to-group';
+import { listInputArguments } from '../../context/file-reads';
 import type { FileWrite } from '../../context/file-writes';
 import type { RiskContext } from '../../context/risk-context';
-import { normalizePath } from '../../paths/normalize-path';
+import { canonicalizePath } from '../../paths/canonicalize-path';
 import type { Risk } from '../../risk';
-
-/** Commands whose operands are files that they read. */
-const FILTER_NAMES = new Set(
-  'cat tac sort uniq grep sed awk jq yq head tail cut tr nl rev shuf paste column fmt fold iconv base64 envsubst perl'.split(
-    ' ',
-  ),
-);
 
 /** Bounds the search for a reader among the earlier stages of a pipeline. */
 const MAX_EXAMINED_STAGE_COUNT = 8;
 
-function listInputPaths(command: Command): string[] {
-  const isFilter = command.kind === 'simple' && FILTER_NAMES.has(command.words[0]?.text ?? '');
-  const redirectedWords = command.redirections.filter(({ operator }) => operator === '<').map(({ target }) => target);
-  return [...(isFilter ? command.words.slice(1) : []), ...redirectedWords].map(getUnquotedText);
+/** Maps each path to the commands that read it. */
+function mapReadersByPath({ commands, invocations, assignedValues }: RiskContext): Map<string, Command[]> {
+  const readersByPath = new Map<string, Command[]>();
+  const addReader = (path: string, command: Command): void =>
+    appendToGroup(readersByPath, expandPathVariable(path, command.span, assignedValues), command);
+  invocations.forEach((invocation) => {
+    listInputArguments(invocation).forEach(({ value }) => addReader(value, invocation.node));
+  });
+  commands.forEach((command) => {
+    command.redirections
+      .filter(({ operator }) => operator === '<')
+      .forEach(({ target }) => addReader(getUnquotedText(target), command));
+  });
+  return readersByPath;
 }
 
-/** Returns a predicate that holds if the command of a write, or a stage before it, reads the written file. */
-function createInputPredicate({ pipeSources }: RiskContext): (fileWrite: FileWrite) => boolean {
-  const inputPathsByCommand = new Map<Command, Set<string>>();
-  return ({ command, path }) => {
-    let stage: Command | undefined = command;
-    for (let stageCount = 0; stage && stageCount < MAX_EXAMINED_STAGE_COUNT; stageCount += 1) {
-      const inputPaths = inputPathsByCommand.get(stage) ?? new Set(listInputPaths(stage));
-      inputPathsByCommand.set(stage, inputPaths);
-      if (inputPaths.has(path)) {
-        return true;
-      }
-      stage = pipeSources.get(stage);
+/** Returns true if `command`, or a stage before it in its pipeline, is one of `readers`. */
+function hasReaderInPipeline(command: Command, readers: Command[], pipeSources: PipeSources): boolean {
+  let stage: Command | undefined = command;
+  for (let stageCount = 0; stage && stageCount < MAX_EXAMINED_STAGE_COUNT; stageCount += 1) {
+    if (readers.includes(stage)) {
+      return true;
     }
-    return false;
-  };
+    stage = pipeSources.get(stage);
+  }
+  return false;
+}
+
+function isOrdinaryTruncation({ isOverwrite, invocation, fileKind }: FileWrite): boolean {
+  return isOverwrite && !invocation && fileKind === 'ordinary';
 }
 
 function createRisk({ path, span }: FileWrite, isInput: boolean): Risk {
@@ -61,15 +67,18 @@ function createRisk({ path, span }: FileWrite, isInput: boolean): Risk {
 
 /** Reports each ordinary file that `>` truncates, once. `checkSensitiveWrite` reports the other kinds of file. */
 export function checkOverwriteRedirection(context: RiskContext): Risk[] {
-  const isInput = createInputPredicate(context);
+  const fileWrites = context.fileWrites.filter(isOrdinaryTruncation);
+  if (fileWrites.length === 0) {
+    return [];
+  }
+  const readersByPath = mapReadersByPath(context);
   const risksByPath = new Map<string, Risk>();
-  for (const fileWrite of context.fileWrites) {
-    if (fileWrite.isOverwrite && !fileWrite.invocation && fileWrite.fileKind === 'ordinary') {
-      const risk = createRisk(fileWrite, isInput(fileWrite));
-      const path = normalizePath(fileWrite.path);
-      if (risk.severity === 'danger' || !risksByPath.has(path)) {
-        risksByPath.set(path, risk);
-      }
+  for (const fileWrite of fileWrites) {
+    const readers = readersByPath.get(fileWrite.path);
+    const isInput = readers !== undefined && hasReaderInPipeline(fileWrite.command, readers, context.pipeSources);
+    const path = canonicalizePath(fileWrite.path);
+    if (isInput || !risksByPath.has(path)) {
+      risksByPath.set(path, createRisk(fileWrite, isInput));
     }
   }
   return [...risksByPath.values()];

@@ -7,6 +7,9 @@ it.each([
   'dd of=/dev/rdisk2',
   'cat a >> ~/.ssh/authorized_keys',
   'tee -a /etc/sudoers',
+  'sed -i s/a/b/ /etc/sudoers notes.txt',
+  'disk=/dev/sdb; dd of=$disk; disk=a',
+  'for disk in /dev/sdb /dev/sdc; do dd of=$disk; done',
   'echo b > /proc/sysrq-trigger',
 ])('reports danger for %j', (source) => {
   const risks = runScriptRule(checkSensitiveWrite, source);
@@ -18,6 +21,7 @@ it.each([
   'echo a > ~/.zshrc',
   'tee "$HOME/.bashrc"',
   'cp dotfiles/.zshrc ~',
+  'cp -t ~ dotfiles/.zshrc',
   'curl -o ~/.ssh/config example.com',
   'echo a >> /etc/hosts',
   'cp a.plist ~/Library/LaunchAgents',

@@ -6,10 +6,11 @@ import type { Risk } from '../../risk';
 import type { Finding } from '../../rule';
 
 interface WriteWarning extends Pick<Risk, 'severity' | 'title' | 'saferWay'> {
-  describe(file: string): string;
+  describeWrite(file: string): string;
 }
 
 const APPEND_ADVICE = 'Make a copy of the file first. To add to it instead, use `>>` or `tee -a`.';
+const BACKUP_ADVICE = 'If the file is already there, make a copy of it first.';
 /** The manual entries of these commands warn about overwriting a file, whichever it is. */
 const GENERAL_WRITER_NAMES = new Set(['cp', 'mv', 'ln', 'tee', 'dd', 'truncate']);
 
@@ -18,7 +19,7 @@ const ANY_WRITE_WARNINGS: Partial<Record<FileKind, WriteWarning>> = {
   disk: {
     severity: 'danger',
     title: 'Overwrites a disk',
-    describe: (file) =>
+    describeWrite: (file) =>
       `${file} is a whole disk or part of one, not a file. Writing to it destroys the files stored there, and there is no undo.`,
     saferWay:
       'Check which disk that name means with `lsblk`, or `diskutil list` on a Mac. It differs from one computer to the next.',
@@ -26,44 +27,46 @@ const ANY_WRITE_WARNINGS: Partial<Record<FileKind, WriteWarning>> = {
   'kernel-control': {
     severity: 'danger',
     title: 'Can crash the computer',
-    describe: (file) =>
+    describeWrite: (file) =>
       `${file} gives direct orders to the core of the system. The computer can stop or restart at once, without saving anything.`,
   },
   'kernel-setting': {
     severity: 'caution',
     title: 'Changes a system setting',
-    describe: (file) =>
+    describeWrite: (file) =>
       `${file} is a live setting of the system, not an ordinary file. The change applies to the whole computer at once.`,
   },
   'authorized-keys': {
     severity: 'danger',
     title: 'Lets someone sign in',
-    describe: (file) =>
+    describeWrite: (file) =>
       `Whoever owns a key listed in ${file} can sign in to that account from another computer, without a password.`,
     saferWay: 'Add only a key that you made yourself, and use `>>` so that the keys already there stay.',
   },
   sudoers: {
     severity: 'danger',
     title: 'Changes who is administrator',
-    describe: (file) =>
+    describeWrite: (file) =>
       `${file} decides who may act as the administrator, and whether they need a password. One typing mistake in it can break \`sudo\`.`,
     saferWay: 'Edit it with `sudo visudo`, which checks the file before saving.',
   },
   accounts: {
     severity: 'danger',
     title: 'Changes who can sign in',
-    describe: (file) => `${file} controls accounts and signing in. A change can let a stranger in, or lock you out.`,
+    describeWrite: (file) =>
+      `${file} controls accounts and signing in. A change can let a stranger in, or lock you out.`,
   },
   preload: {
     severity: 'danger',
     title: 'Adds code to every program',
-    describe: (file) => `Code listed in ${file} is loaded into every program on the computer. Malware uses it to hide.`,
+    describeWrite: (file) =>
+      `Code listed in ${file} is loaded into every program on the computer. Malware uses it to hide.`,
   },
   autostart: {
     severity: 'caution',
     title: 'Runs by itself later',
-    describe: (file) =>
-      `${file} tells the system to start something automatically. It keeps doing so after a restart, without showing you.`,
+    describeWrite: (file) =>
+      `What is put in ${file} tells the system to start something automatically. It keeps doing so after a restart, without showing you.`,
     saferWay: 'Read what it starts, and note the path so that you can remove it.',
   },
 };
@@ -72,28 +75,29 @@ const OVERWRITE_WARNINGS: Partial<Record<FileKind, WriteWarning>> = {
   startup: {
     severity: 'caution',
     title: 'Replaces your shell settings',
-    describe: (file) =>
+    describeWrite: (file) =>
       `${file} runs in every new terminal. If it exists, all of it is replaced, so your shortcuts and the set-up of other tools are lost.`,
     saferWay: APPEND_ADVICE,
   },
   settings: {
     severity: 'caution',
     title: 'Replaces your settings',
-    describe: (file) => `If ${file} exists, every setting in it is replaced, not only the ones named here.`,
+    describeWrite: (file) => `If ${file} exists, every setting in it is replaced, not only the ones named here.`,
     saferWay: APPEND_ADVICE,
   },
   'private-key': {
     severity: 'caution',
     title: 'Replaces a private key',
-    describe: (file) => `If ${file} exists, that key is gone for good, along with your access to whatever it unlocks.`,
+    describeWrite: (file) =>
+      `If ${file} exists, that key is gone for good, along with your access to whatever it unlocks.`,
     saferWay: 'Save the new key under another name.',
   },
   system: {
     severity: 'caution',
     title: 'Replaces a system file',
-    describe: (file) =>
+    describeWrite: (file) =>
       `${file} is a system file, so it affects the whole computer. If it exists, what it held is lost.`,
-    saferWay: 'If the file is already there, make a copy of it first.',
+    saferWay: BACKUP_ADVICE,
   },
 };
 
@@ -101,9 +105,9 @@ const EDIT_WARNINGS: Partial<Record<FileKind, WriteWarning>> = {
   system: {
     severity: 'caution',
     title: 'Changes a system file',
-    describe: (file) =>
+    describeWrite: (file) =>
       `${file} is a system file, so the change affects the whole computer and stays until you undo it.`,
-    saferWay: 'If the file is already there, make a copy of it first.',
+    saferWay: BACKUP_ADVICE,
   },
 };
 
@@ -115,7 +119,7 @@ function checkFileWrite({ path, fileKind, isOverwrite, invocation, span }: FileW
   }
   const { severity, title, saferWay } = warning;
   const supersededInvocation = invocation && GENERAL_WRITER_NAMES.has(invocation.commandName) ? invocation : undefined;
-  return [{ severity, title, reason: warning.describe(formatCode(path)), saferWay, span, supersededInvocation }];
+  return [{ severity, title, reason: warning.describeWrite(formatCode(path)), saferWay, span, supersededInvocation }];
 }
 
 /** Reports writes to devices and to files that configure the shell, access or the system. */

@@ -17,22 +17,17 @@ const CONSEQUENCES: Partial<Record<FileKind, string>> = {
   system: 'belongs to the system. Programs that rely on it may stop working.',
 };
 
-export function checkImportantFileRemove(invocation: LocatedInvocation): Risk[] {
+export function checkSensitiveRemove(invocation: LocatedInvocation): Risk[] {
   if ((invocation.commandName !== 'rm' && invocation.commandName !== 'unlink') || hasOption(invocation, '-r')) {
     return [];
   }
   return invocation.operandBindings.flatMap(({ value, argumentIndex }): Risk[] => {
     const consequence = CONSEQUENCES[getFileKind(value)];
+    if (consequence === undefined) {
+      return [];
+    }
+    const reason = `${formatCode(value)} ${consequence}`;
     const span = getArgumentSpan(invocation, argumentIndex);
-    return consequence
-      ? [
-          {
-            severity: 'caution',
-            title: 'Deletes an important file',
-            reason: `${formatCode(value)} ${consequence}`,
-            span,
-          },
-        ]
-      : [];
+    return [{ severity: 'caution', title: 'Deletes an important file', reason, span }];
   });
 }

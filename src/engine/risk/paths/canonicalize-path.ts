@@ -16,14 +16,10 @@ function removeRedundantSegments(path: string): string {
 }
 
 /** Returns one spelling of `path`: any home directory is `~`, and `.` segments and surplus slashes are removed. */
-export function normalizePath(path: string): string {
+export function canonicalizePath(path: string): string {
   if (PLAIN_NAME_PATTERN.test(path)) {
     return path;
   }
   const shortPath = removeRedundantSegments(path.replace(WORKING_DIRECTORY_PREFIX_PATTERN, '.'));
   return shortPath.replace(PRIVATE_PREFIX_PATTERN, '').replace(HOME_PREFIX_PATTERN, '~');
-}
-
-export function getFileName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
 }

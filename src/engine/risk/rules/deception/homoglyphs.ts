@@ -1,9 +1,10 @@
 import type { Token } from '../../../syntax/nodes';
+import { listMatches } from '../../../syntax/span';
 import { formatCodePoint, isPrintableAscii } from '../../../text/hidden-characters';
 import { formatCode } from '../../../text/prose';
 import type { RiskContext } from '../../context/risk-context';
 import type { Risk } from '../../risk';
-import { RETYPE_ADVICE } from './invisible-characters';
+import { RETYPE_ADVICE } from '../shared-risks';
 
 /** Character class bodies for the letters that are drawn like an ASCII letter. */
 const HOMOGLYPH_RANGES = {
@@ -18,10 +19,10 @@ const HOMOGLYPH_RANGES = {
   mathematical: '\u{1D400}-\u{1D6A3}',
 };
 const HOMOGLYPHS = Object.values(HOMOGLYPH_RANGES).join('');
-/** Matches text in which every character outside ASCII passes for an ASCII letter. */
-const ASCII_IMITATION_PATTERN = new RegExp(`^[ -~${HOMOGLYPHS}]+$`, 'u');
-/** In a host name, accented Latin letters and imitations of `-`, `.` and `/` also pass for ASCII. */
-const HOST_IMITATION_PATTERN = new RegExp(
+/** Matches text in which every character outside ASCII is a homoglyph of an ASCII letter. */
+const CONFUSABLE_TEXT_PATTERN = new RegExp(`^[ -~${HOMOGLYPHS}]+$`, 'u');
+/** In a host name, accented Latin letters and homoglyphs of `-`, `.` and `/` are also confusable. */
+const CONFUSABLE_HOST_PATTERN = new RegExp(
   `^[ -~${HOMOGLYPHS}\\p{Script=Latin}\\p{M}\u2010\u2011\u2024\u2044\u2215\uFF0E\uFF0F]+$`,
   'u',
 );
@@ -29,39 +30,32 @@ const NON_ASCII_PATTERN = /[^ -~]/u;
 const LETTER_RUN_PATTERN = /[\p{L}\p{Nl}]+/gu;
 const HOST_PATTERN = /(?<=:\/\/|@)[^\s/:@'"`)?#]+/g;
 
-function listMatches(source: string, pattern: RegExp): Token[] {
-  return Array.from(source.matchAll(pattern), ({ 0: text, index }) => ({
-    text,
-    span: { start: index, end: index + text.length },
-  }));
-}
-
 /** A word wholly in another script is ordinary text, unless it stands where only ASCII is expected. */
-function listImitations({ source, invocations }: RiskContext): Token[] {
-  const hosts = listMatches(source, HOST_PATTERN).filter(({ text }) => HOST_IMITATION_PATTERN.test(text));
+function listConfusableTokens({ source, invocations }: RiskContext): Token[] {
+  const hosts = listMatches(source, HOST_PATTERN).filter(({ text }) => CONFUSABLE_HOST_PATTERN.test(text));
   const mixedWords = listMatches(source, LETTER_RUN_PATTERN).filter(({ text, span }) =>
     // The `n` of `\n` is an escape, not part of the word after it.
     /[a-z]/i.test(source[span.start - 1] === '\\' ? text.slice(1) : text),
   );
   const commandNames = invocations.filter(({ resolution }) => resolution === 'unknown').map(({ nameWord }) => nameWord);
-  const words = [...mixedWords, ...commandNames].filter(({ text }) => ASCII_IMITATION_PATTERN.test(text));
+  const words = [...mixedWords, ...commandNames].filter(({ text }) => CONFUSABLE_TEXT_PATTERN.test(text));
   return [...hosts, ...words].filter(({ text }) => NON_ASCII_PATTERN.test(text));
 }
 
-/** Reports the first imitation only, because the advice covers the whole text. */
-export function checkLookAlikeCharacters(context: RiskContext): Risk[] {
-  const [imitation] = isPrintableAscii(context.source) ? [] : listImitations(context);
-  if (!imitation) {
+/** Reports the first confusable token only, because the advice covers the whole text. */
+export function checkHomoglyphs(context: RiskContext): Risk[] {
+  const [token] = isPrintableAscii(context.source) ? [] : listConfusableTokens(context);
+  if (!token) {
     return [];
   }
-  const [character = ''] = NON_ASCII_PATTERN.exec(imitation.text) ?? [];
+  const [character = ''] = NON_ASCII_PATTERN.exec(token.text) ?? [];
   return [
     {
       severity: 'caution',
       title: 'Look-alike letters',
-      reason: `The ${formatCode(character)} in ${formatCode(imitation.text)} is a special character (${formatCodePoint(character)}) that resembles an ordinary one. Fake sites and packages use this to pass for real ones.`,
+      reason: `The ${formatCode(character)} in ${formatCode(token.text)} is a special character (${formatCodePoint(character)}) that resembles an ordinary one. Fake sites and packages use this to pass for real ones.`,
       saferWay: RETYPE_ADVICE,
-      span: imitation.span,
+      span: token.span,
     },
   ];
 }

@@ -1,21 +1,23 @@
 import { getOptionValue, hasAnyOption, hasOption } from '../../../invocation/invocation';
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
+import { SHELL_NAMES } from '../../../invocation/standard-input';
 import { hasAssignmentPrefix } from '../../../syntax/word-value';
 import { formatCode, formatCodeList } from '../../../text/prose';
 import type { Risk } from '../../risk';
 import type { Finding } from '../../rule';
 import { PRIVILEGE_COMMAND_NAMES } from '../../wrappers';
 
-const ADMINISTRATOR_NAMES = new Set(['root', '#0']);
-const ADMINISTRATOR_DESCRIPTION = 'the administrator, who can read, change or delete any file on the computer';
+const ROOT_USER_NAMES = new Set(['root', '#0']);
+const ROOT_USER_DESCRIPTION = 'the administrator, who can read, change or delete any file on the computer';
+const ROOT_LOGIN_PATTERN = /^su(?: -)?(?: root)?$/;
 
-/** Returns undefined for the administrator. */
+/** Returns undefined for root. */
 function getTargetUser(invocation: LocatedInvocation): string | undefined {
   const user =
     invocation.commandName === 'su'
       ? invocation.operands.find((operand) => operand !== '-')
       : (getOptionValue(invocation, '-u') ?? getOptionValue(invocation, '--user'));
-  return user === undefined || ADMINISTRATOR_NAMES.has(user) ? undefined : user;
+  return user === undefined || ROOT_USER_NAMES.has(user) ? undefined : user;
 }
 
 function getCommandText(invocation: LocatedInvocation): string | undefined {
@@ -27,11 +29,15 @@ function getCommandText(invocation: LocatedInvocation): string | undefined {
   return words.slice(words.findIndex((word) => !hasAssignmentPrefix(word))).join(' ');
 }
 
-/** Returns true for the forms of sudo that only report or give up rights. */
+/** Returns true for the forms of sudo that only list privileges or invalidate cached credentials. */
 function isSudoQuery(invocation: LocatedInvocation): boolean {
   const queryOptions = invocation.operands.length === 0 ? ['-l', '-k', '-K', '-V', '-h'] : ['-l'];
-  const startsShell = hasOption(invocation, '-i') || hasOption(invocation, '-s');
-  return invocation.commandName === 'sudo' && !startsShell && hasAnyOption(invocation, queryOptions);
+  const hasShellOption = hasAnyOption(invocation, ['-i', '-s']);
+  return invocation.commandName === 'sudo' && !hasShellOption && hasAnyOption(invocation, queryOptions);
+}
+
+function isInteractiveShell(commandText: string): boolean {
+  return ROOT_LOGIN_PATTERN.test(commandText) || SHELL_NAMES.has(commandText.replace(/^\S*\//, ''));
 }
 
 function describeAction(invocation: LocatedInvocation, userDescription: string): Pick<Risk, 'reason' | 'saferWay'> {
@@ -47,7 +53,7 @@ function describeAction(invocation: LocatedInvocation, userDescription: string):
     };
   }
   const commandText = getCommandText(invocation);
-  if (commandText === undefined || /^su(?: -)?(?: root)?$/.test(commandText)) {
+  if (commandText === undefined || isInteractiveShell(commandText)) {
     return {
       reason: `Opens a shell in which every command runs as ${userDescription}.`,
       saferWay: 'Type `exit` as soon as you have finished.',
@@ -56,7 +62,7 @@ function describeAction(invocation: LocatedInvocation, userDescription: string):
   return { reason: `${formatCode(commandText)} runs as ${userDescription}.` };
 }
 
-export function checkAdministratorRights(invocation: LocatedInvocation): Finding[] {
+export function checkPrivilegeEscalation(invocation: LocatedInvocation): Finding[] {
   const { commandName, wrapper, node, nameWord } = invocation;
   if (!PRIVILEGE_COMMAND_NAMES.has(commandName) || isSudoQuery(invocation)) {
     return [];
@@ -68,7 +74,7 @@ export function checkAdministratorRights(invocation: LocatedInvocation): Finding
   const user = getTargetUser(invocation);
   const userDescription = user
     ? `the user ${formatCode(user)}, with access to all of that account’s files and data`
-    : ADMINISTRATOR_DESCRIPTION;
+    : ROOT_USER_DESCRIPTION;
   const title = user ? 'Another user’s rights' : 'Administrator rights';
   return [
     {
