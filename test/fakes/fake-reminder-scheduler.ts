@@ -83,7 +83,7 @@ export class FakeReminderScheduler implements ReminderScheduler {
     return this.listDeliveredReminders().slice(this.dismissedCount);
   }
 
-  private deliverDueReminders(): void {
+  deliverDueReminders(): void {
     for (const reminder of this.pendingReminders.values()) {
       if (getTriggerTime(reminder) <= this.clock.getTime()) {
         this.pendingReminders.delete(reminder.id);

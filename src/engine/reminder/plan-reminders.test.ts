@@ -14,6 +14,7 @@ function createPlan({ localTime = '2027-01-09 09:41', progress = {}, ...override
     currentTime: dayjs(localTime).valueOf(),
     timeOfDay: '19:00',
     history: EMPTY_REMINDER_HISTORY,
+    pendingIds: [],
     progress: createProgressData(progress),
     lesson: NEXT_LESSON,
     ...overrides,

@@ -15,6 +15,8 @@ interface PlanInput {
   /** `HH:mm`, or null if no reminder is to be delivered. */
   timeOfDay: string | null;
   history: ReminderHistory;
+  /** The ids of the reminders that the system has not delivered yet. */
+  pendingIds: readonly string[];
   progress: ProgressData;
   lesson: LessonActivity;
 }
@@ -25,9 +27,21 @@ interface ReminderPlan {
   history: ReminderHistory;
 }
 
-function findLastDeliveredDate({ history, currentTime }: PlanInput): CalendarDate | null {
-  const pastTriggers = history.scheduledTriggers.filter((trigger) => getTriggerTime(trigger) <= currentTime);
-  return pastTriggers.at(-1)?.date ?? history.lastDeliveredDate;
+function getReminderId({ date }: ReminderTrigger): string {
+  return `reminder-${date}`;
+}
+
+/**
+ * The time of a delivered reminder is in the future again after travel to the west or a clock that was set back. The
+ * system delivers in order, so every reminder before the first pending one also counts as delivered.
+ */
+function findLastDeliveredDate({ history, currentTime, pendingIds }: PlanInput): CalendarDate | null {
+  const { scheduledTriggers, lastDeliveredDate } = history;
+  const firstPendingIndex = scheduledTriggers.findIndex((trigger) => pendingIds.includes(getReminderId(trigger)));
+  const deliveredTrigger = scheduledTriggers.findLast(
+    (trigger, index) => index < firstPendingIndex || getTriggerTime(trigger) <= currentTime,
+  );
+  return deliveredTrigger?.date ?? lastDeliveredDate;
 }
 
 function listTriggers(input: PlanInput, lastDeliveredDate: CalendarDate | null): ReminderTrigger[] {
@@ -51,7 +65,7 @@ function createReminder(trigger: ReminderTrigger, { progress, lesson }: PlanInpu
     streak: computeStreak(progress.days, date),
     activity: suggestActivity(date, lesson, dueCount),
   });
-  return { id: `reminder-${date}`, ...trigger, ...message };
+  return { id: getReminderId(trigger), ...trigger, ...message };
 }
 
 /** Returns every reminder that should be pending: at most one a day, and none on a day whose goal is met. */

@@ -25,7 +25,7 @@ function getNextReminder() {
   return scheduler.listPendingReminders()[0];
 }
 
-async function moveClockTo(timeOfDay) {
+async function setTimeOfDay(timeOfDay) {
   phone.clock.setTime(dayjs(`${TODAY} ${timeOfDay}`).valueOf());
   await jest.runAllTimersAsync();
 }
@@ -146,19 +146,31 @@ describe("today's reminder", () => {
 
   it('is not repeated at a later time after a relaunch', async () => {
     stopReconciler();
-    await moveClockTo('19:30');
+    await setTimeOfDay('19:30');
     const { store } = await relaunchDevice(phone);
     startReminderReconciler(store);
 
     store.set(setReminderTimeAtom, '21:00');
     await jest.runAllTimersAsync();
-    await moveClockTo('23:59');
+    await setTimeOfDay('23:59');
 
     expect(scheduler.listDeliveredReminders()).toMatchObject([{ timeOfDay: '19:00' }]);
   });
 
+  it('is not repeated if its time recurs while the app is closed', async () => {
+    stopReconciler();
+    await setTimeOfDay('19:30');
+    scheduler.deliverDueReminders();
+    await setTimeOfDay('18:30');
+
+    startReminderReconciler((await relaunchDevice(phone)).store);
+    await jest.runAllTimersAsync();
+
+    expect(getNextReminder().date).toBe(TOMORROW);
+  });
+
   it('leaves the notification list once the goal is met', async () => {
-    await moveClockTo('19:30');
+    await setTimeOfDay('19:30');
 
     meetGoal(phone);
     await jest.runAllTimersAsync();

@@ -23,9 +23,9 @@ function createFingerprint(reminder: Reminder): string {
 async function applyPlan(
   scheduler: ReminderScheduler,
   reminders: Reminder[],
+  pendingIds: string[],
   fingerprints: Fingerprints,
 ): Promise<void> {
-  const pendingIds = await scheduler.listPendingIds();
   const plannedIds = reminders.map((reminder) => reminder.id);
   for (const obsoleteId of pendingIds.filter((id) => !plannedIds.includes(id))) {
     await scheduler.cancelReminder(obsoleteId);
@@ -40,13 +40,14 @@ async function applyPlan(
 }
 
 /** Saves the history before anything is scheduled, so that an interrupted run cannot cause a second reminder. */
-async function recordPlan(store: AppStore): Promise<Reminder[]> {
+async function recordPlan(store: AppStore, pendingIds: string[]): Promise<Reminder[]> {
   const { settings, reminderHistory } = store.get(deviceValuesAtom);
   const isDeliverable = settings.isReminderEnabled && store.get(notificationPermissionAtom) === 'granted';
   const { reminders, history } = planReminders({
     currentTime: store.get(servicesAtom).clock.getTime(),
     timeOfDay: isDeliverable ? settings.reminderTime : null,
     history: reminderHistory,
+    pendingIds,
     progress: store.get(progressDataAtom),
     lesson: store.get(lessonActivityAtom),
   });
@@ -64,7 +65,9 @@ async function reconcileReminders(store: AppStore, fingerprints: Fingerprints): 
     if (store.get(deviceSettingsAtom).isReminderEnabled) {
       store.set(notificationPermissionAtom, await reminderScheduler.getPermission());
     }
-    await applyPlan(reminderScheduler, await recordPlan(store), fingerprints);
+    const pendingIds = await reminderScheduler.listPendingIds();
+    const reminders = await recordPlan(store, pendingIds);
+    await applyPlan(reminderScheduler, reminders, pendingIds, fingerprints);
     if (store.get(daySummaryAtom).goal.isMet) {
       await reminderScheduler.dismissDeliveredReminders();
     }
