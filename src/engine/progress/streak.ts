@@ -1,5 +1,5 @@
 import type { DayActivity } from '../schema/user-data';
-import { addDaysToDate, type CalendarDate, countDaysBetween } from './calendar';
+import { addDaysToDate, type CalendarDate, countDaysBetween, countDaysSinceEpoch } from './calendar';
 
 const FREEZE_COOLDOWN_DAYS = 7;
 /** The distance between two goal days that have exactly one missed day between them. */
@@ -41,8 +41,10 @@ function listGoalDays(days: Days): GoalDay[] {
   let streakLength = 0;
   let longest = 0;
   let freezeUsedOn: CalendarDate | null = null;
+  let previousDayNumber = -Infinity;
   for (const date of goalDates) {
-    const gapDays = countDaysBetween(goalDays.at(-1)?.date ?? date, date);
+    const dayNumber = countDaysSinceEpoch(date);
+    const gapDays = dayNumber - previousDayNumber;
     // A recorded freeze always holds, so that merging in an earlier goal day cannot shorten a streak.
     if (gapDays === FREEZE_GAP_DAYS && (days.get(date)?.isFreezeUsed || isFreezeAvailable(freezeUsedOn, date))) {
       freezeUsedOn = date;
@@ -52,6 +54,7 @@ function listGoalDays(days: Days): GoalDay[] {
     streakLength += 1;
     longest = Math.max(longest, streakLength);
     goalDays.push({ date, streakLength, longest, freezeUsedOn });
+    previousDayNumber = dayNumber;
   }
   return goalDays;
 }

@@ -36,12 +36,14 @@ const riddleOutcomeEntriesAtom = createStableAtom((get) =>
   Array.from(get(riddleAttemptsAtom).values(), ({ date, outcome }) => [date, outcome] as const),
 );
 
+const riddleOutcomesAtom = atom((get) => new Map(get(riddleOutcomeEntriesAtom)));
+
 /** The input of `getDaySummary`. It changes with progress and merges, but not with the time or a riddle move. */
 export const progressDataAtom = atom((get): ProgressData => ({
   dailyGoal: get(dailyGoalAtom),
   days: get(daysAtom),
   reviewItems: get(reviewItemsAtom),
-  riddleOutcomes: new Map(get(riddleOutcomeEntriesAtom)),
+  riddleOutcomes: get(riddleOutcomesAtom),
 }));
 
 export const daySummaryAtom = createStableAtom((get) => getDaySummary(get(progressDataAtom), get(currentTimeAtom)));
