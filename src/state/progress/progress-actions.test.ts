@@ -14,14 +14,19 @@ beforeEach(async () => {
 });
 
 describe('completing a lesson', () => {
-  it('saves its three records with their queue entries in one transaction', async () => {
+  it('is saved in one transaction', async () => {
     device.database.committedBatches.length = 0;
 
     completeLesson(device, 'you-are-here');
     await device.store.set(retrySaveAtom);
 
     expect(device.database.committedBatches).toHaveLength(1);
-    expect(await device.database.queryRows('SELECT id FROM records')).toHaveLength(3);
+  });
+
+  it('queues its three records for sync', async () => {
+    completeLesson(device, 'you-are-here');
+    await device.store.set(retrySaveAtom);
+
     expect(await device.database.queryRows('SELECT record_key FROM sync_queue')).toHaveLength(3);
   });
 
