@@ -1,5 +1,9 @@
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
 
 export async function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).tap();
+  await getButton(page, name).tap();
 }
