@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { router as appRouter } from 'expo-router';
 
 import { riddleSchedule } from '@/content/riddle-schedule';
 import { riddleAttemptsAtom } from '@/state/progress/progress';
@@ -6,6 +6,7 @@ import { arrangeAttempt, SOLVING_LINE } from '@test/drivers/riddle-driver';
 import { runTerminalLine } from '@test/drivers/terminal-driver';
 import { createFakeServices } from '@test/fakes/fake-services';
 import { flushUpdates, pressButton, renderApp } from '@test/render-app';
+import { act, screen } from '@testing-library/react-native';
 
 async function advanceToNextDay({ clock }) {
   act(() => clock.advanceDays(1));
@@ -34,6 +35,20 @@ it.each([0, 1])('resumes the attempt with its files after a relaunch %i days lat
   await runTerminalLine('grep -c refused north.txt');
 
   expect(screen.getByLabelText('Moves: 2')).toBeOnTheScreen();
+});
+
+it('keeps the moves made on a second riddle screen that a link opened', async () => {
+  await renderApp('/riddle');
+  await runTerminalLine('ls');
+  for (const path of ['/practice', '/riddle']) {
+    await act(async () => appRouter.navigate(path));
+  }
+  await runTerminalLine('pwd');
+
+  await act(async () => appRouter.dismiss(2));
+  await runTerminalLine(SOLVING_LINE);
+
+  expect(screen.getByLabelText('Moves: 3')).toBeOnTheScreen();
 });
 
 describe('at midnight', () => {

@@ -11,13 +11,16 @@ import { MessageScreen } from '@/ui/layout/empty-state';
 
 import { PlayView } from './play/play-view';
 import { ResultView } from './result/result-view';
+import { useBackgroundRevision } from './use-background-revision';
 import { useRiddleAttempt } from './use-riddle-attempt';
 
 function AttemptView({ date }: { date: CalendarDate }): ReactElement {
   const activeAttempt = useRiddleAttempt(date);
   const { riddle, attempt, isScored } = activeAttempt;
+  // A link can open the same attempt on a second screen, whose moves this one must not overwrite.
+  const revision = useBackgroundRevision(attempt.events.length);
   // Both views replay the attempt on mount, so a different attempt needs a new instance.
-  const key = `${riddle.id}:${isScored}:${attempt.outcome}`;
+  const key = `${riddle.id}:${isScored}:${attempt.outcome}:${revision}`;
   return attempt.outcome === 'inProgress' ? (
     <PlayView key={key} activeAttempt={activeAttempt} />
   ) : (
