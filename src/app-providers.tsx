@@ -7,6 +7,7 @@ import type { Services } from './services/services';
 import { ServicesProvider } from './services/services-context';
 import type { AppStore } from './state/app-store';
 import { startBackgroundTasks } from './state/background-tasks';
+import { TouchBlocker } from './ui/controls/touch-blocker';
 import { SystemThemeScope } from './ui/theme/theme';
 
 interface AppProvidersProps {
@@ -23,7 +24,9 @@ export function AppProviders({ services, store, children }: AppProvidersProps): 
       <KeyboardProvider>
         <ServicesProvider services={services}>
           <StoreProvider store={store}>
-            <SystemThemeScope>{children}</SystemThemeScope>
+            <SystemThemeScope>
+              <TouchBlocker>{children}</TouchBlocker>
+            </SystemThemeScope>
           </StoreProvider>
         </ServicesProvider>
       </KeyboardProvider>

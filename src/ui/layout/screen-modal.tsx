@@ -2,6 +2,8 @@ import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 
+import { useTouchBlockOnUnmount } from '../controls/touch-blocker';
+
 interface ScreenModalProps {
   label: string;
   /** Called by Android's back button and VoiceOver's escape gesture. */
@@ -15,6 +17,7 @@ interface ScreenModalProps {
  */
 export function ScreenModal({ label, onClose, children }: ScreenModalProps): ReactElement {
   const isFocused = useIsFocused();
+  useTouchBlockOnUnmount();
   return (
     <Modal
       visible={isFocused}
