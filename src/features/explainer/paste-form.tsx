@@ -1,7 +1,7 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CommandInput } from '@/components/code/command-input';
 import { Button } from '@/ui/controls/button';
@@ -17,6 +17,8 @@ import type { Explainer } from './use-explainer';
 
 /** Leaves room for the buttons between the field and the keyboard. */
 const INPUT_HEIGHT_RATIO = 0.16;
+/** Android's visible-password keyboard has an action key instead of a newline key. */
+const ANDROID_RETURN_KEY_PROPS = { submitBehavior: 'submit', enterKeyHint: 'go' } as const;
 
 export function PasteForm({ explainer }: { explainer: Explainer }): ReactElement {
   const { text, problem, editText, pasteText, explainText } = explainer;
@@ -30,6 +32,8 @@ export function PasteForm({ explainer }: { explainer: Explainer }): ReactElement
           label="Command to explain"
           placeholder="Paste a command here"
           multiline
+          {...(Platform.OS === 'android' && ANDROID_RETURN_KEY_PROPS)}
+          onSubmitEditing={() => !isEmpty && explainText(text)}
           textAlignVertical="top"
           value={text}
           onChangeText={editText}
