@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { SyntaxRole } from '@/engine/syntax/highlight';
 import { revealHiddenCharacters } from '@/engine/text/hidden-characters';
@@ -21,16 +20,14 @@ export function CodeChip({ code, syntaxRole, maxLineCount = 3 }: CodeChipProps):
   const syntaxStyles = useSyntaxStyles();
   const visibleCode = revealHiddenCharacters(code) || '""';
   return (
-    <View style={styles.chip}>
-      <Text
-        variant="codeStrong"
-        numberOfLines={maxLineCount}
-        aria-label={getSpokenCode(visibleCode)}
-        style={syntaxStyles[syntaxRole]}
-      >
-        {visibleCode}
-      </Text>
-    </View>
+    <Text
+      variant="codeStrong"
+      numberOfLines={maxLineCount}
+      aria-label={getSpokenCode(visibleCode)}
+      style={[styles.chip, syntaxStyles[syntaxRole]]}
+    >
+      {visibleCode}
+    </Text>
   );
 }
 
@@ -41,6 +38,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.sm,
     paddingVertical: 1,
     borderRadius: RADII.chip,
+    overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,
   },
 }));

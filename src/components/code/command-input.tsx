@@ -1,9 +1,8 @@
 import type { ReactElement, Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
-import { MAX_FONT_SCALE } from '@/ui/display/text';
 import { createStylesHook, useColors, useIsDarkTheme } from '@/ui/theme/theme';
-import { FONT_FAMILIES, TEXT_VARIANTS } from '@/ui/theme/typography';
+import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS } from '@/ui/theme/typography';
 
 /** `maxLength` is excluded because it would silently cut off the end of a pasted command. */
 interface CommandInputProps extends Omit<TextInputProps, 'maxLength'> {

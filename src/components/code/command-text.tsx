@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { highlightSource } from '@/engine/syntax/highlight';
@@ -12,14 +12,18 @@ interface HighlightedSpansProps {
 }
 
 /** The highlighted tokens of `source`, for use inside a text element. */
-export function HighlightedSpans({ source }: HighlightedSpansProps): ReactElement[] {
+export function HighlightedSpans({ source }: HighlightedSpansProps): ReactNode {
   const syntaxStyles = useSyntaxStyles();
   const tokens = useMemo(() => highlightSource(source), [source]);
-  return tokens.map(({ text, role, span }) => (
-    <NativeText key={span.start} style={syntaxStyles[role]}>
-      {text}
-    </NativeText>
-  ));
+  return tokens.map(({ text, role, span }) =>
+    role === 'plain' ? (
+      text
+    ) : (
+      <NativeText key={span.start} style={syntaxStyles[role]}>
+        {text}
+      </NativeText>
+    ),
+  );
 }
 
 export const CommandText = memo(function CommandText({

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Answer, Grade } from '@/engine/grading/grade-answer';
+import type { Grade } from '@/engine/grading/grade-answer';
 import type { RepairExercise } from '@/engine/schema/exercise';
 import { Text } from '@/ui/display/text';
 import { playSelectionHaptic } from '@/ui/feedback/haptics';
@@ -38,8 +38,8 @@ export function RepairExerciseView({ exercise, step }: ExerciseViewProps<RepairE
   const tokens = brokenTokens.map((text, index) => (index === tokenIndex ? (replacement ?? text) : text));
   const tokenSegments = highlightTokens(tokens);
   const hasSelection = tokenIndex !== undefined;
-  const answer: Answer | undefined =
-    hasSelection && replacement ? { kind: 'repair', tokenIndex, replacement } : undefined;
+  const checkRepair =
+    hasSelection && replacement ? () => step.checkAnswer({ kind: 'repair', tokenIndex, replacement }) : undefined;
 
   function selectToken(index: number): void {
     setTokenIndex(index);
@@ -78,7 +78,12 @@ export function RepairExerciseView({ exercise, step }: ExerciseViewProps<RepairE
     </ContentColumn>
   );
   return (
-    <ExerciseLayout step={step} instruction="Repair the command" answer={answer} inputAccessory={replacementPicker}>
+    <ExerciseLayout
+      step={step}
+      instruction="Repair the command"
+      onCheck={checkRepair}
+      inputAccessory={replacementPicker}
+    >
       <AnswerTerminal step={step}>
         {!grade && brokenTokens.length > 1 && (
           <Text variant="label" color={hasSelection ? 'textMuted' : 'accentText'}>

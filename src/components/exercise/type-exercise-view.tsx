@@ -3,10 +3,9 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CommandField, useIsFieldBlank } from '@/components/terminal/command-field';
 import { PromptInput } from '@/components/terminal/prompt-input';
 import { SymbolRow } from '@/components/terminal/symbol-row';
-import { useCommandField } from '@/components/terminal/use-command-field';
-import type { Answer } from '@/engine/grading/grade-answer';
 import { TextButton } from '@/ui/controls/text-button';
 import { ContentColumn } from '@/ui/layout/screen';
 import { SPACING } from '@/ui/theme/metrics';
@@ -20,9 +19,10 @@ import { AnswerTerminal } from './outcome/answer-terminal';
 export function TypeExerciseView({ step }: { step: ExerciseStep }): ReactElement {
   const { isCompact } = useExerciseMetrics();
   const [isUsingBank, setIsUsingBank] = useState(false);
-  const field = useCommandField();
-  const line = field.text.trim();
-  const answer: Answer | undefined = line ? { kind: 'line', line } : undefined;
+  const [field] = useState(() => new CommandField());
+  const checkLine = useIsFieldBlank(field)
+    ? undefined
+    : () => step.checkAnswer({ kind: 'line', line: field.getState().text.trim() });
 
   if (isUsingBank) {
     const footer = <TextButton label="Type it instead" icon={KeyboardIcon} onPress={() => setIsUsingBank(false)} />;
@@ -35,7 +35,7 @@ export function TypeExerciseView({ step }: { step: ExerciseStep }): ReactElement
     </ContentColumn>
   );
   return (
-    <ExerciseLayout step={step} instruction="Type the command" answer={answer} inputAccessory={symbolRow}>
+    <ExerciseLayout step={step} instruction="Type the command" onCheck={checkLine} inputAccessory={symbolRow}>
       <AnswerTerminal step={step}>
         <PromptInput
           field={field}
@@ -44,7 +44,7 @@ export function TypeExerciseView({ step }: { step: ExerciseStep }): ReactElement
           autoFocus={!isCompact}
           editable={!step.grade}
           placeholder="Type here"
-          onSubmit={() => answer && step.checkAnswer(answer)}
+          onSubmit={() => checkLine?.()}
         />
       </AnswerTerminal>
       {!step.grade && <TextButton label="Tap the words instead" icon={Pointer} onPress={() => setIsUsingBank(true)} />}

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { startTransition, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { shuffleChoices } from '@/engine/grading/exercise-choices';
@@ -59,6 +59,16 @@ export function useExerciseSession<Item extends { exercise: Exercise }>({
   const nextQueue = grade ? advanceQueue(queue, grade.isCorrect) : queue;
   const isComplete = !getCurrentEntry(nextQueue);
 
+  function reportAnswer(isCorrect: boolean): void {
+    if (attemptIndex === 0) {
+      onFirstAnswer(item, isCorrect);
+    }
+    const advancedQueue = advanceQueue(queue, isCorrect);
+    if (!getCurrentEntry(advancedQueue)) {
+      onLastAnswer(getAccuracy(advancedQueue));
+    }
+  }
+
   function checkAnswer(answer: Answer): void {
     if (checkedStepIdRef.current === stepId) {
       return;
@@ -68,13 +78,8 @@ export function useExerciseSession<Item extends { exercise: Exercise }>({
     setGrade(newGrade);
     Keyboard.dismiss();
     playResultHaptic(newGrade.isCorrect);
-    if (attemptIndex === 0) {
-      onFirstAnswer(item, newGrade.isCorrect);
-    }
-    const advancedQueue = advanceQueue(queue, newGrade.isCorrect);
-    if (!getCurrentEntry(advancedQueue)) {
-      onLastAnswer(getAccuracy(advancedQueue));
-    }
+    // The answer is saved at once, but the screens below this one render it after the feedback.
+    startTransition(() => reportAnswer(newGrade.isCorrect));
   }
 
   function showNextExercise(): void {

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import type { GradingContext } from '@/engine/grading/exercise-setup';
+import { countColumns } from '@/ui/theme/code-metrics';
 
 import { useExerciseMetrics } from './layout/use-exercise-metrics';
 
@@ -9,8 +10,8 @@ export function useGradingContext({
   manual,
   getSnapshot,
 }: Pick<GradingContext, 'manual' | 'getSnapshot'>): GradingContext {
-  const { terminalWidth, measureCodeWidth } = useExerciseMetrics();
-  const columnCount = Math.floor(terminalWidth / measureCodeWidth([' '], 'codeStrong'));
+  const { terminalWidth, fontScale } = useExerciseMetrics();
+  const columnCount = countColumns(terminalWidth, fontScale);
   return useMemo(
     () => ({ manual, getSnapshot, columnCount, isColorEnabled: true }),
     [manual, getSnapshot, columnCount],

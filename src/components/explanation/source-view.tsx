@@ -31,6 +31,10 @@ function getPreviewLength(source: string): number {
   return source.length - previewLength < MIN_COLLAPSED_CHARACTER_COUNT ? source.length : previewLength;
 }
 
+function isPlainWhitespace({ text, role, severity, isErrorPosition }: SourceToken): boolean {
+  return role === 'plain' && !severity && !isErrorPosition && /^[ \n]+$/.test(text);
+}
+
 function SourceTokens({ tokens, onPressToken }: SourceTokensProps): ReactElement {
   const styles = useStyles();
   const syntaxStyles = useSyntaxStyles();
@@ -38,16 +42,24 @@ function SourceTokens({ tokens, onPressToken }: SourceTokensProps): ReactElement
   const isMultiline = texts.some((text) => text.includes('\n'));
   return (
     <Text variant={isMultiline ? 'code' : 'codeLarge'} aria-label={getSpokenCode(texts.join(''))} style={styles.source}>
-      {tokens.map(({ role, span, severity, isErrorPosition }, index) => (
-        <NativeText
-          key={span.start}
-          role="none"
-          onPress={() => onPressToken(span)}
-          style={[syntaxStyles[role], severity && styles[severity], isErrorPosition && styles.errorPosition]}
-        >
-          {texts[index]}
-        </NativeText>
-      ))}
+      {tokens.map((token, index) =>
+        isPlainWhitespace(token) ? (
+          token.text
+        ) : (
+          <NativeText
+            key={token.span.start}
+            role="none"
+            onPress={() => onPressToken(token.span)}
+            style={[
+              syntaxStyles[token.role],
+              token.severity && styles[token.severity],
+              token.isErrorPosition && styles.errorPosition,
+            ]}
+          >
+            {texts[index]}
+          </NativeText>
+        ),
+      )}
     </Text>
   );
 }

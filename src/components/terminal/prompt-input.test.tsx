@@ -1,16 +1,13 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { PromptInput } from './prompt-input';
-import { useCommandField } from './use-command-field';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
-function TestPrompt({ onSubmit }) {
-  return <PromptInput field={useCommandField()} promptPath="~" onSubmit={onSubmit} />;
-}
+import { CommandField } from './command-field';
+import { PromptInput } from './prompt-input';
 
 function countSubmissions(timeStamps) {
   const onSubmit = jest.fn();
-  render(<TestPrompt onSubmit={onSubmit} />);
+  render(<PromptInput field={new CommandField()} promptPath="~" onSubmit={onSubmit} />);
   for (const timeStamp of timeStamps) {
     fireEvent(screen.getByLabelText('Command line'), 'submitEditing', { timeStamp });
   }

@@ -10,8 +10,8 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 import { TEXT_VARIANTS } from '@/ui/theme/typography';
 
+import { type CommandField, useFieldState } from './command-field';
 import { PromptRow } from './output/prompt-row';
-import type { CommandField } from './use-command-field';
 
 /** Android submits on both the press and the release of a hardware Return key. */
 const KEY_RELEASE_TIMEOUT_MS = 250;
@@ -30,13 +30,15 @@ interface PromptInputProps extends Pick<TextInputProps, 'autoFocus' | 'editable'
  * it and determines its height.
  */
 export function PromptInput({
-  field: { text, inputProps },
+  field,
   promptPath,
   label = 'Command line',
   onSubmit,
   ...props
 }: PromptInputProps): ReactElement {
   const styles = useStyles();
+  const { text, selection, isSelectionControlled } = useFieldState(field);
+  const { attachInput } = field;
   const lastSubmitTimeRef = useRef(-Infinity);
 
   function handleAndroidSubmit({ timeStamp }: TextInputSubmitEditingEvent): void {
@@ -52,7 +54,7 @@ export function PromptInput({
     if (nextText.slice(start, end) === '\n') {
       onSubmit();
     } else {
-      inputProps.onChangeText(nextText);
+      field.handleTextChange(nextText);
     }
   }
 
@@ -60,8 +62,10 @@ export function PromptInput({
     <PromptRow promptPath={promptPath}>
       <View style={styles.field}>
         <CommandInput
-          {...inputProps}
           {...props}
+          ref={attachInput}
+          value={text}
+          selection={isSelectionControlled ? selection : undefined}
           label={label}
           multiline
           scrollEnabled={false}
@@ -70,6 +74,7 @@ export function PromptInput({
           textAlignVertical="top"
           textBreakStrategy="simple"
           onChangeText={handleTextChange}
+          onSelectionChange={({ nativeEvent }) => field.handleSelectionChange(nativeEvent.selection)}
           onSubmitEditing={Platform.OS === 'android' ? handleAndroidSubmit : () => onSubmit()}
           style={styles.input}
         />

@@ -7,6 +7,7 @@ import { Icon } from '@/ui/display/icon';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 
+import { useIsFieldBlank } from './command-field';
 import { Pager } from './pager';
 import { PromptInput } from './prompt-input';
 import type { TerminalSession } from './use-terminal-session';
@@ -23,12 +24,13 @@ interface SessionPromptProps {
 export function SessionPrompt({ session, columnCount, ...props }: SessionPromptProps): ReactElement {
   const styles = useStyles();
   const { shell, field, pagerContent, submitLine, closePager } = session;
+  const isBlank = useIsFieldBlank(field);
 
   useEffect(() => shell.setColumnCount(columnCount), [shell, columnCount]);
 
   function submitText(): void {
     field.focusInput();
-    submitLine(field.text);
+    submitLine(field.getState().text);
   }
 
   function showKeyboard(): void {
@@ -51,7 +53,7 @@ export function SessionPrompt({ session, columnCount, ...props }: SessionPromptP
       <View style={styles.prompt}>
         <PromptInput field={field} promptPath={shell.getPromptPath()} onSubmit={submitText} {...props} />
       </View>
-      {field.text !== '' && (
+      {!isBlank && (
         <Touchable label="Run" onPress={submitText} style={styles.runButton}>
           <View style={styles.runFace}>
             <Icon icon={CornerDownLeft} color="onAccent" size={18} />

@@ -34,7 +34,8 @@ export function Terminal({ session, manual, header, starterLines }: TerminalProp
   const { listRef, resumeAutoScroll, handleResize, handleScroll } = useAutoScroll<ScrollbackRow>();
   const [explainedLine, setExplainedLine] = useState<string>();
 
-  useEffect(resumeAutoScroll, [resumeAutoScroll, rows, field.text]);
+  useEffect(resumeAutoScroll, [resumeAutoScroll, rows]);
+  useEffect(() => field.subscribe(resumeAutoScroll), [field, resumeAutoScroll]);
 
   const explainLine = useCallback((line: string) => {
     Keyboard.dismiss();

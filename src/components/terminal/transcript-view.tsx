@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import type { OutputChunk } from '@/engine/simulator/shell-types';
@@ -23,7 +23,7 @@ function inlinePagerText(entry: TranscriptEntry): TranscriptEntry {
 }
 
 /** A read-only transcript for a `TerminalCard`. What `less` or `man` opened is displayed as output. */
-export function TranscriptView({
+export const TranscriptView = memo(function TranscriptView({
   entries,
   maxLineCount = 10,
   shouldShowHints = true,
@@ -42,4 +42,4 @@ export function TranscriptView({
       <FoldedRows rows={rows} columnCount={columnCount} maxLineCount={maxLineCount} />
     </View>
   );
-}
+});

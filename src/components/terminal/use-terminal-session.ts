@@ -1,14 +1,14 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { LineResult, Shell } from '@/engine/simulator/shell-types';
 import { announceMessage } from '@/ui/feedback/use-announcement';
 
+import { CommandField } from './command-field';
 import { type HistoryNavigation, useHistoryNavigation } from './keys/use-history-navigation';
 import { getSpokenResult } from './output/spoken-result';
 import { appendToScrollback, type ScrollbackRow } from './scrollback';
 import type { TranscriptEntry } from './transcript';
-import { type CommandField, useCommandField } from './use-command-field';
 
 type TerminalShell = Pick<Shell, 'getCompletions' | 'getHistory' | 'getPromptPath' | 'setColumnCount'>;
 
@@ -44,30 +44,28 @@ export interface TerminalSession {
 export function useTerminalSession({ shell, runLine, initialEntries = [] }: TerminalSessionOptions): TerminalSession {
   const [rows, setRows] = useState(() => appendToScrollback([], initialEntries));
   const [pagerContent, setPagerContent] = useState<PagerContent>();
-  const field = useCommandField();
+  const [field] = useState(() => new CommandField());
   const history = useHistoryNavigation(shell.getHistory(), field);
-  const { setText } = field;
-  const { resetPosition } = history;
 
-  const appendEntries = useCallback(
-    (entries: readonly TranscriptEntry[]) => setRows((previousRows) => appendToScrollback(previousRows, entries)),
-    [],
-  );
-  const replaceEntries = useCallback(
-    (entries: readonly TranscriptEntry[]) => {
-      setRows(appendToScrollback([], entries));
-      setText('');
-      resetPosition();
-    },
-    [setText, resetPosition],
-  );
+  function appendEntries(entries: readonly TranscriptEntry[]): void {
+    setRows((previousRows) => appendToScrollback(previousRows, entries));
+  }
+
+  function resetField(text: string): void {
+    field.setText(text);
+    history.resetPosition();
+  }
+
+  function replaceEntries(entries: readonly TranscriptEntry[]): void {
+    setRows(appendToScrollback([], entries));
+    resetField('');
+  }
 
   function submitLine(line: string): void {
     const promptPath = shell.getPromptPath();
     const result = runLine(line);
     appendEntries([{ promptPath, line, result }]);
-    setText(result.status === 'unfinished' ? line : '');
-    resetPosition();
+    resetField(result.status === 'unfinished' ? line : '');
     if (result.pagerText === undefined) {
       announceMessage(getSpokenResult(result));
     } else {

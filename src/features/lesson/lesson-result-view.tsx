@@ -7,6 +7,7 @@ import { ResultLayout } from '@/components/exercise/result/result-layout';
 import { ResultStats } from '@/components/exercise/result/result-stats';
 import { course } from '@/content/course';
 import { getTopic } from '@/content/topics';
+import { indexLessonsByTopic } from '@/engine/reference/reference-entry';
 import type { Lesson } from '@/engine/schema/course';
 import { daySummaryAtom } from '@/state/progress/progress';
 import { getChapterArt } from '@/ui/arch/chapter-art';
@@ -32,7 +33,7 @@ function getTitle({ accuracy, isFirstCompletion, isGoalNewlyMet }: LessonResult)
 }
 
 function isIntroducedBy(lesson: Lesson, topicId: string): boolean {
-  return course.lessons.find(({ topicIds }) => topicIds.includes(topicId))?.id === lesson.id;
+  return indexLessonsByTopic(course.lessons).get(topicId)?.id === lesson.id;
 }
 
 export function LessonResultView({ lesson, result, onContinue }: LessonResultViewProps): ReactElement {

@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useAtomValue } from 'jotai';
+import { atom, useAtomValue } from 'jotai';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
@@ -26,11 +26,13 @@ const MAIN_ROUTE_NAMES = [
   'topic/[topicId]',
 ];
 
+const isOnboardingDoneAtom = atom((get) => get(deviceSettingsAtom).isOnboardingDone);
+
 export function RootLayout(): ReactElement {
   const styles = useStyles();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const loadStatus = useAtomValue(loadStatusAtom);
-  const { isOnboardingDone } = useAtomValue(deviceSettingsAtom);
+  const isOnboardingDone = useAtomValue(isOnboardingDoneAtom);
   const isLoading = loadStatus === 'loading' || (!areFontsLoaded && !fontError);
 
   useEffect(() => {

@@ -1,14 +1,10 @@
-import { atom, useAtomValue } from 'jotai';
+import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 
 import { course } from '@/content/course';
 import { pickReviewExercises, type ReviewExercise } from '@/engine/grading/review-exercises';
 import { getRoundSize } from '@/engine/progress/practice-round';
 import { daySummaryAtom, lessonProgressAtom } from '@/state/progress/progress';
-
-const dueExercisesAtom = atom((get) =>
-  pickReviewExercises(get(daySummaryAtom).dueReviews, course, get(lessonProgressAtom)),
-);
 
 interface Round {
   /** Fixed when the round starts, although each answer removes one from the due reviews. */
@@ -24,24 +20,29 @@ interface PracticeRound extends Round {
   startNextRound(): void;
 }
 
-function createRound(dueExercises: ReviewExercise[]): Round {
-  return { items: dueExercises.slice(0, getRoundSize(dueExercises.length)), accuracy: 0, isFinished: false };
-}
-
 /** `items` is empty until a review falls due. */
 export function usePracticeRound(): PracticeRound {
-  const dueExercises = useAtomValue(dueExercisesAtom);
-  const [round, setRound] = useState(() => createRound(dueExercises));
+  const { dueReviews } = useAtomValue(daySummaryAtom);
+  const lessonProgress = useAtomValue(lessonProgressAtom);
 
-  if (round.items.length === 0 && dueExercises.length > 0) {
-    setRound(createRound(dueExercises));
+  function createRound(): Round {
+    const reviews = dueReviews.slice(0, getRoundSize(dueReviews.length));
+    return { items: pickReviewExercises(reviews, course, lessonProgress), accuracy: 0, isFinished: false };
+  }
+
+  const [round, setRound] = useState(createRound);
+  if (round.items.length === 0) {
+    const nextRound = createRound();
+    if (nextRound.items.length > 0) {
+      setRound(nextRound);
+    }
   }
 
   return {
     ...round,
-    dueCount: dueExercises.length,
-    recordAccuracy: (accuracy) => setRound({ ...round, accuracy }),
-    finishRound: () => setRound({ ...round, isFinished: true }),
-    startNextRound: () => setRound(createRound(dueExercises)),
+    dueCount: dueReviews.length,
+    recordAccuracy: (accuracy) => setRound((previous) => ({ ...previous, accuracy })),
+    finishRound: () => setRound((previous) => ({ ...previous, isFinished: true })),
+    startNextRound: () => setRound(createRound()),
   };
 }

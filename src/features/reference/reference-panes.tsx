@@ -1,23 +1,25 @@
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { type ReactElement, useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { searchEntries } from '@/engine/reference/search-entries';
 import { referenceEntriesAtom, referenceSearchIndexAtom } from '@/state/reference';
+import { Button } from '@/ui/controls/button';
 import { Badge } from '@/ui/display/badge';
+import { announceMessage } from '@/ui/feedback/use-announcement';
+import { EmptyState } from '@/ui/layout/empty-state';
+import { ScreenScrollView } from '@/ui/layout/screen';
 import { ScreenHeader } from '@/ui/layout/screen-header';
+import { SplitView } from '@/ui/layout/split-view';
 import { useHasTwoPanes } from '@/ui/layout/use-has-two-panes';
-import { SPACING } from '@/ui/theme/metrics';
-import { createStylesHook } from '@/ui/theme/theme';
 
-import { ChapterSections } from './chapter-sections';
 import { TopicDetail } from './detail/topic-detail';
 import { SearchField } from './search-field';
-import { SearchResults } from './search-results';
+import { TopicList } from './topic-list';
+import { describeResultCount, listChapterItems, listResultItems } from './topic-list-items';
 
 export function ReferencePanes(): ReactElement {
-  const styles = useStyles();
   const hasTwoPanes = useHasTwoPanes();
   const entries = useAtomValue(referenceEntriesAtom);
   const searchIndex = useAtomValue(referenceSearchIndexAtom);
@@ -25,6 +27,8 @@ export function ReferencePanes(): ReactElement {
   const [pickedTopicId, setPickedTopicId] = useState<string | null>(null);
   const deferredQuery = useDeferredValue(query);
   const results = useMemo(() => searchEntries(searchIndex, deferredQuery), [searchIndex, deferredQuery]);
+  const items = useMemo(() => (results ? listResultItems(results) : listChapterItems(entries)), [results, entries]);
+  const resultCountText = results && describeResultCount(results);
 
   const listedEntries = results?.length ? results.map(({ entry }) => entry) : entries;
   const pickedEntry = listedEntries.find(({ topic }) => topic.id === pickedTopicId) ?? listedEntries[0];
@@ -41,32 +45,32 @@ export function ReferencePanes(): ReactElement {
     },
     [hasTwoPanes],
   );
-  const selectionProps = { selectedTopicId: selectedEntry?.topic.id, onSelect: openTopic };
+
+  useEffect(() => {
+    if (resultCountText !== null) {
+      announceMessage(resultCountText);
+    }
+  }, [resultCountText]);
 
   return (
-    <View style={styles.panes}>
-      <View style={styles.listPane}>
-        <ScreenHeader title="Knowledge">
-          <Badge label={`${entries.length} learned`} tone="neutral" />
-        </ScreenHeader>
-        <SearchField query={query} onChange={setQuery} />
-        {results === null ? (
-          <ChapterSections entries={entries} {...selectionProps} />
-        ) : (
-          <SearchResults results={results} onClear={() => setQuery('')} {...selectionProps} />
-        )}
-      </View>
-      {hasTwoPanes && (
-        <View style={styles.detailPane}>
-          {selectedEntry && <TopicDetail key={selectedEntry.topic.id} entry={selectedEntry} />}
-        </View>
+    <SplitView detail={selectedEntry && <TopicDetail key={selectedEntry.topic.id} entry={selectedEntry} />}>
+      <ScreenHeader title="Knowledge">
+        <Badge label={`${entries.length} learned`} tone="neutral" />
+      </ScreenHeader>
+      <SearchField query={query} onChange={setQuery} />
+      {results?.length === 0 ? (
+        <ScreenScrollView keyboardDismissMode="on-drag">
+          <EmptyState
+            symbol="question"
+            title={describeResultCount(results)}
+            message="Only what you have learned so far is here. Try one plain word, such as “folder”."
+          >
+            <Button label="Show everything" variant="secondary" onPress={() => setQuery('')} />
+          </EmptyState>
+        </ScreenScrollView>
+      ) : (
+        <TopicList items={items} selectedTopicId={selectedEntry?.topic.id} onSelect={openTopic} />
       )}
-    </View>
+    </SplitView>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  panes: { flex: 1, flexDirection: 'row' },
-  listPane: { flex: 1 },
-  detailPane: { flex: 1.25, paddingTop: SPACING.md, borderLeftWidth: 1, borderColor: colors.border },
-}));

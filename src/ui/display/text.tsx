@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
-import { useColors } from '../theme/theme';
-import { TEXT_VARIANTS, type TextVariant } from '../theme/typography';
+import { createStylesHook } from '../theme/theme';
+import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '../theme/typography';
 
-export const MAX_FONT_SCALE = 2;
 /** A long title word at twice its size would not fit 320 points, and a subheading must not outgrow a heading. */
 const MAX_HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.4, heading: 1.4, subheading: 1.7 };
 
@@ -22,17 +21,18 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
-      style={[
-        TEXT_VARIANTS[variant],
-        { color: colors[color], flexShrink: 1 },
-        isCentered && { textAlign: 'center' },
-        style,
-      ]}
+      style={[styles.text, styles[variant], colorStyles[color], isCentered && styles.centered, style]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...TEXT_VARIANTS, text: { flexShrink: 1 }, centered: { textAlign: 'center' } });
+
+const useColorStyles = createStylesHook((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([colorName, color]) => [colorName, { color }])),
+);

@@ -18,9 +18,10 @@ interface BankExerciseViewProps {
 export function BankExerciseView({ step, footer }: BankExerciseViewProps): ReactElement {
   const bank = useTokenBank(step.choices);
   const line = joinTokens(bank.answerTokens.map(({ text }) => text));
+  const checkLine = line ? () => step.checkAnswer({ kind: 'line', line }) : undefined;
   const isChecked = step.grade !== undefined;
   return (
-    <ExerciseLayout step={step} instruction="Build the command" answer={line ? { kind: 'line', line } : undefined}>
+    <ExerciseLayout step={step} instruction="Build the command" onCheck={checkLine}>
       <AnswerTerminal step={step} onLayout={bank.createLayoutHandler('terminal')}>
         <AnswerRow bank={bank} isDisabled={isChecked} />
       </AnswerTerminal>

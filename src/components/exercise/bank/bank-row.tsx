@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -19,13 +19,15 @@ const DRAG_DELAY_MS = 120;
 /** A token released further down than this returns to the bank. A slow tap ends as a drag of almost no distance. */
 const MAX_DROP_OFFSET_Y = 12;
 
-function DraggableToken({
-  token,
-  bank: { tokenSize, appendToken },
-}: {
+interface DraggableTokenProps extends Pick<TokenBank, 'tokenSize' | 'appendToken'> {
   token: BankToken;
-  bank: TokenBank;
-}): ReactElement {
+}
+
+const DraggableToken = memo(function DraggableToken({
+  token,
+  tokenSize,
+  appendToken,
+}: DraggableTokenProps): ReactElement {
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({
@@ -57,11 +59,11 @@ function DraggableToken({
       </Animated.View>
     </GestureDetector>
   );
-}
+});
 
 /** The unused tokens. A tap or a drag appends one to the answer. */
 export function BankRow({ bank }: { bank: TokenBank }): ReactElement {
-  const { tokens, answerTokens, tokenSize, createLayoutHandler } = bank;
+  const { tokens, answerTokens, tokenSize, appendToken, createLayoutHandler } = bank;
   return (
     <ChoiceRow onLayout={createLayoutHandler('bank')}>
       {tokens.map((token) => (
@@ -70,7 +72,7 @@ export function BankRow({ bank }: { bank: TokenBank }): ReactElement {
             <TokenPlaceholder text={token.text} size={tokenSize} />
           ) : (
             <MovingToken token={token} bank={bank}>
-              <DraggableToken token={token} bank={bank} />
+              <DraggableToken token={token} tokenSize={tokenSize} appendToken={appendToken} />
             </MovingToken>
           )}
         </View>

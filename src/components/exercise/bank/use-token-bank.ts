@@ -5,6 +5,7 @@ import { playSelectionHaptic } from '@/ui/feedback/haptics';
 
 import { PROMPT_SIGN_WIDTH, TOKEN_GAP, type TokenSize, useTokenSize } from '../tokens/use-token-size';
 import { getWrappedPosition, type Point } from './token-geometry';
+import { useStableCallback } from './use-stable-callback';
 
 const EMPTY_LAYOUT: LayoutRectangle = { x: 0, y: 0, width: 0, height: 0 };
 
@@ -36,9 +37,10 @@ export interface TokenBank {
   createLayoutHandler(key: LayoutKey): (event: LayoutChangeEvent) => void;
 }
 
-/** Holds the answer, and the layouts from which a token's path between the bank and the answer is computed. */
+/** Holds the answer, and the layouts from which a moving token's path is computed. `choices` is read on mount. */
 export function useTokenBank(choices: readonly string[]): TokenBank {
   const tokenSize = useTokenSize(choices);
+  const [tokens] = useState(() => choices.map((text, id) => ({ id, text })));
   const [answerTokens, setAnswerTokens] = useState<BankToken[]>([]);
   const [latestMove, setLatestMove] = useState<TokenMove>();
   const [layouts, setLayouts] = useState<ReadonlyMap<LayoutKey, LayoutRectangle>>(new Map());
@@ -62,17 +64,18 @@ export function useTokenBank(choices: readonly string[]): TokenBank {
     return { x: getDistance('x') - PROMPT_SIGN_WIDTH, y: getDistance('y') };
   }
 
-  function appendToken(token: BankToken, dragOffset: Point): void {
+  // A stable identity keeps the other tokens from rebuilding their gestures after each move.
+  const appendToken = useStableCallback((token: BankToken, dragOffset: Point) => {
     const { x, y } = getBankOffset(token, answerTokens.length);
     setLatestMove({ tokenId: token.id, offset: { x: x + dragOffset.x, y: y + dragOffset.y } });
-    setAnswerTokens((tokens) => [...tokens.filter(({ id }) => id !== token.id), token]);
+    setAnswerTokens((previous) => [...previous.filter(({ id }) => id !== token.id), token]);
     playSelectionHaptic();
-  }
+  });
 
   function removeToken(token: BankToken): void {
     const { x, y } = getBankOffset(token, answerTokens.indexOf(token));
     setLatestMove({ tokenId: token.id, offset: { x: -x, y: -y } });
-    setAnswerTokens((tokens) => tokens.filter(({ id }) => id !== token.id));
+    setAnswerTokens((previous) => previous.filter(({ id }) => id !== token.id));
     playSelectionHaptic();
   }
 
@@ -81,7 +84,7 @@ export function useTokenBank(choices: readonly string[]): TokenBank {
   }
 
   return {
-    tokens: choices.map((text, id) => ({ id, text })),
+    tokens,
     answerTokens,
     tokenSize,
     latestMove,

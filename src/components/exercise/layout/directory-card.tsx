@@ -1,7 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ExerciseSetup } from '@/engine/grading/exercise-setup';
@@ -42,7 +42,7 @@ interface DirectoryCardProps {
 }
 
 /** The working directory and the files that an exercise concerns. */
-export function DirectoryCard({
+export const DirectoryCard = memo(function DirectoryCard({
   setup: { workingDirectory, contextFiles },
   isDirectoryHidden,
 }: DirectoryCardProps): ReactElement {
@@ -80,7 +80,7 @@ export function DirectoryCard({
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingVertical: SPACING.sm },

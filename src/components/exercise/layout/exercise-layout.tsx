@@ -3,7 +3,6 @@ import { type ReactElement, type ReactNode, useRef } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { Prose } from '@/components/code/prose';
-import type { Answer } from '@/engine/grading/grade-answer';
 import { getSpokenProse } from '@/engine/text/spoken-code';
 import { Button } from '@/ui/controls/button';
 import { Icon } from '@/ui/display/icon';
@@ -24,7 +23,7 @@ interface ExerciseLayoutProps {
   step: ExerciseStep;
   instruction: string;
   /** Undefined while there is nothing to check. */
-  answer: Answer | undefined;
+  onCheck: (() => void) | undefined;
   /** The right answer of an exercise that has no model line. */
   correction?: ReactElement;
   /** Stays above the Check button and the keyboard. */
@@ -36,12 +35,12 @@ interface ExerciseLayoutProps {
 export function ExerciseLayout({
   step,
   instruction,
-  answer,
+  onCheck,
   correction,
   inputAccessory,
   children,
 }: ExerciseLayoutProps): ReactElement {
-  const { exercise, setup, grade, isRetry, checkAnswer } = step;
+  const { exercise, setup, grade, isRetry } = step;
   const { isCompact } = useExerciseMetrics();
   const isPromptSmall = isCompact || exercise.prompt.length > MAX_LARGE_PROMPT_LENGTH;
   const scrollViewRef = useRef<ScrollView>(null);
@@ -115,7 +114,7 @@ export function ExerciseLayout({
         <>
           {inputAccessory}
           <ScreenFooter>
-            <Button label="Check" isDisabled={!answer} onPress={() => answer && checkAnswer(answer)} />
+            <Button label="Check" isDisabled={!onCheck} onPress={() => onCheck?.()} />
           </ScreenFooter>
         </>
       )}

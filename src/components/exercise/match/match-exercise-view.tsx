@@ -75,7 +75,7 @@ export function MatchExerciseView({ exercise, step }: ExerciseViewProps<MatchExe
     <ExerciseLayout
       step={step}
       instruction="Match the pairs"
-      answer={pairings.length === pairs.length ? { kind: 'match', pairings } : undefined}
+      onCheck={pairings.length === pairs.length ? () => step.checkAnswer({ kind: 'match', pairings }) : undefined}
       correction={correction}
     >
       {step.setup.setupRuns.length > 0 && <AnswerTerminal step={step} />}

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { SPACING } from '@/ui/theme/metrics';
 
 import { useExerciseMetrics } from '../layout/use-exercise-metrics';
@@ -19,5 +21,5 @@ export function useTokenSize(tokens: readonly string[]): TokenSize {
   const { terminalWidth, isCompact, measureCodeWidth } = useExerciseMetrics();
   const maxWidth = terminalWidth - PROMPT_SIGN_WIDTH;
   const isLarge = !isCompact && measureCodeWidth(tokens, 'codeLargeStrong') + KEY_INSET <= maxWidth;
-  return { variant: isLarge ? 'codeLargeStrong' : 'codeStrong', maxWidth };
+  return useMemo(() => ({ variant: isLarge ? 'codeLargeStrong' : 'codeStrong', maxWidth }), [isLarge, maxWidth]);
 }

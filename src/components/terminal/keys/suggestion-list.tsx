@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useDeferredValue, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 
 import type { Completion } from '@/engine/simulator/shell-types';
@@ -10,6 +10,7 @@ import type { ColorName } from '@/ui/theme/colors';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 
+import { type FieldState, useFieldState } from '../command-field';
 import type { TerminalSession } from '../use-terminal-session';
 
 /** A trailing space brings up the completions for the first argument. */
@@ -29,17 +30,26 @@ export interface SuggestionListProps {
   starterLines?: readonly string[];
 }
 
-function listSuggestions({ shell, field }: TerminalSession, starterLines: readonly string[]): Completion[] {
-  if (field.text.trim() !== '') {
-    return shell.getCompletions(field.text, field.cursorOffset).slice(0, MAX_SUGGESTION_COUNT);
+interface SuggestionChipsProps extends SuggestionListProps {
+  fieldState: FieldState;
+}
+
+function listSuggestions({
+  session: { shell },
+  fieldState: { text, selection },
+  starterLines = DEFAULT_STARTER_LINES,
+}: SuggestionChipsProps): Completion[] {
+  if (text.trim() !== '') {
+    return shell.getCompletions(text, selection.end).slice(0, MAX_SUGGESTION_COUNT);
   }
-  const span = { start: 0, end: field.text.length };
+  const span = { start: 0, end: text.length };
   return starterLines.map((line) => ({ kind: 'command', label: line.trim(), replacement: line, span }));
 }
 
-export function SuggestionList({ session, starterLines = DEFAULT_STARTER_LINES }: SuggestionListProps): ReactElement {
+const SuggestionChips = memo(function SuggestionChips(props: SuggestionChipsProps): ReactElement {
   const styles = useStyles();
-  const suggestions = listSuggestions(session, starterLines);
+  const { session, fieldState } = props;
+  const suggestions = listSuggestions(props);
   const scrollViewRef = useRef<ScrollView>(null);
   const firstLabel = suggestions[0]?.label;
 
@@ -48,8 +58,11 @@ export function SuggestionList({ session, starterLines = DEFAULT_STARTER_LINES }
   }, [firstLabel]);
 
   function acceptSuggestion({ span, replacement }: Completion): void {
-    playSelectionHaptic();
-    session.field.replaceSpan(span, replacement);
+    // `span` is valid only for the text from which it was computed.
+    if (fieldState.text === session.field.getState().text) {
+      playSelectionHaptic();
+      session.field.replaceSpan(span, replacement);
+    }
   }
 
   return (
@@ -77,6 +90,12 @@ export function SuggestionList({ session, starterLines = DEFAULT_STARTER_LINES }
       ))}
     </ScrollView>
   );
+});
+
+/** The completions of the line. They are rendered after the frame that shows the keystroke. */
+export function SuggestionList(props: SuggestionListProps): ReactElement {
+  const fieldState = useDeferredValue(useFieldState(props.session.field));
+  return <SuggestionChips fieldState={fieldState} {...props} />;
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -1,6 +1,6 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
-import type { CommandField } from '../use-command-field';
+import type { CommandField } from '../command-field';
 
 export interface HistoryNavigation {
   hasPreviousLine: boolean;
@@ -14,10 +14,11 @@ export interface HistoryNavigation {
 export function useHistoryNavigation(history: readonly string[], field: CommandField): HistoryNavigation {
   const [position, setPosition] = useState<{ index: number; draft: string }>();
   const lines = history.filter((line, lineIndex) => line !== history[lineIndex + 1]);
-  const { index, draft } = position ?? { index: lines.length, draft: field.text };
+  const index = position?.index ?? lines.length;
 
   function showLine(nextIndex: number): void {
     if (nextIndex >= 0 && nextIndex <= lines.length) {
+      const draft = position?.draft ?? field.getState().text;
       setPosition(nextIndex < lines.length ? { index: nextIndex, draft } : undefined);
       field.setText(lines[nextIndex] ?? draft);
       field.focusInput();
@@ -29,6 +30,6 @@ export function useHistoryNavigation(history: readonly string[], field: CommandF
     hasNextLine: index < lines.length,
     showPreviousLine: () => showLine(index - 1),
     showNextLine: () => showLine(index + 1),
-    resetPosition: useCallback(() => setPosition(undefined), []),
+    resetPosition: () => setPosition(undefined),
   };
 }

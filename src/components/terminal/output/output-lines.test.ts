@@ -1,4 +1,4 @@
-import { getLineText, groupOutputLines, splitOutputLines } from './output-lines';
+import { getLineText, groupOutputLines, joinOutputLines, splitOutputLines } from './output-lines';
 
 function splitText(text) {
   return splitOutputLines([{ stream: 'stdout', text }]);
@@ -47,5 +47,21 @@ describe('groupOutputLines', () => {
     const blocks = groupOutputLines(splitText('x'.repeat(5000)));
 
     expect(blocks.map((block) => block.length)).toEqual([2, 2, 1]);
+  });
+});
+
+describe('joinOutputLines', () => {
+  it('merges lines of one style into one segment', () => {
+    expect(joinOutputLines(splitText('a\nb\n'))).toEqual([{ text: 'a\nb' }]);
+  });
+
+  it('starts a segment where the style changes', () => {
+    const lines = [[{ text: 'a' }], [{ text: 'failed', style: 'error' }]];
+
+    expect(joinOutputLines(lines)).toEqual([{ text: 'a\n' }, { text: 'failed', style: 'error' }]);
+  });
+
+  it('fills a blank line with a space', () => {
+    expect(joinOutputLines(splitText('a\n\n'))).toEqual([{ text: 'a\n ' }]);
   });
 });

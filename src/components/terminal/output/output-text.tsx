@@ -1,15 +1,12 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { Text } from '@/ui/display/text';
 import { createStylesHook } from '@/ui/theme/theme';
 import { FONT_FAMILIES } from '@/ui/theme/typography';
 
-import type { OutputLine } from './output-lines';
+import { joinOutputLines, type OutputLine } from './output-lines';
 import { wrapLongListing } from './wrap-long-listing';
-
-/** A text element gives no height to an empty last line. */
-const BLANK_LINE_TEXT = ' ';
 
 interface OutputTextProps {
   lines: readonly OutputLine[];
@@ -20,21 +17,15 @@ export function OutputText({ lines, columnCount }: OutputTextProps): ReactElemen
   const styles = useStyles();
   return (
     <Text variant="code" selectable textBreakStrategy="simple">
-      {wrapLongListing(lines, columnCount).map((line, lineIndex) => (
-        <Fragment key={lineIndex}>
-          {lineIndex > 0 && '\n'}
-          {line.length === 0 && BLANK_LINE_TEXT}
-          {line.map(({ text, style }, segmentIndex) =>
-            style ? (
-              <NativeText key={segmentIndex} style={styles[style]}>
-                {text}
-              </NativeText>
-            ) : (
-              text
-            ),
-          )}
-        </Fragment>
-      ))}
+      {joinOutputLines(wrapLongListing(lines, columnCount)).map(({ text, style }, index) =>
+        style ? (
+          <NativeText key={index} style={styles[style]}>
+            {text}
+          </NativeText>
+        ) : (
+          text
+        ),
+      )}
     </Text>
   );
 }

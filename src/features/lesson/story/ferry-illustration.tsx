@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
-import { ARCH_HEIGHT, ARCH_WIDTH, createRingPath, STONE_JOINTS_PATH } from '@/ui/arch/arch-geometry';
+import { ARCH_HEIGHT, ARCH_WIDTH } from '@/ui/arch/arch-geometry';
+import { ArchRings } from '@/ui/arch/arch-illustration';
 import { SlideIn } from '@/ui/motion/slide-in';
 import { MAIN_ARCH_PALETTE } from '@/ui/theme/arch-palettes';
 import { ANIMATION_DURATION_MS, SPACING } from '@/ui/theme/metrics';
@@ -35,10 +36,7 @@ export function FerryIllustration(): ReactElement {
   return (
     <View aria-hidden style={styles.scene}>
       <Svg {...SVG_PROPS}>
-        {ramp.map((color, ringIndex) => (
-          <Path key={color} d={createRingPath(ringIndex)} fill={color} />
-        ))}
-        <Path d={STONE_JOINTS_PATH} stroke={background} strokeOpacity={0.35} />
+        <ArchRings palette={MAIN_ARCH_PALETTE} />
         {RIPPLE_PATHS.map((path, index) => (
           <Path key={path} d={path} stroke={ramp.at(-2 - index)} strokeWidth={3} strokeLinecap="round" />
         ))}

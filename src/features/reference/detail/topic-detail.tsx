@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MacNote } from '@/components/code/mac-note';
@@ -29,7 +29,7 @@ function openSandbox(line: string): void {
   }
 }
 
-export function TopicDetail({ entry }: { entry: ReferenceEntry }): ReactElement {
+export const TopicDetail = memo(function TopicDetail({ entry }: { entry: ReferenceEntry }): ReactElement {
   const { topic, details } = entry;
   const [firstExample] = topic.examples;
   return (
@@ -68,7 +68,7 @@ export function TopicDetail({ entry }: { entry: ReferenceEntry }): ReactElement 
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   titleRow: {

@@ -4,13 +4,12 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Prose } from '@/components/code/prose';
 import { Text } from '@/ui/display/text';
+import { useIsShortWindow } from '@/ui/layout/use-is-short-window';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 
 import type { ActiveAttempt } from '../use-riddle-attempt';
 
-/** In a shorter window, the task uses smaller text and margins. */
-const MIN_REGULAR_WINDOW_HEIGHT = 740;
 /** With less height than this above the keyboard, the text is smaller still and a scored riddle has no title. */
 const MIN_TITLED_VISIBLE_HEIGHT = 380;
 
@@ -19,7 +18,7 @@ export function TaskCard({ riddle, isScored }: Pick<ActiveAttempt, 'riddle' | 'i
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
   const keyboardHeight = useKeyboardState(({ height }) => height);
-  const isCompact = windowHeight < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   const isMinimal = windowHeight - keyboardHeight < MIN_TITLED_VISIBLE_HEIGHT;
   const compactVariant = isMinimal ? 'caption' : 'secondary';
   return (

@@ -3,7 +3,7 @@ import { useAtomValue } from 'jotai';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { formatShareText } from '@/engine/riddle/riddle-score';
 import { daySummaryAtom } from '@/state/progress/progress';
@@ -14,6 +14,7 @@ import { Divider } from '@/ui/display/card';
 import { Notice } from '@/ui/display/notice';
 import { Text } from '@/ui/display/text';
 import { ContentColumn, Screen, ScreenFooter, ScreenScrollView } from '@/ui/layout/screen';
+import { useIsShortWindow } from '@/ui/layout/use-is-short-window';
 import { SPACING } from '@/ui/theme/metrics';
 
 import type { ActiveAttempt } from '../use-riddle-attempt';
@@ -22,14 +23,10 @@ import { ResultSummary } from './result-summary';
 import { ShareButton } from './share-button';
 import { SolutionView } from './solution-view';
 
-/** In a shorter window, measured at the default text size, only the primary action is pinned. */
-const MIN_HEIGHT_FOR_PINNED_ACTIONS = 740;
-
 export function ResultView({ activeAttempt }: { activeAttempt: ActiveAttempt }): ReactElement {
   const { riddle, attempt, isScored, hasStoredAttempt, startUnscoredAttempt, showScoredAttempt } = activeAttempt;
   const today = useAtomValue(daySummaryAtom).date;
-  const { height, fontScale } = useWindowDimensions();
-  const shouldPinAllActions = height / fontScale >= MIN_HEIGHT_FOR_PINNED_ACTIONS;
+  const shouldPinAllActions = !useIsShortWindow();
 
   function openArchive(): void {
     // An earlier day is usually opened from the archive, which must not be stacked a second time.

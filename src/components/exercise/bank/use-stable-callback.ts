@@ -1,10 +1,12 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
 /** Returns a function that never changes and calls the `callback` of the latest render. */
-export function useStableCallback<Argument>(callback: (argument: Argument) => void): (argument: Argument) => void {
+export function useStableCallback<Arguments extends unknown[]>(
+  callback: (...args: Arguments) => void,
+): typeof callback {
   const callbackRef = useRef(callback);
   useLayoutEffect(() => {
     callbackRef.current = callback;
   });
-  return useCallback((argument) => callbackRef.current(argument), []);
+  return useCallback((...args) => callbackRef.current(...args), []);
 }
