@@ -1,5 +1,5 @@
 import type { ScriptAnalysis } from '../invocation/script-analysis';
-import { listCharacterRoles } from '../syntax/highlight';
+import { listCharacterRoles, type SyntaxRole } from '../syntax/highlight';
 import { maskSpans, splitIntoSpans } from '../syntax/span';
 import type { SourceToken } from './explanation';
 import type { ParsedPaste } from './paste/parse-paste';
@@ -11,13 +11,22 @@ function isWhitespace(character: string | undefined): boolean {
   return character === ' ' || character === '\n';
 }
 
-/** Returns highlighted tokens that cover the source, split at whitespace, at risk spans and at a parse error. */
-export function annotateSource(paste: ParsedPaste, analysis: ScriptAnalysis, severityMap: SeverityMap): SourceToken[] {
+/**
+ * Returns tokens that cover the source, split at whitespace, at risk spans and at a parse error. Syntax is highlighted
+ * up to `endOffset`.
+ */
+export function annotateSource(
+  paste: ParsedPaste,
+  analysis: ScriptAnalysis,
+  severityMap: SeverityMap,
+  endOffset: number,
+): SourceToken[] {
   const { source, script, error } = paste;
   const decorationSpans = paste.decorations.map(({ span }) => span);
   const code = maskSpans(source, decorationSpans, ' ');
   const wrappedNameWords = analysis.invocations.filter(({ wrapper }) => wrapper).map(({ nameWord }) => nameWord);
-  const roles = listCharacterRoles(code, script, wrappedNameWords);
+  const plainRoles = new Array<SyntaxRole>(source.length - endOffset).fill('plain');
+  const roles = listCharacterRoles(code.slice(0, endOffset), script, wrappedNameWords).concat(plainRoles);
   const errorStart = error?.position ?? source.length;
   const errorEnd = errorStart + (ERROR_TOKEN_PATTERN.exec(source.slice(errorStart))?.[0].length ?? 0);
   const isTokenStart = (offset: number): boolean =>

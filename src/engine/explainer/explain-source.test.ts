@@ -22,6 +22,29 @@ describe('limits', () => {
   it('finds risks beyond a depth of 3', () => {
     expect(explainSource(DEEP_SOURCE, manual).risks).toMatchObject([{ severity: 'danger' }]);
   });
+
+  describe.each(['\n', ';', '|', '&&'])('251 commands joined by %j', (separator) => {
+    const explainedText = `ls${separator}`.repeat(250);
+    const result = explainSource(`${explainedText}rm -r logs`, manual);
+
+    it('gives cards to the first 250', () => {
+      expect(result.cards).toHaveLength(250);
+    });
+
+    it('gives steps to the first 250', () => {
+      const steps = result.stepGroups.flatMap((group) => group.steps);
+
+      expect(steps.filter(({ kind }) => kind === 'words')).toHaveLength(250);
+    });
+
+    it('finds the risk of the last one', () => {
+      expect(result.risks).toMatchObject([{ severity: 'danger' }]);
+    });
+
+    it('notes where the explanation ends', () => {
+      expect(result.notes).toMatchObject([{ span: { start: explainedText.length } }]);
+    });
+  });
 });
 
 describe('parse failures', () => {

@@ -4,14 +4,20 @@ import type { ResolvedName } from '../invocation/resolve-command-name';
 import type { LocatedInvocation } from '../invocation/script-analysis';
 import { findRisks } from '../risk/find-risks';
 import type { Manual } from '../schema/manual-entry';
-import { compareBySpanStart } from '../syntax/span';
+import { compareBySpanStart, type Span } from '../syntax/span';
 import { getUnquotedText } from '../syntax/word-value';
 import { normalizeLineEndings } from '../text/line-endings';
 import { annotateSource } from './annotate-source';
 import { createCommandCard } from './cards/create-command-card';
 import { describeParseError } from './describe-parse-error';
-import type { ExplainResult } from './explanation';
-import { checkLength, MAX_EXPLAINED_DEPTH, MAX_VERBATIM_COMMAND_COUNT } from './limits';
+import type { ExplainResult, PasteNote } from './explanation';
+import {
+  checkLength,
+  findTruncationOffset,
+  isWithinVerbatimLimit,
+  MAX_EXPLAINED_COMMAND_COUNT,
+  MAX_EXPLAINED_DEPTH,
+} from './limits';
 import { findVerbatimRisks, listMaskedItems } from './paste/find-verbatim-risks';
 import { listPasteNotes } from './paste/list-paste-notes';
 import { parsePaste } from './paste/parse-paste';
@@ -34,6 +40,14 @@ function removeUncertainEntry(invocation: LocatedInvocation): LocatedInvocation 
   return createLocatedInvocation(name, nameWord, argumentWords, invocation);
 }
 
+function createTruncationNote(span: Span): PasteNote {
+  return {
+    title: 'Too many commands to explain',
+    description: `Only the first ${MAX_EXPLAINED_COMMAND_COUNT} commands are explained, but the warnings cover all of them. Paste the rest by itself to have it explained.`,
+    span,
+  };
+}
+
 /** Explains `text` as bash would read it, without running anything. */
 export function explainSource(text: string, manual: Manual): ExplainResult {
   const refusal = checkLength(text);
@@ -45,27 +59,39 @@ export function explainSource(text: string, manual: Manual): ExplainResult {
   const paste = parsePaste(source);
   const analysis = analyzeScript(source, paste.script, manual);
   const explainedRisks = findRisks(analysis);
-  const shouldParseVerbatim = analysis.commands.length <= MAX_VERBATIM_COMMAND_COUNT;
+  const shouldParseVerbatim = isWithinVerbatimLimit(analysis.commands);
   const verbatimRisks = shouldParseVerbatim ? findVerbatimRisks(paste, manual, explainedRisks) : [];
   const risks = [...explainedRisks, ...verbatimRisks].sort(compareBySpanStart);
   const severityMap = createSeverityMap(source.length, risks);
-  const tokens = annotateSource(paste, analysis, severityMap);
-  const annotatedSource = { source, tokens, notes: listPasteNotes(paste, analysis), risks };
+  const endOffset = findTruncationOffset(analysis.commands) ?? source.length;
+  const tokens = annotateSource(paste, analysis, severityMap, endOffset);
+  const notes = listPasteNotes(paste, analysis);
   if (paste.error) {
     const { position } = paste.error;
-    return { kind: 'parse-failure', ...annotatedSource, position, ...describeParseError(paste.error, source) };
+    return {
+      kind: 'parse-failure',
+      source,
+      tokens,
+      notes,
+      risks,
+      position,
+      ...describeParseError(paste.error, source),
+    };
   }
 
   const invocations = analysis.invocations.map(removeUncertainEntry);
+  const maskedItems = shouldParseVerbatim ? [] : listMaskedItems(paste);
   return {
     kind: 'explanation',
-    ...annotatedSource,
-    stepGroups: listStepGroups(analysis),
+    source,
+    tokens,
+    notes:
+      endOffset < source.length ? [...notes, createTruncationNote({ start: endOffset, end: source.length })] : notes,
+    risks,
+    stepGroups: listStepGroups(analysis, endOffset),
     cards: invocations
-      .filter(({ depth }) => depth <= MAX_EXPLAINED_DEPTH)
+      .filter(({ depth, node }) => depth <= MAX_EXPLAINED_DEPTH && node.span.start < endOffset)
       .map((invocation) => createCommandCard(invocation, severityMap)),
-    uncheckedItems: listUncheckedItems({ ...analysis, invocations }).concat(
-      shouldParseVerbatim ? [] : listMaskedItems(paste),
-    ),
+    uncheckedItems: [...listUncheckedItems({ ...analysis, invocations }), ...maskedItems],
   };
 }

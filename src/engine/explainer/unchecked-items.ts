@@ -19,26 +19,32 @@ const KINDS_BY_VALUE_KIND: Partial<Record<ValueKind, UncheckedKind>> = {
 /** The manual describes what these files usually do, but each project has its own copy. */
 const PROJECT_SCRIPT_NAMES = new Set(['manage.py', 'artisan']);
 
-function listInvocationItems(invocation: LocatedInvocation): UncheckedItem[] {
-  const { commandName, resolution, depth, subcommands, options } = invocation;
-  const nameKind = depth > MAX_EXPLAINED_DEPTH ? 'deep-nesting' : KINDS_BY_RESOLUTION[resolution];
-  if (nameKind) {
-    return [{ kind: nameKind, code: commandName }];
-  }
+function listProjectScriptItems(name: string): UncheckedItem[] {
+  return PROJECT_SCRIPT_NAMES.has(name) ? [{ kind: 'script-file', code: name }] : [];
+}
+
+function listArgumentItems({ commandName, subcommands, options, typedValues }: LocatedInvocation): UncheckedItem[] {
   if (subcommands.some(({ entry }) => !entry)) {
     return [{ kind: 'unknown-subcommand', code: [commandName, ...subcommands.map(({ name }) => name)].join(' ') }];
   }
   const optionItems = options
     .filter(({ spec }) => !spec)
     .map(({ name }): UncheckedItem => ({ kind: 'unknown-option', code: `${commandName} ${name}` }));
-  const valueItems = invocation.typedValues.flatMap(({ kind: valueKind, value }) => {
+  const valueItems = typedValues.flatMap(({ kind: valueKind, value }) => {
     const kind = KINDS_BY_VALUE_KIND[valueKind];
     return kind && value !== '-' ? [{ kind, code: value }] : [];
   });
-  const scriptItems = [invocation.nameWord.text, subcommands[0]?.name ?? '']
-    .filter((name) => PROJECT_SCRIPT_NAMES.has(name))
-    .map((code): UncheckedItem => ({ kind: 'script-file', code }));
-  return optionItems.concat(valueItems, scriptItems);
+  return optionItems.concat(valueItems, listProjectScriptItems(subcommands[0]?.name ?? ''));
+}
+
+function listInvocationItems(invocation: LocatedInvocation): UncheckedItem[] {
+  const { commandName, nameWord, args, resolution, depth } = invocation;
+  const nameKind = depth > MAX_EXPLAINED_DEPTH ? 'deep-nesting' : KINDS_BY_RESOLUTION[resolution];
+  if (nameKind) {
+    return [{ kind: nameKind, code: commandName }];
+  }
+  const nameItems = listProjectScriptItems(nameWord.text);
+  return args.length === 0 ? nameItems : listArgumentItems(invocation).concat(nameItems);
 }
 
 /** Lists, without duplicates, everything in `analysis` whose effect cannot be read from the text. */

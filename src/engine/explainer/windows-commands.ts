@@ -3,6 +3,7 @@ import type { Word } from '../syntax/nodes';
 
 const WINDOWS_NAME_PATTERN = /^(?:[A-Z][a-z]+-[A-Z][A-Za-z]+|iex|irm|iwr|powershell|.+\.(?:exe|bat|ps1))$/;
 const WINDOWS_VALUE_PATTERN = /^(?:\w+=)?"?(?:\$env:|[A-Z]:\\|\.\\\w|%[A-Z_]{3,}%)/;
+const WINDOWS_COMMAND_PATTERN = new RegExp(`${WINDOWS_NAME_PATTERN.source}|${WINDOWS_VALUE_PATTERN.source}`);
 const CMD_SWITCH_PATTERN = /^\/[A-Za-z?](?::\w*)?$/;
 const POWERSHELL_PARAMETER_PATTERN =
   /^-(?:Recurse|Force|(?:Literal)?Path|ItemType|Destination|Filter|Uri|OutFile|UseBasicParsing|ErrorAction)$/;
@@ -30,10 +31,11 @@ export function isWindowsBuiltin({ nameWord, argumentWords, options }: LocatedIn
 
 export function hasWindowsSyntax(invocation: LocatedInvocation): boolean {
   const { resolution, nameWord, argumentWords } = invocation;
+  if (resolution !== 'manual' && WINDOWS_COMMAND_PATTERN.test(nameWord.text)) {
+    return true;
+  }
   return (
-    isWindowsBuiltin(invocation) ||
-    (resolution !== 'manual' &&
-      (WINDOWS_NAME_PATTERN.test(nameWord.text) || WINDOWS_VALUE_PATTERN.test(nameWord.text))) ||
-    argumentWords.some(({ text }) => WINDOWS_VALUE_PATTERN.test(text))
+    argumentWords.length > 0 &&
+    (isWindowsBuiltin(invocation) || argumentWords.some(({ text }) => WINDOWS_VALUE_PATTERN.test(text)))
   );
 }

@@ -1,12 +1,7 @@
-import type { Assignment, SimpleCommand, Word } from '../syntax/nodes';
+import type { SimpleCommand, Word } from '../syntax/nodes';
 import type { Span } from '../syntax/span';
-import {
-  createPlainWord,
-  flattenWordParts,
-  getLiteralValue,
-  getUnquotedText,
-  isAssignmentWord,
-} from '../syntax/word-value';
+import { listAssignments } from '../syntax/walk-script';
+import { createPlainWord, flattenWordParts, getLiteralValue, getUnquotedText } from '../syntax/word-value';
 
 /** These bound the work for each use of a variable. */
 const MAX_VALUE_LENGTH = 200;
@@ -23,13 +18,6 @@ interface AssignedValue {
 
 /** Maps a variable name to its last `MAX_VALUE_COUNT` assignments, oldest first. */
 export type AssignedValues = Map<string, AssignedValue[]>;
-
-/** Returns the assignments before the command name and the arguments of `export`, `local` and the like. */
-export function listAssignments({ assignments, words }: SimpleCommand): Assignment[] {
-  return words.some(isAssignmentWord)
-    ? [...assignments, ...words.flatMap(({ assignment }) => assignment ?? [])]
-    : assignments;
-}
 
 export function recordAssignedValues(command: SimpleCommand, assignedValues: AssignedValues): void {
   listAssignments(command).forEach(({ name, value, isAppend, span }) => {

@@ -1,6 +1,6 @@
 import type { Manual, ManualEntry } from '../schema/manual-entry';
 import type { Word } from '../syntax/nodes';
-import { flattenWordParts, getUnquotedText, isTextPart } from '../syntax/word-value';
+import { flattenWordParts, getUnquotedText, isPlainWord, isTextPart } from '../syntax/word-value';
 import type { NameResolution } from './script-analysis';
 
 /** A program in one of these directories is the installed one that the manual describes. */
@@ -45,6 +45,12 @@ function findProbableEntry(name: string, manual: Manual): ManualEntry | undefine
   return programName === undefined ? undefined : findEntry(programName, manual);
 }
 
+function isComputedName(nameWord: Word): boolean {
+  return (
+    !isPlainWord(nameWord) && flattenWordParts(nameWord).some((part) => !isTextPart(part) && part.kind !== 'tilde')
+  );
+}
+
 export function resolveCommandName(
   nameWord: Word,
   manual: Manual,
@@ -52,7 +58,7 @@ export function resolveCommandName(
   wrapperName = '',
 ): ResolvedName {
   const name = getUnquotedText(nameWord);
-  if (!flattenWordParts(nameWord).every((part) => isTextPart(part) || part.kind === 'tilde')) {
+  if (isComputedName(nameWord)) {
     return { name, resolution: 'dynamic', entry: findProbableEntry(name, manual) };
   }
   const programName = name.includes('/') ? SYSTEM_PATH_PATTERN.exec(name)?.[1] : name;

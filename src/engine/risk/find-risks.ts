@@ -6,7 +6,7 @@ import { listIndirectCode } from './context/indirect-code';
 import { createRiskContext, type RiskContext } from './context/risk-context';
 import type { Risk } from './risk';
 import type { Finding, InvocationRule } from './rule';
-import { INVOCATION_RULES, SCRIPT_RULES } from './rule-registry';
+import { ARGUMENT_RULES, INVOCATION_RULES, SCRIPT_RULES } from './rule-registry';
 import { checkManualRisks } from './rules/manual-risks';
 import { describeRemoteLocation } from './wrappers';
 
@@ -17,9 +17,13 @@ function appendSentence(finding: Finding, sentence: string | undefined): Finding
   return sentence === undefined ? finding : { ...finding, reason: `${finding.reason} ${sentence}` };
 }
 
-function applyInvocationRule(checkInvocation: InvocationRule, context: RiskContext): Finding[] {
+function applyInvocationRule(
+  checkInvocation: InvocationRule,
+  invocations: LocatedInvocation[],
+  context: RiskContext,
+): Finding[] {
   const findings: Finding[] = [];
-  context.invocations.forEach((invocation) => {
+  invocations.forEach((invocation) => {
     const ownFindings = checkInvocation(invocation, context);
     if (ownFindings.length > 0) {
       const location = describeRemoteLocation(invocation.wrapper);
@@ -30,14 +34,18 @@ function applyInvocationRule(checkInvocation: InvocationRule, context: RiskConte
 }
 
 function applyRules(context: RiskContext): Finding[] {
+  const { invocations } = context;
+  const invocationsWithArguments = invocations.filter(({ args, wrapper }) => args.length > 0 || wrapper);
   const findings = [
-    ...INVOCATION_RULES.flatMap((checkInvocation) => applyInvocationRule(checkInvocation, context)),
+    ...INVOCATION_RULES.flatMap((rule) => applyInvocationRule(rule, invocations, context)),
+    ...ARGUMENT_RULES.flatMap((rule) => applyInvocationRule(rule, invocationsWithArguments, context)),
     ...SCRIPT_RULES.flatMap((checkScript) => checkScript(context)),
   ];
   const supersededInvocations = new Set(findings.map(({ supersededInvocation }) => supersededInvocation));
-  const checkUnlessSuperseded = (invocation: LocatedInvocation): Risk[] =>
-    supersededInvocations.has(invocation) ? [] : checkManualRisks(invocation, context);
-  return [...findings, ...applyInvocationRule(checkUnlessSuperseded, context)];
+  const manualInvocations = invocations.filter(
+    (invocation) => invocation.entry && !supersededInvocations.has(invocation),
+  );
+  return [...findings, ...applyInvocationRule(checkManualRisks, manualInvocations, context)];
 }
 
 /** All indirect code is analysed as one script, so that it shares one nesting budget. */

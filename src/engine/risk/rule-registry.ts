@@ -23,15 +23,16 @@ import { checkInsecureSetting } from './rules/writes/insecure-setting';
 import { checkOverwriteRedirection } from './rules/writes/overwrite-redirection';
 import { checkSensitiveWrite } from './rules/writes/sensitive-write';
 
-export const INVOCATION_RULES: InvocationRule[] = [
-  checkPrivilegeEscalation,
+export const INVOCATION_RULES: InvocationRule[] = [checkPrivilegeEscalation, checkInlineCode];
+
+/** These examine arguments, so they see only the invocations that have one or get one from a wrapper. */
+export const ARGUMENT_RULES: InvocationRule[] = [
   checkRecursiveRemove,
   checkBulkRemove,
   checkSensitiveRemove,
   checkNullDevice,
   checkUnsafeMode,
   checkSystemPermissions,
-  checkInlineCode,
   checkMisleadingUrl,
 ];
 

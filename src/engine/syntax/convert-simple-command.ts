@@ -67,8 +67,11 @@ function reportDroppedParenthesis(node: Unbash.Command, name: Unbash.Word, conte
 }
 
 export function convertSimpleCommand(node: Unbash.Command, context: ConversionContext): SimpleCommand {
+  const words: Word[] = [];
   if (node.name) {
     reportDroppedParenthesis(node, node.name, context);
+    words.push(convertArgument(node.name, context));
+    node.args.forEach((argument) => words.push(convertArgument(argument, context)));
   }
   return {
     kind: 'simple',
@@ -76,7 +79,7 @@ export function convertSimpleCommand(node: Unbash.Command, context: ConversionCo
     assignments: node.prefix
       .filter((item) => item.type === 'Assignment')
       .map((item) => convertAssignment(item, context)),
-    words: (node.name ? [node.name, ...node.args] : []).map((argument) => convertArgument(argument, context)),
+    words,
     redirections: node.redirects.map((redirect) => convertRedirection(redirect, context)),
   };
 }

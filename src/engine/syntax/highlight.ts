@@ -1,8 +1,8 @@
-import type { Script, Token, Word, WordPart } from './nodes';
+import type { Script, SimpleCommand, Token, Word, WordPart } from './nodes';
 import { parseScript } from './parse-script';
 import { type Span, splitIntoSpans } from './span';
-import { walkScript } from './walk-script';
-import { hasOptionPrefix, isAssignmentWord, isPlainWord } from './word-value';
+import { listAssignments, walkScript } from './walk-script';
+import { hasOptionPrefix, isPlainWord } from './word-value';
 
 export type SyntaxRole = 'plain' | 'command' | 'option' | 'string' | 'expansion' | 'operator' | 'comment';
 
@@ -43,22 +43,32 @@ function assignPartRoles(roles: CharacterRoles, parts: WordPart[], literalRole: 
   }
 }
 
+/** `visitWord` receives only the value of an assignment, so its name is covered here. */
+function assignVariableNameRoles(roles: CharacterRoles, command: SimpleCommand): void {
+  listAssignments(command).forEach(({ span }) => assignRole(roles, span, 'plain'));
+}
+
 function assignWordRoles(roles: CharacterRoles, script: Script, wrappedNameWords: readonly Word[]): void {
-  const literalRoles = new Map<Word | undefined, SyntaxRole>(wrappedNameWords.map((word) => [word, 'command']));
+  const literalRolesByOffset = new Map<number, SyntaxRole>(wrappedNameWords.map(({ span }) => [span.start, 'command']));
+  const setLiteralRole = (word: Word | undefined, role: SyntaxRole): void => {
+    if (word) {
+      literalRolesByOffset.set(word.span.start, role);
+    }
+  };
   walkScript(script, {
+    shouldSkipNode: ({ start }) => start >= roles.length,
     visitCommand(command) {
       if (command.kind === 'simple') {
-        // `visitWord` receives only the value of an assignment, so its name is covered here.
-        command.assignments.forEach(({ span }) => assignRole(roles, span, 'plain'));
-        command.words.filter(isAssignmentWord).forEach(({ span }) => assignRole(roles, span, 'plain'));
-        literalRoles.set(command.words[0], 'command');
+        assignVariableNameRoles(roles, command);
+        setLiteralRole(command.words[0], 'command');
       } else if (command.kind === 'function') {
         assignRole(roles, command.name.span, 'command');
       }
-      command.redirections.forEach(({ hereDocument }) => literalRoles.set(hereDocument?.body, 'string'));
+      command.redirections.forEach(({ hereDocument }) => setLiteralRole(hereDocument?.body, 'string'));
     },
     visitWord(word) {
-      const literalRole = literalRoles.get(word) ?? (hasOptionPrefix(word.text) ? 'option' : 'plain');
+      const literalRole =
+        literalRolesByOffset.get(word.span.start) ?? (hasOptionPrefix(word.text) ? 'option' : 'plain');
       assignRole(roles, word.span, literalRole);
       if (!isPlainWord(word)) {
         assignPartRoles(roles, word.parts, literalRole);
@@ -75,8 +85,8 @@ function getRoleOutsideWords(character: string, previousRole: SyntaxRole | undef
 }
 
 /**
- * Returns the role of each character of `source`, from which `script` was parsed. `wrappedNameWords` are arguments to
- * highlight as command names, such as `rm` in `sudo rm`.
+ * Returns the role of each character of `source`, which is the text of `script` or a prefix of it. `wrappedNameWords`
+ * are arguments to highlight as command names, such as `rm` in `sudo rm`.
  */
 export function listCharacterRoles(
   source: string,

@@ -10,10 +10,13 @@ import type {
   Word,
   WordPart,
 } from './nodes';
+import type { Span } from './span';
 import { isAssignmentWord, isPlainWord } from './word-value';
 
 /** `depth` is the number of substitutions around the visited node. */
 export interface ScriptVisitor {
+  /** Skips a statement or command, with everything inside it, if it returns true. */
+  shouldSkipNode?(span: Span, depth: number): boolean;
   visitScript?(script: Script, depth: number): void;
   visitStatement?(statement: Statement, depth: number): void;
   visitPipeline?(pipeline: Pipeline, depth: number): void;
@@ -52,6 +55,13 @@ function listConditionalWords(expression: ConditionalExpression): Word[] {
     case 'not':
       return listConditionalWords(expression.operand);
   }
+}
+
+/** Returns the assignments before the command name and the arguments of `export`, `local` and the like. */
+export function listAssignments({ assignments, words }: SimpleCommand): Assignment[] {
+  return words.some(isAssignmentWord)
+    ? [...assignments, ...words.flatMap(({ assignment }) => assignment ?? [])]
+    : assignments;
 }
 
 export function listAssignmentWords({ index, value }: Assignment): Word[] {
@@ -157,6 +167,9 @@ function walkParts(parts: WordPart[], visitor: ScriptVisitor, depth: number): vo
 }
 
 function walkCommand(command: Command, visitor: ScriptVisitor, depth: number): void {
+  if (visitor.shouldSkipNode?.(command.span, depth)) {
+    return;
+  }
   visitor.visitCommand?.(command, depth);
   listCommandWords(command).forEach((word) => {
     visitor.visitWord?.(word, depth);
@@ -173,12 +186,16 @@ function walkCommand(command: Command, visitor: ScriptVisitor, depth: number): v
 
 /** Visits `script` in pre-order, including compound commands, function bodies and substitutions. */
 export function walkScript(script: Script, visitor: ScriptVisitor, depth = 0): void {
+  const walkStage = (command: Command): void => walkCommand(command, visitor, depth);
+  const walkPipeline = (pipeline: Pipeline): void => {
+    visitor.visitPipeline?.(pipeline, depth);
+    pipeline.commands.forEach(walkStage);
+  };
   visitor.visitScript?.(script, depth);
   script.statements.forEach((statement) => {
-    visitor.visitStatement?.(statement, depth);
-    statement.pipelines.forEach((pipeline) => {
-      visitor.visitPipeline?.(pipeline, depth);
-      pipeline.commands.forEach((command) => walkCommand(command, visitor, depth));
-    });
+    if (!visitor.shouldSkipNode?.(statement.span, depth)) {
+      visitor.visitStatement?.(statement, depth);
+      statement.pipelines.forEach(walkPipeline);
+    }
   });
 }

@@ -38,7 +38,7 @@ const LABEL_PATTERN =
 /** Matches the first character of Jupyter's `!ls -l` and `%pip install`. A lone `!ls` is history expansion. */
 const NOTEBOOK_PREFIX_PATTERN = /^(?:!(?=[a-z.][\w./-]* +\S)|%(?=(?:pip|conda|cd) ))/;
 /** `[sudo] password for ada:` is output. */
-const OPTIONAL_SUDO_PATTERN = /^( *)\[sudo\](?= (?!password))/;
+const OPTIONAL_SUDO_PATTERN = /^ *\[sudo\](?= (?!password))/;
 const INLINE_CODE_PATTERN = /^(`{1,3})[^`]+\1$/;
 
 const PREFIX_PATTERNS: { kind: Decoration['kind']; pattern: RegExp }[] = [
@@ -50,23 +50,26 @@ const PREFIX_PATTERNS: { kind: Decoration['kind']; pattern: RegExp }[] = [
 ];
 
 function findLinePrefix({ text, span: { start } }: Token): Decoration | undefined {
-  for (const { kind, pattern } of PREFIX_PATTERNS) {
-    const match = pattern.exec(text);
-    if (match) {
-      return { kind, span: { start, end: start + match[0].length } };
-    }
-  }
-  return undefined;
+  const prefix = PREFIX_PATTERNS.find(({ pattern }) => pattern.test(text));
+  const prefixLength = prefix?.pattern.exec(text)?.[0].length ?? 0;
+  return prefix && { kind: prefix.kind, span: { start, end: start + prefixLength } };
 }
 
-/** Returns the prefix of `line`, then the two brackets of a `[sudo]` after it. */
+/** Returns the two brackets of a `[sudo]` that is the first word of `line` from `offset` on. */
+function listOptionalBrackets(line: Token, offset: number): Decoration[] {
+  const text = OPTIONAL_SUDO_PATTERN.exec(line.text.slice(offset - line.span.start))?.[0];
+  if (text === undefined) {
+    return [];
+  }
+  const startOffsets = [offset + text.indexOf('['), offset + text.indexOf(']')];
+  return startOffsets.map((start) => ({ kind: 'optional-bracket', span: { start, end: start + 1 } }));
+}
+
 function listLineDecorations(line: Token): Decoration[] {
   const prefix = findLinePrefix(line);
-  const commandStart = prefix?.span.end ?? line.span.start;
-  const [text, indentation = ''] = OPTIONAL_SUDO_PATTERN.exec(line.text.slice(commandStart - line.span.start)) ?? [];
-  const offsets = text === undefined ? [] : [commandStart + indentation.length, commandStart + text.length - 1];
-  const brackets = offsets.map((start): Decoration => ({ kind: 'optional-bracket', span: { start, end: start + 1 } }));
-  return prefix ? [prefix, ...brackets] : brackets;
+  return prefix
+    ? [prefix, ...listOptionalBrackets(line, prefix.span.end)]
+    : listOptionalBrackets(line, line.span.start);
 }
 
 /** Returns the lines outside the code blocks, or none unless every block has both of its fences. */

@@ -42,8 +42,8 @@ it('says that the risk depends on pasting the text unchanged', () => {
   expect(explainSource('cat <a> /dev/sda', manual).risks[0].reason).toContain('exactly as it is');
 });
 
-it('lists a placeholder as unchecked among too many commands', () => {
-  const { uncheckedItems } = explainSource(`${'ls;'.repeat(250)}echo <a|sh>b`, manual);
+it('lists a placeholder as unchecked among too many words', () => {
+  const { uncheckedItems } = explainSource(`${'ls -l;'.repeat(300)}echo <a|sh>b`, manual);
 
   expect(uncheckedItems).toEqual([{ kind: 'inline-code', code: '<a|sh>' }]);
 });

@@ -1,4 +1,4 @@
-import type { Command, Pipeline, Script, Statement } from '../../syntax/nodes';
+import type { Command, Pipeline, Statement, Token } from '../../syntax/nodes';
 import type { SyntaxStep } from '../explanation';
 import type { CommandLabeler } from './command-labels';
 import { createStep } from './syntax-step';
@@ -18,28 +18,29 @@ function getLastCommand({ pipelines }: Statement): Command | undefined {
 
 function getStatementLabel(statement: Statement, getLabel: CommandLabeler): string {
   const firstCommand = getFirstCommand(statement);
-  const lastCommand = getLastCommand(statement);
-  return firstCommand === lastCommand
-    ? getLabel(lastCommand)
-    : `everything from ${getLabel(firstCommand)} to ${getLabel(lastCommand)}`;
+  const isSingleCommand = firstCommand === getLastCommand(statement);
+  return isSingleCommand ? getLabel(firstCommand) : `${getLabel(firstCommand)} and everything joined to it`;
 }
 
-export function describePipeline({ commands, operators, prefixes }: Pipeline, getLabel: CommandLabeler): SyntaxStep[] {
-  if (operators.length === 0 && prefixes.length === 0) {
-    return [];
-  }
-  const pipeSteps = operators.map((operator, index) => {
+export function describePipelinePrefix(prefix: Pipeline['prefixes'][number]): SyntaxStep {
+  return createStep(prefix, 'operator', PREFIX_DESCRIPTIONS[prefix.text]);
+}
+
+/** `operators[index]` follows `commands[index]`. */
+export function describePipes(operators: Token[], commands: Command[], getLabel: CommandLabeler): SyntaxStep[] {
+  return operators.map((operator, index) => {
     const streams = operator.text === '|&' ? 'output and error messages' : 'output';
     const description = `A pipe. Sends the ${streams} of ${getLabel(commands[index])} to ${getLabel(commands[index + 1])} instead of the screen.`;
     return createStep(operator, 'operator', description);
   });
-  return prefixes.map((prefix) => createStep(prefix, 'operator', PREFIX_DESCRIPTIONS[prefix.text])).concat(pipeSteps);
 }
 
-export function describeLogicalOperators({ pipelines, operators }: Statement, getLabel: CommandLabeler): SyntaxStep[] {
-  if (operators.length === 0) {
-    return [];
-  }
+/** `operators[index]` follows `pipelines[index]`. */
+export function describeLogicalOperators(
+  operators: Token[],
+  pipelines: Pipeline[],
+  getLabel: CommandLabeler,
+): SyntaxStep[] {
   // From the first change of operator on, as in `a && b || c`, the result may be that of any earlier command.
   const mixedIndex = operators.findIndex(({ text }) => text !== operators[0]?.text);
   return operators.map((operator, index) => {
@@ -52,7 +53,7 @@ export function describeLogicalOperators({ pipelines, operators }: Statement, ge
   });
 }
 
-export function describeTerminators({ statements }: Script, getLabel: CommandLabeler): SyntaxStep[] {
+export function describeTerminators(statements: Statement[], getLabel: CommandLabeler): SyntaxStep[] {
   const steps: SyntaxStep[] = [];
   statements.forEach((statement, index) => {
     const { terminator } = statement;

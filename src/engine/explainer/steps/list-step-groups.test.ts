@@ -46,7 +46,7 @@ describe.each([
       ['cd a && ls || exit', '||', 'Runs `exit` only if what came before failed.'],
       ['cd a; ls', ';', 'Runs `ls` next, whether or not `cd` worked.'],
       ['nohup npm start &', '&', 'Runs `nohup npm start` in the background.'],
-      ['cd a && make &', '&', 'Runs everything from `cd` to `make` in the background.'],
+      ['cd a && make &', '&', 'Runs `cd` and everything joined to it in the background.'],
       ['sleep 5 &', '&', 'Runs `sleep` in the background.'],
     ],
   ],

@@ -1,5 +1,5 @@
 import type { ScriptAnalysis } from '../../invocation/script-analysis';
-import type { Script } from '../../syntax/nodes';
+import type { Statement } from '../../syntax/nodes';
 import type { StepGroup } from '../explanation';
 import { listSteps } from './list-steps';
 
@@ -9,7 +9,7 @@ interface StatementLine {
   offset: number;
 }
 
-function listStatementLines(source: string, { statements }: Script): StatementLine[] {
+function listStatementLines(source: string, statements: Statement[]): StatementLine[] {
   const lines: StatementLine[] = [];
   let lineNumber = 1;
   let newlineOffset = source.indexOf('\n');
@@ -25,12 +25,13 @@ function listStatementLines(source: string, { statements }: Script): StatementLi
   return lines;
 }
 
-/** Groups the steps by the line on which their top-level statement starts. */
-export function listStepGroups(analysis: ScriptAnalysis): StepGroup[] {
-  const lines = listStatementLines(analysis.source, analysis.scripts[0].script);
+/** Groups the steps before `endOffset` by the line on which their top-level statement starts. */
+export function listStepGroups(analysis: ScriptAnalysis, endOffset: number): StepGroup[] {
+  const statements = analysis.scripts[0].script.statements.filter(({ span }) => span.start < endOffset);
+  const lines = listStatementLines(analysis.source, statements);
   const groups = lines.map(({ lineNumber }): StepGroup => ({ lineNumber, steps: [] }));
   let groupIndex = 0;
-  for (const step of listSteps(analysis)) {
+  for (const step of listSteps(analysis, endOffset)) {
     while (step.span.start >= (lines[groupIndex + 1]?.offset ?? Infinity)) {
       groupIndex += 1;
     }

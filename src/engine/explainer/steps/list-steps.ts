@@ -1,12 +1,17 @@
 import type { AnalyzedScript, ScriptAnalysis } from '../../invocation/script-analysis';
 import type { Command, Redirection, Word } from '../../syntax/nodes';
-import { compareBySpanStart, sliceSpan } from '../../syntax/span';
+import { compareBySpanStart, sliceSpan, type Span } from '../../syntax/span';
 import { listOwnWords, type ScriptVisitor, walkScript } from '../../syntax/walk-script';
 import type { ShellStep } from '../explanation';
 import { MAX_EXPLAINED_DEPTH } from '../limits';
 import { type CommandLabeler, createCommandLabeler } from './command-labels';
 import { describeCompoundCommand } from './describe-compound-command';
-import { describeLogicalOperators, describePipeline, describeTerminators } from './describe-operators';
+import {
+  describeLogicalOperators,
+  describePipelinePrefix,
+  describePipes,
+  describeTerminators,
+} from './describe-operators';
 import { describeRedirection } from './describe-redirection';
 import { describeSimpleCommand } from './describe-simple-command';
 import { describeWord } from './describe-word';
@@ -14,6 +19,8 @@ import { createStep } from './syntax-step';
 
 interface StepContext {
   source: string;
+  /** Syntax that starts at or after this offset gets no step. */
+  endOffset: number;
   getLabel: CommandLabeler;
   nameWords: ReadonlySet<Word>;
   visitedSubstitutionOffsets: Set<number>;
@@ -42,28 +49,32 @@ function describeCommand(command: Command, context: StepContext): ShellStep[] {
   return [describeCompoundCommand(command, context.getLabel), ...wordSteps];
 }
 
-function appendScriptSteps(
-  steps: ShellStep[],
-  { script, depth: scriptDepth }: AnalyzedScript,
-  context: StepContext,
-): void {
-  const { getLabel, visitedSubstitutionOffsets } = context;
-  const addSteps = (nodeSteps: ShellStep[], depth: number): void => {
-    if (depth <= MAX_EXPLAINED_DEPTH) {
-      steps.push(...nodeSteps);
-    }
-  };
+function listScriptSteps({ script, depth: scriptDepth }: AnalyzedScript, context: StepContext): ShellStep[] {
+  const { endOffset, getLabel, visitedSubstitutionOffsets } = context;
+  const isExplained = ({ span }: { span: Span }): boolean => span.start < endOffset;
+  const steps: ShellStep[] = [];
   const visitor: ScriptVisitor = {
     visitedSubstitutionOffsets,
-    visitScript: (node, depth) => addSteps(describeTerminators(node, getLabel), depth),
-    visitStatement: (node, depth) => addSteps(describeLogicalOperators(node, getLabel), depth),
-    visitPipeline: (node, depth) => addSteps(describePipeline(node, getLabel), depth),
-    visitCommand(node, depth) {
-      addSteps(describeCommand(node, context), depth);
-      node.redirections.forEach((redirection) => addSteps(listRedirectionSteps(redirection, node, context), depth));
+    shouldSkipNode: (span, depth) => depth > MAX_EXPLAINED_DEPTH || span.start >= endOffset,
+    visitScript({ statements }, depth) {
+      if (depth <= MAX_EXPLAINED_DEPTH) {
+        steps.push(...describeTerminators(statements.filter(isExplained), getLabel));
+      }
+    },
+    visitStatement({ pipelines, operators }) {
+      steps.push(...describeLogicalOperators(operators.filter(isExplained), pipelines, getLabel));
+    },
+    visitPipeline({ commands, operators, prefixes }) {
+      steps.push(...prefixes.filter(isExplained).map(describePipelinePrefix));
+      steps.push(...describePipes(operators.filter(isExplained), commands, getLabel));
+    },
+    visitCommand(command) {
+      steps.push(...describeCommand(command, context));
+      command.redirections.forEach((redirection) => steps.push(...listRedirectionSteps(redirection, command, context)));
     },
   };
   walkScript(script, visitor, scriptDepth);
+  return steps;
 }
 
 function getStepKey(step: ShellStep): string {
@@ -80,16 +91,17 @@ function removeRepeatedSteps(steps: ShellStep[]): ShellStep[] {
   return [...stepsByKey.values()];
 }
 
-/** Returns the steps in source order. */
-export function listSteps({ source, scripts, invocations }: ScriptAnalysis): ShellStep[] {
-  const nameWords = new Set(invocations.map(({ nameWord }) => nameWord));
-  const context = {
+/** Returns the steps of the syntax that starts before `endOffset`, in source order. */
+export function listSteps({ source, scripts, invocations }: ScriptAnalysis, endOffset: number): ShellStep[] {
+  // The command at `endOffset` needs a label, because the operator before it names it.
+  const labeledInvocations = invocations.filter(({ node }) => node.span.start <= endOffset);
+  const context: StepContext = {
     source,
-    getLabel: createCommandLabeler(invocations),
-    nameWords,
-    visitedSubstitutionOffsets: new Set<number>(),
+    endOffset,
+    getLabel: createCommandLabeler(labeledInvocations),
+    nameWords: new Set(labeledInvocations.map(({ nameWord }) => nameWord)),
+    visitedSubstitutionOffsets: new Set(),
   };
-  const steps: ShellStep[] = [];
-  scripts.forEach((script) => appendScriptSteps(steps, script, context));
+  const steps = scripts.flatMap((script) => listScriptSteps(script, context));
   return (scripts.length > 1 ? removeRepeatedSteps(steps) : steps).sort(compareBySpanStart);
 }

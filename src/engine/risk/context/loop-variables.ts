@@ -18,7 +18,7 @@ interface LoopVariable {
 /** Maps a variable name to the loops that assign it. */
 export type LoopVariables = Map<string, LoopVariable[]>;
 
-function describeForVariable({ words = [], body }: ForCommand): LoopVariable {
+function createForLoopVariable({ words = [], body }: ForCommand): LoopVariable {
   return {
     values: words.slice(0, MAX_VALUE_COUNT).map(getUnquotedText),
     isUnbounded: words.some((word) => hasPartOfKind(word, 'glob') || hasPartOfKind(word, 'command-substitution')),
@@ -36,7 +36,7 @@ export function collectLoopVariables(commands: Command[]): LoopVariables {
   const loopVariables: LoopVariables = new Map();
   commands.forEach((command) => {
     if (command.kind === 'for') {
-      appendToGroup(loopVariables, command.variableName, describeForVariable(command));
+      appendToGroup(loopVariables, command.variableName, createForLoopVariable(command));
     } else if (command.kind === 'while') {
       const name = findReadVariableName(command);
       if (name !== undefined) {
@@ -49,12 +49,13 @@ export function collectLoopVariables(commands: Command[]): LoopVariables {
 
 /** Returns the variable at the start of `path`, if a loop around `span` assigns it. */
 export function findLoopVariable(path: string, span: Span, loopVariables: LoopVariables): LoopVariable | undefined {
-  const name = splitLeadingVariable(path)?.name;
-  return loopVariables.get(name ?? '')?.find(({ bodySpan }) => containsSpan(bodySpan, span));
+  const variable = splitLeadingVariable(path);
+  return variable && loopVariables.get(variable.name)?.find(({ bodySpan }) => containsSpan(bodySpan, span));
 }
 
 /** Returns `path` once for each known value of the loop variable at its start. */
 export function expandLoopVariable(path: string, span: Span, loopVariables: LoopVariables): string[] {
   const values = findLoopVariable(path, span, loopVariables)?.values ?? [];
-  return values.map((value) => value + (splitLeadingVariable(path)?.suffix ?? ''));
+  const suffix = splitLeadingVariable(path)?.suffix ?? '';
+  return values.map((value) => value + suffix);
 }

@@ -1,7 +1,7 @@
-import { listAssignments } from '../../invocation/assigned-values';
 import type { LocatedInvocation, ScriptAnalysis } from '../../invocation/script-analysis';
 import type { Command, SimpleCommand, Word } from '../../syntax/nodes';
 import type { Span } from '../../syntax/span';
+import { listAssignments } from '../../syntax/walk-script';
 import { getUnquotedText, hasAssignmentPrefix, joinUnquotedTexts } from '../../syntax/word-value';
 
 export interface VariableChange {

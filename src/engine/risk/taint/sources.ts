@@ -22,7 +22,7 @@ const DIGEST_NAMES = new Set('wc cksum md5 md5sum shasum sha1sum sha256sum sha38
 const SECRET_VARIABLE_PATTERN = /SECRET_ACCESS_KEY$|SIGNING_KEY$|MNEMONIC$|SEED_PHRASE$/;
 
 /** Returns the taint that originates in `invocation`, whatever its input. */
-function getOwnTaint(invocation: LocatedInvocation): Taint {
+export function getOwnTaint(invocation: LocatedInvocation): Taint {
   const { commandName, args, nameWord } = invocation;
   const { span } = nameWord;
   const inlineCode = getInlineCode(invocation);

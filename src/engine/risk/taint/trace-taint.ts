@@ -1,8 +1,14 @@
-import { type AssignedValues, listAssignments } from '../../invocation/assigned-values';
+import type { AssignedValues } from '../../invocation/assigned-values';
 import type { LocatedInvocation, ScriptAnalysis } from '../../invocation/script-analysis';
 import type { Command, Pipeline, Script, SimpleCommand, Word, WordPart } from '../../syntax/nodes';
 import { isInlineInput, isInputRedirection } from '../../syntax/redirection';
-import { listAssignmentWords, listNestedParts, listNestedScripts, listOwnWords } from '../../syntax/walk-script';
+import {
+  listAssignments,
+  listAssignmentWords,
+  listNestedParts,
+  listNestedScripts,
+  listOwnWords,
+} from '../../syntax/walk-script';
 import { getUnquotedText, isPlainWord, isProcessSubstitution, isTextPart } from '../../syntax/word-value';
 import { appendToGroup } from '../context/append-to-group';
 import { getRedirectionTarget, listWriteTargets } from '../context/write-targets';
@@ -10,7 +16,7 @@ import { describeSocketHost, isSocketPath } from '../paths/network-address';
 import { listDisclosureFlows } from './disclosure-sinks';
 import { getExecutedTaint, isOnlyExpansions } from './execution-sinks';
 import { getFileTaint, saveFileTaint, saveFoundFileTaint } from './file-taints';
-import { getOutputTaint, getVariableTaint } from './sources';
+import { getOutputTaint, getOwnTaint, getVariableTaint } from './sources';
 import {
   type FileTaints,
   type InvocationInputs,
@@ -75,9 +81,28 @@ function traceCalledCode(invocation: LocatedInvocation, input: Taint, state: Tra
     : (state.functionTaints.get(invocation.commandName) ?? NO_TAINT);
 }
 
+/** Updates the taint of the variables and files that `invocation` writes. */
+function recordSideEffects(invocation: LocatedInvocation, input: Taint, output: Taint, state: TraceState): void {
+  const { commandName, entry, operands } = invocation;
+  if (commandName === 'read') {
+    operands.forEach((name) => state.variableTaints.set(name, input));
+  } else if (commandName === 'find') {
+    saveFoundFileTaint(state.fileTaints, invocation);
+  } else if (entry && output.length > 0) {
+    listWriteTargets(invocation, state.assignedValues).forEach(({ path }) =>
+      saveFileTaint(state.fileTaints, path, output),
+    );
+  }
+}
+
 function traceInvocation(invocation: LocatedInvocation, input: Taint, state: TraceState): Taint {
-  const { commandName, nameWord, argumentWords, operands } = invocation;
+  const { nameWord, argumentWords } = invocation;
   const nameTaint = traceWord(nameWord, input, state);
+  const hasIncomingData =
+    argumentWords.length > 0 || input.length > 0 || nameTaint.length > 0 || state.fileTaints.size > 0;
+  if (!hasIncomingData) {
+    return mergeTaintPair(getOwnTaint(invocation), traceCalledCode(invocation, input, state));
+  }
   const inputs: InvocationInputs = {
     standardInput: input,
     name: nameTaint.length > 0 && isOnlyExpansions(nameWord) ? nameTaint : NO_TAINT,
@@ -87,15 +112,7 @@ function traceInvocation(invocation: LocatedInvocation, input: Taint, state: Tra
   recordFlows(invocation, inputs, state);
 
   const output = mergeTaintPair(getOutputTaint(invocation, inputs), traceCalledCode(invocation, input, state));
-  if (commandName === 'read') {
-    operands.forEach((name) => state.variableTaints.set(name, input));
-  } else if (commandName === 'find') {
-    saveFoundFileTaint(state.fileTaints, invocation);
-  } else if (invocation.entry && output.length > 0) {
-    listWriteTargets(invocation, state.assignedValues).forEach(({ path }) =>
-      saveFileTaint(state.fileTaints, path, output),
-    );
-  }
+  recordSideEffects(invocation, input, output, state);
   return output;
 }
 

@@ -23,14 +23,19 @@ function checkFlow({ source, sink }: TaintFlow): Risk[] {
   return source.kind === 'shell-output' && sink.kind === 'network' ? [createRemoteShellRisk(span, sink.recipient)] : [];
 }
 
+function isPossibleInterpreter(invocation: LocatedInvocation): boolean {
+  return (
+    invocation.resolution === 'dynamic' || invocation.commandName === 'eval' || readsShellCodeFromInput(invocation)
+  );
+}
+
 /** Reports one risk at most, because the two directions of a connection are separate flows. */
 export function checkRemoteShell({ invocations, taintFlows }: RiskContext): Risk[] {
-  const shells = invocations.filter(readsShellCodeFromInput);
-  const hasInterpreter =
-    shells.length > 0 ||
-    invocations.some(({ resolution, commandName }) => resolution === 'dynamic' || commandName === 'eval');
+  const redirectedInvocations = invocations.filter(({ node }) => node.redirections.length > 0);
+  const shells = redirectedInvocations.filter(readsShellCodeFromInput);
   // `exec 5<>/dev/tcp/…` opens the socket for the commands after it.
-  const execInvocations = hasInterpreter ? invocations.filter(({ commandName }) => commandName === 'exec') : [];
-  const redirectionRisks = [...shells, ...execInvocations].flatMap(checkSocketRedirections);
+  const execInvocations = redirectedInvocations.filter(({ commandName }) => commandName === 'exec');
+  const hasInterpreter = execInvocations.length > 0 && invocations.some(isPossibleInterpreter);
+  const redirectionRisks = (hasInterpreter ? [...shells, ...execInvocations] : shells).flatMap(checkSocketRedirections);
   return [...redirectionRisks, ...taintFlows.flatMap(checkFlow)].slice(0, 1);
 }

@@ -102,5 +102,6 @@ export function checkEmptyVariable(context: RiskContext): Risk[] {
     return [];
   }
   const nonEmptyNames = collectNonEmptyNames(context);
-  return words.flatMap((word) => checkPath(word, nonEmptyNames));
+  const firstWordsByText = new Map(words.reverse().map((word) => [word.text, word]));
+  return [...firstWordsByText.values()].flatMap((word) => checkPath(word, nonEmptyNames));
 }
