@@ -22,6 +22,6 @@ export function joinSegments(segments: readonly Segment[]): string {
 }
 
 /** Returns a pattern in which the quoted text matches only itself. */
-export function joinPatternSegments(segments: readonly Segment[], escapeText = escapeGlob): string {
-  return segments.reduce((pattern, { kind, text }) => pattern + (kind === 'quoted' ? escapeText(text) : text), '');
+export function joinPatternSegments(segments: readonly Segment[]): string {
+  return segments.reduce((pattern, { kind, text }) => pattern + (kind === 'quoted' ? escapeGlob(text) : text), '');
 }

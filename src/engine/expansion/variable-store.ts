@@ -1,6 +1,7 @@
 import { sortByHashOrder } from './hash-order';
 
-export type VariableAttribute = 'associative' | 'exported' | 'integer' | 'lowercase' | 'readonly' | 'uppercase';
+export type VariableAttribute =
+  'associative' | 'exported' | 'indexed' | 'integer' | 'lowercase' | 'readonly' | 'uppercase';
 
 /** The keys of an indexed array are decimal numbers in ascending order. */
 export type ArrayValue = ReadonlyMap<string, string>;
@@ -13,10 +14,27 @@ export interface Variable {
 
 const UNSET_VARIABLE: Variable = { value: undefined, attributes: [] };
 const IDENTIFIER_PATTERN = /^[A-Za-z_]\w*$/;
+const REFERENCE_PATTERN = /^([A-Za-z_]\w*)(?:\[(.+)\])?$/;
 const FIRST_KEY = '0';
+/** Enabling a key disables its value. */
+const EXCLUSIVE_ATTRIBUTES = new Map<VariableAttribute, VariableAttribute>([
+  ['lowercase', 'uppercase'],
+  ['uppercase', 'lowercase'],
+  ['associative', 'indexed'],
+]);
 
 export function isIdentifier(text: string): boolean {
   return IDENTIFIER_PATTERN.test(text);
+}
+
+/** Parses `name` or `name[subscript]`. */
+export function parseVariableReference(text: string): { name: string; subscript: string | undefined } | undefined {
+  const [, name, subscript] = REFERENCE_PATTERN.exec(text) ?? [];
+  return name === undefined ? undefined : { name, subscript };
+}
+
+function isArray({ attributes }: Variable): boolean {
+  return attributes.includes('indexed') || attributes.includes('associative');
 }
 
 function sortByIndex(elements: ArrayValue): ArrayValue {
@@ -86,27 +104,31 @@ export class VariableStore {
 
   setAttribute(name: string, attribute: VariableAttribute, isEnabled = true): void {
     const { value, attributes } = this.variables.get(name) ?? UNSET_VARIABLE;
-    const otherAttributes = attributes.filter((existingAttribute) => existingAttribute !== attribute);
+    const excludedAttribute = isEnabled ? EXCLUSIVE_ATTRIBUTES.get(attribute) : undefined;
+    const otherAttributes = attributes.filter((other) => other !== attribute && other !== excludedAttribute);
     this.variables.set(name, { value, attributes: isEnabled ? [...otherAttributes, attribute] : otherAttributes });
   }
 
   /** Replaces the whole value. It keeps the attributes but does not enforce them. */
   setValue(name: string, value: string | ArrayValue): void {
     const { attributes } = this.variables.get(name) ?? UNSET_VARIABLE;
-    const sortElements = attributes.includes('associative') ? sortByHashOrder : sortByIndex;
-    this.variables.set(name, { value: typeof value === 'string' ? value : sortElements(value), attributes });
+    if (typeof value === 'string') {
+      this.variables.set(name, { value, attributes });
+    } else {
+      this.storeElements(name, attributes.includes('associative') ? sortByHashOrder(value) : sortByIndex(value));
+    }
   }
 
   /** Replaces the whole value with an indexed array of `values`. */
   setList(name: string, values: readonly string[]): void {
     const elements = new Map<string, string>();
     values.forEach((value, index) => elements.set(String(index), value));
-    this.variables.set(name, { value: elements, attributes: this.variables.get(name)?.attributes ?? [] });
+    this.storeElements(name, elements);
   }
 
   /** Without `key`, sets the scalar value or the first element. */
   setElement(name: string, key: string | undefined, value: string): void {
-    const isScalar = key === undefined && typeof this.variables.get(name)?.value !== 'object';
+    const isScalar = key === undefined && !isArray(this.variables.get(name) ?? UNSET_VARIABLE);
     this.setValue(name, isScalar ? value : new Map(this.getElements(name)).set(key ?? FIRST_KEY, value));
   }
 
@@ -148,5 +170,14 @@ export class VariableStore {
       this.scopes.pop();
       scope.forEach((variable, name) => (variable ? this.variables.set(name, variable) : this.variables.delete(name)));
     }
+  }
+
+  private storeElements(name: string, elements: ArrayValue): void {
+    const variable = this.variables.get(name) ?? UNSET_VARIABLE;
+    const { attributes } = variable;
+    this.variables.set(name, {
+      value: elements,
+      attributes: isArray(variable) ? attributes : [...attributes, 'indexed'],
+    });
   }
 }

@@ -1,9 +1,18 @@
 import { isPermitted, type Permission } from './access';
 import { addEntry, checkParentWritable, moveEntry, removeEntry, storeInode } from './directory-entries';
 import { createFailure, createSuccess, type FsResult, SUCCESS } from './errno';
-import { appendContent, type FileInode, getInodeSize, type Inode, type InodeMetadata, listChildNames } from './inode';
+import {
+  appendContent,
+  type FileInode,
+  getInheritedModeBits,
+  getInodeSize,
+  type Inode,
+  type InodeMetadata,
+  listChildNames,
+} from './inode';
 import { type ExistingLocation, getAbsolutePath, locatePath, type Location } from './locate-path';
 import { getBaseName, isPathWithin, splitPath } from './path';
+import { DEFAULT_UMASK } from './permission-mode';
 import type { Volume } from './volume';
 
 interface WriteOptions {
@@ -18,7 +27,6 @@ const STEPS_PER_PATH_CHARACTER = 0.02;
 const STEPS_PER_DIRECTORY_LEVEL = 0.05;
 const STEPS_PER_READ_CHARACTER = 0.002;
 const STEPS_PER_LOOKUP = 0.2;
-const DEFAULT_UMASK = 0o022;
 const FILE_CREATION_MODE = 0o666;
 const DIRECTORY_CREATION_MODE = 0o777;
 /** Linux clamps a time to this range on ext4. It also keeps the year at the four digits that a record requires. */
@@ -156,15 +164,18 @@ export class Filesystem {
     return inode ? storeInode(location.value, file, this.volume) : addEntry(location.value, file, this.volume);
   }
 
-  /** mkdir(2). The umask is applied to `mode`. */
+  /** mkdir(2). The umask is applied to `mode`, and the set-group-ID bit is inherited. */
   createDirectory(path: string, mode = DIRECTORY_CREATION_MODE): FsResult {
     const location = this.locateEntry(path);
     if (!location.ok) {
       return location;
     }
-    return location.value.inode
-      ? createFailure('EEXIST')
-      : addEntry(location.value, { kind: 'dir', ...this.createMetadata(mode), children: new Map() }, this.volume);
+    const { inode, parent } = location.value;
+    if (inode) {
+      return createFailure('EEXIST');
+    }
+    const metadata = this.createMetadata(mode | getInheritedModeBits(parent));
+    return addEntry(location.value, { kind: 'dir', ...metadata, children: new Map() }, this.volume);
   }
 
   /** unlink(2) */
@@ -229,16 +240,26 @@ export class Filesystem {
       : createFailure('EPERM');
   }
 
-  /** utimensat(2). Without `mtime` it sets the current time, for which write permission is sufficient. */
-  setModificationTime(path: string, mtime?: number): FsResult {
+  /** The permission check of utimensat(2). Without `time`, which means the current time, write permission is enough. */
+  checkTimeChange(path: string, time?: number): FsResult<ExistingLocation> {
     const location = this.locateExisting(path);
     if (!location.ok) {
       return location;
     }
     const { inode } = location.value;
-    if (inode.owner !== this.volume.userName && (mtime !== undefined || !this.hasPermission(inode, 'write'))) {
-      return createFailure(mtime === undefined ? 'EACCES' : 'EPERM');
+    if (inode.owner !== this.volume.userName && (time !== undefined || !this.hasPermission(inode, 'write'))) {
+      return createFailure(time === undefined ? 'EACCES' : 'EPERM');
     }
+    return location;
+  }
+
+  /** utimensat(2). `mtime` defaults to the current time. */
+  setModificationTime(path: string, mtime?: number): FsResult {
+    const location = this.checkTimeChange(path, mtime);
+    if (!location.ok) {
+      return location;
+    }
+    const { inode } = location.value;
     const storedMtime = Math.min(Math.max(mtime ?? this.volume.getCurrentTime(), MIN_MTIME), MAX_MTIME);
     return storeInode(location.value, { ...inode, mtime: storedMtime }, this.volume);
   }

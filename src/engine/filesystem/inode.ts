@@ -1,3 +1,4 @@
+import { SETGID_BIT } from './permission-mode';
 import { getByteLength } from './utf8';
 
 export interface InodeMetadata {
@@ -45,6 +46,11 @@ export function getInodeSize(inode: Inode): number {
     fileSizes.set(inode, size);
   }
   return size;
+}
+
+/** Returns the set-group-ID bit of `directory`, which its new subdirectories inherit. */
+export function getInheritedModeBits(directory: Inode | undefined): number {
+  return (directory?.mode ?? 0) & SETGID_BIT;
 }
 
 /** Carries the size over, so that a loop of appends does not measure the whole content each time. */

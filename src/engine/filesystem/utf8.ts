@@ -2,6 +2,7 @@ const NON_ASCII_PATTERN = /[^\0-\x7f]+/g;
 const FIRST_THREE_BYTE_CODE_UNIT = 0x800;
 const FIRST_LOW_SURROGATE = 0xdc00;
 const LAST_LOW_SURROGATE = 0xdfff;
+const MAX_CODE_UNIT = 0xffff;
 
 /** The multibyte sequences of RFC 3629. */
 const VALID_SEQUENCE_SOURCES = [
@@ -28,6 +29,11 @@ export function getByteLength(text: string): number {
     }
   }
   return byteLength;
+}
+
+/** Returns the offset after the code point at `offset`. */
+export function advanceOffset(text: string, offset: number): number {
+  return offset + ((text.codePointAt(offset) ?? 0) > MAX_CODE_UNIT ? 2 : 1);
 }
 
 function encodeCharacters(text: string): string {

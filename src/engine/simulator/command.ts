@@ -2,6 +2,7 @@ import type { FsResult } from '../filesystem/errno';
 import type { Filesystem } from '../filesystem/filesystem';
 import type { Invocation } from '../invocation/invocation';
 import type { Manual } from '../schema/manual-entry';
+import type { KnownInvocation } from './programs/parse-arguments';
 import type { InputStream, OutputStream } from './streams';
 
 /** Each field defaults to that of the calling command. */
@@ -30,6 +31,8 @@ export interface CommandContext {
   readonly runCommand: (args: readonly string[], options?: ChildProcessOptions) => FsResult<number>;
   /** Stops the line once its step budget is used. Call it in any loop that input and output sizes do not bound. */
   readonly consumeSteps: (stepCount: number) => void;
+  /** Returns true for a real program that is missing from PATH only because it is not simulated. */
+  readonly isUnsimulatedProgram: (name: string) => boolean;
   readonly openPager: (text: string) => void;
   readonly clearScreen: () => void;
   /** Shows `prose` as a message from the app, apart from the terminal output. */
@@ -50,5 +53,5 @@ export interface CommandDefinition {
   /** True if `run` checks its own options, because the real command does not use getopt (`find`). */
   readonly hasCustomOptionErrors?: boolean;
   /** Returns the exit code. */
-  readonly run: (invocation: Invocation, context: CommandContext) => number;
+  readonly run: (invocation: KnownInvocation, context: CommandContext) => number;
 }

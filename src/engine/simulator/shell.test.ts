@@ -126,6 +126,21 @@ describe('features that are not simulated', () => {
     ['ls --author', '`ls --author`'],
     ['set -o vi', '`set -o vi`'],
     ['select a in b; do :; done', '`select`'],
+    ['which git', '`git`'],
+    ['echo ${HOME@A}', '`${HOME@A}`'],
+    ['echo hi {fd}> out', '`{name}>`'],
+    ['declare +r name', '`declare +r`'],
+    ['unset -n name', '`unset -n`'],
+    ['wait -n', '`wait -n`'],
+    ['popd +1', '`popd +1`'],
+    ['trap : SIGINT', 'SIGINT'],
+    ['printf %Q a', '`printf %Q`'],
+    ["printf '%#g' 1", '`printf %#g`'],
+    ['seq 0x10', '`seq 0x10`'],
+    ['seq 1 inf', '`seq inf`'],
+    ['sort +1 fruits.txt', '`sort +1`'],
+    ['TZ=Asia/Tokyo date', '`TZ=Asia/Tokyo date`'],
+    [String.raw`pattern='(a)\1'; [[ aa =~ $pattern ]]`, '=~'],
   ])('shows only a note for %s', (line, feature) => {
     const { chunks } = createTestShell().runLine(line);
 

@@ -15,7 +15,7 @@ export interface InputStream {
   /** Consumes the next line, including its newline if it has one. Returns undefined at the end of the input. */
   readLine(): string | undefined;
   /** Consumes one UTF-16 code unit. Returns undefined at the end of the input. */
-  readCharacter(): string | undefined;
+  readCodeUnit(): string | undefined;
 }
 
 /** The shell reports a failed write after the command ends, so a command needs no special case for it. */
@@ -41,7 +41,7 @@ export function createTextInput(
     ...source,
     readAll: () => readUntil(text.length) ?? '',
     readLine: () => readUntil(text.indexOf('\n', offset) + 1 || text.length),
-    readCharacter: () => readUntil(offset + 1),
+    readCodeUnit: () => readUntil(offset + 1),
   };
 }
 

@@ -7,6 +7,8 @@ type ArithmeticResult = { ok: true; value: bigint } | { ok: false; message: stri
 interface VariableReference {
   name: string;
   key: string | undefined;
+  /** The offset of the name in the expression. */
+  offset: number;
 }
 
 const ASSIGNMENT_PATTERN = /^(?:[-+*/%&|^]|<<|>>)?=$/;
@@ -136,10 +138,14 @@ class Evaluator {
     return value;
   }
 
-  private evaluateNested(evaluate: () => bigint, shouldSkip = false): bigint {
+  private checkDepth(errorOffset: number): void {
     if (this.depth >= MAX_DEPTH) {
-      throw this.lexer.createError('expression recursion level exceeded');
+      throw this.lexer.createError('expression recursion level exceeded', errorOffset);
     }
+  }
+
+  private evaluateNested(evaluate: () => bigint, shouldSkip = false): bigint {
+    this.checkDepth(this.lexer.tokenOffset);
     const wasSkipping = this.isSkipping;
     this.isSkipping ||= shouldSkip;
     this.depth += 1;
@@ -149,13 +155,16 @@ class Evaluator {
     return value;
   }
 
-  private evaluateText(text: string): bigint {
+  /** Evaluates the value or subscript of the variable at `offset`. */
+  private evaluateText(text: string, offset: number): bigint {
     if (this.isSkipping) {
       return 0n;
     }
-    return DECIMAL_PATTERN.test(text)
-      ? BigInt(text)
-      : this.evaluateNested(() => new Evaluator(text, this.context, this.depth).evaluateSource());
+    if (DECIMAL_PATTERN.test(text)) {
+      return BigInt(text);
+    }
+    this.checkDepth(offset);
+    return this.evaluateNested(() => new Evaluator(text, this.context, this.depth).evaluateSource());
   }
 
   private applyOperator({ symbol, apply }: BinaryOperator, left: bigint, right: bigint, rightOffset: number): bigint {
@@ -172,24 +181,25 @@ class Evaluator {
   }
 
   private consumeReference(): VariableReference {
+    const offset = this.lexer.tokenOffset;
     const { text } = this.lexer.consumeToken();
     const bracketIndex = text.indexOf('[');
     if (bracketIndex === -1) {
-      return { name: text, key: undefined };
+      return { name: text, key: undefined, offset };
     }
     const name = text.slice(0, bracketIndex);
     const subscript = text.slice(bracketIndex + 1, -1);
     const isAssociative = this.context.variables.hasAttribute(name, 'associative');
-    return { name, key: isAssociative ? subscript : String(this.evaluateText(subscript)) };
+    return { name, key: isAssociative ? subscript : String(this.evaluateText(subscript, offset)), offset };
   }
 
-  private loadValue({ name, key }: VariableReference): bigint {
+  private loadValue({ name, key, offset }: VariableReference): bigint {
     const { context } = this;
     const text = context.variables.getValue(name, key) ?? context.getSpecialParameter(name);
     if (text === undefined && context.options.has('nounset') && !this.isSkipping) {
       context.abortCommand(`${name}: unbound variable`, { isFatal: true });
     }
-    return this.evaluateText(text ?? '');
+    return this.evaluateText(text ?? '', offset);
   }
 
   private storeValue({ name, key }: VariableReference, value: bigint): bigint {

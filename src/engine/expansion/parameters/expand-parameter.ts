@@ -1,5 +1,6 @@
 import type { ParameterPart, WordPart } from '../../syntax/nodes';
 import { evaluateArithmeticOrAbort } from '../arithmetic/evaluate-arithmetic';
+import { quoteControlCharacters } from '../control-characters';
 import type { ExpansionContext } from '../expansion-context';
 import { wrapInSingleQuotes } from '../quote-word';
 import { joinSegments, type PartExpander, type Segment } from '../segment';
@@ -22,11 +23,13 @@ const PARAMETER_NAME_PATTERN = /^(?:[A-Za-z_]\w*|\d+|[-@*#?$!])$/;
 const DEFAULT_OPERATOR_PATTERN = /^:?[-=+?]$/;
 const STEPS_PER_CHARACTER = 0.005;
 const TRANSFORMS = new Map<string, (value: string) => string>([
-  ['Q', wrapInSingleQuotes],
+  ['Q', (value) => quoteControlCharacters(value) ?? wrapInSingleQuotes(value)],
   ['U', (value) => value.toUpperCase()],
   ['L', (value) => value.toLowerCase()],
   ['u', (value) => changeCase(value, '^')],
 ]);
+
+const UNSIMULATED_TRANSFORMS = [...'AEKPak'];
 
 function isMalformed({ name, prefix, operation, text }: ParameterPart): boolean {
   return !PARAMETER_NAME_PATTERN.test(name) || (prefix === '#' && operation !== undefined) || text === `\${${name}:}`;
@@ -69,7 +72,8 @@ function expandDefault(operator: string, parameter: ParameterValue, expansion: P
     if (!isIdentifier(part.name)) {
       context.abortCommand(`$${part.name}: cannot assign in this way`);
     }
-    assignVariableOrAbort({ name: part.name }, joinSegments(segments), context);
+    const subscript = part.index && joinSegments(expandParts(part.index.parts, false));
+    assignVariableOrAbort({ name: part.name, subscript }, joinSegments(segments), context);
   }
   return segments.map(({ kind, text }) => ({ kind: kind === 'literal' ? 'substituted' : kind, text }));
 }
@@ -95,6 +99,13 @@ function sliceParameter(parameter: ParameterValue, operands: Segment[][], expans
   return sliceItems(items, operands, context);
 }
 
+function getTransform(letter: string, expansion: ParameterExpansion): (value: string) => string {
+  if (UNSIMULATED_TRANSFORMS.includes(letter)) {
+    expansion.context.stopAsNotSimulated(expansion.part.text);
+  }
+  return TRANSFORMS.get(letter) ?? abortBadSubstitution(expansion);
+}
+
 function applyOperation(operator: string, parameter: ParameterValue, expansion: ParameterExpansion): string[] {
   const { part, context, expandParts } = expansion;
   const { values } = parameter;
@@ -112,7 +123,7 @@ function applyOperation(operator: string, parameter: ParameterValue, expansion: 
     case ',':
       return values.map((value) => changeCase(value, operator, firstOperand));
     case '@':
-      return values.map(TRANSFORMS.get(joinSegments(firstOperand)) ?? abortBadSubstitution(expansion));
+      return values.map(getTransform(joinSegments(firstOperand), expansion));
     default:
       return abortBadSubstitution(expansion);
   }

@@ -12,7 +12,7 @@ export interface ParameterValue {
 
 const POSITIONAL_NAME_PATTERN = /^0*[1-9]\d*$/;
 
-function isListOperator(text: string | undefined): text is '@' | '*' {
+export function isListOperator(text: string | undefined): text is '@' | '*' {
   return text === '@' || text === '*';
 }
 

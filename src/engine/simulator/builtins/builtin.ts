@@ -1,3 +1,4 @@
+import { wrapInteger } from '../../expansion/arithmetic/arithmetic-lexer';
 import { isIdentifier } from '../../expansion/variable-store';
 import { joinLines } from '../commands/support/lines';
 import { formatSynopsis } from '../manual-page';
@@ -13,7 +14,9 @@ export type BuiltinDefinition =
       readonly run: (invocation: KnownInvocation, shell: ShellProcess) => number;
     }
   | {
-      /** For a builtin that takes no options, so that `-1` or `--help` is an ordinary argument. */
+      /** True if a first argument of `--help` prints the help text. */
+      readonly hasHelpOption?: boolean;
+      /** For a builtin that takes no options, so that `-1` is an ordinary argument. */
       readonly runUnparsed: (args: readonly string[], shell: ShellProcess, commandName: string) => number;
     };
 
@@ -36,9 +39,12 @@ export function reportNonNumericArgument(commandName: string, text: string, shel
   return shell.reportError(`${commandName}: ${text}: numeric argument required`);
 }
 
-/** Returns true for a decimal integer with optional surrounding whitespace. */
+/** Returns true for a signed 64-bit decimal integer with optional surrounding whitespace. */
 export function isInteger(text: string): boolean {
-  return INTEGER_PATTERN.test(text.trim());
+  if (!INTEGER_PATTERN.test(text.trim())) {
+    return false;
+  }
+  return Number.isSafeInteger(Number(text)) || wrapInteger(BigInt(text)) === BigInt(text);
 }
 
 /** Calls `handleOperand` for every operand, even after a failure, and returns the highest exit code. */

@@ -1,12 +1,18 @@
+import { assignVariable } from '../../expansion/parameters/assign-variable';
 import { describeErrno } from '../../filesystem/errno';
 import { joinPath, normalizePath } from '../../filesystem/path';
-import { hasOption, type Invocation } from '../../invocation/invocation';
+import type { Invocation } from '../../invocation/invocation';
+import { findLastOption } from '../commands/support/option-values';
 import { USAGE_EXIT_CODE } from '../process/exit-codes';
 import type { ShellProcess } from '../process/shell-process';
 import { printLines } from './builtin';
 
 /** POSIX lets exactly two leading slashes mean something else than one, so bash keeps them. */
 const DOUBLE_SLASH_PATTERN = /^\/\/(?!\/)/;
+
+function assignOrReport(name: string, value: string, shell: ShellProcess): number {
+  return assignVariable({ name }, value, shell) ? 0 : shell.reportError(`${name}: readonly variable`);
+}
 
 /** Changes the working directory and updates PWD and OLDPWD, or reports the failure for `commandName`. */
 export function changeDirectory(commandName: string, path: string, shell: ShellProcess): number {
@@ -23,9 +29,10 @@ export function changeDirectory(commandName: string, path: string, shell: ShellP
   }
   const hasDoubleSlash = DOUBLE_SLASH_PATTERN.test(path.startsWith('/') ? path : logicalDirectory);
   shell.logicalDirectory = (hasDoubleSlash ? '/' : '') + filesystem.getWorkingDirectory();
-  variables.setValue('OLDPWD', variables.getValue('PWD') ?? logicalDirectory);
-  variables.setValue('PWD', shell.logicalDirectory);
-  return 0;
+  return Math.max(
+    assignOrReport('OLDPWD', variables.getValue('PWD') ?? logicalDirectory, shell),
+    assignOrReport('PWD', shell.logicalDirectory, shell),
+  );
 }
 
 function searchCdPath(path: string, { variables, filesystem }: ShellProcess): string | undefined {
@@ -59,7 +66,11 @@ export function runCd({ operands }: Invocation, shell: ShellProcess): number {
 
 export function runPwd(invocation: Invocation, shell: ShellProcess): number {
   return printLines(
-    [hasOption(invocation, '-P') ? shell.filesystem.getWorkingDirectory() : shell.logicalDirectory],
+    [
+      findLastOption(invocation, ['-L', '-P']) === '-P'
+        ? shell.filesystem.getWorkingDirectory()
+        : shell.logicalDirectory,
+    ],
     shell,
   );
 }

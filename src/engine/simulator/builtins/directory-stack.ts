@@ -1,7 +1,8 @@
 import { abbreviateHomePath } from '../../filesystem/path';
 import { hasOption, type Invocation } from '../../invocation/invocation';
 import type { ShellProcess } from '../process/shell-process';
-import { printLines } from './builtin';
+import type { KnownInvocation } from '../programs/parse-arguments';
+import { printLines, reportUsage } from './builtin';
 import { changeDirectory } from './cd';
 
 const STACK_INDEX_PATTERN = /^[+-]\d+$/;
@@ -37,9 +38,17 @@ export function runPushd({ operands }: Invocation, shell: ShellProcess): number 
     : switchDirectory('pushd', topPath, [logicalDirectory, ...lowerPaths], shell);
 }
 
-export function runPopd({ operands }: Invocation, shell: ShellProcess): number {
-  if (operands.length > 0) {
-    return shell.reportNotSimulated(`popd ${operands[0]}`);
+/** The only valid operand of `popd` and `dirs` is a stack index, which is not simulated. */
+function rejectOperand(invocation: KnownInvocation, reason: string, shell: ShellProcess): number {
+  const [operand = ''] = invocation.operands;
+  return STACK_INDEX_PATTERN.test(operand)
+    ? shell.reportNotSimulated(`${invocation.commandName} ${operand}`)
+    : reportUsage(invocation, shell, `${operand}: ${reason}`);
+}
+
+export function runPopd(invocation: KnownInvocation, shell: ShellProcess): number {
+  if (invocation.operands.length > 0) {
+    return rejectOperand(invocation, 'invalid argument', shell);
   }
   const [topPath, ...lowerPaths] = shell.directoryStack;
   return topPath === undefined
@@ -47,9 +56,9 @@ export function runPopd({ operands }: Invocation, shell: ShellProcess): number {
     : switchDirectory('popd', topPath, lowerPaths, shell);
 }
 
-export function runDirs(invocation: Invocation, shell: ShellProcess): number {
+export function runDirs(invocation: KnownInvocation, shell: ShellProcess): number {
   if (invocation.operands.length > 0) {
-    return shell.reportNotSimulated(`dirs ${invocation.operands[0]}`);
+    return rejectOperand(invocation, 'invalid option', shell);
   }
   if (hasOption(invocation, '-c')) {
     shell.directoryStack = [];

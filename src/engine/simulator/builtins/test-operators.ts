@@ -1,3 +1,6 @@
+import { resolveSubscript } from '../../expansion/parameters/assign-variable';
+import { isListOperator } from '../../expansion/parameters/look-up-parameter';
+import { parseVariableReference } from '../../expansion/variable-store';
 import type { Permission } from '../../filesystem/access';
 import { getInodeSize, type Inode } from '../../filesystem/inode';
 import { SETGID_BIT, SETUID_BIT, STICKY_BIT } from '../../filesystem/permission-mode';
@@ -26,13 +29,24 @@ function getModificationTime(path: string, { filesystem }: ShellProcess): number
   return filesystem.findInode(path)?.mtime ?? -Infinity;
 }
 
+function isVariableSet(text: string, shell: ShellProcess): boolean {
+  const reference = parseVariableReference(text);
+  if (!reference) {
+    return /^\d+$/.test(text) && Number(text) <= shell.positionalParameters.length;
+  }
+  const { name, subscript } = reference;
+  return isListOperator(subscript)
+    ? shell.variables.getElements(name).size > 0
+    : shell.variables.getValue(name, subscript && resolveSubscript(name, subscript, shell)) !== undefined;
+}
+
 /** These test for links, block devices, pipes, sockets, access times and name references, none of which exist here. */
 const ALWAYS_FALSE_OPERATORS = ['-L', '-h', '-b', '-p', '-S', '-N', '-R'];
 
 export const UNARY_TESTS: ReadonlyMap<string, UnaryTest> = new Map<string, UnaryTest>([
   ['-z', (text) => text === ''],
   ['-n', (text) => text !== ''],
-  ['-v', (name, { variables }) => variables.getValue(name) !== undefined],
+  ['-v', isVariableSet],
   ['-o', (name, { options }) => options.has(name)],
   ['-t', (descriptor, { descriptors }) => descriptors.get(Number(descriptor))?.input?.kind === 'terminal'],
   ['-a', createFileTest(() => true)],

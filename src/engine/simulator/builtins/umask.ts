@@ -4,6 +4,9 @@ import { formatOctalMode } from '../commands/support/inode-details';
 import type { ShellProcess } from '../process/shell-process';
 import { printLines } from './builtin';
 
+/** The characters of chmod's mode syntax that umask accepts. */
+const MASK_PATTERN = /^(?:\d+|[ugoa+=,rwx-]+)$/;
+
 function formatSymbolicMask(umask: number): string {
   const triplets = formatMode(PERMISSION_BITS & ~umask).match(/.../g) ?? [];
   return triplets.map((triplet, index) => `${'ugo'.charAt(index)}=${triplet.replaceAll('-', '')}`).join(',');
@@ -20,11 +23,12 @@ function describeInvalidMask(text: string): string {
 export function runUmask(invocation: Invocation, shell: ShellProcess): number {
   const { filesystem } = shell;
   const [maskText] = invocation.operands;
+  const isSymbolic = hasOption(invocation, '-S');
   if (maskText === undefined) {
-    const text = hasOption(invocation, '-S') ? formatSymbolicMask(filesystem.umask) : formatOctalMode(filesystem.umask);
-    return printLines([hasOption(invocation, '-p') ? `umask ${text}` : text], shell);
+    const text = isSymbolic ? formatSymbolicMask(filesystem.umask) : formatOctalMode(filesystem.umask);
+    return printLines([hasOption(invocation, '-p') ? `umask ${isSymbolic ? '-S ' : ''}${text}` : text], shell);
   }
-  const parsedMode = parseMode(maskText);
+  const parsedMode = MASK_PATTERN.test(maskText) ? parseMode(maskText) : undefined;
   if (!parsedMode) {
     return shell.reportError(`umask: ${describeInvalidMask(maskText)}`);
   }
@@ -35,5 +39,5 @@ export function runUmask(invocation: Invocation, shell: ShellProcess): number {
   });
   // An octal mask names the permissions to withhold, and a symbolic one those to allow.
   filesystem.umask = PERMISSION_BITS & (/^\d/.test(maskText) ? mode : ~mode);
-  return 0;
+  return printLines(isSymbolic ? [formatSymbolicMask(filesystem.umask)] : [], shell);
 }

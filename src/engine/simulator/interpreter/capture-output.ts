@@ -2,7 +2,7 @@ import type { Redirection, Script } from '../../syntax/nodes';
 import { createOutputBuffer, STDOUT } from '../process/open-files';
 import type { ShellProcess } from '../process/shell-process';
 import { runWithRedirections } from './redirections';
-import { runUntilExit } from './run-source';
+import { runUntilExit } from './run-until-exit';
 
 /** Returns the redirection of `$(< file)`, which stands for the content of the file. */
 function findLoneInputRedirection({ statements }: Script): Redirection | undefined {
@@ -30,7 +30,12 @@ export function captureOutput(script: Script, shell: ShellProcess): string {
   const subshell = shell.forkSubshell();
   subshell.setDescriptor(STDOUT, { output });
   subshell.options.delete('errexit');
+  subshell.substitutionDepth += 1;
   shell.substitutionExitCode = runUntilExit(subshell, () => runSubstitution(script, subshell));
   shell.lastExitCode = shell.substitutionExitCode;
-  return output.getText().replaceAll('\0', '');
+  const text = output.getText();
+  if (shell.dialect === 'bash' && text.includes('\0')) {
+    shell.reportError('warning: command substitution: ignored null byte in input');
+  }
+  return text.replaceAll('\0', '');
 }

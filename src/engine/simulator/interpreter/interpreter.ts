@@ -5,7 +5,7 @@ import type { Interpreter, ShellProcess } from '../process/shell-process';
 import { runCommand } from '../programs/run-command';
 import { captureOutput } from './capture-output';
 import { runPipeline } from './run-pipeline';
-import { runUntilExit } from './run-source';
+import { runUntilExit } from './run-until-exit';
 
 function runAndOrList({ pipelines, operators }: Statement, shell: ShellProcess): number {
   for (const [index, pipeline] of pipelines.entries()) {

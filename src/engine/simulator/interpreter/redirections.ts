@@ -1,14 +1,15 @@
 import { expandParts } from '../../expansion/expand-parts';
 import { expandWords, expandWordToText } from '../../expansion/expand-word';
 import { joinSegments } from '../../expansion/segment';
-import { describeErrno } from '../../filesystem/errno';
+import { describeErrno, type FsResult } from '../../filesystem/errno';
 import type { Redirection } from '../../syntax/nodes';
+import { isInlineInput, isInputRedirection } from '../../syntax/redirection';
 import { USAGE_EXIT_CODE } from '../process/exit-codes';
 import {
-  getRegularFilePath,
   type OpenFile,
   openInputFile,
   openOutputFile,
+  openReadWriteFile,
   STDERR,
   STDIN,
   STDOUT,
@@ -20,7 +21,10 @@ type Operator = Redirection['operator'];
 type OpenResult = { ok: true; file: OpenFile } | { ok: false; message: string };
 
 const CLOSED_FILE: OpenFile = {};
-const DESCRIPTOR_PATTERN = /^(?:\d+|-)$/;
+/** `N` duplicates a descriptor, `N-` moves it, and `-` closes the redirected one. */
+const DESCRIPTOR_PATTERN = /^(?:\d+-?|-)$/;
+/** The operators that `set -o noclobber` restricts. */
+const CLOBBERING_OPERATORS: readonly Operator[] = ['>', '&>', '>&'];
 const DESCRIPTORS_BY_PATH = new Map([
   ['/dev/stdin', STDIN],
   ['/dev/stdout', STDOUT],
@@ -35,34 +39,50 @@ function expandInlineInput({ operator, target, hereDocument }: Redirection, shel
   return operator === '<<-' ? text.replace(/^\t+/gm, '') : text;
 }
 
-function duplicateDescriptor(target: string, shell: ShellProcess): OpenResult {
+function getOpenFile(descriptor: number, shell: ShellProcess): OpenResult {
+  const file = shell.descriptors.get(descriptor) ?? CLOSED_FILE;
+  return file === CLOSED_FILE ? { ok: false, message: `${descriptor}: ${describeErrno('EBADF')}` } : { ok: true, file };
+}
+
+/** `target` matches `DESCRIPTOR_PATTERN`. Returns the error message, if any. */
+function duplicateDescriptor(descriptor: number, target: string, shell: ShellProcess): string | undefined {
   if (target === '-') {
-    return { ok: true, file: CLOSED_FILE };
+    shell.setDescriptor(descriptor, CLOSED_FILE);
+    return undefined;
   }
-  const file = shell.descriptors.get(Number(target)) ?? CLOSED_FILE;
-  return file === CLOSED_FILE ? { ok: false, message: `${target}: ${describeErrno('EBADF')}` } : { ok: true, file };
+  const sourceDescriptor = parseInt(target, 10);
+  const opened = getOpenFile(sourceDescriptor, shell);
+  if (!opened.ok) {
+    return opened.message;
+  }
+  if (target.endsWith('-')) {
+    shell.setDescriptor(sourceDescriptor, CLOSED_FILE);
+  }
+  shell.setDescriptor(descriptor, opened.file);
+  return undefined;
+}
+
+function openForOperator(operator: Operator, path: string, { filesystem, terminal }: ShellProcess): FsResult<OpenFile> {
+  switch (operator) {
+    case '<':
+      return openInputFile(path, filesystem);
+    case '<>':
+      return openReadWriteFile(path, filesystem, terminal);
+    default:
+      return openOutputFile(path, operator.endsWith('>>') ? 'append' : 'truncate', filesystem, terminal);
+  }
 }
 
 function openPath(operator: Operator, path: string, shell: ShellProcess): OpenResult {
-  const { filesystem, terminal } = shell;
   const standardDescriptor = DESCRIPTORS_BY_PATH.get(path);
   if (standardDescriptor !== undefined) {
-    return duplicateDescriptor(String(standardDescriptor), shell);
+    return getOpenFile(standardDescriptor, shell);
   }
-  const shouldKeepContent = operator.endsWith('>>') || operator.startsWith('<');
-  if (
-    shell.options.has('noclobber') &&
-    !shouldKeepContent &&
-    operator !== '>|' &&
-    getRegularFilePath(path, filesystem)
-  ) {
+  const shouldProtectFile = shell.options.has('noclobber') && CLOBBERING_OPERATORS.includes(operator);
+  if (shouldProtectFile && shell.filesystem.findInode(path)?.kind === 'file') {
     return { ok: false, message: `${path}: cannot overwrite existing file` };
   }
-  let opened =
-    operator === '<' ? openInputFile(path, filesystem) : openOutputFile(path, shouldKeepContent, filesystem, terminal);
-  if (operator === '<>' && opened.ok) {
-    opened = openInputFile(path, filesystem);
-  }
+  const opened = openForOperator(operator, path, shell);
   if (opened.ok) {
     return { ok: true, file: opened.value };
   }
@@ -70,35 +90,44 @@ function openPath(operator: Operator, path: string, shell: ShellProcess): OpenRe
   return { ok: false, message: `${shell.dialect === 'dash' ? dashAction : ''}${path}: ${describeErrno(opened.errno)}` };
 }
 
+function describeAmbiguousTarget({ target }: Redirection): string {
+  return `${target.text}: ambiguous redirect`;
+}
+
 /** Updates `shell.descriptors`, or returns the error message. */
 function applyRedirection(redirection: Redirection, shell: ShellProcess): string | undefined {
-  const { operator, descriptor = operator.startsWith('<') ? STDIN : STDOUT } = redirection;
-  if (operator.startsWith('<<')) {
-    const input = createTextInput(expandInlineInput(redirection, shell));
-    shell.descriptors = new Map(shell.descriptors).set(descriptor, { input });
+  const { operator, span, descriptor = isInputRedirection(redirection) ? STDIN : STDOUT } = redirection;
+  if (shell.source.text[span.start] === '{') {
+    shell.stopAsNotSimulated(`{name}${operator}`);
+  }
+  if (isInlineInput(redirection)) {
+    shell.setDescriptor(descriptor, { input: createTextInput(expandInlineInput(redirection, shell)) });
     return undefined;
   }
-  const [target, ...extraTargets] = expandWords([redirection.target], shell);
-  const isDuplication = operator.endsWith('&') && DESCRIPTOR_PATTERN.test(target ?? '');
-  const shouldRedirectBothOutputs =
-    operator.startsWith('&') || (operator === '>&' && descriptor === STDOUT && !isDuplication);
-  if (
-    target === undefined ||
-    extraTargets.length > 0 ||
-    (operator.endsWith('&') && !isDuplication && !shouldRedirectBothOutputs)
-  ) {
-    return `${redirection.target.text}: ambiguous redirect`;
+  const [target, extraTarget] = expandWords([redirection.target], shell);
+  if (target === undefined || extraTarget !== undefined) {
+    return describeAmbiguousTarget(redirection);
   }
-  const opened = isDuplication ? duplicateDescriptor(target, shell) : openPath(operator, target, shell);
+  const isDuplication = operator.endsWith('&');
+  if (isDuplication && DESCRIPTOR_PATTERN.test(target)) {
+    return duplicateDescriptor(descriptor, target, shell);
+  }
+  const shouldRedirectBothOutputs = operator.startsWith('&') || (operator === '>&' && descriptor === STDOUT);
+  if (isDuplication && !shouldRedirectBothOutputs) {
+    return describeAmbiguousTarget(redirection);
+  }
+  const opened = openPath(operator, target, shell);
   if (!opened.ok) {
     return opened.message;
   }
-  const descriptors = new Map(shell.descriptors).set(descriptor, opened.file);
-  shell.descriptors = shouldRedirectBothOutputs ? descriptors.set(STDERR, opened.file) : descriptors;
+  shell.setDescriptor(descriptor, opened.file);
+  if (shouldRedirectBothOutputs) {
+    shell.setDescriptor(STDERR, opened.file);
+  }
   return undefined;
 }
 
-/** Applies `redirections` from left to right, for good. Returns 0, or the exit code after reporting a failure. */
+/** Applies `redirections` permanently, from left to right. Returns 0, or the exit code after reporting a failure. */
 export function applyRedirections(redirections: readonly Redirection[], shell: ShellProcess): number {
   for (const redirection of redirections) {
     const errorMessage = applyRedirection(redirection, shell);

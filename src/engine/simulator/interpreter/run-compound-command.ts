@@ -4,7 +4,7 @@ import { runArithmeticCommand } from '../builtins/let';
 import type { ShellProcess } from '../process/shell-process';
 import { runConditional } from './run-conditional';
 import { isConditionTrue, runArithmeticForLoop, runForLoop, runWhileLoop } from './run-loops';
-import { runUntilExit } from './run-source';
+import { runUntilExit } from './run-until-exit';
 
 function runIf({ branches, elseBody }: IfCommand, shell: ShellProcess): number {
   const body = branches.find(({ condition }) => isConditionTrue(condition, shell))?.body ?? elseBody;

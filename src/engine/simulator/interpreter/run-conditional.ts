@@ -2,22 +2,45 @@ import { RE2JS } from 're2js';
 
 import { expandParts } from '../../expansion/expand-parts';
 import { expandWordToText, matchPatternWord } from '../../expansion/expand-word';
-import { joinPatternSegments } from '../../expansion/segment';
 import type { ConditionalExpression, Word } from '../../syntax/nodes';
 import { evaluateOrReport } from '../builtins/let';
 import { BINARY_TESTS, INTEGER_TESTS, UNARY_TESTS } from '../builtins/test-operators';
 import { compileRe2 } from '../commands/regex/compile-re2';
+import { hasUnclosedBracket, parseRegex } from '../commands/regex/parse-regex';
+import { escapeLiteral, formatRe2Source, isExpressibleInRe2 } from '../commands/regex/regex-node';
 import { USAGE_EXIT_CODE } from '../process/exit-codes';
 import type { ShellProcess } from '../process/shell-process';
 
 const STEPS_PER_REGULAR_EXPRESSION = 20;
+const STEPS_PER_PARSED_CHARACTER = 0.1;
 const STEPS_PER_SEARCHED_CHARACTER = 0.02;
 
+/** Quoted text is escaped, except in a bracket expression, where a backslash would be one more member. */
+function expandRegexWord({ parts }: Word, shell: ShellProcess): string {
+  let pattern = '';
+  for (const { kind, text } of expandParts(parts, false, shell)) {
+    shell.consumeSteps(pattern.length * STEPS_PER_PARSED_CHARACTER);
+    pattern += kind === 'quoted' && !hasUnclosedBracket(pattern) ? escapeLiteral(text) : text;
+  }
+  return pattern;
+}
+
+/** Follows regcomp(3), which also rejects what grep only warns about. */
+function compileExtendedRegex(pattern: string, shell: ShellProcess): RE2JS | { error: string } {
+  const { node, warnings, error = warnings[0] } = parseRegex(pattern, true);
+  if (error !== undefined) {
+    return { error };
+  }
+  return isExpressibleInRe2(node)
+    ? compileRe2(formatRe2Source(node, true), RE2JS.LONGEST_MATCH | RE2JS.DOTALL)
+    : shell.stopAsNotSimulated(`=~ ${pattern}`);
+}
+
 function runRegularExpressionTest(text: string, patternWord: Word, shell: ShellProcess): number {
-  const pattern = joinPatternSegments(expandParts(patternWord.parts, false, shell), RE2JS.quote);
+  const pattern = expandRegexWord(patternWord, shell);
   shell.consumeSteps(STEPS_PER_REGULAR_EXPRESSION + pattern.length);
-  const expression = compileRe2(pattern, RE2JS.LONGEST_MATCH | RE2JS.DOTALL);
-  if (!expression) {
+  const expression = compileExtendedRegex(pattern, shell);
+  if ('error' in expression) {
     return USAGE_EXIT_CODE;
   }
   shell.consumeSteps(expression.programSize() * (1 + text.length * STEPS_PER_SEARCHED_CHARACTER));

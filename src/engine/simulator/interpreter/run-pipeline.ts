@@ -8,7 +8,7 @@ import { createTextInput, type InputStream } from '../streams';
 import { runWithRedirections } from './redirections';
 import { runCompoundCommand } from './run-compound-command';
 import { runSimpleCommand } from './run-simple-command';
-import { runUntilExit } from './run-source';
+import { runUntilExit } from './run-until-exit';
 
 /** Any other compound command fails only through a command inside it, which `set -e` has already seen. */
 const ERREXIT_COMMAND_KINDS: readonly Command['kind'][] = ['simple', 'subshell', 'conditional', 'arithmetic'];

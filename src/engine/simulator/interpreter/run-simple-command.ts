@@ -5,7 +5,9 @@ import type { Assignment, Command, Script, SimpleCommand } from '../../syntax/no
 import { findCommandHint } from '../hints/find-hint';
 import type { ShellProcess } from '../process/shell-process';
 import { applyRedirections, runWithRedirections } from './redirections';
-import { runUntilReturn } from './run-source';
+import { runUntilReturn } from './run-until-exit';
+
+const DEFAULT_TRACE_PROMPT = '+ ';
 
 function createScript(command: Command): Script {
   const { span } = command;
@@ -32,11 +34,17 @@ function runFunctionOrCommand(args: readonly string[], shell: ShellProcess): num
   }
 }
 
+function writeTrace(text: string, { variables, stderr, dialect, substitutionDepth }: ShellProcess): void {
+  const prompt = variables.getValue('PS4') ?? DEFAULT_TRACE_PROMPT;
+  const depthPrefix = dialect === 'bash' ? prompt.charAt(0).repeat(substitutionDepth) : '';
+  stderr.write(`${depthPrefix}${prompt}${text}\n`);
+}
+
 function performTracedAssignment(assignment: Assignment, shell: ShellProcess): void {
   performAssignment(assignment, shell);
   if (shell.options.has('xtrace')) {
     const value = shell.variables.getValue(assignment.name);
-    shell.stderr.write(`+ ${assignment.name}=${value ? quoteWord(value) : ''}\n`);
+    writeTrace(`${assignment.name}=${value ? quoteWord(value) : ''}`, shell);
   }
 }
 
@@ -74,7 +82,7 @@ function runExpandedCommand(
   }
   return runWithAssignments(assignments, shell, () => {
     if (shell.options.has('xtrace')) {
-      shell.stderr.write(`+ ${args.map(quoteWord).join(' ')}\n`);
+      writeTrace(args.map(quoteWord).join(' '), shell);
     }
     shell.commandWords = words;
     return runWithRedirections(redirections, shell, () => runFunctionOrCommand(args, shell));

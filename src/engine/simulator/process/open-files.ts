@@ -30,7 +30,7 @@ function createFailingInput(kind: InputStream['kind'], createStop: () => LineSto
   function stopLine(): never {
     throw createStop();
   }
-  return { kind, readAll: stopLine, readLine: stopLine, readCharacter: stopLine };
+  return { kind, readAll: stopLine, readLine: stopLine, readCodeUnit: stopLine };
 }
 
 export function createTerminalDescriptors(terminal: Terminal): DescriptorTable {
@@ -87,7 +87,7 @@ export function createTruncatedInput(text: string, stop: LimitStop): InputStream
   return {
     ...missing,
     readLine: () => available.readLine() ?? missing.readLine(),
-    readCharacter: () => available.readCharacter() ?? missing.readCharacter(),
+    readCodeUnit: () => available.readCodeUnit() ?? missing.readCodeUnit(),
   };
 }
 
@@ -106,7 +106,7 @@ function createFileInput(path: string, openedContent: string, filesystem: Filesy
     path,
     readAll: () => getInput().readAll(),
     readLine: () => getInput().readLine(),
-    readCharacter: () => getInput().readCharacter(),
+    readCodeUnit: () => getInput().readCodeUnit(),
   };
 }
 
@@ -122,7 +122,7 @@ export function openInputFile(path: string, filesystem: Filesystem): FsResult<Op
 }
 
 /** Returns the absolute path if `path` is an existing regular file. */
-export function getRegularFilePath(path: string, filesystem: Filesystem): string | undefined {
+function getRegularFilePath(path: string, filesystem: Filesystem): string | undefined {
   const absolutePath = filesystem.resolvePath(path);
   return absolutePath.ok && filesystem.findInode(path)?.kind === 'file' ? absolutePath.value : undefined;
 }
@@ -139,17 +139,18 @@ function writeAtOffset(path: string, offset: number, text: string, filesystem: F
   return filesystem.writeFile(path, writtenText, { shouldAppend, isAlreadyOpen: true });
 }
 
+/** `overwrite` keeps the content and writes from its start. */
 export function openOutputFile(
   path: string,
-  shouldAppend: boolean,
+  mode: 'truncate' | 'append' | 'overwrite',
   filesystem: Filesystem,
   terminal: Terminal,
 ): FsResult<OpenFile> {
-  const opened = filesystem.writeFile(path, '', { shouldAppend });
+  const opened = filesystem.writeFile(path, '', { shouldAppend: mode !== 'truncate' });
   if (!opened.ok) {
     return createFailure(opened.errno);
   }
-  let offset = shouldAppend ? Infinity : 0;
+  let offset = mode === 'append' ? Infinity : 0;
   const output: FallibleOutputStream = {
     isTerminal: false,
     path: getRegularFilePath(path, filesystem),
@@ -163,4 +164,14 @@ export function openOutputFile(
     },
   };
   return createSuccess({ output });
+}
+
+/** Unlike a real descriptor, the result has separate offsets for reading and writing. */
+export function openReadWriteFile(path: string, filesystem: Filesystem, terminal: Terminal): FsResult<OpenFile> {
+  const writable = openOutputFile(path, 'overwrite', filesystem, terminal);
+  if (!writable.ok) {
+    return writable;
+  }
+  const readable = openInputFile(path, filesystem);
+  return readable.ok ? createSuccess({ ...readable.value, ...writable.value }) : readable;
 }

@@ -92,6 +92,8 @@ export class ShellProcess implements ExpansionContext, ProcessResources {
   loopDepth = 0;
   /** True where `set -e` ignores failures, as in the condition of `if`. */
   isTestingExitCode = false;
+  /** The number of enclosing command substitutions. Each repeats the first character of PS4 in a trace. */
+  substitutionDepth = 0;
   /** The position of `getopts` inside a cluster such as `-ab`. */
   optionLetterIndex = 1;
   private readonly closedOutput: FallibleOutputStream;

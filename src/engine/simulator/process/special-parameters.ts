@@ -1,7 +1,9 @@
+import { formatOptionLetters } from './set-options';
 import type { Terminal } from './terminal';
 
 interface ParameterSource {
   readonly terminal: Terminal;
+  readonly options: ReadonlySet<string>;
   readonly lastExitCode: number;
   readonly positionalParameters: readonly string[];
   readonly scriptName: string;
@@ -33,7 +35,7 @@ export function computeSpecialParameter(name: string, shell: ParameterSource): s
     case '$':
       return PROCESS_ID;
     case '-':
-      return shell.isInteractive ? 'himBs' : 'hB';
+      return formatOptionLetters(shell.options, shell.isInteractive);
     case 'FUNCNAME':
       return shell.functionNames.at(-1);
     case 'LINENO':

@@ -12,7 +12,7 @@ import type { KnownInvocation } from './parse-arguments';
 import { getVersionLine } from './program-versions';
 
 function describeUnknownOption({ name, argumentIndex }: ParsedOption, { entry, args }: Invocation): string {
-  if (!name.startsWith('--')) {
+  if (!args[argumentIndex]?.startsWith('--')) {
     return `invalid option -- '${Array.from(name)[1]}'`;
   }
   const candidates = (entry?.options ?? []).flatMap(({ names }) => names).filter((known) => known.startsWith(name));
@@ -36,6 +36,17 @@ function describeOptionError(option: ParsedOption, invocation: Invocation): stri
   return isValueAttached && spec.value === undefined ? `option '${fullName}' doesn't allow an argument` : undefined;
 }
 
+export function printProgramHelp({ entry }: KnownInvocation, context: CommandContext): number {
+  context.stdout.write(formatHelpText(entry, context.columnCount));
+  return 0;
+}
+
+export function printProgramVersion({ entry, commandName }: KnownInvocation, context: CommandContext): number {
+  context.stdout.write(`${getVersionLine(entry.names[0] ?? commandName)}\n`);
+  context.showNote(NOTES.version);
+  return 0;
+}
+
 /**
  * Handles option errors, `--help`, `--version` and options that are not simulated. Returns the exit code if that ends
  * the command, or undefined if `definition.run` should be called.
@@ -45,7 +56,7 @@ export function checkOptions(
   definition: CommandDefinition,
   context: CommandContext,
 ): number | undefined {
-  const { commandName, entry, options } = invocation;
+  const { commandName, options } = invocation;
   for (const option of options) {
     const errorMessage = definition.hasCustomOptionErrors ? undefined : describeOptionError(option, invocation);
     if (errorMessage !== undefined) {
@@ -58,13 +69,10 @@ export function checkOptions(
       return definition.usageExitCode ?? 1;
     }
     if (isOptionNamed(option, '--help')) {
-      context.stdout.write(formatHelpText(entry, context.columnCount));
-      return 0;
+      return printProgramHelp(invocation, context);
     }
-    if (option.spec && isOptionNamed(option, '--version')) {
-      context.stdout.write(`${getVersionLine(entry.names[0] ?? commandName)}\n`);
-      context.showNote(NOTES.version);
-      return 0;
+    if (isOptionNamed(option, '--version')) {
+      return printProgramVersion(invocation, context);
     }
   }
   const unsimulatedOption = options.find(

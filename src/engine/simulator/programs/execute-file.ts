@@ -1,5 +1,6 @@
 import { createFailure, createSuccess, describeErrno, type FsResult } from '../../filesystem/errno';
 import { getBaseName } from '../../filesystem/path';
+import type { BuiltinDefinition } from '../builtins/builtin';
 import { BUILTINS } from '../builtins/builtins';
 import type { ChildProcessOptions, CommandContext } from '../command';
 import { EXTERNAL_COMMANDS } from '../commands/external-commands';
@@ -9,7 +10,7 @@ import { STDIN } from '../process/open-files';
 import type { ShellProcess } from '../process/shell-process';
 import { createProcess } from '../process/start-process';
 import { getProgramName } from '../system-tree';
-import { checkOptions } from './check-options';
+import { checkOptions, printProgramHelp, printProgramVersion } from './check-options';
 import { parseArguments } from './parse-arguments';
 import { reportWriteError, runBuiltin } from './run-builtin';
 import { runShellProgram } from './run-shell-program';
@@ -67,11 +68,27 @@ function createCommandContext(process: ShellProcess): CommandContext {
     getCurrentTime: volume.getCurrentTime,
     runCommand: (args, options = {}) => runChildCommand(args, options, process),
     consumeSteps: (stepCount) => line.consumeSteps(stepCount),
+    isUnsimulatedProgram: (name) => isUnsimulatedProgram(name, variables.getValue('PATH') ?? '', process),
     openPager: (text) => line.openPager(text),
     clearScreen: () => line.clearScreen(),
     showNote: (prose) => line.showNote(prose),
     reportNotSimulated: (feature) => process.reportNotSimulated(feature),
   };
+}
+
+/** Unlike the builtin, each program but `test` accepts `--help` or `--version` as its only argument. */
+function runStandaloneBuiltin(
+  name: string,
+  builtin: BuiltinDefinition,
+  args: readonly string[],
+  process: ShellProcess,
+): number {
+  const loneArgument = args.length === 1 && name !== 'test' ? args[0] : undefined;
+  if (loneArgument !== '--help' && loneArgument !== '--version') {
+    return runBuiltin(name, builtin, args, process);
+  }
+  const printText = loneArgument === '--help' ? printProgramHelp : printProgramVersion;
+  return printText(parseArguments(name, [], process.terminal.manual), createCommandContext(process));
 }
 
 function runProgram(name: string, [invokedName = name, ...args]: readonly string[], process: ShellProcess): number {
@@ -86,7 +103,7 @@ function runProgram(name: string, [invokedName = name, ...args]: readonly string
   }
   const builtin = BUILTINS.get(name);
   if (builtin) {
-    return runBuiltin(name, builtin, args, process);
+    return runStandaloneBuiltin(name, builtin, args, process);
   }
   const definition = EXTERNAL_COMMANDS.get(name);
   const invocation = parseArguments(name, definition?.normalizeArguments?.(args) ?? args, process.terminal.manual);

@@ -16,6 +16,11 @@ export function reportWriteError(commandName: string, shell: ShellProcess, failu
   return exitCode;
 }
 
+function printHelp({ entry, commandName }: KnownInvocation, shell: ShellProcess): number {
+  shell.stdout.write(formatHelpText(entry, shell.terminal.columnCount, commandName));
+  return USAGE_EXIT_CODE;
+}
+
 /** Returns the exit code if an option ends the builtin before it runs. */
 function checkBuiltinOptions(
   invocation: KnownInvocation,
@@ -24,8 +29,7 @@ function checkBuiltinOptions(
 ): number | undefined {
   for (const option of invocation.options) {
     if (option.name === '--help') {
-      shell.stdout.write(formatHelpText(invocation.entry, shell.terminal.columnCount, invocation.commandName));
-      return USAGE_EXIT_CODE;
+      return printHelp(invocation, shell);
     }
     if (!option.spec || isValueMissing(option)) {
       const reason = option.spec ? 'option requires an argument' : 'invalid option';
@@ -47,7 +51,10 @@ export function runBuiltin(
   shell.terminal.line.commandName = name;
   let exitCode: number;
   if ('runUnparsed' in builtin) {
-    exitCode = builtin.runUnparsed(args, shell, name);
+    exitCode =
+      builtin.hasHelpOption && args[0] === '--help'
+        ? printHelp(parseArguments(name, [], shell.terminal.manual), shell)
+        : builtin.runUnparsed(args, shell, name);
   } else {
     const invocation = parseArguments(name, args, shell.terminal.manual);
     exitCode =

@@ -1,7 +1,8 @@
 import { describeErrno, type Errno } from '../../filesystem/errno';
 import { hasOption, type ParsedOption } from '../../invocation/invocation';
 import { applyShellOption } from '../builtins/shell-options';
-import { runSource, runUntilExit } from '../interpreter/run-source';
+import { runSource } from '../interpreter/run-source';
+import { runUntilExit } from '../interpreter/run-until-exit';
 import { formatHelpText } from '../manual-page';
 import { NOTES } from '../notes';
 import { findCommandFiles } from '../path-lookup';

@@ -1,6 +1,7 @@
 import { describeErrno } from '../../../filesystem/errno';
 import type { Invocation } from '../../../invocation/invocation';
-import { runSource, runUntilReturn } from '../../interpreter/run-source';
+import { runSource } from '../../interpreter/run-source';
+import { runUntilReturn } from '../../interpreter/run-until-exit';
 import { findCommandFiles } from '../../path-lookup';
 import { ShellExit } from '../../process/control-flow';
 import { NOT_EXECUTABLE_EXIT_CODE } from '../../process/exit-codes';

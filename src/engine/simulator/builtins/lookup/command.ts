@@ -1,5 +1,5 @@
 import { hasOption, type Invocation } from '../../../invocation/invocation';
-import { ShellProcess } from '../../process/shell-process';
+import type { ShellProcess } from '../../process/shell-process';
 import { printLines, runWrappedCommand } from '../builtin';
 import { listFileResolutions, listShellResolutions, reportUnresolvedName } from './resolve-name';
 

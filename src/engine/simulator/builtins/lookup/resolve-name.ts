@@ -1,5 +1,5 @@
 import { findExecutables } from '../../path-lookup';
-import { ShellProcess } from '../../process/shell-process';
+import type { ShellProcess } from '../../process/shell-process';
 import { getHashedCommand, getPathVariable } from '../../programs/command-hash';
 import { isUnsimulatedProgram } from '../../programs/unsimulated-programs';
 import { formatFunction } from '../variables/format-function';

@@ -1,4 +1,4 @@
-import { getByteLength } from '../../../filesystem/utf8';
+import { decodeBytes, encodeBytes, getByteLength } from '../../../filesystem/utf8';
 
 /** One `%` specification of printf(3). */
 export interface Conversion {
@@ -23,6 +23,12 @@ export function padText(text: string, { flags, width }: Conversion): string {
   return flags.includes('-') ? text + padding : padding + text;
 }
 
+/** Follows `%s`, whose precision also counts bytes. */
+export function formatText(text: string, conversion: Conversion): string {
+  const { precision } = conversion;
+  return padText(precision === undefined ? text : decodeBytes(encodeBytes(text).slice(0, precision)), conversion);
+}
+
 function padNumber(prefix: string, digits: string, isZeroPaddingAllowed: boolean, conversion: Conversion): string {
   const { flags, width, letter } = conversion;
   const hasZeroPadding = isZeroPaddingAllowed && flags.includes('0') && !flags.includes('-');
@@ -39,7 +45,8 @@ export function formatInteger(value: bigint, conversion: Conversion): string {
   const isSigned = letter === 'd' || letter === 'i';
   const magnitude = isSigned && value < 0n ? -value : BigInt.asUintN(64, value);
   const radixPrefix = flags.includes('#') && value !== 0n ? (RADIX_PREFIXES.get(letter) ?? '') : '';
-  const digits = magnitude.toString(RADIXES.get(letter) ?? 10).padStart(precision ?? 0, '0');
+  const significantDigits = magnitude === 0n ? '' : magnitude.toString(RADIXES.get(letter) ?? 10);
+  const digits = significantDigits.padStart(precision ?? 1, '0');
   return padNumber(
     isSigned ? getSign(value < 0n, conversion) : radixPrefix,
     digits,
@@ -74,7 +81,7 @@ function formatGeneral(magnitude: number, significantDigitCount: number): string
 
 function formatMagnitude(magnitude: number, { letter, precision = DEFAULT_PRECISION }: Conversion): string {
   if (!Number.isFinite(magnitude)) {
-    return 'inf';
+    return Number.isNaN(magnitude) ? 'nan' : 'inf';
   }
   const digitCount = Math.min(precision, MAX_PRECISION);
   switch (letter.toLowerCase()) {
@@ -88,5 +95,10 @@ function formatMagnitude(magnitude: number, { letter, precision = DEFAULT_PRECIS
 }
 
 export function formatFloat(value: number, conversion: Conversion): string {
-  return padNumber(getSign(value < 0, conversion), formatMagnitude(Math.abs(value), conversion), true, conversion);
+  return padNumber(
+    getSign(value < 0, conversion),
+    formatMagnitude(Math.abs(value), conversion),
+    Number.isFinite(value),
+    conversion,
+  );
 }

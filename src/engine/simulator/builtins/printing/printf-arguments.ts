@@ -2,7 +2,9 @@ import type { ShellProcess } from '../../process/shell-process';
 
 const INTEGER_PREFIX_PATTERN = /^\s*([+-]?)(0[Xx][\dA-Fa-f]+|0[0-7]*|\d+)/;
 const FLOAT_PREFIX_PATTERN = /^\s*(?:0x[\da-f]+|[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?)/i;
-const MAX_INTEGER = BigInt('0x7fffffffffffffff');
+const NON_FINITE_PATTERN = /^[+-]?(?:inf|infinity|nan)$/i;
+const MAX_SIGNED_INTEGER = BigInt('0x7fffffffffffffff');
+const MAX_UNSIGNED_INTEGER = BigInt('0xffffffffffffffff');
 const MAX_INTEGER_DIGIT_COUNT = 24;
 
 /** An argument that starts with a quote stands for the code of its next character. */
@@ -27,7 +29,7 @@ export class PrintfArguments {
     return this.values[this.consumedCount - 1] ?? '';
   }
 
-  consumeInteger(): bigint {
+  consumeInteger({ isSigned } = { isSigned: true }): bigint {
     const text = this.consumeText();
     const characterCode = getCharacterCode(text);
     if (characterCode !== undefined) {
@@ -36,7 +38,8 @@ export class PrintfArguments {
     const [prefix = '', sign, digits = '0'] = INTEGER_PREFIX_PATTERN.exec(text) ?? [];
     this.checkFullyParsed(text, prefix);
     const magnitude = BigInt(digits.slice(0, MAX_INTEGER_DIGIT_COUNT).replace(/^0(?=\d)/, '0o'));
-    const maxMagnitude = sign === '-' ? MAX_INTEGER + 1n : MAX_INTEGER;
+    const maxSignedMagnitude = sign === '-' ? MAX_SIGNED_INTEGER + 1n : MAX_SIGNED_INTEGER;
+    const maxMagnitude = isSigned ? maxSignedMagnitude : MAX_UNSIGNED_INTEGER;
     if (magnitude > maxMagnitude) {
       this.shell.reportError(`printf: warning: ${text}: Numerical result out of range`);
     }
@@ -48,6 +51,9 @@ export class PrintfArguments {
     const characterCode = getCharacterCode(text);
     if (characterCode !== undefined) {
       return characterCode;
+    }
+    if (NON_FINITE_PATTERN.test(text)) {
+      return Number(text.replace(/inf.*/i, 'Infinity'));
     }
     const [prefix = ''] = FLOAT_PREFIX_PATTERN.exec(text) ?? [];
     this.checkFullyParsed(text, prefix);

@@ -1,13 +1,14 @@
+import { quoteControlCharacters } from '../../../expansion/control-characters';
 import { assignVariableOrAbort } from '../../../expansion/parameters/assign-variable';
 import { escapeWord } from '../../../expansion/quote-word';
-import { isIdentifier } from '../../../expansion/variable-store';
+import { parseVariableReference } from '../../../expansion/variable-store';
 import { getOptionValue } from '../../../invocation/invocation';
 import { USAGE_EXIT_CODE } from '../../process/exit-codes';
 import type { ShellProcess } from '../../process/shell-process';
 import type { KnownInvocation } from '../../programs/parse-arguments';
 import { reportInvalidIdentifier, reportUsage } from '../builtin';
 import { decodeEscapes } from './decode-escapes';
-import { type Conversion, formatFloat, formatInteger, padText } from './format-number';
+import { type Conversion, formatFloat, formatInteger, formatText, padText } from './format-number';
 import { PrintfArguments } from './printf-arguments';
 
 interface PrintfRun {
@@ -35,22 +36,30 @@ function readConversion(
   };
 }
 
+function quoteArgument(text: string): string {
+  return text === '' ? "''" : (quoteControlCharacters(text) ?? escapeWord(text).replaceAll(',', '\\,'));
+}
+
+function isUnsimulatedConversion({ flags, letter }: Conversion): boolean {
+  return /[(aAnQ]/.test(letter) || (flags.includes('#') && /[efg]/i.test(letter));
+}
+
 /** Returns undefined for an unknown conversion letter. */
 function formatArgument(conversion: Conversion, args: PrintfArguments): string | undefined {
-  const { letter, precision } = conversion;
+  const { letter } = conversion;
   if (/[diouxX]/.test(letter)) {
-    return formatInteger(args.consumeInteger(), conversion);
+    return formatInteger(args.consumeInteger({ isSigned: /[di]/.test(letter) }), conversion);
   }
   if (/[efg]/i.test(letter)) {
     return formatFloat(args.consumeFloat(), conversion);
   }
   switch (letter) {
     case 's':
-      return padText(args.consumeText().slice(0, precision), conversion);
+      return formatText(args.consumeText(), conversion);
     case 'c':
       return padText(Array.from(args.consumeText())[0] ?? '\0', conversion);
     case 'q':
-      return padText(escapeWord(args.consumeText()).replaceAll(',', '\\,') || "''", conversion);
+      return formatText(quoteArgument(args.consumeText()), conversion);
     default:
       return undefined;
   }
@@ -60,17 +69,19 @@ function formatArgument(conversion: Conversion, args: PrintfArguments): string |
 function writeConversion(match: RegExpExecArray, run: PrintfRun): boolean {
   const { args, shell, writeText } = run;
   const conversion = readConversion(match, run);
-  const { letter, precision } = conversion;
+  const { letter } = conversion;
+  if (isUnsimulatedConversion(conversion)) {
+    args.exitCode = shell.reportNotSimulated(`printf ${match[0]}`);
+    return false;
+  }
   if (letter === 'b') {
     const { text, isTerminated } = decodeEscapes(args.consumeText(), 'printf-argument');
-    writeText(padText(text.slice(0, precision), conversion));
+    writeText(formatText(text, conversion));
     return !isTerminated;
   }
   const text = formatArgument(conversion, args);
   if (text !== undefined) {
     writeText(text);
-  } else if (/[(aA]/.test(letter)) {
-    args.exitCode = shell.reportNotSimulated(`printf %${letter}`);
   } else {
     const message =
       letter === '' ? `\`${match[0]}': missing format character` : `\`${letter}': invalid format character`;
@@ -101,14 +112,15 @@ export function runPrintf(invocation: KnownInvocation, shell: ShellProcess): num
   if (format === undefined) {
     return reportUsage(invocation, shell);
   }
-  if (variableName !== undefined && !isIdentifier(variableName)) {
+  const variable = parseVariableReference(variableName ?? '');
+  if (variableName !== undefined && !variable) {
     reportInvalidIdentifier('printf', variableName, shell);
     return USAGE_EXIT_CODE;
   }
   // Output is line-buffered, so an error message appears before the unfinished line that it belongs to.
   let bufferedText = '';
   function writeText(text: string): void {
-    const flushedLength = variableName === undefined ? text.lastIndexOf('\n') + 1 : 0;
+    const flushedLength = variable ? 0 : text.lastIndexOf('\n') + 1;
     if (flushedLength > 0) {
       shell.stdout.write(bufferedText + text.slice(0, flushedLength));
       bufferedText = '';
@@ -123,10 +135,10 @@ export function runPrintf(invocation: KnownInvocation, shell: ShellProcess): num
     const isComplete = writeFormat(format, { args, shell, writeText });
     shouldRepeatFormat = isComplete && args.consumedCount > 0 && args.consumedCount < values.length;
   }
-  if (variableName === undefined) {
-    shell.stdout.write(bufferedText);
+  if (variable) {
+    assignVariableOrAbort(variable, bufferedText, shell);
   } else {
-    assignVariableOrAbort({ name: variableName }, bufferedText, shell);
+    shell.stdout.write(bufferedText);
   }
   return args.exitCode;
 }

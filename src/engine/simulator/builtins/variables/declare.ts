@@ -1,10 +1,10 @@
 import { assignVariable } from '../../../expansion/parameters/assign-variable';
 import { performAssignment } from '../../../expansion/perform-assignment';
-import type { VariableAttribute } from '../../../expansion/variable-store';
-import { hasOption, type Invocation } from '../../../invocation/invocation';
+import type { VariableAttribute, VariableStore } from '../../../expansion/variable-store';
+import { hasAnyOption, hasOption, type Invocation } from '../../../invocation/invocation';
 import type { ShellProcess } from '../../process/shell-process';
 import { handleOperands, printLines, reportInvalidIdentifier } from '../builtin';
-import { ATTRIBUTE_LETTERS, formatDeclaration } from './format-definitions';
+import { ATTRIBUTE_LETTERS, formatAssignments, formatDeclaration } from './format-definitions';
 import { formatFunction } from './format-function';
 
 interface Declaration {
@@ -14,11 +14,38 @@ interface Declaration {
   isLocal: boolean;
 }
 
+const ARRAY_ATTRIBUTES: readonly VariableAttribute[] = ['indexed', 'associative'];
 const OPERAND_PATTERN = /^([A-Za-z_]\w*)(?:\[([^\]]+)\])?(?:(\+?)=([^]*))?$/;
+/** The `+` options that the manual omits, and that therefore arrive as operands. */
+const UNSIMULATED_OPTION_PATTERN = /^\+[aAfFgilnrtux]+$/;
 
 function reportReadonly(name: string, { commandName }: Declaration, shell: ShellProcess): number {
   const isCommandNamed = commandName !== 'export' && commandName !== 'readonly';
   return shell.reportError(`${isCommandNamed ? `${commandName}: ` : ''}${name}: readonly variable`);
+}
+
+/** Returns the current and the requested kind if `declaration` would change the kind of the array `name`. */
+function findArrayConversion(
+  name: string,
+  { attributeChanges }: Declaration,
+  variables: VariableStore,
+): [current: VariableAttribute, requested: VariableAttribute] | undefined {
+  const currentKind = ARRAY_ATTRIBUTES.find((attribute) => variables.hasAttribute(name, attribute));
+  const requestedKind = ARRAY_ATTRIBUTES.find((attribute) => attributeChanges.get(attribute));
+  return currentKind && requestedKind && currentKind !== requestedKind ? [currentKind, requestedKind] : undefined;
+}
+
+/** Leaves out `readonly`, which applies only after the assignment. A scalar becomes the first element of an array. */
+function applyAttributeChanges(name: string, { attributeChanges }: Declaration, variables: VariableStore): void {
+  attributeChanges.forEach((isEnabled, attribute) => {
+    if (attribute !== 'readonly') {
+      variables.setAttribute(name, attribute, isEnabled);
+    }
+  });
+  const isScalar = typeof variables.getVariable(name)?.value === 'string';
+  if (isScalar && ARRAY_ATTRIBUTES.some((attribute) => attributeChanges.get(attribute))) {
+    variables.setValue(name, variables.getElements(name));
+  }
 }
 
 function declareVariable(operand: string, declaration: Declaration, shell: ShellProcess): number {
@@ -36,11 +63,11 @@ function declareVariable(operand: string, declaration: Declaration, shell: Shell
   } else {
     variables.declareVariable(name);
   }
-  attributeChanges.forEach((isEnabled, attribute) => {
-    if (attribute !== 'readonly') {
-      variables.setAttribute(name, attribute, isEnabled);
-    }
-  });
+  const conversion = findArrayConversion(name, declaration, variables);
+  if (conversion) {
+    return shell.reportError(`${commandName}: ${name}: cannot convert ${conversion.join(' to ')} array`);
+  }
+  applyAttributeChanges(name, declaration, variables);
   // The operand `name=(a b)` arrives unexpanded, so its elements are taken from the parsed word.
   const assignment = shell.commandWords.find(({ text }) => text === operand)?.assignment;
   if (assignment && Array.isArray(assignment.value)) {
@@ -93,7 +120,13 @@ export function runDeclare(invocation: Invocation, shell: ShellProcess): number 
   if (commandName === 'local' && !isInFunction) {
     return shell.reportError('local: can only be used in a function');
   }
-  if (hasOption(invocation, '-f') || hasOption(invocation, '-F')) {
+  if (invocation.args.length === 0 && commandName !== 'local') {
+    return printLines(formatAssignments(shell.variables), shell);
+  }
+  if (UNSIMULATED_OPTION_PATTERN.test(operands[0] ?? '')) {
+    return shell.reportNotSimulated(`${commandName} ${operands[0]}`);
+  }
+  if (hasAnyOption(invocation, ['-f', '-F'])) {
     return printFunctions(invocation, shell);
   }
   if (hasOption(invocation, '-p') && operands.length > 0) {

@@ -1,8 +1,10 @@
+import { quoteControlCharacters } from '../../../expansion/control-characters';
 import { quoteWord, wrapInDoubleQuotes } from '../../../expansion/quote-word';
-import type { ArrayValue, Variable, VariableAttribute } from '../../../expansion/variable-store';
+import type { ArrayValue, Variable, VariableAttribute, VariableStore } from '../../../expansion/variable-store';
 
 /** The option letter of `declare` for each attribute, in the order in which bash prints them. */
 export const ATTRIBUTE_LETTERS = new Map<VariableAttribute, string>([
+  ['indexed', 'a'],
   ['associative', 'A'],
   ['integer', 'i'],
   ['readonly', 'r'],
@@ -16,19 +18,26 @@ function formatArray(elements: ArrayValue, { attributes }: Variable): string {
   return `(${items.join(' ')}${attributes.includes('associative') && items.length > 0 ? ' ' : ''})`;
 }
 
-/** Returns the line that `set` prints, or the bare `name` if the variable has no value. */
-export function formatAssignment(name: string, variable: Variable, quoteValue = quoteWord): string {
+/** Returns the bare `name` if the variable has no value. */
+function formatAssignment(name: string, variable: Variable, quoteValue: (value: string) => string): string {
   const { value } = variable;
   if (value === undefined) {
     return name;
   }
-  return `${name}=${typeof value === 'string' ? quoteValue(value) : formatArray(value, variable)}`;
+  return `${name}=${typeof value === 'string' ? (quoteControlCharacters(value) ?? quoteValue(value)) : formatArray(value, variable)}`;
+}
+
+/** Returns the lines that `set` and `declare` print without arguments. */
+export function formatAssignments(variables: VariableStore): string[] {
+  return variables.listNames().flatMap((name) => {
+    const variable = variables.getVariable(name);
+    return variable?.value === undefined ? [] : formatAssignment(name, variable, (value) => value && quoteWord(value));
+  });
 }
 
 /** Returns the line that `declare -p` prints. */
 export function formatDeclaration(name: string, variable: Variable): string {
-  const { value, attributes } = variable;
-  const arrayLetter = typeof value === 'object' && !attributes.includes('associative') ? 'a' : '';
+  const { attributes } = variable;
   const letters = [...ATTRIBUTE_LETTERS].map(([attribute, letter]) => (attributes.includes(attribute) ? letter : ''));
-  return `declare -${arrayLetter + letters.join('') || '-'} ${formatAssignment(name, variable, wrapInDoubleQuotes)}`;
+  return `declare -${letters.join('') || '-'} ${formatAssignment(name, variable, wrapInDoubleQuotes)}`;
 }

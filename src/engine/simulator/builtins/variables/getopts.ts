@@ -37,9 +37,10 @@ function scanOption(optionString: string, args: readonly string[], shell: ShellP
   }
   const letter = word.charAt(shell.optionLetterIndex);
   const attachedText = word.slice(shell.optionLetterIndex + 1);
-  if (!optionString.includes(`${letter}:`)) {
+  const isKnown = letter !== ':' && optionString.includes(letter);
+  if (!isKnown || !optionString.includes(`${letter}:`)) {
     skipWords(attachedText === '' ? 1 : 0);
-    return optionString.includes(letter) ? { result: letter } : reportOptionError(letter, false, optionString, shell);
+    return isKnown ? { result: letter } : reportOptionError(letter, false, optionString, shell);
   }
   const argument = attachedText || args[index];
   skipWords(attachedText === '' && argument !== undefined ? 2 : 1);

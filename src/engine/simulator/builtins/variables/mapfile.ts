@@ -1,6 +1,6 @@
 import { hasOption, type Invocation } from '../../../invocation/invocation';
 import { splitAfterNewlines } from '../../commands/support/lines';
-import { ShellProcess } from '../../process/shell-process';
+import type { ShellProcess } from '../../process/shell-process';
 import { checkTargetName } from '../builtin';
 
 /** Runs `mapfile` or `readarray`. */

@@ -16,6 +16,8 @@ interface InputRecord {
 }
 
 const STEPS_PER_CHARACTER = 0.01;
+const FIRST_HIGH_SURROGATE = '\ud800';
+const LAST_HIGH_SURROGATE = '\udbff';
 
 function readRecord(input: InputStream, maxLength: number, invocation: Invocation): InputRecord {
   const delimiter = (getOptionValue(invocation, '-d') ?? '\n').charAt(0) || '\0';
@@ -24,15 +26,18 @@ function readRecord(input: InputStream, maxLength: number, invocation: Invocatio
   let text = '';
   let character: string | undefined = '';
   for (let length = 0; length < maxLength; length += 1) {
-    character = input.readCharacter();
+    character = input.readCodeUnit();
     if (character === undefined || character === delimiter) {
       break;
+    }
+    if (character >= FIRST_HIGH_SURROGATE && character <= LAST_HIGH_SURROGATE) {
+      character += input.readCodeUnit() ?? '';
     }
     if (character !== '\\' || isRaw) {
       text += character;
       continue;
     }
-    const escapedCharacter = input.readCharacter() ?? '\n';
+    const escapedCharacter = input.readCodeUnit() ?? '\n';
     if (escapedCharacter !== '\n') {
       segments.push({ kind: 'substituted', text }, { kind: 'quoted', text: escapedCharacter });
       text = '';
@@ -69,6 +74,7 @@ export function runRead(invocation: Invocation, shell: ShellProcess): number {
   const arrayName = getOptionValue(invocation, '-a');
   const descriptor = getOptionValue(invocation, '-u') ?? STDIN;
   const countText = getOptionValue(invocation, '-n');
+  const timeoutText = getOptionValue(invocation, '-t') ?? '';
   const input = shell.descriptors.get(Number(descriptor))?.input;
   if (handleOperands(arrayName ? [arrayName] : invocation.operands, (name) => checkTargetName('read', name, shell))) {
     return 1;
@@ -76,8 +82,15 @@ export function runRead(invocation: Invocation, shell: ShellProcess): number {
   if (countText !== undefined && !/^\d+$/.test(countText)) {
     return shell.reportError(`read: ${countText}: invalid number`);
   }
+  if (!/^\d*(?:\.\d*)?$/.test(timeoutText)) {
+    return shell.reportError(`read: ${timeoutText}: invalid timeout specification`);
+  }
   if (!input) {
     return shell.reportError(`read: ${descriptor}: invalid file descriptor: ${describeErrno('EBADF')}`);
+  }
+  // A timeout of 0 only tests whether input is available.
+  if (parseFloat(timeoutText) === 0) {
+    return input.kind === 'terminal' ? 1 : 0;
   }
   if (input.errno) {
     return shell.reportError(`read: read error: ${descriptor}: ${describeErrno(input.errno)}`);

@@ -1,4 +1,4 @@
-import { ShellProcess } from '../../process/shell-process';
+import type { ShellProcess } from '../../process/shell-process';
 import { isInteger, reportNonNumericArgument } from '../builtin';
 
 export function runShift([countText = '1']: readonly string[], shell: ShellProcess): number {

@@ -1,16 +1,16 @@
 import { resolveSubscript, STEPS_PER_COPIED_ELEMENT } from '../../../expansion/parameters/assign-variable';
+import { isListOperator } from '../../../expansion/parameters/look-up-parameter';
+import { parseVariableReference } from '../../../expansion/variable-store';
 import { hasOption, type Invocation } from '../../../invocation/invocation';
 import type { ShellProcess } from '../../process/shell-process';
 import { handleOperands, reportInvalidIdentifier } from '../builtin';
-
-const OPERAND_PATTERN = /^([A-Za-z_]\w*)(?:\[(.+)\])?$/;
 
 function unsetVariable(name: string, subscript: string | undefined, shell: ShellProcess): number {
   const { variables } = shell;
   if (variables.hasAttribute(name, 'readonly')) {
     return shell.reportError(`unset: ${name}: cannot unset: readonly variable`);
   }
-  if (subscript === undefined || subscript === '@' || subscript === '*') {
+  if (subscript === undefined || isListOperator(subscript)) {
     variables.removeVariable(name);
   } else {
     const elements = new Map(variables.getElements(name));
@@ -22,8 +22,11 @@ function unsetVariable(name: string, subscript: string | undefined, shell: Shell
 }
 
 export function runUnset(invocation: Invocation, shell: ShellProcess): number {
+  if (hasOption(invocation, '-f') && hasOption(invocation, '-v')) {
+    return shell.reportError('unset: cannot simultaneously unset a function and a variable');
+  }
   return handleOperands(invocation.operands, (operand) => {
-    const [, name, subscript] = OPERAND_PATTERN.exec(operand) ?? [];
+    const { name, subscript } = parseVariableReference(operand) ?? {};
     if (hasOption(invocation, '-v')) {
       return name === undefined
         ? reportInvalidIdentifier('unset', operand, shell)

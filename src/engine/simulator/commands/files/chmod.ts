@@ -4,10 +4,11 @@ import { joinPath } from '../../../filesystem/path';
 import { applyMode, formatMode, type ParsedMode, parseMode } from '../../../filesystem/permission-mode';
 import { hasOption, type Invocation, type OperandBinding } from '../../../invocation/invocation';
 import { type CommandRun, defineCommand } from '../support/define-command';
+import { collapseTrailingSlashes } from '../support/directories';
 import { formatOctalMode } from '../support/inode-details';
 import { findLastOption } from '../support/option-values';
 import { quoteLabel, quoteName, quoteText } from '../support/quoting';
-import { reportIfRootDirectory } from './preserve-root';
+import { readPreserveRoot, reportIfRootDirectory } from './preserve-root';
 import { readReferenceInode } from './reference-file';
 
 interface ChmodOperands {
@@ -127,10 +128,8 @@ function runChmod(run: CommandRun): number {
     return diagnostics.exitCode;
   }
   const verbosity = findLastOption(invocation, ['--verbose', '--changes']);
-  const shouldPreserveRoot =
-    hasOption(invocation, '--recursive') &&
-    findLastOption(invocation, ['--preserve-root', '--no-preserve-root']) === '--preserve-root';
-  for (const path of paths) {
+  const shouldPreserveRoot = hasOption(invocation, '--recursive') && (readPreserveRoot(invocation) ?? false);
+  for (const path of paths.map(collapseTrailingSlashes)) {
     if (!shouldPreserveRoot || !reportIfRootDirectory(path, run)) {
       changeTree(path, { ...run, mode, isModeAnOption, verbosity });
     }

@@ -1,5 +1,12 @@
+import type { Invocation } from '../../../invocation/invocation';
 import type { CommandRun } from '../support/define-command';
+import { selectByLastOption } from '../support/option-values';
 import { quoteName } from '../support/quoting';
+
+/** Returns undefined if neither option is given. */
+export function readPreserveRoot(invocation: Invocation): boolean | undefined {
+  return selectByLastOption(invocation, { '--preserve-root': true, '--no-preserve-root': false });
+}
 
 /** Implements `--preserve-root`. Returns true, after reporting an error, if `path` is the root directory. */
 export function reportIfRootDirectory(path: string, { context, diagnostics }: CommandRun): boolean {

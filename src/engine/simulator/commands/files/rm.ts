@@ -1,17 +1,17 @@
 import type { Errno } from '../../../filesystem/errno';
 import type { DirectoryInode, Inode } from '../../../filesystem/inode';
 import { getBaseName, joinPath } from '../../../filesystem/path';
-import { hasOption, type Invocation } from '../../../invocation/invocation';
+import { getOptionValues, hasOption, type Invocation } from '../../../invocation/invocation';
 import { formatCount } from '../../../text/prose';
 import type { CommandContext } from '../../command';
 import { requestPrefixedConfirmation } from '../support/confirmation';
 import { type CommandRun, defineCommand } from '../support/define-command';
-import { getDirectory, isDotName } from '../support/directories';
-import { findLastOption, readKeyword } from '../support/option-values';
+import { collapseTrailingSlashes, getDirectory, isDotName } from '../support/directories';
+import { readKeyword, selectByLastOption } from '../support/option-values';
 import { quoteName, quoteNameIfNeeded } from '../support/quoting';
-import { reportIfRootDirectory } from './preserve-root';
+import { readPreserveRoot, reportIfRootDirectory } from './preserve-root';
 
-/** `protected` asks only about write-protected files. `once` also asks one question before it starts. */
+/** `protected` prompts only for write-protected files. `once` also prompts before it starts. */
 type PromptMode = 'never' | 'protected' | 'once' | 'always';
 
 interface Removal extends CommandRun {
@@ -29,8 +29,7 @@ const MAX_UNCONFIRMED_OPERAND_COUNT = 3;
 function readPromptMode(run: CommandRun): PromptMode {
   const keyword = readKeyword({ name: '--interactive', keywords: PROMPT_KEYWORDS, impliedKeyword: 'always' }, run);
   const modesByOption = { '-f': 'never', '-i': 'always', '-I': 'once', '--interactive': keyword } as const;
-  const optionName = findLastOption(run.invocation, ['-f', '-i', '-I', '--interactive']);
-  return (optionName && modesByOption[optionName]) ?? 'protected';
+  return selectByLastOption(run.invocation, modesByOption) ?? 'protected';
 }
 
 function describeFileType(inode: Inode): string {
@@ -109,7 +108,7 @@ function removeTree(path: string, removal: Removal): Outcome {
 
 function removeOperand(path: string, removal: Removal): void {
   const { invocation, context, diagnostics, isRecursive } = removal;
-  const shouldPreserveRoot = isRecursive && !hasOption(invocation, '--no-preserve-root');
+  const shouldPreserveRoot = isRecursive && (readPreserveRoot(invocation) ?? true);
   if (isRecursive && isDotName(getBaseName(path)) && getDirectory(path, context.filesystem).ok) {
     diagnostics.reportError(`refusing to remove '.' or '..' directory: skipping ${quoteName(path)}`);
   } else if (!shouldPreserveRoot || !reportIfRootDirectory(path, removal)) {
@@ -133,11 +132,15 @@ function runRm(run: CommandRun): number {
   if (diagnostics.hasFailed()) {
     return diagnostics.exitCode;
   }
+  const invalidScope = getOptionValues(invocation, '--preserve-root').find((scope) => scope !== 'all');
+  if (invalidScope !== undefined) {
+    return diagnostics.reportError(`unrecognized --preserve-root argument: ${quoteName(invalidScope)}`);
+  }
   if (invocation.operands.length === 0 && !shouldIgnoreMissing) {
     return diagnostics.reportUsageError('missing operand');
   }
   if (confirmOperands(removal)) {
-    invocation.operands.forEach((path) => removeOperand(path, removal));
+    invocation.operands.forEach((path) => removeOperand(collapseTrailingSlashes(path), removal));
   }
   return diagnostics.exitCode;
 }

@@ -39,7 +39,7 @@ function touchFile(path: string, change: TimeChange, { invocation, context, diag
   const shouldCreate = !hasOption(invocation, '--no-create');
   const openResult = shouldCreate ? filesystem.writeFile(path, '', { shouldAppend: true }) : SUCCESS;
   const result = change.isAccessTimeOnly
-    ? filesystem.getInode(path)
+    ? filesystem.checkTimeChange(path, change.time)
     : filesystem.setModificationTime(path, change.time);
   if (result.ok || (!shouldCreate && result.errno === 'ENOENT')) {
     return;

@@ -1,7 +1,7 @@
 import { describeErrno } from '../../../filesystem/errno';
 import { quoteText } from '../support/quoting';
+import { compileEntryFormat } from './entry-format';
 import { createExecAction } from './exec-action';
-import { compileEntryFormat } from './format-entry';
 import type { FoundEntry, Predicate, PredicateFactory, PredicateResult, Primary, Search } from './predicate';
 
 /** Returns an action that is always true. */
@@ -20,6 +20,11 @@ export function createPrintAction(
   formatEntry = ({ path }: FoundEntry): string => `${path}\n`,
 ): Predicate {
   return createAction((entry) => context.stdout.write(formatEntry(entry)));
+}
+
+function createFormattedPrintAction({ value }: Primary, search: Search): PredicateResult {
+  const result = compileEntryFormat(value, search);
+  return 'error' in result ? result : createPrintAction(search, result);
 }
 
 function createFilePrintAction({ value: outputPath }: Primary, { context, diagnostics }: Search): PredicateResult {
@@ -67,7 +72,7 @@ function createQuitAction(_primary: Primary, search: Search): Predicate {
 export const OUTPUT_ACTIONS = new Map<string, PredicateFactory>([
   ['-print', (_primary, search) => createPrintAction(search)],
   ['-print0', (_primary, search) => createPrintAction(search, ({ path }) => `${path}\0`)],
-  ['-printf', ({ value }, search) => createPrintAction(search, compileEntryFormat(value, search))],
+  ['-printf', createFormattedPrintAction],
   ['-fprint', createFilePrintAction],
   ['-delete', createDeleteAction],
   ['-exec', createExecAction],

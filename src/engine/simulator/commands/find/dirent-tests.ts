@@ -50,9 +50,9 @@ function convertEmacsRegex(pattern: string): string {
   );
 }
 
-function createRegexTest(primary: Primary, { regexType, context }: Search): PredicateResult {
-  const result = compilePatterns([regexType === 'emacs' ? convertEmacsRegex(primary.value) : primary.value], {
-    syntax: /extended|egrep|awk/.test(regexType) ? 'extended' : 'basic',
+function createRegexTest(primary: Primary, { regexSyntax, context }: Search): PredicateResult {
+  const result = compilePatterns([regexSyntax === 'emacs' ? convertEmacsRegex(primary.value) : primary.value], {
+    syntax: regexSyntax === 'emacs' ? 'basic' : regexSyntax,
     extent: 'line',
     shouldIgnoreCase: isCaseInsensitive(primary),
     consumeSteps: context.consumeSteps,
@@ -69,6 +69,9 @@ function findTypeListError(typeList: string): string | undefined {
   for (const [index, character] of Array.from(typeList).entries()) {
     if (index % 2 === 0 && !VALID_TYPE_LETTERS.includes(character)) {
       return `Unknown argument to -type: ${character}`;
+    }
+    if (index % 2 === 0 && typeList.indexOf(character) < index) {
+      return `Duplicate file type '${character}' in the argument list to -type.`;
     }
     if (index % 2 === 1 && character !== ',') {
       return "Must separate multiple arguments to -type using: ','";

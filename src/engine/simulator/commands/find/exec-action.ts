@@ -85,8 +85,14 @@ export function createExecAction({ name, words }: Primary, search: Search): Pred
       ? createSingleAction(name, words.slice(0, -1), search)
       : { error: `invalid argument \`;' to \`${name}'` };
   }
-  if (isInteractive(name) || words.at(-1) !== '+' || words.at(-2) !== PATH_MARKER) {
+  const markerWord = words.at(-2) ?? '';
+  if (isInteractive(name) || words.at(-1) !== '+' || !markerWord.includes(PATH_MARKER)) {
     return { error: `missing argument to \`${name}'` };
+  }
+  if (markerWord !== PATH_MARKER) {
+    return {
+      error: `In ‘${name} ... {} +’ the ‘{}’ must appear by itself, but you specified ${quoteText(markerWord)}`,
+    };
   }
   const leadingWords = words.slice(0, -2);
   return leadingWords.some((word) => word.includes(PATH_MARKER))

@@ -86,7 +86,7 @@ function runFind(run: CommandRun): number {
     ...run,
     minDepth: 0,
     maxDepth: Infinity,
-    regexType: 'emacs',
+    regexSyntax: 'emacs',
     hasQuit: false,
     finalizers: [],
   };

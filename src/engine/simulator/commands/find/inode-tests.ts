@@ -52,16 +52,28 @@ function parseComparison(text: string): ((actual: number) => boolean) | undefine
   }
 }
 
-function defineNumericTest(getValue: (inode: Inode, search: Search) => number): PredicateFactory {
+function defineNumericTest(
+  getValue: (inode: Inode, search: Search) => number,
+  { isFractionAllowed = false } = {},
+): PredicateFactory {
   return ({ name, value }, search) => {
     const isMatch = parseComparison(value);
-    return isMatch
+    return isMatch && (isFractionAllowed || !value.includes('.'))
       ? createInodeTest(search, (inode) => isMatch(getValue(inode, search)))
       : { error: `invalid argument \`${value}' to \`${name}'` };
   };
 }
 
+function defineAgeTest(convertAge: (ageMs: number) => number): PredicateFactory {
+  return defineNumericTest(({ mtime }, { context }) => convertAge(context.getCurrentTime() - mtime), {
+    isFractionAllowed: true,
+  });
+}
+
 function createSizeTest({ value }: Primary, search: Search): PredicateResult {
+  if (value === '') {
+    return { error: 'invalid null argument to -size' };
+  }
   const suffix = /\D?$/.exec(value)?.[0] ?? '';
   const unitSize = SIZE_UNITS.get(suffix || 'b');
   const isMatch = parseComparison(value.slice(0, value.length - suffix.length));
@@ -91,8 +103,16 @@ function createModeTest({ value }: Primary, search: Search): PredicateResult {
   if (!mode || /^\+\d/.test(value)) {
     return { error: `invalid mode ${quoteText(value)}` };
   }
+  const getBits = (isDirectory: boolean): number => applyMode(mode, { currentMode: 0, isDirectory, umask: 0 });
+  if (value.startsWith('/') && getBits(true) === 0) {
+    search.diagnostics.reportWarning(
+      `warning: you have specified a mode pattern ${value} (which is equivalent to /000). The meaning of -perm /000 ` +
+        'has now been changed to be consistent with -perm -000; that is, while it used to match no files, it now ' +
+        'matches all files.',
+    );
+  }
   return createInodeTest(search, (inode) => {
-    const bits = applyMode(mode, { currentMode: 0, isDirectory: inode.kind === 'dir', umask: 0 });
+    const bits = getBits(inode.kind === 'dir');
     if (value.startsWith('/')) {
       return bits === 0 || (inode.mode & bits) !== 0;
     }
@@ -150,8 +170,8 @@ export const INODE_TESTS = new Map<string, PredicateFactory>([
   ['-newer', createNewerFileTest],
   ['-newermm', createNewerFileTest],
   ['-newermt', createNewerDateTest],
-  ['-mtime', defineNumericTest(({ mtime }, { context }) => Math.floor((context.getCurrentTime() - mtime) / DAY_MS))],
-  ['-mmin', defineNumericTest(({ mtime }, { context }) => (context.getCurrentTime() - mtime) / MINUTE_MS)],
+  ['-mtime', defineAgeTest((ageMs) => Math.floor(ageMs / DAY_MS))],
+  ['-mmin', defineAgeTest((ageMs) => ageMs / MINUTE_MS)],
   ['-links', defineNumericTest(getLinkCount)],
   ['-uid', defineNumericTest(({ owner }, { context }) => getAccountId(owner, context.userName))],
   ['-gid', defineNumericTest(({ group }, { context }) => getAccountId(group, context.userName))],

@@ -1,5 +1,22 @@
 import { quoteText } from '../support/quoting';
-import { ALWAYS_TRUE, type Predicate, type PredicateFactory, type Primary, type Search } from './predicate';
+import { ALWAYS_TRUE, type PredicateFactory, type PredicateResult, type Primary, type Search } from './predicate';
+
+/** In the order of the error message. */
+const SYNTAXES_BY_REGEX_TYPE = new Map<string, Search['regexSyntax']>([
+  ['findutils-default', 'emacs'],
+  ['ed', 'basic'],
+  ['emacs', 'emacs'],
+  ['gnu-awk', 'extended'],
+  ['grep', 'basic'],
+  ['posix-awk', 'extended'],
+  ['awk', 'extended'],
+  ['posix-basic', 'basic'],
+  ['posix-egrep', 'extended'],
+  ['egrep', 'extended'],
+  ['posix-extended', 'extended'],
+  ['posix-minimal-basic', 'basic'],
+  ['sed', 'basic'],
+]);
 
 function defineDepthOption(field: 'minDepth' | 'maxDepth'): PredicateFactory {
   return ({ name, value }, search) => {
@@ -11,8 +28,13 @@ function defineDepthOption(field: 'minDepth' | 'maxDepth'): PredicateFactory {
   };
 }
 
-function selectRegexType({ value }: Primary, search: Search): Predicate {
-  search.regexType = value;
+function selectRegexType({ value }: Primary, search: Search): PredicateResult {
+  const syntax = SYNTAXES_BY_REGEX_TYPE.get(value);
+  if (!syntax) {
+    const validTypes = [...SYNTAXES_BY_REGEX_TYPE.keys()].map(quoteText).join(', ');
+    return { error: `Unknown regular expression type ${quoteText(value)}; valid types are ${validTypes}.` };
+  }
+  search.regexSyntax = syntax;
   return ALWAYS_TRUE;
 }
 

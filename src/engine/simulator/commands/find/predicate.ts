@@ -6,8 +6,8 @@ import { quoteText } from '../support/quoting';
 export interface Search extends CommandRun {
   minDepth: number;
   maxDepth: number;
-  /** The dialect for the `-regex` tests that follow, as `-regextype` names it. */
-  regexType: string;
+  /** The syntax that `-regextype` has selected for the `-regex` tests that follow. */
+  regexSyntax: 'emacs' | 'basic' | 'extended';
   hasQuit: boolean;
   /** Called after the traversal, to run the batches of `-exec ... +`. */
   finalizers: (() => void)[];

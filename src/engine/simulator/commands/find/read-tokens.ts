@@ -1,8 +1,8 @@
 import type { Invocation, ParsedOption } from '../../../invocation/invocation';
 import { OUTPUT_ACTIONS, TRAVERSAL_ACTIONS } from './actions';
 import { DIRENT_TESTS } from './dirent-tests';
+import { findUnsimulatedDirective } from './entry-format';
 import { reportExpressionWarning } from './expression-warning';
-import { findUnsupportedDirective } from './format-entry';
 import { INODE_TESTS } from './inode-tests';
 import { GLOBAL_OPTIONS, POSITIONAL_OPTIONS } from './options';
 import type { Predicate, PredicateFactory, Search } from './predicate';
@@ -65,7 +65,7 @@ function readPredicate(option: ParsedOption, createPredicate: PredicateFactory, 
     diagnostics.reportError(`missing argument to \`${name}'`);
     return undefined;
   }
-  const directive = name === '-printf' ? findUnsupportedDirective(value) : undefined;
+  const directive = name === '-printf' ? findUnsimulatedDirective(value) : undefined;
   if (directive) {
     diagnostics.recordFailure(context.reportNotSimulated(`find ${name} ${directive}`));
     return undefined;

@@ -1,9 +1,9 @@
 import { compileGlob } from '../../../expansion/glob-pattern';
-import { getBaseName, trimTrailingSlashes } from '../../../filesystem/path';
+import { trimTrailingSlashes } from '../../../filesystem/path';
 import { getOptionValue, hasAnyName, hasOption, type Invocation, isOptionNamed } from '../../../invocation/invocation';
 import type { CommandRun } from '../support/define-command';
 import { getLineTerminator } from '../support/lines';
-import { findLastOption, parseCount, readCount, readKeyword } from '../support/option-values';
+import { findLastOption, readCount, readKeyword, selectByLastOption } from '../support/option-values';
 
 export interface GrepSettings {
   /** What is printed for a file. */
@@ -22,6 +22,7 @@ export interface GrepSettings {
   shouldShowLineNumbers: boolean;
   shouldShowByteOffsets: boolean;
   shouldEndNamesWithNull: boolean;
+  /** Both filters take the whole path of an operand, but only the name of an entry below it. */
   isFileIncluded: (path: string) => boolean;
   isDirectoryIncluded: (path: string) => boolean;
 }
@@ -46,14 +47,7 @@ function readReport(invocation: Invocation): GrepSettings['report'] {
 
 function readDirectoryAction(run: CommandRun): GrepSettings['directoryAction'] {
   const keyword = readKeyword({ name: '--directories', keywords: DIRECTORY_KEYWORDS, usageLine: GREP_USAGE_LINE }, run);
-  return keyword ?? (hasOption(run.invocation, '-r') || hasOption(run.invocation, '-R') ? 'recurse' : 'read');
-}
-
-function readBinaryFileAction(invocation: Invocation): GrepSettings['binaryFileAction'] {
-  if (hasOption(invocation, '--text')) {
-    return 'print';
-  }
-  return hasOption(invocation, '-I') ? 'skip' : 'summarize';
+  return selectByLastOption(run.invocation, { '-r': 'recurse', '-R': 'recurse', '--directories': keyword }) ?? 'read';
 }
 
 function readContextLength(optionName: string, run: CommandRun): number | undefined {
@@ -64,9 +58,15 @@ function readContextLength(optionName: string, run: CommandRun): number | undefi
 function readMaximumCount({ invocation, diagnostics }: CommandRun): number {
   const text = getOptionValue(invocation, '--max-count') ?? '-1';
   if (!/^[-+]?\d+$/.test(text)) {
-    diagnostics.reportError('invalid max count');
+    diagnostics.reportFatalError('invalid max count');
   }
-  return parseCount(text) ?? Infinity;
+  return Number(text) >= 0 ? Number(text) : Infinity;
+}
+
+/** Returns `a/b` and `b` for `a/b`. */
+function listPathSuffixes(path: string): string[] {
+  const components = path.split('/');
+  return components.map((_component, index) => components.slice(index).join('/'));
 }
 
 /** The last matching glob decides. If none matches, a path is included unless the first option is `--include`. */
@@ -81,7 +81,8 @@ function createPathFilter(invocation: Invocation, optionNames: readonly string[]
   if (!firstRule) {
     return () => true;
   }
-  return (path) => rules.findLast(({ isMatch }) => isMatch(getBaseName(path)))?.isIncluded ?? !firstRule.isIncluded;
+  return (path) =>
+    rules.findLast(({ isMatch }) => listPathSuffixes(path).some(isMatch))?.isIncluded ?? !firstRule.isIncluded;
 }
 
 /** Reports each invalid option value through `run.diagnostics`. */
@@ -95,7 +96,7 @@ export function readGrepSettings(run: CommandRun): GrepSettings {
   return {
     report: readReport(invocation),
     directoryAction: readDirectoryAction(run),
-    binaryFileAction: readBinaryFileAction(invocation),
+    binaryFileAction: selectByLastOption(invocation, { '--text': 'print', '-I': 'skip' }) ?? 'summarize',
     isInverted: hasOption(invocation, '--invert-match'),
     maxCount: readMaximumCount(run),
     linesBefore: linesBefore ?? 0,

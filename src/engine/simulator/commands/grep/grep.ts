@@ -3,6 +3,7 @@ import { listChildNames } from '../../../filesystem/inode';
 import { joinPath } from '../../../filesystem/path';
 import { getOptionValue, hasOption } from '../../../invocation/invocation';
 import type { CommandDefinition } from '../../command';
+import { formatHelpText } from '../../manual-page';
 import type { Pattern } from '../regex/pattern';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { openDirectory } from '../support/directories';
@@ -10,7 +11,7 @@ import { getInputPaths, isOutputFile, readInput, STDIN_OPERAND } from '../suppor
 import { splitLines } from '../support/lines';
 import { createGrepOutput } from './grep-output';
 import { GREP_USAGE_LINE, type GrepSettings, readGrepSettings } from './grep-settings';
-import { hasPatternOperand, readPattern } from './read-pattern';
+import { hasPatternOperand, isEveryLineMatched, readPattern } from './read-pattern';
 import { ResultPrinter } from './result-printer';
 
 interface Search extends CommandRun {
@@ -82,18 +83,22 @@ function searchDirectory({ path, name }: SearchInput, search: Search): void {
   const namePrefix = name && joinPath(name, '');
   for (const childName of listChildNames(directory.value)) {
     const isDirectory = directory.value.children.get(childName)?.kind === 'dir';
-    searchEntry({ path: pathPrefix + childName, name: namePrefix + childName, isNameShown }, isDirectory, search);
+    if (isIncluded(childName, isDirectory, search.settings)) {
+      searchEntry({ path: pathPrefix + childName, name: namePrefix + childName, isNameShown }, isDirectory, search);
+    }
   }
 }
 
+function isIncluded(path: string, isDirectory: boolean, settings: GrepSettings): boolean {
+  return isDirectory
+    ? settings.directoryAction !== 'skip' && settings.isDirectoryIncluded(path)
+    : settings.isFileIncluded(path);
+}
+
 function searchEntry(input: SearchInput, isDirectory: boolean, search: Search): void {
-  const { directoryAction, isDirectoryIncluded, isFileIncluded } = search.settings;
-  const isIncluded = isDirectory
-    ? directoryAction !== 'skip' && isDirectoryIncluded(input.path)
-    : isFileIncluded(input.path);
-  if (isIncluded && isDirectory && directoryAction === 'recurse') {
+  if (isDirectory && search.settings.directoryAction === 'recurse') {
     searchDirectory(input, search);
-  } else if (isIncluded) {
+  } else {
     searchFile(input, search);
   }
 }
@@ -127,17 +132,22 @@ function searchOperands(search: Search): void {
   const stdinName = getOptionValue(invocation, '--label') ?? '(standard input)';
   for (const path of getInputPaths(paths)) {
     const input = { path, name: path === STDIN_OPERAND ? stdinName : path, isNameShown };
-    const inode = search.context.filesystem.getInode(path);
-    if (inode.ok && path !== STDIN_OPERAND) {
-      searchEntry(input, inode.value.kind === 'dir', search);
-    } else {
-      searchFile(input, search);
+    const inode = path === STDIN_OPERAND ? undefined : search.context.filesystem.findInode(path);
+    const isDirectory = inode?.kind === 'dir';
+    if (!inode || isIncluded(path, isDirectory, settings)) {
+      searchEntry(input, isDirectory, search);
     }
   }
 }
 
 function runGrep(run: CommandRun): number {
   const { invocation, context, diagnostics } = run;
+  const output = createGrepOutput(run);
+  if (!output) {
+    // GNU grep treats an unknown value of `--color` as `--help`.
+    context.stdout.write(formatHelpText(invocation.entry, context.columnCount));
+    return 0;
+  }
   const settings = readGrepSettings(run);
   const pattern = readPattern(run);
   if (!pattern) {
@@ -147,10 +157,12 @@ function runGrep(run: CommandRun): number {
     context.stderr.write(`${GREP_USAGE_LINE}\nTry 'grep --help' for more information.\n`);
     return diagnostics.recordFailure();
   }
-  if (settings.maxCount === 0 && settings.report !== 'name-unless-selected') {
+  // GNU grep does not open its files if it is evident that no line can be selected.
+  const isSelectionEmpty = settings.maxCount === 0 || (settings.isInverted && isEveryLineMatched(invocation));
+  if (isSelectionEmpty && settings.report !== 'name-unless-selected') {
     return NO_MATCH_EXIT_CODE;
   }
-  const printer = new ResultPrinter(settings, pattern, createGrepOutput(run));
+  const printer = new ResultPrinter(settings, pattern, output);
   const search = { ...run, settings, pattern, printer, hasSelectedLine: false };
   searchOperands(search);
   if (diagnostics.hasFailed() && !hasFinishedEarly(search)) {

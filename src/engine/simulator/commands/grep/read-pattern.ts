@@ -1,5 +1,10 @@
 import { getOptionValues, hasOption, type Invocation } from '../../../invocation/invocation';
-import { compilePatterns, type PatternOptions, type PatternSyntax } from '../regex/compile-pattern';
+import {
+  compilePatterns,
+  type PatternOptions,
+  type PatternSyntax,
+  UNSIMULATED_PERL_SYNTAX,
+} from '../regex/compile-pattern';
 import type { Pattern } from '../regex/pattern';
 import type { CommandRun } from '../support/define-command';
 import { readInput } from '../support/input-files';
@@ -17,11 +22,12 @@ export function hasPatternOperand(invocation: Invocation): boolean {
   return !hasOption(invocation, '--regexp') && !hasOption(invocation, '--file');
 }
 
+function listPatternArguments(invocation: Invocation): string[] {
+  return hasPatternOperand(invocation) ? invocation.operands.slice(0, 1) : getOptionValues(invocation, '--regexp');
+}
+
 /** Each line of a pattern argument or pattern file is one pattern. */
 function readSources({ invocation, context, diagnostics }: CommandRun): string[] {
-  const texts = hasPatternOperand(invocation)
-    ? invocation.operands.slice(0, 1)
-    : getOptionValues(invocation, '--regexp');
   const fileSources = getOptionValues(invocation, '--file').flatMap((path) => {
     const content = readInput(path, context);
     if (!content.ok) {
@@ -29,7 +35,9 @@ function readSources({ invocation, context, diagnostics }: CommandRun): string[]
     }
     return content.ok ? splitLines(content.value) : [];
   });
-  return texts.flatMap((text) => text.split('\n')).concat(fileSources);
+  return listPatternArguments(invocation)
+    .flatMap((text) => text.split('\n'))
+    .concat(fileSources);
 }
 
 function readExtent(invocation: Invocation): PatternOptions['extent'] {
@@ -39,12 +47,21 @@ function readExtent(invocation: Invocation): PatternOptions['extent'] {
   return hasOption(invocation, '--word-regexp') ? 'word' : 'substring';
 }
 
+/** Returns true if the only pattern is the empty one, without `-w` or `-x`. */
+export function isEveryLineMatched(invocation: Invocation): boolean {
+  return (
+    !hasOption(invocation, '--file') &&
+    readExtent(invocation) === 'substring' &&
+    listPatternArguments(invocation).every((text) => text === '')
+  );
+}
+
 /** Returns undefined if `run` has failed, whether before the call or during it. */
 export function readPattern(run: CommandRun): Pattern | undefined {
   const { invocation, context, diagnostics } = run;
   const [syntaxOption, conflictingOption] = SYNTAX_OPTIONS.filter(({ name }) => hasOption(invocation, name));
   if (conflictingOption) {
-    diagnostics.reportError('conflicting matchers specified');
+    diagnostics.reportFatalError('conflicting matchers specified');
   }
   const sources = readSources(run);
   if (diagnostics.hasFailed()) {
@@ -61,10 +78,10 @@ export function readPattern(run: CommandRun): Pattern | undefined {
     result.warnings.forEach((warning) => diagnostics.reportWarning(`warning: ${warning}`));
     return result.pattern;
   }
-  if (syntax === 'perl') {
+  if (result.error === UNSIMULATED_PERL_SYNTAX) {
     diagnostics.recordFailure(context.reportNotSimulated(`grep -P ${sources.join(' ')}`));
   } else {
-    diagnostics.reportError(result.error);
+    diagnostics.reportFatalError(result.error);
   }
   return undefined;
 }

@@ -1,6 +1,6 @@
-import { getByteLength } from '../../../filesystem/utf8';
+import { advanceOffset, getByteLength } from '../../../filesystem/utf8';
 import type { Span } from '../../../syntax/span';
-import { advanceOffset, type Pattern } from '../regex/pattern';
+import type { Pattern } from '../regex/pattern';
 import type { GrepOutput } from './grep-output';
 import type { GrepSettings } from './grep-settings';
 

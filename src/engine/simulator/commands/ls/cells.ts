@@ -8,7 +8,7 @@ import {
   getLinkCount,
   TYPE_CHARACTERS,
 } from '../support/inode-details';
-import type { ListEntry } from './list-entry';
+import type { EntryName, ListEntry } from './list-entry';
 import type { LsSettings } from './ls-settings';
 
 /** Everything that is printed for one entry. Only `name` takes `style`. */
@@ -91,15 +91,19 @@ function getIndicator(entryType: TextStyle | undefined, { indicatorStyle }: LsSe
 }
 
 /** Returns true if names without quotes are indented by one space, to line up with those that have quotes. */
-function shouldAlignQuotes(entries: readonly ListEntry[], { layout, quotingStyle, lineWidth }: LsSettings): boolean {
+function shouldAlignQuotes(names: readonly EntryName[], { layout, quotingStyle, lineWidth }: LsSettings): boolean {
   const hasColumns = layout === 'verbose' || (['vertical', 'horizontal'].includes(layout) && lineWidth !== Infinity);
-  return hasColumns && quotingStyle === 'shell-escape' && entries.some(({ name, quotedName }) => name !== quotedName);
+  return hasColumns && quotingStyle === 'shell-escape' && names.some(({ name, quotedName }) => name !== quotedName);
 }
 
-/** Returns one cell for each of `entries`, with the details aligned across all of them. */
-export function createCells(entries: readonly ListEntry[], settings: LsSettings): Cell[] {
+/** Returns one cell for each entry. Details are aligned across `entries`, and quotes across `alignedNames`. */
+export function createCells(
+  entries: readonly ListEntry[],
+  settings: LsSettings,
+  alignedNames: readonly EntryName[] = entries,
+): Cell[] {
   const columns = getDetailColumns(settings).map((column) => formatColumn(column, entries));
-  const quotePadding = shouldAlignQuotes(entries, settings) ? ' ' : '';
+  const quotePadding = shouldAlignQuotes(alignedNames, settings) ? ' ' : '';
   return entries.map((entry, index) => {
     const entryType = classifyEntry(entry);
     const details = columns.reduce((text, column) => `${text}${column[index]} `, '');

@@ -4,10 +4,13 @@ import { getDisplayWidth } from '../support/display-width';
 import { createVersionKey } from '../support/version-key';
 import type { LsSettings, SortKey } from './ls-settings';
 
-export interface ListEntry {
+export interface EntryName {
   /** An operand as it was given, or a name in the directory that is being listed. */
   name: string;
   quotedName: string;
+}
+
+export interface ListEntry extends EntryName {
   kind: Inode['kind'];
   /** Undefined if stat(2) was not called, or failed because the parent directory is not searchable. */
   inode: Inode | undefined;

@@ -1,8 +1,15 @@
-import { compileGlob } from '../../../expansion/glob-pattern';
+import { compileGlob, type GlobMatcher } from '../../../expansion/glob-pattern';
 import { getOptionValues, hasOption, type Invocation } from '../../../invocation/invocation';
 import type { CommandRun } from '../support/define-command';
 import { TAB_WIDTH } from '../support/display-width';
-import { findLastOption, parseCount, readCount, readKeyword } from '../support/option-values';
+import {
+  findLastOption,
+  parseCount,
+  readCount,
+  readKeyword,
+  selectByLastOption,
+  WHEN_KEYWORDS,
+} from '../support/option-values';
 import { quoteText } from '../support/quoting';
 import { readSizeFormats, type SizeFormats } from './size-formats';
 import { readTimeFormat } from './time-format';
@@ -36,11 +43,6 @@ export interface LsSettings extends SizeFormats {
 
 const FALLBACK_LINE_WIDTH = 80;
 
-const WHEN_KEYWORDS = [
-  ['always', 'yes', 'force'],
-  ['never', 'no', 'none'],
-  ['auto', 'tty', 'if-tty'],
-] as const;
 const LAYOUT_KEYWORDS = [
   ['verbose', 'long'],
   ['commas'],
@@ -51,45 +53,42 @@ const LAYOUT_KEYWORDS = [
 const SORT_KEYWORDS = [['none'], ['time'], ['size'], ['extension'], ['version'], ['width']] as const;
 const INDICATOR_KEYWORDS = [['none'], ['slash'], ['file-type'], ['classify']] as const;
 
-const LAYOUTS_BY_OPTION = new Map<string, Layout>([
-  ['-l', 'verbose'],
-  ['-g', 'verbose'],
-  ['-o', 'verbose'],
-  ['-n', 'verbose'],
-  ['--full-time', 'verbose'],
-  ['-C', 'vertical'],
-  ['-x', 'horizontal'],
-  ['-m', 'commas'],
-]);
-const SORT_KEYS_BY_OPTION = new Map<string, SortKey>([
-  ['-t', 'time'],
-  ['-S', 'size'],
-  ['-X', 'extension'],
-  ['-v', 'version'],
-  ['-U', 'none'],
-  ['-f', 'none'],
-]);
-const INDICATOR_STYLES_BY_OPTION = new Map<string, IndicatorStyle>([
-  ['-F', 'classify'],
-  ['-p', 'slash'],
-  ['--file-type', 'file-type'],
-]);
-const QUOTING_STYLES_BY_OPTION = new Map<string, QuotingStyle>([
-  ['-N', 'literal'],
-  ['-Q', 'c'],
-  ['-b', 'escape'],
-]);
-
-function selectByLastOption<Value>(valuesByOption: Map<string, Value>, invocation: Invocation): Value | undefined {
-  return valuesByOption.get(findLastOption(invocation, [...valuesByOption.keys()]) ?? '');
-}
+const LAYOUTS_BY_OPTION: Record<string, Layout> = {
+  '-l': 'verbose',
+  '-g': 'verbose',
+  '-o': 'verbose',
+  '-n': 'verbose',
+  '--full-time': 'verbose',
+  '-C': 'vertical',
+  '-x': 'horizontal',
+  '-m': 'commas',
+};
+const SORT_KEYS_BY_OPTION: Record<string, SortKey> = {
+  '-t': 'time',
+  '-S': 'size',
+  '-X': 'extension',
+  '-v': 'version',
+  '-U': 'none',
+  '-f': 'none',
+};
+const INDICATOR_STYLES_BY_OPTION: Record<string, IndicatorStyle> = {
+  '-F': 'classify',
+  '-p': 'slash',
+  '--file-type': 'file-type',
+};
+const QUOTING_STYLES_BY_OPTION: Record<string, QuotingStyle> = { '-N': 'literal', '-Q': 'c', '-b': 'escape' };
 
 function readLayout(run: CommandRun): Layout {
   const { invocation, context } = run;
+  const layoutsByOption = {
+    ...LAYOUTS_BY_OPTION,
+    '--format': readKeyword({ name: '--format', keywords: LAYOUT_KEYWORDS }, run),
+  };
+  const lastLayout = selectByLastOption(invocation, layoutsByOption);
+  // A later `-f` cancels the long format, but a later `-1` does not.
   const layout =
-    readKeyword({ name: '--format', keywords: LAYOUT_KEYWORDS }, run) ??
-    selectByLastOption(LAYOUTS_BY_OPTION, invocation);
-  if (layout !== 'verbose' && findLastOption(invocation, ['-1', '-C', '-x', '-m']) === '-1') {
+    lastLayout === 'verbose' ? selectByLastOption(invocation, { ...layoutsByOption, '-f': undefined }) : lastLayout;
+  if (layout !== 'verbose' && findLastOption(invocation, ['-1', '-C', '-x', '-m', '--format']) === '-1') {
     return 'single-column';
   }
   return layout ?? (context.stdout.isTerminal ? 'vertical' : 'single-column');
@@ -97,19 +96,18 @@ function readLayout(run: CommandRun): Layout {
 
 function readIndicatorStyle(run: CommandRun): IndicatorStyle {
   const when = readKeyword({ name: '--classify', keywords: WHEN_KEYWORDS, impliedKeyword: 'always' }, run);
-  if (when === 'always' || (when === 'auto' && run.context.stdout.isTerminal)) {
-    return 'classify';
-  }
-  return (
-    readKeyword({ name: '--indicator-style', keywords: INDICATOR_KEYWORDS }, run) ??
-    selectByLastOption(INDICATOR_STYLES_BY_OPTION, run.invocation) ??
-    'none'
-  );
+  const isClassifyActive = when === 'always' || (when === 'auto' && run.context.stdout.isTerminal);
+  const style = selectByLastOption(run.invocation, {
+    ...INDICATOR_STYLES_BY_OPTION,
+    ...(isClassifyActive ? { '--classify': 'classify' } : {}),
+    '--indicator-style': readKeyword({ name: '--indicator-style', keywords: INDICATOR_KEYWORDS }, run),
+  });
+  return style ?? 'none';
 }
 
 function readQuotingStyle({ invocation, context }: CommandRun): QuotingStyle {
   const { isTerminal } = context.stdout;
-  const style = selectByLastOption(QUOTING_STYLES_BY_OPTION, invocation) ?? (isTerminal ? 'shell-escape' : 'literal');
+  const style = selectByLastOption(invocation, QUOTING_STYLES_BY_OPTION) ?? (isTerminal ? 'shell-escape' : 'literal');
   return style === 'literal' && (isTerminal || hasOption(invocation, '-q')) ? 'printable' : style;
 }
 
@@ -121,6 +119,12 @@ function readLineWidth(run: CommandRun): number {
   );
 }
 
+/** Follows fnmatch(3) with FNM_PERIOD: only a literal dot matches the leading dot of a name. */
+function compileIgnorePattern(pattern: string): GlobMatcher {
+  const isMatch = compileGlob(pattern);
+  return /^\\?\./.test(pattern) ? isMatch : (name) => !name.startsWith('.') && isMatch(name);
+}
+
 function createNameFilter(invocation: Invocation): (name: string) => boolean {
   const hiddenNamesOption = findLastOption(invocation, ['-a', '-A', '-f']);
   const ignoredMatchers = [
@@ -128,7 +132,7 @@ function createNameFilter(invocation: Invocation): (name: string) => boolean {
     ...(hiddenNamesOption ? [] : getOptionValues(invocation, '--hide')),
     ...(hasOption(invocation, '--ignore-backups') ? ['*~'] : []),
     ...(hiddenNamesOption === '-A' ? ['.', '..'] : []),
-  ].map((pattern) => compileGlob(pattern));
+  ].map(compileIgnorePattern);
   return (name) =>
     (hiddenNamesOption !== undefined || !name.startsWith('.')) && !ignoredMatchers.some((isMatch) => isMatch(name));
 }
@@ -143,7 +147,7 @@ export function readLsSettings(run: CommandRun): LsSettings {
   return {
     ...readSizeFormats(run),
     layout: readLayout(run),
-    sortKey: sortKeyword ?? selectByLastOption(SORT_KEYS_BY_OPTION, invocation) ?? 'name',
+    sortKey: selectByLastOption(invocation, { ...SORT_KEYS_BY_OPTION, '--sort': sortKeyword }) ?? 'name',
     indicatorStyle: readIndicatorStyle(run),
     quotingStyle: readQuotingStyle(run),
     lineWidth: readLineWidth(run) || Infinity,

@@ -10,7 +10,7 @@ import { consumeEntrySteps } from '../support/step-costs';
 import { createCells } from './cells';
 import { type ListEntry, sortEntries } from './list-entry';
 import { type LsSettings, readLsSettings } from './ls-settings';
-import { formatHeading, quoteEntryName } from './quote-entry-name';
+import { quoteEntryName, quoteHeading } from './quote-entry-name';
 import { writeCells } from './write-cells';
 
 interface Listing extends CommandRun {
@@ -64,7 +64,7 @@ function listDirectory(path: string, listing: Listing, failureExitCode?: number)
     return;
   }
   if (isRecursive || invocation.operands.length > 1) {
-    context.stdout.write((listing.hasPrintedHeading ? '\n' : '') + formatHeading(path, settings.quotingStyle));
+    context.stdout.write(`${listing.hasPrintedHeading ? '\n' : ''}${quoteHeading(path, settings.quotingStyle)}:\n`);
     listing.hasPrintedHeading = true;
   }
   const entries = sortEntries(readEntries(path, directory.value, listing), settings);
@@ -108,8 +108,12 @@ function runLs(run: CommandRun): number {
   }
   const entries = sortEntries(readOperandEntries(run, settings), settings);
   const directories = hasOption(invocation, '--directory') ? [] : entries.filter(({ kind }) => kind === 'dir');
-  // Directory operands take part in the alignment of the file operands.
-  const fileCells = createCells(entries, settings).filter(
+  // Directories and inaccessible operands take part in the alignment of the file operands.
+  const operandNames = invocation.operands.map((name) => ({
+    name,
+    quotedName: quoteEntryName(name, settings.quotingStyle),
+  }));
+  const fileCells = createCells(entries, settings, operandNames).filter(
     (_cell, index) => directories.length === 0 || entries[index]?.kind !== 'dir',
   );
   writeCells(fileCells, settings, context.stdout);

@@ -1,4 +1,5 @@
-import { escapeControlCharacters, quoteLabel, quoteNameIfNeeded } from '../support/quoting';
+import { escapeControlCharacters } from '../../../expansion/control-characters';
+import { quoteLabel, quoteNameIfNeeded } from '../support/quoting';
 import type { QuotingStyle } from './ls-settings';
 
 export function quoteEntryName(name: string, style: QuotingStyle): string {
@@ -16,6 +17,16 @@ export function quoteEntryName(name: string, style: QuotingStyle): string {
   }
 }
 
-export function formatHeading(directoryPath: string, style: QuotingStyle): string {
-  return `${style === 'shell-escape' ? quoteLabel(directoryPath) : quoteEntryName(directoryPath, style)}:\n`;
+/** Unlike an entry, a heading has its colons quoted, and its spaces unescaped in the `escape` style. */
+export function quoteHeading(directoryPath: string, style: QuotingStyle): string {
+  switch (style) {
+    case 'shell-escape':
+      return quoteLabel(directoryPath);
+    case 'c':
+      return quoteEntryName(directoryPath, style).replaceAll(':', '\\:');
+    case 'escape':
+      return escapeControlCharacters(directoryPath).replaceAll(':', '\\:');
+    default:
+      return quoteEntryName(directoryPath, style);
+  }
 }

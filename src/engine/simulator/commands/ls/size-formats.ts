@@ -29,7 +29,7 @@ function readBlockSizeFormat({ invocation, diagnostics }: CommandRun): SizeForma
   const text = getOptionValue(invocation, '--block-size') ?? '';
   const blockSize = parseSize(text);
   if (!blockSize) {
-    diagnostics.reportError(`invalid --block-size argument ${quoteName(text)}`);
+    diagnostics.reportFatalError(`invalid --block-size argument ${quoteName(text)}`);
     return undefined;
   }
   // The unit is printed only if it was given without a number.

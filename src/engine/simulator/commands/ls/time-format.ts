@@ -21,11 +21,17 @@ const TIME_STYLES = new Map<string, TimeStyle>([
 
 function readTimeStyle({ invocation, diagnostics }: CommandRun): TimeStyle {
   const defaultName = hasOption(invocation, '--full-time') ? 'full-iso' : 'locale';
-  const name = getOptionValue(invocation, '--time-style') ?? defaultName;
-  const style = name.startsWith('+') ? { oldFormat: name.slice(1) } : TIME_STYLES.get(name);
-  if (!style) {
+  const name = getOptionValue(invocation, '--time-style')?.replace(/^posix-/, '') ?? defaultName;
+  if (name.startsWith('+')) {
+    const [oldFormat = '', recentFormat] = name.slice(1).split('\n');
+    return { oldFormat, recentFormat };
+  }
+  const [style, otherStyle] = [...TIME_STYLES].flatMap(([styleName, candidate]) =>
+    styleName.startsWith(name) ? candidate : [],
+  );
+  if (!style || otherStyle) {
     const lines = [
-      `invalid argument ${quoteText(name)} for ${quoteText('time style')}`,
+      `${style ? 'ambiguous' : 'invalid'} argument ${quoteText(name)} for ${quoteText('time style')}`,
       'Valid arguments are:',
       ...[...TIME_STYLES.keys()].map((styleName) => `  - [posix-]${styleName}`),
       "  - +FORMAT (e.g., +%H:%M) for a 'date'-style format",

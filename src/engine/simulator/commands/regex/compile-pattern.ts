@@ -1,7 +1,8 @@
+import { advanceOffset } from '../../../filesystem/utf8';
 import { BacktrackingMatcher } from './backtracking-matcher';
 import { compileLinearPattern, compilePerlPattern } from './linear-patterns';
 import { parseRegex } from './parse-regex';
-import { advanceOffset, type MatchOptions, type Pattern } from './pattern';
+import type { MatchOptions, Pattern, PatternResult } from './pattern';
 import { combineNodes, escapeLiteral, isExpressibleInRe2, PATTERN_TOO_BIG_MESSAGE, type RegexNode } from './regex-node';
 
 export type PatternSyntax = 'basic' | 'extended' | 'fixed' | 'perl';
@@ -13,6 +14,17 @@ export interface PatternOptions extends MatchOptions {
 }
 
 type CompileResult = { pattern: Pattern; warnings: string[] } | { error: string };
+
+/** The error for a Perl pattern that RE2 rejects, but that may be valid. */
+export const UNSIMULATED_PERL_SYNTAX = 'Perl syntax is not simulated';
+
+/** The errors that PCRE also reports, keyed by a fragment of the message of RE2. */
+const PCRE_MESSAGES = new Map([
+  ['missing closing )', 'missing closing parenthesis'],
+  ['unexpected )', 'unmatched closing parenthesis'],
+  ['missing closing ]', 'missing terminating ] for character class'],
+  ['missing argument to repetition operator', 'quantifier does not follow a repeatable item'],
+]);
 
 const NEVER_MATCHING_PATTERN: Pattern = {
   hasCandidateMatch: () => false,
@@ -52,21 +64,25 @@ function requireWholeWord(node: RegexNode): RegexNode {
   ]);
 }
 
-function compileNode(root: RegexNode, options: PatternOptions): Pattern | undefined {
+function compileNode(root: RegexNode, options: PatternOptions): PatternResult {
   const { extent, shouldIgnoreCase, consumeSteps } = options;
   const node = extent === 'line' ? requireWholeLine(root) : root;
   const exactNode = extent === 'word' ? requireWholeWord(node) : node;
   const pattern = compileLinearPattern(node, options);
-  return !pattern || isExpressibleInRe2(exactNode)
+  return 'error' in pattern || isExpressibleInRe2(exactNode)
     ? pattern
     : verifyCandidates(pattern, new BacktrackingMatcher(exactNode, shouldIgnoreCase, consumeSteps));
+}
+
+function describePerlError(re2Message: string): string {
+  return [...PCRE_MESSAGES].find(([fragment]) => re2Message.includes(fragment))?.[1] ?? UNSIMULATED_PERL_SYNTAX;
 }
 
 function compilePerlPatterns(sources: readonly string[], options: PatternOptions): CompileResult {
   const source = `(?:${sources.join('|')})`;
   const sourcesByExtent = { substring: source, word: `\\b${source}\\b`, line: `^${source}$` };
   const pattern = compilePerlPattern(sourcesByExtent[options.extent], options);
-  return pattern ? { pattern, warnings: [] } : { error: 'Unsupported Perl syntax' };
+  return 'error' in pattern ? { error: describePerlError(pattern.error) } : { pattern, warnings: [] };
 }
 
 /** Compiles a pattern that matches wherever any of `sources` does. */
@@ -87,7 +103,7 @@ export function compilePatterns(sources: readonly string[], options: PatternOpti
   }
   const nodes = results.map(({ node }) => node);
   const pattern = compileNode(combineNodes('alternation', nodes), options);
-  return pattern
-    ? { pattern, warnings: results.flatMap(({ warnings }) => warnings) }
-    : { error: PATTERN_TOO_BIG_MESSAGE };
+  return 'error' in pattern
+    ? { error: PATTERN_TOO_BIG_MESSAGE }
+    : { pattern, warnings: results.flatMap(({ warnings }) => warnings) };
 }

@@ -3,7 +3,7 @@ import { RE2JS } from 're2js';
 import { compileRe2 } from './compile-re2';
 import { estimateStateCount } from './estimate-state-count';
 import { parseRegex } from './parse-regex';
-import type { MatchOptions, Pattern } from './pattern';
+import type { MatchOptions, Pattern, PatternResult } from './pattern';
 import { formatRe2Source, type RegexNode } from './regex-node';
 
 const TESTED_CHARACTERS_PER_STEP = 256;
@@ -62,7 +62,7 @@ function compileFixedLengthBranches(
   { shouldIgnoreCase, consumeSteps }: MatchOptions,
 ): Pattern {
   const orderedBranches = [...branches].sort((left, right) => getFixedLength(right) - getFixedLength(left));
-  const source = orderedBranches.map(formatRe2Source).join('|');
+  const source = orderedBranches.map((branch) => formatRe2Source(branch)).join('|');
   const flags = shouldIgnoreCase ? 'isu' : 'su';
   const textRegExp = new RegExp(source, `m${flags}`);
   const lineRegExp = new RegExp(source, `g${flags}`);
@@ -93,16 +93,16 @@ function estimateUpdateSteps(text: string, programSize: number): number {
   return (weightedLength * programSize) / STATE_UPDATES_PER_STEP;
 }
 
-/** `node` is the parse of `source`, or an approximation of it. Returns undefined if RE2 rejects `source`. */
+/** `node` is the parse of `source`, or an approximation of it. */
 function compileRe2Pattern(
   source: string,
   node: RegexNode,
   flags: number,
   { shouldIgnoreCase, consumeSteps }: MatchOptions,
-): Pattern | undefined {
+): PatternResult {
   const regex = compileRe2(source, flags | (shouldIgnoreCase ? RE2JS.CASE_INSENSITIVE : 0));
-  if (!regex) {
-    return undefined;
+  if ('error' in regex) {
+    return regex;
   }
   const programSize = regex.programSize();
   consumeSteps(programSize);
@@ -131,9 +131,9 @@ function compileRe2Pattern(
 
 /**
  * Each search takes linear time. The result is exact if `isExpressibleInRe2(node)`, and otherwise matches a superset.
- * Returns undefined if `node` exceeds the size limits of RE2.
+ * Fails if `node` exceeds the size limits of RE2.
  */
-export function compileLinearPattern(node: RegexNode, options: MatchOptions): Pattern | undefined {
+export function compileLinearPattern(node: RegexNode, options: MatchOptions): PatternResult {
   if (node.kind === 'literal' && !options.shouldIgnoreCase) {
     return compileLiteral(node.text);
   }
@@ -143,7 +143,7 @@ export function compileLinearPattern(node: RegexNode, options: MatchOptions): Pa
     : compileRe2Pattern(formatRe2Source(node), node, RE2JS.LONGEST_MATCH | RE2JS.MULTILINE | RE2JS.DOTALL, options);
 }
 
-/** Returns undefined if `source` is invalid, or uses a part of Perl's syntax that RE2 lacks. */
-export function compilePerlPattern(source: string, options: MatchOptions): Pattern | undefined {
+/** Fails if `source` is invalid, or uses a part of Perl's syntax that RE2 lacks. */
+export function compilePerlPattern(source: string, options: MatchOptions): PatternResult {
   return compileRe2Pattern(source, parseRegex(source, true).node, RE2JS.LOOKBEHINDS, options);
 }

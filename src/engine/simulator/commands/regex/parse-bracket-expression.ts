@@ -2,6 +2,9 @@ import { POSIX_CLASS_SOURCES } from '../../../expansion/character-classes';
 
 type BracketResult = { source: string; end: number } | { error: string };
 
+export const EMPTY_BRACKET_MESSAGE = 'Invalid regular expression';
+export const UNMATCHED_BRACKET_MESSAGE = 'Unmatched [, [^, [:, [., or [=';
+
 /** A class, an equivalence class or collating symbol, or a character that may start a range. */
 const MEMBER_PATTERN = /\[:(\w*):\]|\[[.=]([^])[.=]\]|([^])(?:-([^\]]))?/uy;
 
@@ -20,16 +23,17 @@ export function parseBracketExpression(pattern: string, start: number): BracketR
     MEMBER_PATTERN.lastIndex = offset;
     const [text, className, symbol = '', first = symbol, last = first] = MEMBER_PATTERN.exec(pattern) ?? [];
     if (text === undefined) {
-      return { error: offset === bodyStart ? 'Invalid regular expression' : 'Unmatched [, [^, [:, [., or [=' };
+      return { error: offset === bodyStart ? EMPTY_BRACKET_MESSAGE : UNMATCHED_BRACKET_MESSAGE };
     }
     if (className !== undefined && !POSIX_CLASS_SOURCES.has(className)) {
       return { error: 'Invalid character class name' };
     }
-    if ((first.codePointAt(0) ?? 0) > (last.codePointAt(0) ?? 0)) {
+    offset += text.length;
+    const isRangeFromClass = className !== undefined && /^-[^\]]/.test(pattern.slice(offset));
+    if (isRangeFromClass || (first.codePointAt(0) ?? 0) > (last.codePointAt(0) ?? 0)) {
       return { error: 'Invalid range end' };
     }
     members += POSIX_CLASS_SOURCES.get(className ?? '') ?? `${escapeMember(first)}-${escapeMember(last)}`;
-    offset += text.length;
   }
   return /^:[a-z]+:$/i.test(pattern.slice(bodyStart, offset))
     ? { error: 'character class syntax is [[:space:]], not [:space:]' }

@@ -1,5 +1,5 @@
 import { SPACE_CHARACTERS, WORD_CHARACTERS } from '../../../expansion/character-classes';
-import { parseBracketExpression } from './parse-bracket-expression';
+import { EMPTY_BRACKET_MESSAGE, parseBracketExpression, UNMATCHED_BRACKET_MESSAGE } from './parse-bracket-expression';
 import { combineNodes, PATTERN_TOO_BIG_MESSAGE, type RegexNode } from './regex-node';
 
 interface ParsedRegex {
@@ -46,7 +46,7 @@ class RegexParser {
   private error: string | undefined;
   private offset = 0;
   private groupCount = 0;
-  private openGroupCount = 0;
+  private readonly openGroupNumbers: number[] = [];
   private operatorCount = 0;
 
   constructor(pattern: string, isExtended: boolean) {
@@ -94,7 +94,7 @@ class RegexParser {
   }
 
   private isAtSequenceEnd(): boolean {
-    const isAtGroupEnd = this.openGroupCount > 0 && this.isAtOperator(')');
+    const isAtGroupEnd = this.openGroupNumbers.length > 0 && this.isAtOperator(')');
     return this.offset >= this.pattern.length || this.isAtOperator('|') || isAtGroupEnd;
   }
 
@@ -111,6 +111,9 @@ class RegexParser {
     // With nothing to repeat, a quantifier is ignored in an extended expression and is a literal in a basic one.
     while (this.isExtended && QUANTIFIERS.has(this.pattern.charAt(this.offset))) {
       this.warnings.push(`${this.consumeCharacter()} at start of expression`);
+    }
+    if (this.isExtended && this.isAtOperator('{') && this.parseInterval()) {
+      this.warnings.push('{...} at start of expression');
     }
     while (!this.isAtSequenceEnd()) {
       let item = this.parseAtom();
@@ -175,9 +178,9 @@ class RegexParser {
     this.countOperator();
     this.groupCount += 1;
     const groupNumber = this.groupCount;
-    this.openGroupCount += 1;
+    this.openGroupNumbers.push(groupNumber);
     const body = this.parseAlternation();
-    this.openGroupCount -= 1;
+    this.openGroupNumbers.pop();
     return this.consumeOperator(')') ? { kind: 'group', groupNumber, body } : this.recordError('Unmatched ( or \\(');
   }
 
@@ -200,7 +203,7 @@ class RegexParser {
     }
     if (/[1-9]/.test(character)) {
       const groupNumber = Number(character);
-      return groupNumber > this.groupCount
+      return groupNumber > this.groupCount || this.openGroupNumbers.includes(groupNumber)
         ? this.recordError('Invalid back reference')
         : { kind: 'back-reference', groupNumber };
     }
@@ -211,4 +214,10 @@ class RegexParser {
 /** Parses a POSIX basic or extended regular expression with the GNU extensions. Messages are those of GNU grep. */
 export function parseRegex(pattern: string, isExtended: boolean): ParsedRegex {
   return new RegexParser(pattern, isExtended).parsePattern();
+}
+
+/** Returns true if the extended expression `pattern` ends inside a bracket expression. */
+export function hasUnclosedBracket(pattern: string): boolean {
+  const { error } = parseRegex(pattern, true);
+  return error === EMPTY_BRACKET_MESSAGE || error === UNMATCHED_BRACKET_MESSAGE;
 }

@@ -8,13 +8,9 @@ export interface Pattern {
   findMatch: (line: string, offset: number) => Span | undefined;
 }
 
+export type PatternResult = Pattern | { error: string };
+
 export interface MatchOptions {
   shouldIgnoreCase: boolean;
   consumeSteps: (stepCount: number) => void;
-}
-
-/** Returns the offset after the code point at `offset`. */
-export function advanceOffset(text: string, offset: number): number {
-  const [character = ' '] = text.slice(offset, offset + 2);
-  return offset + character.length;
 }

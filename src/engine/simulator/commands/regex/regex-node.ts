@@ -36,7 +36,8 @@ export function isExpressibleInRe2(node: RegexNode): boolean {
 }
 
 /** Unless `isExpressibleInRe2(node)`, the result matches a superset of what `node` matches. */
-export function formatRe2Source(node: RegexNode): string {
+export function formatRe2Source(node: RegexNode, shouldCaptureGroups = false): string {
+  const formatChild = (child: RegexNode): string => formatRe2Source(child, shouldCaptureGroups);
   switch (node.kind) {
     case 'literal':
       return escapeLiteral(node.text);
@@ -51,12 +52,12 @@ export function formatRe2Source(node: RegexNode): string {
     case 'back-reference':
       return '.*';
     case 'group':
-      return formatRe2Source(node.body);
+      return shouldCaptureGroups ? `(${formatChild(node.body)})` : formatChild(node.body);
     case 'sequence':
-      return node.children.map(formatRe2Source).join('');
+      return node.children.map(formatChild).join('');
     case 'alternation':
-      return `(?:${node.children.map(formatRe2Source).join('|')})`;
+      return `(?:${node.children.map(formatChild).join('|')})`;
     case 'repetition':
-      return `(?:${formatRe2Source(node.body)}){${node.minCount},${node.maxCount === Infinity ? '' : node.maxCount}}`;
+      return `(?:${formatChild(node.body)}){${node.minCount},${node.maxCount === Infinity ? '' : node.maxCount}}`;
   }
 }

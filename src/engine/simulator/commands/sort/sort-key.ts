@@ -28,6 +28,9 @@ function parsePosition(text: string, keyText: string, isStart: boolean): KeyPosi
   if (Number(fieldText) === 0) {
     return { error: describeInvalidKey('field number is zero') };
   }
+  if (characterText === '') {
+    return { error: `invalid number after '.': invalid count at start of ${quoteText(modifiers + remainder)}` };
+  }
   if (isStart && Number(characterText) === 0) {
     return { error: describeInvalidKey('character offset is zero') };
   }

@@ -1,5 +1,5 @@
 import { encodeBytes } from '../../../filesystem/utf8';
-import { getOptionValue, getOptionValues, hasOption } from '../../../invocation/invocation';
+import { getOptionValue, getOptionValues, hasOption, type Invocation } from '../../../invocation/invocation';
 import type { CommandRun } from '../support/define-command';
 import { readKeyword } from '../support/option-values';
 import { quoteText } from '../support/quoting';
@@ -18,8 +18,10 @@ export interface SortSettings {
   randomSeed: number;
 }
 
-const MODIFIERS = [...'bdfghiMnRrV'];
-const EXCLUSIVE_MODIFIERS = [...'ghMnV'];
+const ORDERING_MODIFIERS = [...'dfghiMnRV'];
+const MODIFIERS = [...ORDERING_MODIFIERS, 'b', 'r'];
+/** A key may have modifiers from only one of these groups. */
+const EXCLUSIVE_MODIFIER_GROUPS = [/g/, /h/, /M/, /n/, /[diRV]/];
 const WHOLE_LINE_KEY = '1';
 const SORT_KEYWORDS = [
   ['general-numeric'],
@@ -39,6 +41,22 @@ const MODIFIERS_BY_KEYWORD = {
 };
 const CHECK_KEYWORDS = [['quiet', 'silent'], ['diagnose-first']] as const;
 
+function describeIncompatibleOptions(letters: readonly string[]): string {
+  return `options '-${letters.join('')}' are incompatible`;
+}
+
+function findOptionConflict(invocation: Invocation): string | undefined {
+  const hasDifferentValues = (name: string): boolean => new Set(getOptionValues(invocation, name)).size > 1;
+  if (hasDifferentValues('--field-separator')) {
+    return 'incompatible tabs';
+  }
+  if (hasDifferentValues('--output')) {
+    return 'multiple output files specified';
+  }
+  const modeLetters = ['c', 'C', 'o'].filter((letter) => hasOption(invocation, `-${letter}`));
+  return modeLetters.length > 1 ? describeIncompatibleOptions(modeLetters.slice(0, 2)) : undefined;
+}
+
 function readKeys(run: CommandRun): SortKey[] {
   const { invocation, diagnostics } = run;
   const keyword = readKeyword({ name: '--sort', keywords: SORT_KEYWORDS }, run);
@@ -50,12 +68,13 @@ function readKeys(run: CommandRun): SortKey[] {
   for (const keyText of shouldUseWholeLine ? [WHOLE_LINE_KEY] : keyTexts) {
     const key = parseSortKey(keyText, globalModifiers);
     if ('error' in key) {
-      diagnostics.reportError(key.error);
+      diagnostics.reportFatalError(key.error);
       return [];
     }
-    const orderings = EXCLUSIVE_MODIFIERS.filter((modifier) => getKeyModifiers(key).includes(modifier));
-    if (orderings.length > 1) {
-      diagnostics.reportError(`options '-${orderings.join('')}' are incompatible`);
+    const modifiers = getKeyModifiers(key);
+    if (EXCLUSIVE_MODIFIER_GROUPS.filter((group) => group.test(modifiers)).length > 1) {
+      const letters = ORDERING_MODIFIERS.filter((modifier) => modifiers.includes(modifier));
+      diagnostics.reportFatalError(describeIncompatibleOptions(letters));
       return [];
     }
     keys.push(key);
@@ -66,7 +85,7 @@ function readKeys(run: CommandRun): SortKey[] {
 function readFieldSeparator({ invocation, diagnostics }: CommandRun): string | undefined {
   const separator = getOptionValue(invocation, '--field-separator')?.replace(/^\\0$/, '\0');
   if (separator !== undefined && encodeBytes(separator).length !== 1) {
-    diagnostics.reportError(separator === '' ? 'empty tab' : `multi-character tab ${quoteText(separator)}`);
+    diagnostics.reportFatalError(separator === '' ? 'empty tab' : `multi-character tab ${quoteText(separator)}`);
   }
   return separator;
 }
@@ -82,7 +101,11 @@ function readCheckMode(run: CommandRun): SortSettings['checkMode'] {
 
 /** Reports each invalid option value through `run.diagnostics`. */
 export function readSortSettings(run: CommandRun): SortSettings {
-  const { invocation, context } = run;
+  const { invocation, context, diagnostics } = run;
+  const conflict = findOptionConflict(invocation);
+  if (conflict) {
+    diagnostics.reportFatalError(conflict);
+  }
   const isUnique = hasOption(invocation, '--unique');
   return {
     keys: readKeys(run),

@@ -1,5 +1,5 @@
 import { getOptionValue } from '../../../invocation/invocation';
-import { type Comparator, compareValues } from '../support/comparators';
+import { chainComparators, type Comparator, compareValues } from '../support/comparators';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { getInputPaths, readInput, STDIN_OPERAND } from '../support/input-files';
 import { getLineTerminator, joinLines, splitLines } from '../support/lines';
@@ -21,9 +21,7 @@ function createLineComparator(lines: readonly string[], settings: SortSettings):
   if (keys.length === 0 || !isStable) {
     comparators.push((left, right) => (isReversed ? -1 : 1) * compareValues(lines[left] ?? '', lines[right] ?? ''));
   }
-  return comparators.reduce(
-    (compareFirst, compareNext) => (left, right) => compareFirst(left, right) || compareNext(left, right),
-  );
+  return chainComparators(comparators);
 }
 
 function sortLines(lines: readonly string[], settings: SortSettings): string[] {
@@ -76,6 +74,10 @@ function readLines({ invocation, context, diagnostics }: CommandRun): string[] |
 
 function runSort(run: CommandRun): number {
   const { invocation, context, diagnostics } = run;
+  const traditionalKey = invocation.operands.find((operand) => /^\+\d/.test(operand));
+  if (traditionalKey !== undefined && !invocation.args.includes('--')) {
+    return context.reportNotSimulated(`sort ${traditionalKey}`);
+  }
   const settings = readSortSettings(run);
   const lines = diagnostics.hasFailed() ? undefined : readLines(run);
   if (!lines) {

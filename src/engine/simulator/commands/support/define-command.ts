@@ -1,10 +1,10 @@
-import type { Invocation } from '../../../invocation/invocation';
 import type { CommandContext, CommandDefinition } from '../../command';
+import type { KnownInvocation } from '../../programs/parse-arguments';
 import { Diagnostics } from './diagnostics';
 
 /** One execution of a command. */
 export interface CommandRun {
-  invocation: Invocation;
+  invocation: KnownInvocation;
   context: CommandContext;
   diagnostics: Diagnostics;
 }

@@ -4,6 +4,7 @@ import type { OutputStream } from '../../streams';
 /** Prints messages in the format of error(3). Each method that reports an error sets and returns `exitCode`. */
 export class Diagnostics {
   exitCode = 0;
+  private hasFatalError = false;
   private readonly commandName: string;
   private readonly stderr: OutputStream;
   private readonly failureExitCode: number;
@@ -31,8 +32,17 @@ export class Diagnostics {
     return this.reportError(`${message}: ${describeErrno(errno)}`, exitCode);
   }
 
+  /** For an error at which the real command exits. Only the first one is reported, so callers may validate further. */
+  reportFatalError(message: string, exitCode?: number): number {
+    if (!this.hasFatalError) {
+      this.hasFatalError = true;
+      this.reportError(message, exitCode);
+    }
+    return this.exitCode;
+  }
+
   reportUsageError(message: string, exitCode?: number): number {
-    return this.reportError(`${message}\nTry '${this.commandName} --help' for more information.`, exitCode);
+    return this.reportFatalError(`${message}\nTry '${this.commandName} --help' for more information.`, exitCode);
   }
 
   /** Fails without a message. The highest exit code is kept. */

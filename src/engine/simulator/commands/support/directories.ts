@@ -1,6 +1,7 @@
 import { createFailure, createSuccess, type FsResult } from '../../../filesystem/errno';
 import type { Filesystem } from '../../../filesystem/filesystem';
 import type { DirectoryInode } from '../../../filesystem/inode';
+import { joinPath, trimTrailingSlashes } from '../../../filesystem/path';
 
 export function isDotName(name: string): boolean {
   return name === '.' || name === '..';
@@ -24,4 +25,9 @@ export function openDirectory(path: string, filesystem: Filesystem): FsResult<Di
 /** Returns the leading parts of `path` as written, shortest first: `a` and `a/b` for `a/b/c`. */
 export function listAncestorPaths(path: string): string[] {
   return Array.from(path.matchAll(/[^/]+/g), (match) => path.slice(0, match.index + match[0].length)).slice(0, -1);
+}
+
+/** fts(3) keeps at most one trailing slash of an operand. */
+export function collapseTrailingSlashes(path: string): string {
+  return path.length > 2 && path.endsWith('//') ? joinPath(trimTrailingSlashes(path), '') : path;
 }

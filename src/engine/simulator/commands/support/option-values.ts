@@ -1,4 +1,4 @@
-import { getOptionValue, type Invocation, isOptionNamed } from '../../../invocation/invocation';
+import { getOptionValues, hasAnyName, type Invocation, isOptionNamed } from '../../../invocation/invocation';
 import type { CommandRun } from './define-command';
 import type { Diagnostics } from './diagnostics';
 import { quoteText } from './quoting';
@@ -16,11 +16,28 @@ export interface KeywordOption<Keyword extends string> {
   usageLine?: string;
 }
 
+/** The values of `--color` and similar options. */
+export const WHEN_KEYWORDS = [
+  ['always', 'yes', 'force'],
+  ['never', 'no', 'none'],
+  ['auto', 'tty', 'if-tty'],
+] as const;
+
 const INVALID_KEYWORD_EXIT_CODE = 1;
 
 /** Returns the member of `names` that occurs last in `invocation`, for options that override each other. */
 export function findLastOption<Name extends string>(invocation: Invocation, names: readonly Name[]): Name | undefined {
-  return invocation.options.flatMap((option) => names.filter((name) => isOptionNamed(option, name))).at(-1);
+  const option = invocation.options.findLast((candidate) => hasAnyName(candidate, names));
+  return option && names.find((name) => isOptionNamed(option, name));
+}
+
+/** Returns the value in `valuesByOption` for the option that occurs last, or undefined if none occurs. */
+export function selectByLastOption<const Value>(
+  invocation: Invocation,
+  valuesByOption: Readonly<Record<string, Value>>,
+): Value | undefined {
+  const name = findLastOption(invocation, Object.keys(valuesByOption));
+  return name === undefined ? undefined : valuesByOption[name];
 }
 
 /** Follows gnulib's `argmatch`, which accepts an unambiguous prefix. Returns undefined after reporting an error. */
@@ -43,18 +60,19 @@ export function matchKeyword<Keyword extends string>(
   return match?.[0];
 }
 
-/** Returns the keyword of the last occurrence of the option. Returns undefined if it is absent or invalid. */
+/** Returns the keyword of the last occurrence of the option, or undefined if it is absent or any occurrence is invalid. */
 export function readKeyword<Keyword extends string>(
   keywordOption: KeywordOption<Keyword>,
   { invocation, diagnostics }: CommandRun,
 ): Keyword | undefined {
-  const option = invocation.options.findLast((candidate) => isOptionNamed(candidate, keywordOption.name));
-  if (!option) {
-    return undefined;
+  let keyword: Keyword | undefined;
+  for (const { value } of invocation.options.filter((option) => isOptionNamed(option, keywordOption.name))) {
+    keyword = value === undefined ? keywordOption.impliedKeyword : matchKeyword(value, keywordOption, diagnostics);
+    if (keyword === undefined) {
+      break;
+    }
   }
-  return option.value === undefined
-    ? keywordOption.impliedKeyword
-    : matchKeyword(option.value, keywordOption, diagnostics);
+  return keyword;
 }
 
 /** Returns undefined unless `text` is a non-negative decimal integer. */
@@ -62,16 +80,17 @@ export function parseCount(text: string): number | undefined {
   return /^\s*\+?\d+$/.test(text) ? Number(text) : undefined;
 }
 
-/** Returns the value of the option `name` as a count. Returns undefined if it is absent, or after reporting an error. */
+/** Returns the last value of the option `name` as a count, or undefined if it is absent or any value is invalid. */
 export function readCount(
   name: string,
   describeInvalidValue: (text: string) => string,
   { invocation, diagnostics }: CommandRun,
 ): number | undefined {
-  const text = getOptionValue(invocation, name);
-  const count = parseCount(text ?? '');
-  if (text !== undefined && count === undefined) {
-    diagnostics.reportError(describeInvalidValue(text));
+  const texts = getOptionValues(invocation, name);
+  const invalidText = texts.find((text) => parseCount(text) === undefined);
+  if (invalidText !== undefined) {
+    diagnostics.reportFatalError(describeInvalidValue(invalidText));
+    return undefined;
   }
-  return count;
+  return parseCount(texts.at(-1) ?? '');
 }

@@ -1,30 +1,7 @@
-import { encodeBytes } from '../../../filesystem/utf8';
-
-const ESCAPE_LETTERS = new Map([
-  ['\x07', 'a'],
-  ['\b', 'b'],
-  ['\t', 't'],
-  ['\n', 'n'],
-  ['\v', 'v'],
-  ['\f', 'f'],
-  ['\r', 'r'],
-  ['\\', '\\'],
-]);
+import { escapeControlCharacters } from '../../../expansion/control-characters';
 
 const NEEDS_QUOTES_PATTERN = /^[#~]|^[{}]?$|[ !"$&'()*;<=>?[\\^`|\p{Cc}]/u;
 const UNSAFE_IN_DOUBLE_QUOTES_PATTERN = /[!"$&()*;<=>?[\\^`|{}\p{Cc}]|.[#~]/u;
-
-function escapeCharacter(character: string): string {
-  const letter = ESCAPE_LETTERS.get(character);
-  return letter
-    ? `\\${letter}`
-    : encodeBytes(character).replace(/[^]/g, (byte) => `\\${byte.charCodeAt(0).toString(8).padStart(3, '0')}`);
-}
-
-/** Writes backslashes and control characters as in a C string. */
-export function escapeControlCharacters(text: string): string {
-  return text.replace(/[\\\p{Cc}]/gu, escapeCharacter);
-}
 
 /** Follows gnulib's `quote`, which messages use for arguments other than file names. */
 export function quoteText(text: string): string {

@@ -5,6 +5,7 @@ import { quoteLabel, quoteText } from '../support/quoting';
 import { formatTime } from '../time/format-time';
 import { parseDate } from '../time/parse-date';
 
+const UTC_ZONE_PATTERN = /^(?:(?:Etc\/)?(?:UTC|GMT)0?)?$/;
 const DEFAULT_FORMAT = '%a %b %e %T %Z %Y';
 const EMAIL_FORMAT = '%a, %d %b %Y %T %z';
 const ISO_KEYWORDS = [['hours'], ['minutes'], ['date'], ['seconds'], ['ns']] as const;
@@ -57,6 +58,10 @@ function runDate(run: CommandRun): number {
   }
   if (operand !== undefined && optionFormat !== undefined) {
     return diagnostics.reportError('multiple output formats specified');
+  }
+  const timeZone = context.environment.get('TZ') ?? '';
+  if (!UTC_ZONE_PATTERN.test(timeZone) && !hasOption(invocation, '-u')) {
+    return context.reportNotSimulated(`TZ=${timeZone} date`);
   }
   const time = diagnostics.hasFailed() ? undefined : readTime(run);
   if (time !== undefined) {

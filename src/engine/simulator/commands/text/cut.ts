@@ -26,9 +26,15 @@ function cutFields(line: string, ranges: readonly IndexRange[], delimiter: strin
   return output ?? '';
 }
 
+/** An empty value stands for NUL. */
+function getDelimiter(invocation: Invocation, optionName: string): string | undefined {
+  const value = getOptionValue(invocation, optionName);
+  return value === '' ? '\0' : value;
+}
+
 function createFieldCutter(ranges: readonly IndexRange[], invocation: Invocation): (lines: string[]) => string[] {
-  const delimiter = (getOptionValue(invocation, '--delimiter') ?? '\t') || '\0';
-  const outputDelimiter = getOptionValue(invocation, '--output-delimiter') ?? delimiter;
+  const delimiter = getDelimiter(invocation, '--delimiter') ?? '\t';
+  const outputDelimiter = getDelimiter(invocation, '--output-delimiter') ?? delimiter;
   const cutLine = (line: string): string => {
     const text = line.includes(delimiter) ? cutFields(line, ranges, delimiter) : line;
     return outputDelimiter === delimiter ? text : text.split(delimiter).join(outputDelimiter);
@@ -40,7 +46,7 @@ function createFieldCutter(ranges: readonly IndexRange[], invocation: Invocation
 
 /** GNU cut counts bytes for `-c` too. */
 function createByteCutter(ranges: readonly IndexRange[], invocation: Invocation): (lines: string[]) => string[] {
-  const outputDelimiter = encodeBytes(getOptionValue(invocation, '--output-delimiter') ?? '');
+  const outputDelimiter = encodeBytes(getDelimiter(invocation, '--output-delimiter') ?? '');
   const cutBytes = (bytes: string): string =>
     ranges
       .filter(({ start }) => start < bytes.length)

@@ -1,5 +1,5 @@
 import { decodeBytes, encodeBytes } from '../../../filesystem/utf8';
-import { getOptionValue } from '../../../invocation/invocation';
+import { hasAnyName, isOptionNamed, type ParsedOption } from '../../../invocation/invocation';
 import type { CommandRun } from '../support/define-command';
 import { getInputPaths, readInput, STDIN_OPERAND } from '../support/input-files';
 import { splitAfterNewlines } from '../support/lines';
@@ -18,21 +18,34 @@ interface ExcerptSize {
 /** Returns the start and end indexes of an excerpt in a text of `length` lines or bytes. */
 export type RangeSelector = (size: ExcerptSize, length: number) => [start: number, end: number];
 
-const DEFAULT_LINE_COUNT = '10';
+export const DEFAULT_LINE_COUNT = 10;
+const DEFAULT_SIZE: ExcerptSize = { unit: 'lines', sign: '', count: DEFAULT_LINE_COUNT };
 const MAX_COUNT = 2 ** 64;
 
-/** Returns undefined after reporting an invalid count. */
-export function readExcerptSize({ invocation, diagnostics }: CommandRun): ExcerptSize | undefined {
-  const unit = findLastOption(invocation, ['--lines', '--bytes']) === '--bytes' ? 'bytes' : 'lines';
-  const text = getOptionValue(invocation, `--${unit}`) ?? DEFAULT_LINE_COUNT;
-  const countText = text.replace(/^-/, '');
+function parseExcerptSize(option: ParsedOption): ExcerptSize | { error: string } {
+  const { value = '' } = option;
+  const unit = isOptionNamed(option, '--bytes') ? 'bytes' : 'lines';
+  const countText = value.replace(/^-/, '');
   const count = parseSize(countText);
   if (count === undefined || count > MAX_COUNT) {
     const reason = count === undefined ? '' : ': Value too large for defined data type';
-    diagnostics.reportError(`invalid number of ${unit}: ${quoteText(countText)}${reason}`);
-    return undefined;
+    return { error: `invalid number of ${unit}: ${quoteText(countText)}${reason}` };
   }
-  return { unit, sign: text.charAt(0), count };
+  return { unit, sign: value.charAt(0), count };
+}
+
+/** Returns the size of the last `-n` or `-c`, or undefined after reporting the first invalid one. */
+export function readExcerptSize({ invocation, diagnostics }: CommandRun): ExcerptSize | undefined {
+  let size = DEFAULT_SIZE;
+  for (const option of invocation.options.filter((candidate) => hasAnyName(candidate, ['--lines', '--bytes']))) {
+    const result = parseExcerptSize(option);
+    if ('error' in result) {
+      diagnostics.reportError(result.error);
+      return undefined;
+    }
+    size = result;
+  }
+  return size;
 }
 
 function sliceExcerpt(content: string, size: ExcerptSize, selectRange: RangeSelector): string {
@@ -55,7 +68,7 @@ export function writeExcerpts(size: ExcerptSize, selectRange: RangeSelector, run
   const headerOption = findLastOption(invocation, ['--quiet', '--verbose']);
   const hasHeaders = headerOption ? headerOption === '--verbose' : invocation.operands.length > 1;
   let headerPrefix = '';
-  let readCount = 0;
+  let readableInputCount = 0;
   for (const path of getInputPaths(invocation.operands)) {
     const name = path === STDIN_OPERAND ? 'standard input' : path;
     const content = readInput(path, context);
@@ -69,10 +82,10 @@ export function writeExcerpts(size: ExcerptSize, selectRange: RangeSelector, run
     }
     if (content.ok) {
       context.stdout.write(sliceExcerpt(content.value, size, selectRange));
-      readCount += 1;
+      readableInputCount += 1;
     } else {
       diagnostics.reportErrno(`error reading ${quoteName(name)}`, content.errno);
     }
   }
-  return readCount;
+  return readableInputCount;
 }

@@ -6,10 +6,11 @@ const PIPE_READ_LENGTH = 1024;
 
 const selectHead: RangeSelector = ({ sign, count }, length) => [0, sign === '-' ? Math.max(0, length - count) : count];
 
-/** Rewrites a first argument in the traditional syntax, such as `-5` or `-20c`. */
+/** Rewrites a first argument in the traditional syntax, such as `-5`, `-20c` or `-1k`. */
 function rewriteTraditionalCount(args: readonly string[]): readonly string[] {
-  const [, count, unit, letters = ''] = /^-(\d+)([cl]?)([qv]*)$/.exec(args[0] ?? '') ?? [];
-  return count === undefined ? args : [`-${letters}${unit === 'c' ? 'c' : 'n'}`, count, ...args.slice(1)];
+  const [, count, multiplier, unit, letters = ''] = /^-(\d+([bkm])?)([cl])?([qv]*)$/.exec(args[0] ?? '') ?? [];
+  const isByteCount = unit ? unit === 'c' : multiplier !== undefined;
+  return count === undefined ? args : [`-${letters}${isByteCount ? 'c' : 'n'}`, count, ...args.slice(1)];
 }
 
 /**

@@ -5,11 +5,13 @@ import { quoteText } from '../support/quoting';
 import { consumeItemSteps } from '../support/step-costs';
 
 const NUMBER_PATTERN = /^[-+]?(?=\.?\d)\d*(?:\.(\d*))?(?:e([-+]?\d{1,2}))?$/i;
+const HEX_OR_INFINITY_PATTERN = /^[-+]?(?:0x[\da-f.]+(?:p[-+]?\d+)?|inf|infinity)$/i;
 const DIRECTIVE_PATTERN = /%([-+#0 ']*)(\d{0,4})(?:\.(\d*))?(.?)/g;
 const MAX_DECIMAL_COUNT = 20;
 
 /** Lets the last number count as reached despite binary rounding, as in `seq 1 0.1 1.3`. */
 const ROUNDING_TOLERANCE = 1e-9;
+const ZERO_TOLERANCE = 4 * Number.EPSILON;
 
 function countDecimals(numberText: string): number {
   const [, fraction = '', exponent = '0'] = NUMBER_PATTERN.exec(numberText) ?? [];
@@ -70,6 +72,12 @@ function padWithZeros(numberText: string, width: number): string {
     : numberText.padStart(width, '0');
 }
 
+/** Returns an exact 0 where binary rounding would leave a remainder, as in `seq 0.3 -0.1 0`. */
+function computeTerm(first: number, step: number, index: number): number {
+  const value = first + index * step;
+  return Math.abs(value) < Math.abs(first) * ZERO_TOLERANCE ? 0 : value;
+}
+
 function writeNumbers(format: string | undefined, { invocation, context }: CommandRun): void {
   const lastText = invocation.operands.at(-1) ?? '';
   const [firstText = '1', stepText = '1'] = invocation.operands.slice(0, -1);
@@ -83,14 +91,26 @@ function writeNumbers(format: string | undefined, { invocation, context }: Comma
   const separator = getOptionValue(invocation, '--separator') ?? '\n';
   for (let index = 0; index <= lastIndex; index += 1) {
     consumeItemSteps(1, context);
-    const value = first + index * step;
+    const value = computeTerm(first, step, index);
     const text = format === undefined ? padWithZeros(value.toFixed(decimalCount), width) : applyFormat(format, value);
     context.stdout.write(text + (index === lastIndex ? '\n' : separator));
   }
 }
 
+/** Returns a valid operand that is not decimal, or a start or step that a double cannot hold exactly. */
+function findUnsimulatedOperand(operands: readonly string[]): string | undefined {
+  return (
+    operands.find((operand) => HEX_OR_INFINITY_PATTERN.test(operand)) ??
+    operands.slice(0, -1).find((operand) => Math.abs(Number(operand)) > Number.MAX_SAFE_INTEGER)
+  );
+}
+
 function runSeq(run: CommandRun): number {
-  const { invocation, diagnostics } = run;
+  const { invocation, context, diagnostics } = run;
+  const unsimulatedOperand = findUnsimulatedOperand(invocation.operands);
+  if (unsimulatedOperand !== undefined) {
+    return context.reportNotSimulated(`seq ${unsimulatedOperand}`);
+  }
   const usageError = findUsageError(run);
   if (usageError) {
     return diagnostics.reportUsageError(usageError);

@@ -1,5 +1,7 @@
+import { encodeBytes } from '../../../filesystem/utf8';
 import { hasOption, type Invocation } from '../../../invocation/invocation';
 import { splitIntoSpans } from '../../../syntax/span';
+import { foldAsciiCase } from '../support/comparators';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { skipBlankSeparatedFields } from '../support/fields';
 import { readInput, STDIN_OPERAND, STDOUT_OPERAND } from '../support/input-files';
@@ -20,8 +22,10 @@ function readKeyExtractor(run: CommandRun): (lines: string[]) => string[] {
     const remainders =
       fieldCount > 0 ? lines.map((line) => line.slice(skipBlankSeparatedFields(line, fieldCount))) : lines;
     const keys =
-      start > 0 || length < Infinity ? remainders.map((text) => text.slice(start, start + length)) : remainders;
-    return shouldIgnoreCase ? keys.map((key) => key.toUpperCase()) : keys;
+      start > 0 || length < Infinity
+        ? remainders.map((text) => encodeBytes(text).slice(start, start + length))
+        : remainders;
+    return shouldIgnoreCase ? keys.map(foldAsciiCase) : keys;
   };
 }
 
@@ -30,14 +34,17 @@ function groupAdjacentKeys(keys: readonly string[]): IndexRange[] {
 }
 
 function formatGroups(lines: readonly string[], groups: readonly IndexRange[], invocation: Invocation): string[] {
-  const shouldKeepUnique = !hasOption(invocation, '--repeated') && !hasOption(invocation, '-D');
+  const shouldKeepUnique = !hasOption(invocation, '--repeated');
   const shouldKeepRepeated = !hasOption(invocation, '--unique');
-  const keptGroups = groups.filter(({ start, end }) => (end - start === 1 ? shouldKeepUnique : shouldKeepRepeated));
-  if (hasOption(invocation, '--count')) {
-    return keptGroups.map(({ start, end }) => `${String(end - start).padStart(COUNT_WIDTH)} ${lines[start]}`);
+  if (hasOption(invocation, '-D')) {
+    // With `--unique`, only the last line of each group is dropped.
+    return groups
+      .filter(({ start, end }) => end - start > 1)
+      .flatMap(({ start, end }) => lines.slice(start, shouldKeepRepeated ? end : end - 1));
   }
-  return hasOption(invocation, '-D')
-    ? keptGroups.flatMap(({ start, end }) => lines.slice(start, end))
+  const keptGroups = groups.filter(({ start, end }) => (end - start === 1 ? shouldKeepUnique : shouldKeepRepeated));
+  return hasOption(invocation, '--count')
+    ? keptGroups.map(({ start, end }) => `${String(end - start).padStart(COUNT_WIDTH)} ${lines[start]}`)
     : keptGroups.map(({ start }) => lines[start] ?? '');
 }
 
@@ -70,7 +77,8 @@ function runUniq(run: CommandRun): number {
       : diagnostics.reportErrno(quoteLabel(inputPath), content.errno);
   }
   // uniq truncates its output file before it reads, which empties a file that is also the input.
-  const text = inputPath === outputPath && inputPath !== STDIN_OPERAND ? '' : content.value;
+  const text =
+    outputPath !== STDOUT_OPERAND && context.filesystem.isSameFile(inputPath, outputPath) ? '' : content.value;
   const terminator = getLineTerminator(invocation);
   const lines = splitLines(text, terminator);
   const groups = groupAdjacentKeys(extractKeys(lines));

@@ -5,7 +5,7 @@ import type { CommandContext } from '../../command';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { getDisplayWidth, TAB_WIDTH } from '../support/display-width';
 import { getInputPaths, readInput, STDIN_OPERAND } from '../support/input-files';
-import { quoteLabel } from '../support/quoting';
+import { quoteLabel, quoteName } from '../support/quoting';
 
 interface Counter {
   optionName: string;
@@ -18,6 +18,13 @@ interface Counter {
 /** The minimum column width if the size of some input is not known in advance. */
 const UNKNOWN_SIZE_WIDTH = 7;
 
+/** A control character neither starts nor ends a word. */
+const WORD_PATTERN = /[^\s\0-\x1f\x7f-\x9f]\S*/g;
+
+function formatRowName(path: string): string {
+  return path.includes('\n') ? quoteName(path) : path;
+}
+
 function measureLine(line: string): number {
   return line
     .split('\t')
@@ -28,7 +35,7 @@ function measureLine(line: string): number {
 /** In the order of the output columns. */
 const COUNTERS: Counter[] = [
   { optionName: '--lines', isDefault: true, countText: (text) => text.split('\n').length - 1 },
-  { optionName: '--words', isDefault: true, countText: (text) => text.match(/\S+/g)?.length ?? 0 },
+  { optionName: '--words', isDefault: true, countText: (text) => text.match(WORD_PATTERN)?.length ?? 0 },
   { optionName: '--chars', countText: (text) => Array.from(text).length },
   { optionName: '--bytes', isDefault: true, countText: getByteLength },
   {
@@ -75,7 +82,9 @@ function runWc(run: CommandRun): number {
     if (text !== undefined) {
       const counts = counters.map(({ countText }) => countText(text));
       rows.push(counts);
-      context.stdout.write(`${formatCounts(counts)}${invocation.operands.length > 0 ? ` ${path}` : ''}\n`);
+      context.stdout.write(
+        `${formatCounts(counts)}${invocation.operands.length > 0 ? ` ${formatRowName(path)}` : ''}\n`,
+      );
     }
   }
   if (paths.length > 1) {

@@ -47,9 +47,9 @@ function readElement(groups: Partial<Record<string, string>>, diagnostics: Diagn
       : ASCII_BYTES.filter((byte) => isInCharacterClass(byte, className)).join('');
   // `word` is a class of bash only.
   if (className !== undefined && (bytes === '' || className === 'word')) {
-    diagnostics.reportError(`invalid character class ${quoteText(className)}`);
+    diagnostics.reportFatalError(`invalid character class ${quoteText(className)}`);
   } else if (bytes === '') {
-    diagnostics.reportError(`range-endpoints of '${first}-${last}' are in reverse collating sequence order`);
+    diagnostics.reportFatalError(`range-endpoints of '${first}-${last}' are in reverse collating sequence order`);
   }
   return { bytes, className };
 }

@@ -91,6 +91,9 @@ function runTr({ invocation, context, diagnostics }: CommandRun): number {
   if (diagnostics.hasFailed()) {
     return diagnostics.exitCode;
   }
+  if (sourceSet.some(({ isPadding }) => isPadding)) {
+    return diagnostics.reportError('the [c*] repeat construct may not appear in string1');
+  }
   const isTranslating = targetSet !== undefined && !hasOption(invocation, '--delete');
   const translationError = isTranslating && findTranslationError(sourceSet, targetSet, invocation);
   if (translationError) {

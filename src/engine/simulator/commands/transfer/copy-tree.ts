@@ -1,5 +1,6 @@
 import type { FsResult } from '../../../filesystem/errno';
 import type { Filesystem } from '../../../filesystem/filesystem';
+import { getInheritedModeBits } from '../../../filesystem/inode';
 import { joinPath } from '../../../filesystem/path';
 import { PERMISSION_BITS } from '../../../filesystem/permission-mode';
 import { hasOption } from '../../../invocation/invocation';
@@ -110,7 +111,8 @@ function copyToNewDirectory(transfer: InspectedTransfer, copy: TreeCopy): void {
   }
   writeVerboseLine(describeTransfer(transfer), copy);
   copyChildren(transfer, copy);
-  filesystem.setMode(transfer.targetPath, transfer.source.mode & PERMISSION_BITS & ~filesystem.umask);
+  const inheritedBits = getInheritedModeBits(filesystem.findInode(transfer.targetPath));
+  filesystem.setMode(transfer.targetPath, (transfer.source.mode & PERMISSION_BITS & ~filesystem.umask) | inheritedBits);
 }
 
 function copyDirectory(transfer: InspectedTransfer, copy: TreeCopy): void {

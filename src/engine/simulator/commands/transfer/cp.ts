@@ -3,7 +3,7 @@ import { type CommandRun, defineCommand } from '../support/define-command';
 import { getDirectory, listAncestorPaths } from '../support/directories';
 import { findLastOption, type KeywordOption, matchKeyword } from '../support/option-values';
 import { quoteName } from '../support/quoting';
-import { readBackupMethod } from './backups';
+import { getBackupPath, readBackupMethod } from './backups';
 import { type CopyRun, copyTree, writeVerboseLine } from './copy-tree';
 import { listTransfers, type Transfer } from './transfers';
 
@@ -23,6 +23,9 @@ function createCopyRun(run: CommandRun): CopyRun {
   const { invocation } = run;
   const overwriteOption = findLastOption(invocation, ['--interactive', '--no-clobber']);
   const attributes = readPreservedAttributes(run);
+  if (attributes.includes('context')) {
+    run.diagnostics.reportFatalError('cannot preserve security context without an SELinux-enabled kernel');
+  }
   return {
     ...run,
     backupMethod: readBackupMethod(run),
@@ -48,6 +51,14 @@ function createTargetAncestors({ sourcePath, targetPath }: Transfer, run: CopyRu
   }
 }
 
+/** `cp --force --backup name name` copies the file to its backup path. */
+function resolveTargetPath({ sourcePath, targetPath }: Transfer, run: CopyRun): string {
+  const isSelfBackup = sourcePath === targetPath && run.backupMethod !== 'none' && hasOption(run.invocation, '--force');
+  return isSelfBackup && run.context.filesystem.findInode(sourcePath)?.kind === 'file'
+    ? getBackupPath(targetPath, run.backupMethod, run)
+    : targetPath;
+}
+
 function runCp(run: CommandRun): number {
   const { invocation, context, diagnostics } = run;
   const copyRun = createCopyRun(run);
@@ -63,7 +74,7 @@ function runCp(run: CommandRun): number {
     if (hasOption(invocation, '--parents')) {
       createTargetAncestors(transfer, copyRun);
     }
-    copyTree(transfer, copyRun);
+    copyTree({ sourcePath, targetPath: resolveTargetPath(transfer, copyRun) }, copyRun);
   }
   return diagnostics.exitCode;
 }

@@ -42,16 +42,22 @@ function shouldKeepTarget({ source, targetPath }: InspectedTransfer, target: Ino
   return run.shouldConfirm(target) && !requestPrefixedConfirmation(formatQuestion(targetPath, target, run), run);
 }
 
-function findConflict(transfer: InspectedTransfer, target: Inode, { createdPaths }: TransferRun): string | undefined {
-  const sourceName = quoteName(transfer.sourcePath);
-  const targetName = quoteName(transfer.targetPath);
-  if (target.kind === 'dir') {
-    return transfer.source.kind === 'dir' ? undefined : `cannot overwrite directory ${targetName} with non-directory`;
+function findConflict(
+  { source, sourcePath, targetPath }: InspectedTransfer,
+  target: Inode,
+  run: TransferRun,
+): string | undefined {
+  const sourceName = quoteName(sourcePath);
+  const targetName = quoteName(targetPath);
+  const isTargetDirectory = target.kind === 'dir';
+  // `mv --backup` renames the target first, whatever its kind.
+  const isKindIgnored = run.backupMethod !== 'none' && !run.shouldMergeDirectories;
+  if (isTargetDirectory !== (source.kind === 'dir') && !isKindIgnored) {
+    return isTargetDirectory
+      ? `cannot overwrite directory ${targetName} with non-directory`
+      : `cannot overwrite non-directory ${targetName} with directory ${sourceName}`;
   }
-  if (transfer.source.kind === 'dir') {
-    return `cannot overwrite non-directory ${targetName} with directory ${sourceName}`;
-  }
-  return createdPaths.has(transfer.targetPath)
+  return !isTargetDirectory && run.createdPaths.has(targetPath) && run.backupMethod !== 'numbered'
     ? `will not overwrite just-created ${targetName} with ${sourceName}`
     : undefined;
 }

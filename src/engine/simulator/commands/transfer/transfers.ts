@@ -1,6 +1,6 @@
 import type { Inode } from '../../../filesystem/inode';
 import { getBaseName, joinPath } from '../../../filesystem/path';
-import { getOptionValue, hasOption } from '../../../invocation/invocation';
+import { getOptionValue, getOptionValues, hasOption } from '../../../invocation/invocation';
 import type { CommandRun } from '../support/define-command';
 import { getDirectory } from '../support/directories';
 import { quoteName } from '../support/quoting';
@@ -21,12 +21,14 @@ function reportOperandError({ invocation, diagnostics }: CommandRun): void {
   const [firstOperand, secondOperand, thirdOperand] = invocation.operands;
   const hasTargetDirectory = hasOption(invocation, '--target-directory');
   const hasNoTargetDirectory = hasOption(invocation, '--no-target-directory');
-  if (firstOperand === undefined) {
+  if (getOptionValues(invocation, '--target-directory').length > 1) {
+    diagnostics.reportFatalError('multiple target directories specified');
+  } else if (firstOperand === undefined) {
     diagnostics.reportUsageError('missing file operand');
   } else if (secondOperand === undefined && !hasTargetDirectory) {
     diagnostics.reportUsageError(`missing destination file operand after ${quoteName(firstOperand)}`);
   } else if (hasNoTargetDirectory && hasTargetDirectory) {
-    diagnostics.reportError('cannot combine --target-directory (-t) and --no-target-directory (-T)');
+    diagnostics.reportFatalError('cannot combine --target-directory (-t) and --no-target-directory (-T)');
   } else if (hasNoTargetDirectory && thirdOperand !== undefined) {
     diagnostics.reportUsageError(`extra operand ${quoteName(thirdOperand)}`);
   }

@@ -17,9 +17,8 @@ function removeQuoting(item: string): string {
 export function splitQuotedInput(text: string, shouldSplitAtBlanks: boolean): InputItems {
   const lines: string[][] = [[]];
   let error: string | undefined;
-  for (const { 0: token, index } of text.matchAll(
-    shouldSplitAtBlanks ? BLANK_SEPARATED_PATTERN : LINE_SEPARATED_PATTERN,
-  )) {
+  const tokenPattern = shouldSplitAtBlanks ? BLANK_SEPARATED_PATTERN : LINE_SEPARATED_PATTERN;
+  for (const { 0: token, index } of text.matchAll(tokenPattern)) {
     const openQuote = [token, text.charAt(index + token.length)].find((part) => part === "'" || part === '"');
     if (token === '\n') {
       lines.push([]);

@@ -1,44 +1,28 @@
-import { getOptionValue, hasOption, type Invocation } from '../../../invocation/invocation';
+import { getOptionValue, getOptionValues, hasOption } from '../../../invocation/invocation';
 import { decodeEscapes } from '../../builtins/printing/decode-escapes';
 import { getLaunchFailureExitCode } from '../../process/exit-codes';
 import { createNullInput } from '../../streams';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { readInput, STDIN_OPERAND } from '../support/input-files';
 import { splitLines } from '../support/lines';
-import { findLastOption } from '../support/option-values';
+import { selectByLastOption } from '../support/option-values';
 import { quoteNameIfNeeded, quoteText } from '../support/quoting';
 import { consumeTextSteps } from '../support/step-costs';
+import { type Batching, readBatching, readNumber } from './batching';
 import { type InputItems, splitQuotedInput } from './split-input';
 
 const CHILD_ABORT_REQUEST_EXIT_CODE = 255;
 const CHILD_FAILED_EXIT_CODE = 123;
 const ABORTED_EXIT_CODE = 124;
 
-function getMarker(invocation: Invocation): string | undefined {
-  const optionName = findLastOption(invocation, ['-I', '--replace']);
-  return optionName && (getOptionValue(invocation, optionName) ?? '{}');
-}
-
-/** Returns how many items (`-n`) or lines (`-L`) one command gets. */
-function readBatchSize({ invocation, diagnostics }: CommandRun): number {
-  const optionName = findLastOption(invocation, ['-n', '-L', '-l']);
-  if (!optionName) {
-    return Infinity;
-  }
-  const text = getOptionValue(invocation, optionName) ?? '1';
-  if (!/^[-+]?\d+$/.test(text)) {
-    diagnostics.reportUsageError(`invalid number "${text}" for ${optionName} option`);
-  } else if (Number(text) < 1) {
-    diagnostics.reportUsageError(`value ${text} for ${optionName} option should be >= 1`);
-  }
-  return Number(text);
-}
-
 function readDelimiter({ invocation, diagnostics }: CommandRun): string | undefined {
-  const text = hasOption(invocation, '--null') ? '\0' : getOptionValue(invocation, '--delimiter');
+  const text = selectByLastOption(invocation, {
+    '--null': '\0',
+    '--delimiter': getOptionValue(invocation, '--delimiter'),
+  });
   const delimiter = text === undefined ? undefined : decodeEscapes(text, 'printf-format').text;
   if (delimiter !== undefined && delimiter.length !== 1) {
-    diagnostics.reportError(
+    diagnostics.reportFatalError(
       `Invalid input delimiter specification ${text}: ` +
         'the delimiter must be either a single character or an escape sequence starting with \\.',
     );
@@ -46,28 +30,28 @@ function readDelimiter({ invocation, diagnostics }: CommandRun): string | undefi
   return delimiter;
 }
 
-function splitInput(text: string, delimiter: string | undefined, invocation: Invocation): InputItems {
+function splitInput(text: string, delimiter: string | undefined, batching: Batching): InputItems {
   return delimiter === undefined
-    ? splitQuotedInput(text, getMarker(invocation) === undefined)
+    ? splitQuotedInput(text, batching.kind !== '--replace')
     : { lines: splitLines(text, delimiter).map((item) => [item]) };
 }
 
 function buildCommands(
   { lines, error }: InputItems,
-  batchSize: number,
+  batching: Batching,
   { invocation, context }: CommandRun,
 ): string[][] {
   const [commandName = 'echo', ...initialArguments] = invocation.operands;
-  const marker = getMarker(invocation);
-  if (marker !== undefined) {
+  if (batching.kind === '--replace') {
+    const { marker } = batching;
     const markerCount = initialArguments.join('').split(marker).length - 1;
     consumeTextSteps(markerCount * lines.join('').length, context);
     return lines.flat().map((item) => [commandName, ...initialArguments.map((word) => word.split(marker).join(item))]);
   }
-  const units = hasOption(invocation, '-n') ? lines.flat().map((item) => [item]) : lines;
+  const units = batching.kind === '--max-args' ? lines.flat().map((item) => [item]) : lines;
   const batches: string[][] = [];
-  for (let index = 0; index < units.length; index += batchSize) {
-    batches.push(units.slice(index, index + batchSize).flat());
+  for (let index = 0; index < units.length; index += batching.size) {
+    batches.push(units.slice(index, index + batching.size).flat());
   }
   const shouldRunEmpty = batches.length === 0 && !error && !hasOption(invocation, '--no-run-if-empty');
   return (shouldRunEmpty ? [[]] : batches).map((batch) => [commandName, ...initialArguments, ...batch]);
@@ -95,19 +79,22 @@ function runCommands(commands: readonly string[][], { invocation, context, diagn
 
 function runXargs(run: CommandRun): number {
   const { invocation, context, diagnostics } = run;
-  const batchSize = readBatchSize(run);
+  const batching = readBatching(run);
+  getOptionValues(invocation, '-P').forEach((text) => readNumber('-P', text, 0, diagnostics));
   const delimiter = readDelimiter(run);
   if (diagnostics.hasFailed()) {
     return diagnostics.exitCode;
   }
   const inputPath = getOptionValue(invocation, '--arg-file') ?? STDIN_OPERAND;
   const content = readInput(inputPath, context);
-  if (!content.ok) {
+  // A directory can be opened, so it reads as empty and fails only at the end.
+  if (!content.ok && content.errno !== 'EISDIR') {
     return diagnostics.reportErrno(`Cannot open input file ${quoteText(inputPath)}`, content.errno);
   }
-  const items = splitInput(content.value, delimiter, invocation);
-  const exitCode = runCommands(buildCommands(items, batchSize, run), run);
-  return items.error ? diagnostics.reportError(items.error) : exitCode;
+  const items = splitInput(content.ok ? content.value : '', delimiter, batching);
+  const exitCode = runCommands(buildCommands(items, batching, run), run);
+  const error = content.ok ? items.error : 'error closing file';
+  return error ? diagnostics.reportError(error) : exitCode;
 }
 
 export const XARGS_COMMAND = defineCommand(runXargs, {

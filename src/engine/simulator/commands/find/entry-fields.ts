@@ -1,19 +1,16 @@
 import { getInodeSize, type Inode } from '../../../filesystem/inode';
-import { getDirectoryName } from '../../../filesystem/path';
-import { decodeEscapes } from '../../builtins/printing/decode-escapes';
+import { getDirectoryName, joinPath } from '../../../filesystem/path';
 import { formatTypeAndMode, getAccountId, getAllocatedSize, getLinkCount } from '../support/inode-details';
 import { KIBIBYTE, POSIX_BLOCK_BYTES } from '../support/sizes';
 import { formatTime } from '../time/format-time';
 import { TYPE_LETTERS } from './dirent-tests';
 import { type FoundEntry, requireInode, type Search } from './predicate';
 
-const DIRECTIVE_PATTERN = /%(-?)(\d{0,3})(?:\.(\d+))?(T.|.)/g;
-
 const ENTRY_FIELDS = new Map<string, (entry: FoundEntry) => string | number>([
   ['%', () => '%'],
   ['p', ({ path }) => path],
-  ['f', ({ name }) => name],
-  ['h', ({ path }) => getDirectoryName(path)],
+  ['f', ({ name, path }) => (path.endsWith('/') ? joinPath(name, '') : name)],
+  ['h', ({ path }) => getDirectoryName(path).replace(/^\/$/, '')],
   ['P', ({ path, startPath }) => path.slice(startPath.length).replace(/^\//, '')],
   ['H', ({ startPath }) => startPath],
   ['d', ({ depth }) => depth],
@@ -25,7 +22,7 @@ const INODE_FIELDS = new Map<string, (inode: Inode, userName: string) => string 
   ['k', (inode) => getAllocatedSize(inode) / KIBIBYTE],
   ['b', (inode) => getAllocatedSize(inode) / POSIX_BLOCK_BYTES],
   ['n', getLinkCount],
-  ['m', ({ mode }) => mode.toString(8)],
+  ['m', ({ mode }) => mode],
   ['M', formatTypeAndMode],
   ['u', ({ owner }) => owner],
   ['g', ({ group }) => group],
@@ -46,7 +43,12 @@ function isTimeConversion(conversion: string): boolean {
   return /^(t|T.)$/.test(conversion);
 }
 
-function formatField(conversion: string, entry: FoundEntry, search: Search): string | number | undefined {
+export function isSimulatedConversion(conversion: string): boolean {
+  return ENTRY_FIELDS.has(conversion) || INODE_FIELDS.has(conversion) || isTimeConversion(conversion);
+}
+
+/** `conversion` is the `p` of `%p`. Returns undefined if it needs an inode that is inaccessible. */
+export function getEntryField(conversion: string, entry: FoundEntry, search: Search): string | number | undefined {
   if (ENTRY_FIELDS.has(conversion)) {
     return ENTRY_FIELDS.get(conversion)?.(entry);
   }
@@ -55,24 +57,4 @@ function formatField(conversion: string, entry: FoundEntry, search: Search): str
     return formatTime(TIME_FORMATS.get(conversion) ?? `%${conversion.slice(1)}`, inode.mtime);
   }
   return inode && INODE_FIELDS.get(conversion)?.(inode, search.context.userName);
-}
-
-export function findUnsupportedDirective(format: string): string | undefined {
-  return [...format.matchAll(DIRECTIVE_PATTERN)].find(
-    ([, , , , conversion = '']) =>
-      !ENTRY_FIELDS.has(conversion) && !INODE_FIELDS.has(conversion) && !isTimeConversion(conversion),
-  )?.[0];
-}
-
-/** Returns a function that formats an entry as `find -printf format` does. */
-export function compileEntryFormat(format: string, search: Search): (entry: FoundEntry) => string {
-  const decodedFormat = decodeEscapes(format, 'printf-format').text;
-  return (entry) =>
-    decodedFormat.replace(
-      DIRECTIVE_PATTERN,
-      (_directive, leftFlag: string, width: string, precision: string | undefined, conversion: string) => {
-        const text = String(formatField(conversion, entry, search) ?? '').slice(0, Number(precision ?? Infinity));
-        return leftFlag ? text.padEnd(Number(width)) : text.padStart(Number(width));
-      },
-    );
 }
