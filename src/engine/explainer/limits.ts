@@ -1,4 +1,6 @@
 import type { Command } from '../syntax/nodes';
+import { listCommandWords } from '../syntax/walk-script';
+import { flattenWordParts } from '../syntax/word-value';
 import type { LengthRefusal } from './explanation';
 
 export const MAX_CHARACTER_COUNT = 4000;
@@ -9,8 +11,8 @@ export const MAX_EXPLAINED_DEPTH = 3;
 /** Later commands get no steps, card or syntax colours. Risk rules see every command. */
 export const MAX_EXPLAINED_COMMAND_COUNT = 250;
 
-/** A paste with more words is not parsed again without its masks. The masked text is reported as unchecked. */
-const MAX_VERBATIM_WORD_COUNT = 600;
+/** A paste with more word parts is not parsed again without its masks. The masked text is reported as unchecked. */
+const MAX_VERBATIM_PART_COUNT = 600;
 
 /** A surrogate pair and a CRLF each count as one character. */
 export function checkLength(text: string): LengthRefusal | undefined {
@@ -24,12 +26,13 @@ export function findTruncationOffset(commands: Command[]): number | undefined {
   return startOffsets[MAX_EXPLAINED_COMMAND_COUNT];
 }
 
-/** Assignments and redirections count as words, and so does a compound command. */
-function countWords(command: Command): number {
-  const ownCount = command.kind === 'simple' ? command.words.length + command.assignments.length : 1;
-  return ownCount + command.redirections.length;
+function countWordParts(command: Command): number {
+  return listCommandWords(command).reduce((partCount, word) => partCount + flattenWordParts(word).length, 0);
 }
 
 export function isWithinVerbatimLimit(commands: Command[]): boolean {
-  return commands.reduce((wordCount, command) => wordCount + countWords(command), 0) <= MAX_VERBATIM_WORD_COUNT;
+  return (
+    commands.length <= MAX_VERBATIM_PART_COUNT &&
+    commands.reduce((partCount, command) => partCount + countWordParts(command), 0) <= MAX_VERBATIM_PART_COUNT
+  );
 }

@@ -21,7 +21,7 @@ function hasWindowsArgument(argumentWords: Word[], optionPattern: RegExp): boole
   return argumentWords.some(({ text }) => optionPattern.test(text) || WINDOWS_VALUE_PATTERN.test(text));
 }
 
-/** Returns true for `rmdir /s /q x` and `rm -Recurse x`, which the manual's entry of the same name does not describe. */
+/** Returns true for `rmdir /s /q x` and `rm -Recurse x`, which the manual entry of that name does not describe. */
 export function isWindowsBuiltin({ nameWord, argumentWords, options }: LocatedInvocation): boolean {
   return (
     (CMD_NAMES.has(nameWord.text) && options.length === 0 && hasWindowsArgument(argumentWords, CMD_SWITCH_PATTERN)) ||

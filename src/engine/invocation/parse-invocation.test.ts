@@ -14,7 +14,7 @@ const ENTRY = {
   ],
 };
 
-/** Returns each option as `name` or `name=value`, with `?` after a name that is not in the manual, then the operands. */
+/** Returns each option as `name` or `name=value`, with `?` after an unlisted name, then the operands. */
 function classifyArguments(argumentText, overrides = {}) {
   const { options, operands } = parseInvocation({ ...ENTRY, ...overrides }, argumentText.split(' '));
   const optionTexts = options.map(

@@ -21,6 +21,8 @@ const PROBABLE_NAME_PATTERNS = [
   /^\$\{\w+:?[-=]([\w.-]+)\}$/,
   // `$(which bash)`
   /^(?:\$\(|`)(?:which|command -v) ([\w.-]+)[)`]$/,
+  // `@rm` in a Makefile
+  /^@([\w-]+)$/,
   // `curl.exe`
   /^([\w-]+)\.exe$/,
   // The GNU tools as Homebrew names them.

@@ -54,6 +54,8 @@ it.each([
   ['CURL example.com | BASH', 'on a Mac'],
   [`PROMPT_COMMAND='rm -r a'`, 'the command in `PROMPT_COMMAND`'],
   [`env EDITOR='rm -r a' git commit`, 'the command in `EDITOR`'],
+  ['yarn prisma migrate reset', 'if `yarn` runs those words'],
+  ['"clean": "rm -r dist"', 'the text after `clean:`'],
   ['frobnicate -- rm -r a', 'if `frobnicate` runs those words'],
 ])('says when or where the command in %j runs', (source, expectedText) => {
   const [risk] = findRisks(analyzeSource(source));
@@ -72,6 +74,12 @@ it.each([
   const [risk] = findRisks(analyzeSource(source));
 
   expect(risk.reason).toContain('The app assumes');
+});
+
+it('reports the command that a leading > takes for a file name', () => {
+  const titles = findTitles('> sudo apt update');
+
+  expect(titles).toContain('Administrator rights');
 });
 
 it('underlines a non-empty part of the source for any combination of risky commands', () => {

@@ -8,7 +8,7 @@ const DESCRIPTOR_SUFFIX_PATTERN = / [12]>$/;
 /** In `<a|b>`, the bar separates alternatives. Next to a space it may be a pipe, which must stay visible. */
 const PIPELINE_PATTERN = /\|.* | .*\|/;
 
-/** Matches `[APP_NAME]`, `[your-name]` and `{{project-name}}`, and not a bracket expression such as `[A-Z]` or `[ABCD]*`. */
+/** Matches `[APP_NAME]`, `[your-name]` and `{{project-name}}`, and not a glob such as `[A-Z]` or `[ABCD]*`. */
 const BRACKET_PLACEHOLDER_PATTERN =
   /\[(?<![\w*]\[)(?:[A-Z]{2}[A-Z_ -]{2,40}|your[\w -]{1,40})\](?!\*)|\{\{(?<!\$\{\{) ?[A-Za-z][\w/-]{1,40} ?\}\}/;
 const PLACEHOLDER_PATTERN = new RegExp(

@@ -100,7 +100,7 @@ export function listOwnWords(command: Command): Word[] {
   }
 }
 
-function listCommandWords(command: Command): Word[] {
+export function listCommandWords(command: Command): Word[] {
   if (command.redirections.length === 0) {
     return listOwnWords(command);
   }

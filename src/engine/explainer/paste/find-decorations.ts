@@ -30,8 +30,11 @@ const PROMPT_SOURCES = [
 const PROMPT_PATTERN = new RegExp(
   String.raw`^(?:\([\w./-]{1,40}\) ?)?(?:${PROMPT_SOURCES.join('|')})(?:\u00A0|(?=[ \t]|$))`,
 );
+/** Matches the `$` of `$sudo ls`, which is far more often a prompt without its space than a variable. */
+const ATTACHED_PROMPT_PATTERN =
+  /^\$(?=(?:sudo|apt(?:-get)?|brew|curl|wget|git|docker|npm|pip3?|make|cd|ls|cat|echo|export|source|mkdir|cp|mv|rm|chmod) )/;
 const FENCE_PATTERN = /^(?:`{3,}|~{3,}) ?[\w-]*(?=\s*$)/;
-const LIST_MARKER_PATTERN = /^(?:\d{1,2}[.)]|[-•])(?= +[\w$./~])/;
+const LIST_MARKER_PATTERN = /^(?:\d{1,2}[.)]|[-•*])(?= +[\w$./~])/;
 /** Matches the `RUN` of a Dockerfile, the `run:` of a CI file, and a heading such as `macOS:`. */
 const LABEL_PATTERN =
   /^(?:RUN(?: --mount=[^\s`]+)*|(?:- )?(?:[Rr]un|[Cc]ommand|script|[Mm]ac(?:OS)?|Linux|Ubuntu|Debian|Fedora|Arch):)(?= +[\w$./~])/;
@@ -43,6 +46,7 @@ const INLINE_CODE_PATTERN = /^(`{1,3})[^`]+\1$/;
 
 const PREFIX_PATTERNS: { kind: Decoration['kind']; pattern: RegExp }[] = [
   { kind: 'prompt', pattern: PROMPT_PATTERN },
+  { kind: 'prompt', pattern: ATTACHED_PROMPT_PATTERN },
   { kind: 'fence', pattern: FENCE_PATTERN },
   { kind: 'label', pattern: LABEL_PATTERN },
   { kind: 'notebook-prefix', pattern: NOTEBOOK_PREFIX_PATTERN },

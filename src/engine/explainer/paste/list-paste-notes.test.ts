@@ -7,6 +7,7 @@ const listNoteTitles = (source) => explainSource(source, manual).notes.map(({ ti
 
 describe.each([
   ['$ ls', 'The prompt is not typed'],
+  ['$ls -l', 'The prompt is not typed'],
   ['% ls', 'The prompt is not typed'],
   ['❯ ls', 'The prompt is not typed'],
   ['user@host:~$ ls', 'The prompt is not typed'],
@@ -21,6 +22,7 @@ describe.each([
   ['```bash\nls\n```', 'The fence is not typed'],
   ['`ls`', 'The fence is not typed'],
   ['1. ls', 'The list marker is not typed'],
+  ['* ls', 'The list marker is not typed'],
   ['RUN ls', 'The label is not typed'],
   ['- run: ls', 'The label is not typed'],
   ['!ls -l', 'The notebook mark is not typed'],

@@ -21,9 +21,13 @@ function isHelpOption(option: ParsedOption): boolean {
   return option.name === '--help' || isOptionNamed(option, '--help');
 }
 
-function isHelpRequest({ commandName, args, options, operandBindings }: LocatedInvocation): boolean {
+function isHelpRequest({ commandName, args, subcommands, options, operandBindings }: LocatedInvocation): boolean {
   if (options.length === 0) {
     return commandName === 'aws' && args.at(-1) === 'help';
+  }
+  // After a subcommand, a final `-h` that the manual does not list has no other common meaning.
+  if (subcommands.length > 0 && args.at(-1) === '-h' && options.some(({ name, spec }) => name === '-h' && !spec)) {
+    return true;
   }
   const firstOperand = BSD_COMMAND_NAMES.has(commandName) ? operandBindings[0] : undefined;
   const optionEndIndex = firstOperand?.argumentIndex ?? Infinity;

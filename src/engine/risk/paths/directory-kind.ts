@@ -28,7 +28,7 @@ export type DirectoryKind = (typeof DIRECTORY_PATTERNS)[number][0];
 
 const matchDirectoryKind = compilePatternTable<DirectoryKind>(DIRECTORY_PATTERNS);
 
-/** Classifies the directory that `path` names. `directory/*` counts as `directory`, because it has the same contents. */
+/** Classifies the directory that `path` names. `directory/*` counts as `directory`, which has the same contents. */
 export function getDirectoryKind(path: string): DirectoryKind | undefined {
   const directoryPath = canonicalizePath(path.replace(ALL_ENTRIES_SUFFIX_PATTERN, '$1.'));
   return matchDirectoryKind(directoryPath);

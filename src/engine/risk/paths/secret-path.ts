@@ -23,7 +23,7 @@ const SECRET_PATTERNS: [description: string, pattern: RegExp][] = [
     'your saved sign-in details',
     /(?:^|\/)(?:\.config\/gh(?:\/|$)|(?:credentials|secrets?)(?:\.(?:json|ya?ml|toml))?$)/,
   ],
-  ['a project’s passwords and keys', /(?:^|\/)\.env(?:rc|\.[\w.]+|\*)?$/],
+  ['a project’s passwords and keys', /(?:^|\/)\.env(?:rc|\.[\w.]+|\*)?$|\.tf(?:state|vars)$/],
   ['your saved passwords', /(?:^|\/)(?:Keychains|keyrings|\.password-store)(?:\/|$)|\.(?:keychain(?:-db)?|kdbx)$/],
   [
     'your browser’s passwords and cookies',

@@ -21,13 +21,18 @@ function createRisk(spec: RiskSpec, invocation: LocatedInvocation): Risk {
   };
 }
 
-/** Returns the pattern with which `spec` tests an option or operand of the kind `foreign-code`. */
-function getCodePattern(spec: RiskSpec, { options = [], operands = [] }: ManualEntry): string | undefined {
+/** The operands of `redis-cli` are one command of the server, without being marked as code. */
+function hasCodeOperands({ names, operands = [] }: ManualEntry): boolean {
+  return names.includes('redis-cli') || operands.some(({ kind }) => kind === 'foreign-code');
+}
+
+/** Returns the pattern with which `spec` tests the code that an option or the operands hold. */
+function getCodePattern(spec: RiskSpec, entry: ManualEntry): string | undefined {
   const { withAnyOption, valuePattern, operandPattern } = spec;
   if (!withAnyOption) {
-    return operands.some(({ kind }) => kind === 'foreign-code') ? operandPattern : undefined;
+    return hasCodeOperands(entry) ? operandPattern : undefined;
   }
-  const codeOptions = valuePattern ? options.filter(({ kind }) => kind === 'foreign-code') : [];
+  const codeOptions = valuePattern && entry.options ? entry.options.filter(({ kind }) => kind === 'foreign-code') : [];
   return codeOptions.some(({ names }) => names.some((name) => withAnyOption.includes(name))) ? valuePattern : undefined;
 }
 

@@ -21,16 +21,26 @@ const DIGEST_NAMES = new Set('wc cksum md5 md5sum shasum sha1sum sha256sum sha38
 /** These keys sign requests locally. Unlike a token, they are never meant to be sent. */
 const SECRET_VARIABLE_PATTERN = /SECRET_ACCESS_KEY$|SIGNING_KEY$|MNEMONIC$|SEED_PHRASE$/;
 
+function isHttpUrl(text: string): boolean {
+  return text.startsWith('https://') || text.startsWith('http://');
+}
+
+/** An unknown command with a URL counts, which covers a word that was pasted before `curl`. */
+function isDownloader({ commandName, resolution, args }: LocatedInvocation): boolean {
+  const pattern = DOWNLOADER_PATTERNS.get(commandName);
+  if (pattern) {
+    return pattern.test(args.join(' '));
+  }
+  return (resolution === 'unknown' || resolution === 'case-variant') && args.some(isHttpUrl);
+}
+
 /** Returns the taint that originates in `invocation`, whatever its input. */
 export function getOwnTaint(invocation: LocatedInvocation): Taint {
   const { commandName, args, nameWord } = invocation;
   const { span } = nameWord;
   const inlineCode = getInlineCode(invocation);
-  if (
-    DOWNLOADER_PATTERNS.get(commandName)?.test(args.join(' ')) ||
-    (inlineCode && DOWNLOADING_CODE_PATTERN.test(inlineCode))
-  ) {
-    const address = HTTP_CLIENT_NAMES.has(commandName) ? listAddresses(invocation)[0] : undefined;
+  if (isDownloader(invocation) || (inlineCode && DOWNLOADING_CODE_PATTERN.test(inlineCode))) {
+    const address = HTTP_CLIENT_NAMES.has(commandName) ? listAddresses(invocation)[0] : args.find(isHttpUrl);
     return [{ kind: 'download', description: describeHost(address, 'the internet'), span }];
   }
   if (SOCKET_CLIENT_NAMES.has(commandName) || (commandName === 'openssl' && args[0] === 's_client')) {

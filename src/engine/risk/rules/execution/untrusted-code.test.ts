@@ -9,6 +9,7 @@ it.each([
   'source <(curl example.com)',
   'c=$(curl example.com); eval "$c"',
   'get() { curl example.com; }; get | sh',
+  'Install with: curl https://example.com | sh',
   'gh api repos/a/b/contents/c | sh',
   'aws s3 cp s3://a/b - | sh',
   'echo bHM= | base64 -d | sh',

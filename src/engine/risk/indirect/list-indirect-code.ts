@@ -1,29 +1,19 @@
+import { isOptionNamed } from '../../invocation/invocation';
 import { parseShellCode } from '../../invocation/parse-shell-code';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { listInputTexts } from '../../invocation/standard-input';
-import type { Script, SimpleCommand, Word } from '../../syntax/nodes';
-import type { Span } from '../../syntax/span';
+import type { Word } from '../../syntax/nodes';
 import { joinUnquotedTexts } from '../../syntax/word-value';
 import { formatCode } from '../../text/prose';
-import { describeRemoteLocation } from '../wrappers';
-import { type FileWrite, listWrittenTexts } from './file-writes';
-import type { RiskContext } from './risk-context';
-import type { VariableChange } from './variable-changes';
+import { type FileWrite, listWrittenTexts } from '../context/file-writes';
+import type { RiskContext } from '../context/risk-context';
+import type { VariableChange } from '../context/variable-changes';
+import type { IndirectCode } from './indirect-code';
+import { listLabeledCode, listPassedCommands, listPromptedCommands } from './probable-commands';
 
 const CRON_SCHEDULE_PATTERN = /^\s*(?:@\w+\s+|(?:\S+\s+){5})/;
 /** Variables whose value a shell or another program runs as a command. */
 const COMMAND_VARIABLE_NAMES = new Set(['PROMPT_COMMAND', 'GIT_SSH_COMMAND', 'RSYNC_RSH', 'EDITOR', 'VISUAL', 'PAGER']);
-
-const LAUNCHING_SUBCOMMAND_NAMES = new Set(['run', 'exec', 'ssh', 'shell']);
-/** Matches two adjacent arguments that are unlikely to be anything but the start of a command. */
-const COMMAND_START_PATTERN = /^(?:sudo \S|rm -|(?:\/bin\/)?(?:ba|z)?sh -|chmod \S|dd [io]f=)/;
-
-/** Shell code that the script does not run itself, but stores for later or passes to another program. */
-export interface IndirectCode {
-  script: Script;
-  /** A sentence that says when or where the code runs. */
-  triggerDescription: string;
-}
 
 function listAliasBodies({ args, argumentWords }: LocatedInvocation, context: RiskContext): IndirectCode[] {
   return argumentWords.flatMap((word, index) => {
@@ -31,6 +21,16 @@ function listAliasBodies({ args, argumentWords }: LocatedInvocation, context: Ri
     const triggerDescription = `This happens each time you type ${formatCode(name)}.`;
     return body ? [{ script: parseShellCode([word], context, name.length + 1).script, triggerDescription }] : [];
   });
+}
+
+/** The value of `-a` is a command for some modules. For the others it parses as assignments, which are harmless. */
+function listAnsibleCommands({ options, argumentWords }: LocatedInvocation, context: RiskContext): IndirectCode[] {
+  return options
+    .filter((option) => isOptionNamed(option, '-a'))
+    .map(({ argumentIndex, lastArgumentIndex }) => ({
+      script: parseShellCode(argumentWords.slice(argumentIndex + 1, lastArgumentIndex + 1), context).script,
+      triggerDescription: 'This happens on each computer that Ansible reaches.',
+    }));
 }
 
 function parseCronJob(words: Word[], context: RiskContext): IndirectCode {
@@ -41,44 +41,20 @@ function parseCronJob(words: Word[], context: RiskContext): IndirectCode {
   };
 }
 
-function createSingleCommandScript(words: Word[], span: Span): Script {
-  const command: SimpleCommand = { kind: 'simple', words, assignments: [], redirections: [], span };
-  const pipelines = [{ commands: [command], operators: [], prefixes: [], span }];
-  return { statements: [{ pipelines, operators: [], terminator: undefined, span }], span };
-}
-
-/** Finds a command in the arguments of a program that the manual does not describe as a wrapper. */
-function listPassedCommands(invocation: LocatedInvocation): IndirectCode[] {
-  const { entry, subcommands, typedValues, args, argumentWords, nameWord } = invocation;
-  const isUndeclaredWrapper =
-    !entry || (typedValues.length === 0 && LAUNCHING_SUBCOMMAND_NAMES.has(subcommands.at(-1)?.name ?? ''));
-  if (!isUndeclaredWrapper) {
-    return [];
-  }
-  const startIndex = args.findIndex(
-    (argument, index) => !argument.includes(' ') && COMMAND_START_PATTERN.test(`${argument} ${args[index + 1] ?? ''}`),
-  );
-  const firstWord = argumentWords[startIndex];
-  if (!firstWord) {
-    return [];
-  }
-  const script = createSingleCommandScript(argumentWords.slice(startIndex), {
-    start: firstWord.span.start,
-    end: invocation.span.end,
-  });
-  const triggerDescription =
-    describeRemoteLocation(invocation) ?? `This applies if ${formatCode(nameWord.text)} runs those words as a command.`;
-  return [{ script, triggerDescription }];
-}
-
 function listInvocationCode(invocation: LocatedInvocation, context: RiskContext): IndirectCode[] {
   switch (invocation.commandName) {
     case 'alias':
       return listAliasBodies(invocation, context);
+    case 'ansible':
+      return listAnsibleCommands(invocation, context);
     case 'crontab':
       return listInputTexts(invocation.node, context.pipeSources).map((words) => parseCronJob(words, context));
     default:
-      return listPassedCommands(invocation);
+      return [
+        ...listPassedCommands(invocation),
+        ...listPromptedCommands(invocation),
+        ...listLabeledCode(invocation, context),
+      ];
   }
 }
 
@@ -98,7 +74,7 @@ function listStartupLines(fileWrite: FileWrite, context: RiskContext): IndirectC
   }));
 }
 
-/** Returns the alias bodies, cron jobs, passed commands, command variables and start-up file lines in the source. */
+/** Returns the alias bodies, cron jobs, probable commands, command variables and start-up file lines in the source. */
 export function listIndirectCode(context: RiskContext): IndirectCode[] {
   const startupWrites = context.fileWrites.filter(({ fileKind }) => fileKind === 'startup');
   const writesByCommand = new Map(startupWrites.map((fileWrite) => [fileWrite.command, fileWrite]));
