@@ -2,6 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/ui/controls/button';
+import { openTab } from '@/ui/controls/open-tab';
 import { MessageScreen } from '@/ui/layout/empty-state';
 
 /** The error's message is not shown, because it could contain pasted text. */
@@ -13,6 +14,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
       message="That was the app’s fault, not yours. Your saved progress is untouched."
     >
       <Button label="Try again" onPress={retry} />
+      <Button label="Go to Home" variant="secondary" onPress={() => openTab('/')} />
     </MessageScreen>
   );
 }

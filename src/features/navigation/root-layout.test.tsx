@@ -96,6 +96,41 @@ describe('a failed write', () => {
   });
 });
 
+describe.each(['/settings', '/shell'])('an error while %s renders', (path) => {
+  /** Both screens read `dialogs` during each render. Home does not. */
+  function renderWithRenderError() {
+    const services = Object.defineProperty(createFakeServices(), 'dialogs', {
+      get() {
+        throw new Error('dialogs is unavailable');
+      },
+    });
+    return renderApp(path, { services });
+  }
+
+  let consoleErrorSpy;
+
+  // React logs each error that a boundary catches.
+  beforeEach(() => {
+    consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+  });
+
+  afterEach(() => consoleErrorSpy.mockRestore());
+
+  it('is reported', async () => {
+    await renderWithRenderError();
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  });
+
+  it('has a way to Home although it would recur', async () => {
+    await renderWithRenderError();
+
+    await pressButton('Go to Home');
+
+    expect(screen.getByText('Told to paste something?')).toBeOnTheScreen();
+  });
+});
+
 describe('an unknown deep link', () => {
   it('offers a way to Home', async () => {
     const { router } = await renderApp('/nowhere');

@@ -10,6 +10,7 @@ import { deviceSettingsAtom } from '@/state/settings';
 import { FONT_SOURCES } from '@/ui/theme/fonts';
 import { createStylesHook } from '@/ui/theme/theme';
 
+import { ErrorScreen } from './error-screen';
 import { LoadFailureScreen } from './load-failure-screen';
 import { ReminderTapHandler } from './reminder-tap-handler';
 import { SaveFailureBanner } from './save-failure-banner';
@@ -49,7 +50,11 @@ export function RootLayout(): ReactElement {
   }
   return (
     <View style={styles.background}>
-      <Stack screenOptions={{ headerShown: false, contentStyle: styles.background }}>
+      <Stack
+        // A boundary around each screen keeps the navigator mounted, so that the user can leave a failing route.
+        unstable_screenErrorBoundary={ErrorScreen}
+        screenOptions={{ headerShown: false, contentStyle: styles.background }}
+      >
         <Stack.Protected guard={isOnboardingDone}>
           {MAIN_ROUTE_NAMES.map((name) => (
             <Stack.Screen key={name} name={name} />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { Prose } from '@/components/code/prose';
 import type { ReferenceEntry } from '@/engine/reference/reference-entry';
 import { getSpokenCode } from '@/engine/text/spoken-code';
 import { Button } from '@/ui/controls/button';
+import { openTab } from '@/ui/controls/open-tab';
 import { Text } from '@/ui/display/text';
 import { ScreenFooter, ScreenScrollView } from '@/ui/layout/screen';
 import { SPACING } from '@/ui/theme/metrics';
@@ -19,14 +19,8 @@ import { MistakeSection } from './mistake-section';
 import { ReviewBadge } from './review-badge';
 import { SynopsisCard } from './synopsis-card';
 
-/** Above the tabs, `navigate` would stack a second copy of them. */
 function openSandbox(line: string): void {
-  const href = { pathname: '/shell', params: { line } };
-  if (router.canDismiss()) {
-    router.dismissTo(href);
-  } else {
-    router.navigate(href);
-  }
+  openTab({ pathname: '/shell', params: { line } });
 }
 
 export const TopicDetail = memo(function TopicDetail({ entry }: { entry: ReferenceEntry }): ReactElement {
