@@ -22,7 +22,12 @@ interface ActionGroup {
   actionsByLabel: Record<string, () => unknown>;
 }
 
-function listActionGroups({ clock, database, reminderScheduler, syncStore }: PreviewServices): ActionGroup[] {
+function FailingTimePicker(): never {
+  throw new Error('The preview controls made TimePicker fail');
+}
+
+function listActionGroups(services: PreviewServices): ActionGroup[] {
+  const { clock, database, reminderScheduler, syncStore } = services;
   return [
     {
       title: 'Scenario (replaces the stored data)',
@@ -41,7 +46,11 @@ function listActionGroups({ clock, database, reminderScheduler, syncStore }: Pre
     },
     {
       title: `Database writes: ${database.shouldFailWrites ? 'failing' : 'working'}`,
-      actionsByLabel: { 'Toggle write failure': () => (database.shouldFailWrites = !database.shouldFailWrites) },
+      actionsByLabel: {
+        'Toggle write failure': () => (database.shouldFailWrites = !database.shouldFailWrites),
+        'Mark the database as newer': () =>
+          database.executeBatch([{ sql: 'PRAGMA user_version = 999', parameters: [] }]),
+      },
     },
     {
       title: `Sync requests: ${syncStore.shouldFail ? 'failing' : 'working'}`,
@@ -50,6 +59,7 @@ function listActionGroups({ clock, database, reminderScheduler, syncStore }: Pre
         'Sign out': () => syncStore.setStatus('unavailable'),
         'Sign in': () => syncStore.setStatus('available'),
         'Switch account': () => syncStore.switchAccount(),
+        'Receive a newer record': () => syncStore.receiveNewerRecord(),
       },
     },
     {
@@ -61,6 +71,8 @@ function listActionGroups({ clock, database, reminderScheduler, syncStore }: Pre
           document.dispatchEvent(new Event('visibilitychange'));
         },
         'Tap a reminder': () => reminderScheduler.tapReminder(),
+        'Toggle scheduling failure': () => (reminderScheduler.shouldFail = !reminderScheduler.shouldFail),
+        'Make the time picker throw': () => (services.TimePicker = FailingTimePicker),
       },
     },
   ];

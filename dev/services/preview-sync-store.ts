@@ -8,4 +8,11 @@ export class PreviewSyncStore extends FakeSyncStore {
     const result = await super.pullRecords(request);
     return { ...result, ownRevisions: result.ownRevisions ?? [] };
   }
+
+  /** Acts as another device that runs a later release. */
+  receiveNewerRecord(): Promise<void> {
+    const writerId = 'newer-device';
+    const document = { writerId, index: 0, revision: 1, records: [{ schemaVersion: 999 }] };
+    return new FakeSyncStore(this.account).pushRecords({ writerId, revisions: [1] }, [document]);
+  }
 }

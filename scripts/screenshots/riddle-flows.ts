@@ -3,6 +3,8 @@ import { giveUpRiddle, revealHint } from '../browser/riddle-actions';
 import { runTerminalLine } from '../browser/terminal-actions';
 import type { ScreenFlow } from './screen-flow';
 
+const SOLVING_LINE = 'grep -c "north.*refused" gate.log';
+
 export const RIDDLE_FLOWS: ScreenFlow[] = [
   {
     name: 'riddle',
@@ -13,7 +15,7 @@ export const RIDDLE_FLOWS: ScreenFlow[] = [
       await runTerminalLine(page, 'head -n 5 gate.log');
       await revealHint(page);
       await capture('hint');
-      await runTerminalLine(page, 'grep -c "north.*refused" gate.log');
+      await runTerminalLine(page, SOLVING_LINE);
       await capture('solved');
       await tapButton(page, 'Earlier riddles');
       await capture('archive');
@@ -33,6 +35,28 @@ export const RIDDLE_FLOWS: ScreenFlow[] = [
       await runTerminalLine(page, 'ls; wc -l gate.log');
       await giveUpRiddle(page);
       await capture('solution');
+      await tapButton(page, 'Close');
+      await capture('home');
     },
+  },
+  {
+    name: 'riddle-tile',
+    path: '/riddle',
+    scenario: 'mid-course',
+    async run(page, capture) {
+      await runTerminalLine(page, 'ls');
+      await tapButton(page, 'Close');
+      await capture('in-progress');
+      await tapButton(page, /^Today’s riddle/);
+      await runTerminalLine(page, SOLVING_LINE);
+      await tapButton(page, 'Close');
+      await capture('solved');
+    },
+  },
+  {
+    name: 'riddle',
+    path: '/riddle?date=2020-01-01',
+    scenario: 'first-day',
+    run: (_page, capture) => capture('not-found'),
   },
 ];
