@@ -6,7 +6,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { Explanation, ParseFailure } from '@/engine/explainer/explanation';
 import type { Span } from '@/engine/syntax/span';
 import { playSelectionHaptic } from '@/ui/feedback/haptics';
-import { EmptyState } from '@/ui/layout/empty-state';
 import { ContentColumn } from '@/ui/layout/screen';
 import { SPACING } from '@/ui/theme/metrics';
 
@@ -21,6 +20,7 @@ import {
 import { FindingsSummary } from './findings-summary';
 import { ParseFailureNotice } from './parse-failure-notice';
 import { SourceView } from './source-view';
+import { UncheckedSourceMessage } from './unchecked-source-message';
 
 /** The scrolling result of explaining one text. Give it a new `key` when `result` changes. */
 export function ExplanationView({ result }: { result: Explanation | ParseFailure }): ReactElement {
@@ -58,7 +58,12 @@ export function ExplanationView({ result }: { result: Explanation | ParseFailure
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <ContentColumn style={styles.item}>
-          <SourceView source={result.source} tokens={result.tokens} onPressToken={selectToken} />
+          <SourceView
+            source={result.source}
+            tokens={result.tokens}
+            tip={result.kind === 'explanation' ? 'Tap any part to jump to its meaning.' : undefined}
+            onPressToken={selectToken}
+          />
           {result.kind === 'explanation' ? (
             <FindingsSummary explanation={result} onPress={() => scrollToItem(findWarningsIndex(items))} />
           ) : (
@@ -66,17 +71,7 @@ export function ExplanationView({ result }: { result: Explanation | ParseFailure
           )}
         </ContentColumn>
       }
-      ListEmptyComponent={
-        items.length > 0 ? null : (
-          <ContentColumn>
-            <EmptyState
-              symbol="question"
-              title="Not checked for risks"
-              message="The app checks a line once the shell could read all of it. A terminal may still run part of this text."
-            />
-          </ContentColumn>
-        )
-      }
+      ListEmptyComponent={items.length > 0 ? null : UncheckedSourceMessage}
       renderItem={({ item, index }) => (
         <ContentColumn style={(item.kind !== 'step' || item.isLast) && styles.item}>
           <ExplanationItemView item={item} selectedSpan={selection?.itemIndex === index ? selection.span : undefined} />

@@ -25,6 +25,12 @@ interface SourceTokensProps {
   onPressToken(span: Span): void;
 }
 
+interface SourceViewProps extends SourceTokensProps {
+  source: string;
+  /** Shown below the source unless it is collapsed. */
+  tip: string | undefined;
+}
+
 function getPreviewLength(source: string): number {
   const linesLength = source.split('\n', PREVIEW_LINE_COUNT).join('\n').length;
   const previewLength = Math.min(linesLength, PREVIEW_CHARACTER_COUNT);
@@ -68,8 +74,9 @@ function SourceTokens({ tokens, onPressToken }: SourceTokensProps): ReactElement
 export const SourceView = memo(function SourceView({
   source,
   tokens,
+  tip,
   onPressToken,
-}: SourceTokensProps & { source: string }): ReactElement {
+}: SourceViewProps): ReactElement {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   const contentLength = tokens.findLast(({ text }) => /[^ \n]/.test(text))?.span.end ?? 0;
@@ -80,12 +87,18 @@ export const SourceView = memo(function SourceView({
     <TerminalCard style={isCollapsed && styles.collapsedCard}>
       <SourceTokens tokens={visibleTokens} onPressToken={onPressToken} />
       {isCollapsed && <TextButton label="Show the rest" icon={ChevronDown} onPress={() => setIsExpanded(true)} />}
+      {!isCollapsed && tip !== undefined && (
+        <Text aria-hidden variant="caption" color="prompt" style={styles.tip}>
+          {tip}
+        </Text>
+      )}
     </TerminalCard>
   );
 });
 
 const useStyles = createStylesHook((colors) => ({
   collapsedCard: { paddingBottom: SPACING.xs },
+  tip: { marginTop: SPACING.sm },
   source: { writingDirection: 'ltr', lineHeight: TEXT_VARIANTS.codeLarge.lineHeight },
   danger: {
     textDecorationLine: 'underline',

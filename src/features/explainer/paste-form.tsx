@@ -21,7 +21,7 @@ const INPUT_HEIGHT_RATIO = 0.16;
 const ANDROID_RETURN_KEY_PROPS = { submitBehavior: 'submit', enterKeyHint: 'go' } as const;
 
 export function PasteForm({ explainer }: { explainer: Explainer }): ReactElement {
-  const { text, problem, editText, pasteText, explainText } = explainer;
+  const { text, result, problem, editText, pasteText, explainText } = explainer;
   const { height, fontScale } = useWindowDimensions();
   const isEmpty = text.trim() === '';
   const buttonStyle = { flexGrow: 1, flexBasis: 120 * fontScale };
@@ -57,7 +57,7 @@ export function PasteForm({ explainer }: { explainer: Explainer }): ReactElement
         <Button label="Explain" isDisabled={isEmpty} onPress={() => explainText(text)} style={buttonStyle} />
       </View>
       {problem && <InputProblemNotice problem={problem} />}
-      {isEmpty && <ExampleList onSelect={explainText} />}
+      {(isEmpty || result?.kind === 'explanation') && <ExampleList onSelect={explainText} />}
     </ScreenScrollView>
   );
 }

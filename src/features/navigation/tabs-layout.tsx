@@ -66,7 +66,7 @@ export function TabsLayout(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tabBar: { paddingTop: SPACING.xs, elevation: 0 },
+  tabBar: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.xs, elevation: 0 },
   label: {
     fontFamily: FONT_FAMILIES.sansStrong,
     fontWeight: 'normal',

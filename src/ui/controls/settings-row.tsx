@@ -6,7 +6,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { ArchIcon } from '../arch/arch-icon';
 import { Icon } from '../display/icon';
 import { Text } from '../display/text';
-import { useHasLargeText } from '../layout/use-has-large-text';
+import { useIsNarrowWindow } from '../layout/use-is-narrow-window';
 import type { Tone } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
 import { useColors } from '../theme/theme';
@@ -27,10 +27,10 @@ interface SwitchRowProps extends Omit<RowContentProps, 'value'> {
 }
 
 function RowContent({ icon, title, description, value, tone = 'accent' }: RowContentProps): ReactElement {
-  const hasLargeText = useHasLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <>
-      {!hasLargeText && <ArchIcon icon={icon} tone={tone} width={32} />}
+      {!isNarrowWindow && <ArchIcon icon={icon} tone={tone} width={32} />}
       <View style={styles.texts}>
         <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}

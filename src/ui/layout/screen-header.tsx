@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../display/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import { ContentColumn } from './screen';
+import { useIsNarrowWindow } from './use-is-narrow-window';
 
 interface ScreenHeaderProps {
   title: string;
@@ -12,9 +13,10 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <ContentColumn style={styles.header}>
-      <Text variant="title" role="heading">
+      <Text variant={isNarrowWindow ? 'heading' : 'title'} role="heading">
         {title}
       </Text>
       <View style={styles.actions}>{children}</View>

@@ -54,7 +54,7 @@ export function ExerciseLayout({
       scrollViewRef.current?.scrollToEnd();
     } else {
       // ScrollView clamps the offset, so the prompt stays visible wherever there is room for both.
-      scrollViewRef.current?.scrollTo({ y: answerOffsetRef.current });
+      scrollViewRef.current?.scrollTo({ y: answerOffsetRef.current - SPACING.sm });
     }
   }
 
@@ -75,8 +75,9 @@ export function ExerciseLayout({
         style={styles.viewport}
         contentContainerStyle={styles.content}
         alwaysBounceVertical={false}
+        persistentScrollbar
         onLayout={({ nativeEvent }) => handleViewportResize(nativeEvent.layout.height)}
-        onContentSizeChange={() => grade && scrollToAnswer()}
+        onContentSizeChange={() => (grade ? scrollToAnswer() : scrollViewRef.current?.flashScrollIndicators())}
       >
         <SlideIn offsetX={SCREEN_MARGIN} style={[styles.section, !isCompact && styles.topPadding]}>
           <View style={styles.heading}>

@@ -120,6 +120,6 @@ export function MatchExerciseView({ exercise, step }: ExerciseViewProps<MatchExe
 }
 
 const styles = StyleSheet.create({
-  board: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md, paddingTop: SPACING.sm },
+  board: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md, paddingTop: SPACING.xs },
   correction: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
 });

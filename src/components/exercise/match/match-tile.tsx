@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
     pointerEvents: 'none',
-    top: -7,
+    top: -9,
     left: -6,
     flexDirection: 'row',
     alignItems: 'center',

@@ -35,7 +35,7 @@ export function useMatchLayout(codes: readonly string[]): MatchLayout {
     };
   }
   return {
-    groups: { gap: 2 * gap },
+    groups: { gap: isCompact ? SPACING.md : SPACING.xl },
     codeGroup: { gap },
     codeTile: {},
     effectGroup: { flexDirection: 'row', flexWrap: 'wrap', gap },

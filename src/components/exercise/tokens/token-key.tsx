@@ -45,7 +45,7 @@ export function TokenKey({
 /** Occupies the position of a used token, so that its neighbors do not move. */
 export function TokenPlaceholder({ text, size }: Pick<TokenKeyProps, 'text' | 'size'>): ReactElement {
   return (
-    <View aria-hidden style={[styles.placeholder, { backgroundColor: useColors().border }]}>
+    <View aria-hidden style={[styles.placeholder, { backgroundColor: useColors().surfaceMuted }]}>
       <View style={styles.hidden}>
         <TokenKey text={text} size={size} />
       </View>
@@ -54,6 +54,6 @@ export function TokenPlaceholder({ text, size }: Pick<TokenKeyProps, 'text' | 's
 }
 
 const styles = StyleSheet.create({
-  placeholder: { borderRadius: RADII.key, opacity: 0.5 },
+  placeholder: { borderRadius: RADII.key },
   hidden: { opacity: 0 },
 });

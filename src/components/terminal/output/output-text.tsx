@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 
 import { Text } from '@/ui/display/text';
+import { SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 import { FONT_FAMILIES } from '@/ui/theme/typography';
 
@@ -13,11 +14,11 @@ interface OutputTextProps {
   columnCount: number;
 }
 
-export function OutputText({ lines, columnCount }: OutputTextProps): ReactElement {
+function JoinedLines({ lines }: Pick<OutputTextProps, 'lines'>): ReactElement {
   const styles = useStyles();
   return (
     <Text variant="code" selectable textBreakStrategy="simple">
-      {joinOutputLines(wrapLongListing(lines, columnCount)).map(({ text, style }, index) =>
+      {joinOutputLines(lines).map(({ text, style }, index) =>
         style ? (
           <NativeText key={index} style={styles[style]}>
             {text}
@@ -30,7 +31,24 @@ export function OutputText({ lines, columnCount }: OutputTextProps): ReactElemen
   );
 }
 
+export function OutputText({ lines, columnCount }: OutputTextProps): ReactElement {
+  const styles = useStyles();
+  const wrappedLines = wrapLongListing(lines, columnCount);
+  if (wrappedLines === lines) {
+    return <JoinedLines lines={lines} />;
+  }
+  // The gap shows which two rows belong to one entry.
+  return (
+    <View style={styles.wrappedListing}>
+      {wrappedLines.map((line, index) => (
+        <JoinedLines key={index} lines={[line]} />
+      ))}
+    </View>
+  );
+}
+
 const useStyles = createStylesHook((colors) => ({
+  wrappedListing: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   error: { color: colors.danger },
   directory: { color: colors.directory, fontFamily: FONT_FAMILIES.monoStrong },
   executable: { color: colors.success, fontFamily: FONT_FAMILIES.monoStrong },

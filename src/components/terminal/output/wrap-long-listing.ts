@@ -18,7 +18,10 @@ function wrapBeforeDate(line: OutputLine): OutputLine {
   });
 }
 
-/** If a line of `ls -l` exceeds `columnCount`, wraps all of them before the date, so that the columns stay aligned. */
+/**
+ * If a line of `ls -l` exceeds `columnCount`, wraps all of them before the date, so that the columns stay aligned.
+ * Otherwise returns `lines` itself.
+ */
 export function wrapLongListing(lines: readonly OutputLine[], columnCount: number): readonly OutputLine[] {
   const isTooWide = lines.map(getLineText).some((text) => text.length > columnCount && ATTRIBUTES_PATTERN.test(text));
   return isTooWide ? lines.map(wrapBeforeDate) : lines;

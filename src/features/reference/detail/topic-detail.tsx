@@ -10,8 +10,9 @@ import { Button } from '@/ui/controls/button';
 import { openTab } from '@/ui/controls/open-tab';
 import { Text } from '@/ui/display/text';
 import { ScreenFooter, ScreenScrollView } from '@/ui/layout/screen';
-import { SPACING } from '@/ui/theme/metrics';
-import { FONT_FAMILIES } from '@/ui/theme/typography';
+import { DARK_COLORS } from '@/ui/theme/colors';
+import { RADII, SPACING } from '@/ui/theme/metrics';
+import { FONT_FAMILIES, TEXT_VARIANTS } from '@/ui/theme/typography';
 
 import { DefinitionSection } from './definition-section';
 import { ExampleSection } from './example-section';
@@ -36,7 +37,7 @@ export const TopicDetail = memo(function TopicDetail({ entry }: { entry: Referen
               role="heading"
               color="command"
               aria-label={getSpokenCode(topic.name)}
-              style={styles.name}
+              style={[styles.name, topic.title !== undefined && styles.symbolChip]}
             >
               {topic.name}
             </Text>
@@ -75,4 +76,12 @@ const styles = StyleSheet.create({
   },
   names: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   name: { fontFamily: FONT_FAMILIES.monoStrong, lineHeight: 44 },
+  symbolChip: {
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.key,
+    overflow: 'hidden',
+    fontSize: TEXT_VARIANTS.heading.fontSize,
+    color: DARK_COLORS.command,
+    backgroundColor: DARK_COLORS.terminalBackground,
+  },
 });
