@@ -31,6 +31,7 @@ export const SETTINGS_FLOWS: ScreenFlow[] = [
       await page.getByRole('button', { name: 'Keep sync off' }).scrollIntoViewIfNeeded();
       await capture('account-changed');
       await tapButton(page, 'Keep sync off');
+      await page.getByRole('heading', { name: 'Sync' }).scrollIntoViewIfNeeded();
       await capture('off');
       await runPreviewControl(page, 'Sign out');
       await capture('unavailable');
