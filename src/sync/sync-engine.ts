@@ -30,6 +30,10 @@ export const INITIAL_SYNC_REPORT: SyncReport = {
 
 type Writer = NonNullable<SyncState['writer']>;
 
+function hasPushedDocuments({ ownRevisions }: PullResult): boolean {
+  return ownRevisions !== null && ownRevisions.length > 0;
+}
+
 /** Pulls, merges and pushes. `startSyncScheduler` decides when. */
 export class SyncEngine {
   private readonly report = { ...INITIAL_SYNC_REPORT };
@@ -99,10 +103,14 @@ export class SyncEngine {
     this.reports.emit({ ...this.report });
   }
 
-  /** The writer's manifest identifies its account. It can arrive late, on a restored device or after a sign-in. */
+  /**
+   * The writer's data identifies its account, and can arrive late on a restored device or after a sign-in. The manifest
+   * alone is not enough, because the key-value store may still hold the entries of the previous account.
+   */
   private async resumeIfAccountUnchanged(): Promise<void> {
     const { writer } = this.getState();
-    const isSameAccount = writer !== null && (await this.hasPushedDocuments(writer));
+    const pullResult = writer && (await this.pullRecords(writer));
+    const isSameAccount = pullResult !== null && hasPushedDocuments(pullResult) && !pullResult.hasLostOwnFiles;
     if (isSameAccount && this.getState().hasAccountChanged) {
       this.updateState({ isEnabled: true, hasAccountChanged: false });
     }
@@ -151,7 +159,7 @@ export class SyncEngine {
     const deviceId = this.repository.getDeviceId();
     const writer = { id: `${deviceId}-${registrationCount}`, deviceId };
     // An id is in use only if the database has lost its `registrationCount`.
-    if (await this.hasPushedDocuments(writer)) {
+    if (hasPushedDocuments(await this.pullRecords(writer))) {
       return this.registerWriter(registrationCount + 1);
     }
     await this.services.syncStore.pushRecords({ writerId: writer.id, revisions: [] }, []);
@@ -160,11 +168,6 @@ export class SyncEngine {
       { enqueuedKeys: this.repository.records.listRecords().map(getRecordKey), shouldClearDocumentLayouts: true },
     );
     return writer;
-  }
-
-  private async hasPushedDocuments(writer: Writer): Promise<boolean> {
-    const { ownRevisions } = await this.pullRecords(writer);
-    return ownRevisions !== null && ownRevisions.length > 0;
   }
 
   private pullRecords(writer: Writer): Promise<PullResult> {

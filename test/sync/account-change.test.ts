@@ -2,6 +2,7 @@ import { resetProgressAtom } from '@/state/progress/progress-actions';
 import { resolveAccountChangeAtom, setSyncEnabledAtom, syncStatusAtom } from '@/state/sync';
 import { FakeDeviceIdentity } from '@test/fakes/fake-device-identity';
 
+import { createICloudTestStore } from './icloud-test-store';
 import {
   completeLesson,
   launchDevice,
@@ -111,6 +112,22 @@ describe('after an account change that no event reported', () => {
 
     expect(phone.store.get(syncStatusAtom).hasAccountChanged).toBe(true);
   });
+});
+
+it("uploads nothing to a new account while iCloud still caches the previous account's manifest", async () => {
+  const { iCloud, syncStore } = createICloudTestStore([]);
+  const device = await launchDevice({ syncStore });
+  completeLesson(device, 'pwd');
+  await syncDevices(device);
+  const cachedKeyValues = new Map(iCloud.keyValues);
+  const newAccount = [];
+  iCloud.switchAccount(newAccount);
+  await syncDevices(device);
+  cachedKeyValues.forEach((value, key) => iCloud.keyValues.set(key, value));
+
+  await syncDevices(device);
+
+  expect(newAccount).toHaveLength(0);
 });
 
 describe('on a device restored from a backup', () => {
