@@ -61,7 +61,7 @@ function listWordTexts(command: Command): string[] {
   return command.kind === 'simple' ? command.words.map(({ text }) => text) : [];
 }
 
-function getUnorderedKey(words: readonly string[]): string {
+export function getUnorderedKey(words: readonly string[]): string {
   return JSON.stringify([...words].sort());
 }
 

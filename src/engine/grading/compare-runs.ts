@@ -3,12 +3,11 @@ import { emitsLiteralText } from './compare-lines';
 import { getContent } from './file-changes';
 import type { LineRun } from './line-run';
 
-/** Covers output, exit code and resulting state. Modification times count only in that a file was touched at all. */
+/** Covers stderr, exit code and resulting state. Modification times count only in that a file was touched at all. */
 function getOutcomeKey({ result, newWorkingDirectory, changedVariables, environment, inodeChanges }: LineRun): string {
   return JSON.stringify([
     result.status,
     result.exitCode,
-    getOutputText(result, 'stdout'),
     getOutputText(result, 'stderr'),
     getOutputText(result, 'note'),
     result.pagerText,
@@ -24,11 +23,19 @@ function hasProducedText({ result, inodeChanges }: LineRun): boolean {
   return hasWrittenText || result.pagerText !== undefined || getOutputText(result, 'stdout').trim() !== '';
 }
 
+function hasChangedState({ inodeChanges, changedVariables, newWorkingDirectory }: LineRun): boolean {
+  return inodeChanges.length > 0 || changedVariables.length > 0 || newWorkingDirectory !== undefined;
+}
+
 /** A line that only fails or stays silent has the same outcome as many unrelated lines. */
 export function hasDistinctiveOutcome(run: LineRun): boolean {
-  const hasChangedState =
-    run.inodeChanges.length > 0 || run.changedVariables.length > 0 || run.newWorkingDirectory !== undefined;
-  return hasChangedState || hasProducedText(run);
+  return hasChangedState(run) || hasProducedText(run);
+}
+
+/** If `expected` changes state silently, `actual` may also report the change, as `rm -v` and `cd logs && pwd` do. */
+function hasAcceptableStdout(actual: LineRun, expected: LineRun): boolean {
+  const expectedText = getOutputText(expected.result, 'stdout');
+  return getOutputText(actual.result, 'stdout') === expectedText || (expectedText === '' && hasChangedState(expected));
 }
 
 /** Returns true if `actual` took its text from somewhere other than the sources of `expected`. */
@@ -51,6 +58,10 @@ export function isEquivalentToAny(
   const outcomeKey = getOutcomeKey(actual);
   return expectedLines.some((line) => {
     const expected = runLine(line);
-    return getOutcomeKey(expected) === outcomeKey && !hasDifferentSource(actual, expected);
+    return (
+      getOutcomeKey(expected) === outcomeKey &&
+      hasAcceptableStdout(actual, expected) &&
+      !hasDifferentSource(actual, expected)
+    );
   });
 }

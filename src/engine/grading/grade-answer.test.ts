@@ -86,8 +86,28 @@ describe('a line answer', () => {
     expect(gradeLine('cd logs && ls', line, { requirement }).feedback).toBe(feedback);
   });
 
+  it.each([
+    ['ls ${HOME}', true],
+    ['ls $HOMES', false],
+  ])('with a required variable gives %s isCorrect=%s', (line, isCorrect) => {
+    const requirement = { text: 'HOME', feedback: 'Use HOME.' };
+
+    expect(gradeLine('ls $HOME', line, { requirement }).isCorrect).toBe(isCorrect);
+  });
+
   it('rejects equal output that comes from other files', () => {
     expect(gradeLine('grep -c apple fruit.txt', 'ls logs | wc -l').isCorrect).toBe(false);
+  });
+
+  it.each([
+    ['rm note.txt', 'rm -v note.txt'],
+    ['cd logs', 'cd logs && pwd'],
+  ])('for the silent change %s accepts the extra output of %s', (modelLine, line) => {
+    expect(gradeLine(modelLine, line).isCorrect).toBe(true);
+  });
+
+  it('rejects output if the model answer is silent and changes nothing', () => {
+    expect(gradeLine('ls empty', 'ls logs').isCorrect).toBe(false);
   });
 
   it('rejects equal output with a side effect', () => {
@@ -108,6 +128,10 @@ describe('a line answer', () => {
     const wrongAnswers = [{ line: 'echo hi > note.txt', feedback: 'Replaced.' }];
 
     expect(gradeLine('echo hi >> note.txt', 'echo hi>note.txt', { wrongAnswers }).feedback).toBe('Replaced.');
+  });
+
+  it('says where an unlisted wrong answer differs from the model answer', () => {
+    expect(gradeLine('cd logs', 'cd lgos').feedback).toBe('Your line has `lgos` where the answer has `logs`.');
   });
 
   it('returns the output of the line that was answered', () => {

@@ -1,7 +1,9 @@
+import { isIdentifier } from '../expansion/variable-store';
 import type { Exercise, LineExercise, MatchExercise, RepairExercise } from '../schema/exercise';
 import { formatCode } from '../text/prose';
 import { findSurplusToken, getLineKey } from './compare-lines';
 import { isEquivalentToAny } from './compare-runs';
+import { describeDifference } from './describe-difference';
 import { getRepairedLine, listAcceptedLines } from './exercise-lines';
 import { type GradingContext, runExerciseLine } from './exercise-setup';
 import type { LineRun } from './line-run';
@@ -57,7 +59,13 @@ function gradeLine(exercise: LineExercise | RepairExercise, line: string, contex
   const wrongAnswers = exercise.type === 'repair' ? [] : exercise.wrongAnswers;
   const wrongAnswer = wrongAnswers.find((candidate) => hasSameWords(candidate.line));
   const defaultFeedback = run ? UNEXPECTED_RUN_FEEDBACK : UNEXPECTED_LINE_FEEDBACK;
-  return { isCorrect: false, feedback: wrongAnswer?.feedback ?? defaultFeedback, run, modelLine };
+  const feedback = wrongAnswer?.feedback ?? describeDifference(line, modelLine) ?? defaultFeedback;
+  return { isCorrect: false, feedback, run, modelLine };
+}
+
+/** An identifier must occur whole, because `$HOMES` is not a use of `HOME`. */
+function containsRequiredText(line: string, text: string): boolean {
+  return isIdentifier(text) ? line.split(/\W+/).includes(text) : line.includes(text);
 }
 
 /** Returns feedback for a mistake in `line` that its outcome does not show. */
@@ -66,7 +74,7 @@ function findSilentMistake({ acceptedLines, tokens, requirement }: LineExercise,
   if (surplusToken !== undefined) {
     return `You got away with it, but ${formatCode(surplusToken)} doesn’t belong in this line. Leave it out.`;
   }
-  return requirement && !line.includes(requirement.text) ? requirement.feedback : undefined;
+  return requirement && !containsRequiredText(line, requirement.text) ? requirement.feedback : undefined;
 }
 
 function gradeLineAnswer(exercise: LineExercise, { line }: LineAnswer, context: GradingContext): Grade {
