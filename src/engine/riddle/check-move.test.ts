@@ -118,3 +118,23 @@ describe('fileState', () => {
     expect(verdict).toEqual({ isSolved });
   });
 });
+
+describe('fileState with a write-protected file', () => {
+  const checker = { kind: 'fileState', expectedFiles: { 'notes.txt': { copyOf: 'boats.txt', mode: '444' } } };
+
+  it.each(['rm notes.txt', 'mv boats.txt ~/notes.txt'])('explains the prompt that stops "%s"', (line) => {
+    const verdict = getFinalVerdict(checker, ['chmod 444 notes.txt', line]);
+
+    expect(verdict).toEqual({ isSolved: false, feedback: expect.stringContaining('`~/notes.txt` is read-only') });
+  });
+
+  it('gives no feedback on a line that stops for another reason', () => {
+    expect(getFinalVerdict(checker, ['chmod 444 notes.txt', 'cat'])).toEqual({ isSolved: false });
+  });
+
+  it('mentions the mode once the content matches', () => {
+    const verdict = getFinalVerdict(checker, ['cp boats.txt notes.txt']);
+
+    expect(verdict).toEqual({ isSolved: false, feedback: expect.stringContaining('Now check its permissions.') });
+  });
+});

@@ -1,5 +1,5 @@
 import { findDescendant, type Inode } from '../filesystem/inode';
-import { abbreviateHomePath, isPathWithin, normalizePath, splitPath } from '../filesystem/path';
+import { abbreviateHomePath, getBaseName, isPathWithin, normalizePath, splitPath } from '../filesystem/path';
 import { getContent, type InodeChange, listInodeChanges } from '../grading/file-changes';
 import { getRootInode } from '../grading/line-run';
 import type { ExpectedFile, RiddleChecker } from '../schema/riddle';
@@ -26,6 +26,7 @@ export interface MoveContext {
 type FileStateChecker = Extract<RiddleChecker, { kind: 'fileState' }>;
 
 const UNSOLVED: Verdict = { isSolved: false };
+const OWNER_WRITE_BIT = 0o200;
 
 /** Returns the absolute form of `path`, which may be relative to the home directory. */
 export function resolveCheckerPath(path: string, shell: Shell): string {
@@ -95,12 +96,38 @@ function matchesExpectedFile(path: string, expectedFile: ExpectedFile, context: 
   );
 }
 
+/** rm and mv prompt before they destroy a write-protected file, and the simulator stops the line at a prompt. */
+function isStoppedByWriteProtection(path: string, { shell, result }: MoveContext): boolean {
+  const inode = shell.findInode(path);
+  const isWriteProtected = inode !== undefined && (inode.mode & OWNER_WRITE_BIT) === 0;
+  return isWriteProtected && result.status === 'stopped' && getOutputText(result, 'stderr').includes(getBaseName(path));
+}
+
+/** Returns the verdict on a move after which the file at `path` differs from `expectedFile`. */
+function checkMismatchedFile(path: string, expectedFile: ExpectedFile, context: MoveContext): Verdict {
+  const pathText = formatPath(path, context.shell);
+  if (isStoppedByWriteProtection(path, context)) {
+    return {
+      isSolved: false,
+      feedback: `It asked because ${pathText} is read-only. You needn’t answer: give yourself permission to write to the file instead.`,
+    };
+  }
+  // If the task is only to change a mode, `path` may be the answer and must not be revealed.
+  const { lines, copyOf } = expectedFile;
+  const hasNewContent = (lines ?? copyOf) !== undefined && matchesExpectedFile(path, { lines, copyOf }, context);
+  return hasNewContent
+    ? { isSolved: false, feedback: `Nearly. ${pathText} has the right contents. Now check its permissions.` }
+    : UNSOLVED;
+}
+
 function checkFiles(checker: FileStateChecker, context: MoveContext): Verdict {
   const { expectedFiles, unprotectedPaths = [], scriptPath } = checker;
   const { shell, result } = context;
   const entries = Object.entries(expectedFiles);
-  if (entries.some(([path, file]) => file && !matchesExpectedFile(path, file, context))) {
-    return UNSOLVED;
+  for (const [path, file] of entries) {
+    if (file && !matchesExpectedFile(path, file, context)) {
+      return checkMismatchedFile(path, file, context);
+    }
   }
   const pathsToRemove = entries.filter(([, file]) => file === null).map(([path]) => path);
   const remainingPath = pathsToRemove.find((path) => shell.findInode(path));
