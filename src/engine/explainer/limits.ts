@@ -22,7 +22,7 @@ export function checkLength(text: string): LengthRefusal | undefined {
 
 /** Returns the offset of the first command beyond `MAX_EXPLAINED_COMMAND_COUNT`, or undefined if there is none. */
 export function findTruncationOffset(commands: Command[]): number | undefined {
-  const startOffsets = commands.map(({ span }) => span.start).sort((left, right) => left - right);
+  const startOffsets = new Uint32Array(commands.map(({ span }) => span.start)).sort();
   return startOffsets[MAX_EXPLAINED_COMMAND_COUNT];
 }
 

@@ -1,6 +1,6 @@
 import { analyzeScript } from '../invocation/analyze-script';
 import type { LocatedInvocation, ScriptAnalysis } from '../invocation/script-analysis';
-import { compareBySpanStart, containsSpan } from '../syntax/span';
+import { compareBySpanStart, containsSpan, indexByOffset } from '../syntax/span';
 import { formatCode } from '../text/prose';
 import { createRiskContext, type RiskContext } from './context/risk-context';
 import { listIndirectCode } from './indirect/list-indirect-code';
@@ -57,9 +57,13 @@ function collectIndirectFindings(context: RiskContext, depth: number): Finding[]
   const { source, manual } = context;
   const statements = indirectCode.flatMap(({ script }) => script.statements);
   const analysis = analyzeScript(source, { statements, span: { start: 0, end: source.length } }, manual, context);
+  const triggers = indirectCode.map(({ script, triggerDescription }) => ({ span: script.span, triggerDescription }));
+  const triggersByOffset = indexByOffset(triggers, source.length);
   return collectFindings(analysis, depth + 1).flatMap((finding) => {
-    const code = indirectCode.find(({ script }) => containsSpan(script.span, finding.span));
-    return code ? [appendSentence(finding, code.triggerDescription)] : [];
+    const trigger = triggersByOffset[finding.span.start];
+    return trigger && containsSpan(trigger.span, finding.span)
+      ? [appendSentence(finding, trigger.triggerDescription)]
+      : [];
   });
 }
 
@@ -72,10 +76,8 @@ function describeNameAssumption({ nameWord, commandName, resolution }: LocatedIn
 
 /** States the assumption behind each finding that starts or ends in a command such as `RM` or `bin/rails`. */
 function qualifyUncertainNames(findings: Finding[], { source, invocations }: ScriptAnalysis): Finding[] {
-  const invocationsByOffset = new Array<LocatedInvocation | undefined>(source.length);
-  invocations
-    .filter(({ entry, resolution }) => entry && resolution !== 'manual')
-    .forEach((invocation) => invocationsByOffset.fill(invocation, invocation.span.start, invocation.span.end));
+  const uncertainInvocations = invocations.filter(({ entry, resolution }) => entry && resolution !== 'manual');
+  const invocationsByOffset = indexByOffset(uncertainInvocations, source.length);
   return findings.map((finding) => {
     const invocation = invocationsByOffset[finding.span.start] ?? invocationsByOffset[finding.span.end - 1];
     return appendSentence(finding, invocation && describeNameAssumption(invocation));

@@ -49,3 +49,13 @@ export function listMatches(source: string, pattern: RegExp): { text: string; sp
     span: { start: index, end: index + text.length },
   }));
 }
+
+/** Returns the item that covers each offset below `length`. Where spans overlap, the later item wins. */
+export function indexByOffset<Item extends { span: Span }>(
+  items: readonly Item[],
+  length: number,
+): (Item | undefined)[] {
+  const itemsByOffset = new Array<Item | undefined>(length).fill(undefined);
+  items.forEach((item) => itemsByOffset.fill(item, item.span.start, item.span.end));
+  return itemsByOffset;
+}

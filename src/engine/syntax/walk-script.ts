@@ -59,7 +59,7 @@ function listConditionalWords(expression: ConditionalExpression): Word[] {
 
 /** Returns the assignments before the command name and the arguments of `export`, `local` and the like. */
 export function listAssignments({ assignments, words }: SimpleCommand): Assignment[] {
-  return words.some(isAssignmentWord)
+  return words.length > 1 && words.some(isAssignmentWord)
     ? [...assignments, ...words.flatMap(({ assignment }) => assignment ?? [])]
     : assignments;
 }

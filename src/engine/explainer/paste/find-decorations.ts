@@ -42,6 +42,8 @@ const LABEL_PATTERN =
 const NOTEBOOK_PREFIX_PATTERN = /^(?:!(?=[a-z.][\w./-]* +\S)|%(?=(?:pip|conda|cd) ))/;
 /** `[sudo] password for ada:` is output. */
 const OPTIONAL_SUDO_PATTERN = /^ *\[sudo\](?= (?!password))/;
+/** Every line prefix contains such a character, so one test can replace those of `PREFIX_PATTERNS`. */
+const DECORATION_CHARACTER_PATTERN = /[^a-z\d ]/;
 const INLINE_CODE_PATTERN = /^(`{1,3})[^`]+\1$/;
 
 const PREFIX_PATTERNS: { kind: Decoration['kind']; pattern: RegExp }[] = [
@@ -70,6 +72,9 @@ function listOptionalBrackets(line: Token, offset: number): Decoration[] {
 }
 
 function listLineDecorations(line: Token): Decoration[] {
+  if (!DECORATION_CHARACTER_PATTERN.test(line.text)) {
+    return [];
+  }
   const prefix = findLinePrefix(line);
   return prefix
     ? [prefix, ...listOptionalBrackets(line, prefix.span.end)]

@@ -9,7 +9,7 @@ import { type FileWrite, listWrittenTexts } from '../context/file-writes';
 import type { RiskContext } from '../context/risk-context';
 import type { VariableChange } from '../context/variable-changes';
 import type { IndirectCode } from './indirect-code';
-import { listLabeledCode, listPassedCommands, listPromptedCommands } from './probable-commands';
+import { listProbableCommands } from './probable-commands';
 
 const CRON_SCHEDULE_PATTERN = /^\s*(?:@\w+\s+|(?:\S+\s+){5})/;
 /** Variables whose value a shell or another program runs as a command. */
@@ -50,11 +50,7 @@ function listInvocationCode(invocation: LocatedInvocation, context: RiskContext)
     case 'crontab':
       return listInputTexts(invocation.node, context.pipeSources).map((words) => parseCronJob(words, context));
     default:
-      return [
-        ...listPassedCommands(invocation),
-        ...listPromptedCommands(invocation),
-        ...listLabeledCode(invocation, context),
-      ];
+      return listProbableCommands(invocation, context);
   }
 }
 
@@ -80,7 +76,7 @@ export function listIndirectCode(context: RiskContext): IndirectCode[] {
   const writesByCommand = new Map(startupWrites.map((fileWrite) => [fileWrite.command, fileWrite]));
   return [
     ...context.invocations
-      .filter(({ depth, entry, args }) => depth === 0 && (entry || args.length > 0))
+      .filter(({ depth }) => depth === 0)
       .flatMap((invocation) => listInvocationCode(invocation, context)),
     ...context.variableChanges
       .filter(({ name }) => COMMAND_VARIABLE_NAMES.has(name))

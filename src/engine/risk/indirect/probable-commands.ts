@@ -1,5 +1,5 @@
 import { parseShellCode } from '../../invocation/parse-shell-code';
-import type { AnalysisOptions, LocatedInvocation } from '../../invocation/script-analysis';
+import type { AnalysisOptions, LocatedInvocation, ScriptAnalysis } from '../../invocation/script-analysis';
 import type { SimpleCommand, Word } from '../../syntax/nodes';
 import { mergeSpans } from '../../syntax/span';
 import { formatCode } from '../../text/prose';
@@ -34,7 +34,7 @@ function findCommandIndex({ commandName, entry, subcommands, typedValues, args }
 }
 
 /** Finds a command in the arguments of a program that the manual does not describe as a wrapper. */
-export function listPassedCommands(invocation: LocatedInvocation): IndirectCode[] {
+function listPassedCommands(invocation: LocatedInvocation): IndirectCode[] {
   const { argumentWords, nameWord } = invocation;
   const commandIndex = findCommandIndex(invocation);
   if (commandIndex === -1) {
@@ -45,17 +45,19 @@ export function listPassedCommands(invocation: LocatedInvocation): IndirectCode[
   return [createCommandCode(argumentWords.slice(commandIndex), triggerDescription)];
 }
 
-/** Reads `> sudo ls` with the `>` as a prompt. To the shell, `sudo` is the target of a redirection. */
-export function listPromptedCommands({ node, wrapper }: LocatedInvocation): IndirectCode[] {
+/** Reads the line `> sudo ls` with the `>` as a prompt. To the shell, `sudo` is the target of a redirection. */
+function listPromptedCommands({ node, wrapper }: LocatedInvocation, source: string): IndirectCode[] {
   const redirection = node.redirections[0];
-  if (wrapper || redirection?.operator !== '>' || redirection.span.start !== node.span.start) {
+  const { start } = node.span;
+  const isAtLineStart = start === 0 || source[start - 1] === '\n';
+  if (!redirection || wrapper || !isAtLineStart || !source.startsWith('> ', start)) {
     return [];
   }
   return [createCommandCode([redirection.target, ...node.words], 'This applies if you leave out the `>`.')];
 }
 
 /** Reads the value of `"clean": "rm -r dist"`, a line of a package.json or YAML file, as shell code. */
-export function listLabeledCode(
+function listLabeledCode(
   { commandName, args, argumentWords }: LocatedInvocation,
   options: AnalysisOptions,
 ): IndirectCode[] {
@@ -65,4 +67,12 @@ export function listLabeledCode(
   }
   const triggerDescription = `This applies if the text after ${formatCode(commandName)} is run as a command.`;
   return [{ script: parseShellCode(argumentWords, options).script, triggerDescription }];
+}
+
+/** Returns the commands that the shell would not run as pasted, but that the text probably means. */
+export function listProbableCommands(invocation: LocatedInvocation, analysis: ScriptAnalysis): IndirectCode[] {
+  const promptedCommands = listPromptedCommands(invocation, analysis.source);
+  return invocation.args.length === 0
+    ? promptedCommands
+    : [...promptedCommands, ...listPassedCommands(invocation), ...listLabeledCode(invocation, analysis)];
 }
