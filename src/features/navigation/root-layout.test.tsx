@@ -129,6 +129,15 @@ describe.each(['/settings', '/shell'])('an error while %s renders', (path) => {
 
     expect(screen.getByText('Told to paste something?')).toBeOnTheScreen();
   });
+
+  it('is cleared on the way to Home if it does not recur', async () => {
+    const { services } = await renderWithRenderError();
+    Object.defineProperty(services, 'dialogs', { value: createFakeServices().dialogs });
+
+    await pressButton('Go to Home');
+
+    expect(screen.queryByText('Something went wrong', { includeHiddenElements: true })).not.toBeOnTheScreen();
+  });
 });
 
 describe('an unknown deep link', () => {
