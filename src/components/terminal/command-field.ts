@@ -29,6 +29,8 @@ function normalizeInput(text: string): string {
 export class CommandField {
   private state = createState('', 0, false);
   private input: TextInput | null = null;
+  /** The cursor offset in the latest typed text, if normalizing that text has moved the cursor. */
+  private staleCursorOffset: number | undefined;
   private readonly changes = new Emitter();
 
   readonly subscribe = this.changes.subscribe;
@@ -59,11 +61,19 @@ export class CommandField {
 
   handleTextChange(typedText: string): void {
     const text = normalizeInput(typedText);
-    const textBeforeCursor = typedText.slice(0, findInsertedSpan(this.state.text, typedText).end);
-    this.setState(createState(text, normalizeInput(textBeforeCursor).length, text !== typedText));
+    const typedCursorOffset = findInsertedSpan(this.state.text, typedText).end;
+    const cursorOffset = normalizeInput(typedText.slice(0, typedCursorOffset)).length;
+    this.staleCursorOffset = cursorOffset === typedCursorOffset ? undefined : typedCursorOffset;
+    this.setState(createState(text, cursorOffset, text !== typedText));
   }
 
   handleSelectionChange({ start, end }: Span): void {
+    // iOS reports the cursor of the typed text after the change event, and never reports a cursor that the app set.
+    const isStale = start === end && end === this.staleCursorOffset;
+    this.staleCursorOffset = undefined;
+    if (isStale) {
+      return;
+    }
     const { text, selection, isSelectionControlled } = this.state;
     if (isSelectionControlled || start !== selection.start || end !== selection.end) {
       this.setState({ text, selection: { start, end }, isSelectionControlled: false });

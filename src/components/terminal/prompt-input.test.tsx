@@ -27,3 +27,24 @@ describe('a hardware Return key on Android', () => {
     expect(countSubmissions([1000, 1090, 1600])).toBe(2);
   });
 });
+
+describe('an em dash that becomes two hyphens', () => {
+  function getCursorAfterEmDash(cursorOffsets) {
+    const field = new CommandField();
+    render(<PromptInput field={field} promptPath="~" onSubmit={jest.fn()} />);
+    const input = screen.getByLabelText('Command line');
+    fireEvent.changeText(input, 'ls —all');
+    for (const offset of cursorOffsets) {
+      fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: offset, end: offset } } });
+    }
+    return field.getState().selection.end;
+  }
+
+  it('keeps the cursor at the end when the input reports the offset before the replacement', () => {
+    expect(getCursorAfterEmDash([7])).toBe(8);
+  });
+
+  it('lets the user move the cursor to that offset afterwards', () => {
+    expect(getCursorAfterEmDash([7, 7])).toBe(7);
+  });
+});
