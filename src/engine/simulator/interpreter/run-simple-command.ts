@@ -8,6 +8,7 @@ import { applyRedirections, runWithRedirections } from './redirections';
 import { runUntilReturn } from './run-until-exit';
 
 const DEFAULT_TRACE_PROMPT = '+ ';
+const ATTRIBUTE_BUILTINS = ['export', 'readonly'];
 
 function createScript(command: Command): Script {
   const { span } = command;
@@ -48,8 +49,18 @@ function performTracedAssignment(assignment: Assignment, shell: ShellProcess): v
   }
 }
 
-/** The assignments before a command name are exported to that command only. */
-function runWithAssignments(assignments: readonly Assignment[], shell: ShellProcess, run: () => number): number {
+/** Returns true if the command keeps a preceding assignment to `name`, as `export` does in `A=1 export A`. */
+function isAssignmentPersistent(name: string, [commandName = '', ...operands]: readonly string[]): boolean {
+  return ATTRIBUTE_BUILTINS.includes(commandName) && operands.some((operand) => operand.split('=')[0] === name);
+}
+
+/** The assignments before a command name are exported to the command `args`, and normally end with it. */
+function runWithAssignments(
+  assignments: readonly Assignment[],
+  args: readonly string[],
+  shell: ShellProcess,
+  run: () => number,
+): number {
   if (assignments.length === 0) {
     return run();
   }
@@ -60,7 +71,9 @@ function runWithAssignments(assignments: readonly Assignment[], shell: ShellProc
         shell.reportError(`${assignment.name}: readonly variable`);
         continue;
       }
-      variables.preserveVariable(assignment.name);
+      if (!isAssignmentPersistent(assignment.name, args)) {
+        variables.preserveVariable(assignment.name);
+      }
       performTracedAssignment(assignment, shell);
       variables.setAttribute(assignment.name, 'exported');
     }
@@ -80,7 +93,7 @@ function runExpandedCommand(
   if (args.length === 1 && args[0] === 'exec') {
     return applyRedirections(redirections, shell);
   }
-  return runWithAssignments(assignments, shell, () => {
+  return runWithAssignments(assignments, args, shell, () => {
     if (shell.options.has('xtrace')) {
       writeTrace(args.map(quoteWord).join(' '), shell);
     }
