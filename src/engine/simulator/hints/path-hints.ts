@@ -22,10 +22,10 @@ function correctCase(path: string, shell: ShellProcess): string | undefined {
 export function explainMissingPath(path: string, shell: ShellProcess): string | undefined {
   const correctedPath = correctCase(path, shell);
   if (correctedPath !== undefined) {
-    return `Capitals matter in names. It is spelt ${formatCode(correctedPath)}.`;
+    return `Capitals matter in names. It is spelled ${formatCode(correctedPath)}.`;
   }
   if (path.startsWith('/') && shell.filesystem.findInode(path.slice(1))) {
-    return `A \`/\` at the front starts from the top of the disk. For the one here, leave it off: ${formatCode(path.slice(1))}.`;
+    return `A \`/\` at the front starts from the top of the computer. For the one here, leave it off: ${formatCode(path.slice(1))}.`;
   }
   if (path.includes('/') && shell.filesystem.findInode(`/${path}`)) {
     return `A full address starts with \`/\`: ${formatCode(`/${path}`)}.`;
