@@ -15,7 +15,7 @@ interface CodeChipProps {
   maxLineCount?: number;
 }
 
-export function CodeChip({ code, syntaxRole, maxLineCount = 3 }: CodeChipProps): ReactElement {
+export function CodeChip({ code, syntaxRole, maxLineCount }: CodeChipProps): ReactElement {
   const styles = useStyles();
   const syntaxStyles = useSyntaxStyles();
   const visibleCode = revealHiddenCharacters(code) || '""';

@@ -2,12 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { SyntaxRole } from '@/engine/syntax/highlight';
+import { isLargeFontScale } from '@/ui/layout/use-has-large-text';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { CodeChip } from './code-chip';
 
 const CODE_COLUMN_WIDTH = 68;
 const MAX_INLINE_CODE_LENGTH = 6;
+/** At the default font scale. */
+const MAX_CODE_LINE_COUNT = 3;
 
 interface DefinitionRowProps {
   code: string;
@@ -24,11 +27,12 @@ export function DefinitionRow({
   longestCodeLength = code.length,
   children,
 }: DefinitionRowProps): ReactElement {
-  const isInline = longestCodeLength * useWindowDimensions().fontScale <= MAX_INLINE_CODE_LENGTH;
+  const { fontScale } = useWindowDimensions();
+  const isInline = !isLargeFontScale(fontScale) && longestCodeLength * fontScale <= MAX_INLINE_CODE_LENGTH;
   return (
     <View style={[styles.row, isInline && styles.inlineRow]}>
       <View style={isInline && styles.codeColumn}>
-        <CodeChip code={code} syntaxRole={syntaxRole} />
+        <CodeChip code={code} syntaxRole={syntaxRole} maxLineCount={Math.ceil(MAX_CODE_LINE_COUNT * fontScale)} />
       </View>
       <View style={[styles.meaning, isInline && styles.inlineMeaning]}>{children}</View>
     </View>

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Grade } from '@/engine/grading/grade-answer';
 import type { RepairExercise } from '@/engine/schema/exercise';
@@ -54,28 +54,30 @@ export function RepairExerciseView({ exercise, step }: ExerciseViewProps<RepairE
   }
 
   const replacementPicker = hasSelection && (
-    <ContentColumn style={styles.replacements}>
-      <Text variant="secondaryStrong" color="textMuted" isCentered>
-        {REPLACEMENT_INSTRUCTION}
-      </Text>
-      <SlideIn offsetY={SPACING.lg}>
-        <ChoiceRow>
-          {choices.map((text) =>
-            text === replacement ? (
-              <TokenPlaceholder key={text} text={text} size={tokenSize} />
-            ) : (
-              <TokenButton
-                key={text}
-                text={text}
-                size={tokenSize}
-                hint="Puts it in your line"
-                onPress={() => selectReplacement(text)}
-              />
-            ),
-          )}
-        </ChoiceRow>
-      </SlideIn>
-    </ContentColumn>
+    <ScrollView alwaysBounceVertical={false} persistentScrollbar style={styles.picker}>
+      <ContentColumn style={styles.replacements}>
+        <Text variant="secondaryStrong" color="textMuted" isCentered>
+          {REPLACEMENT_INSTRUCTION}
+        </Text>
+        <SlideIn offsetY={SPACING.lg}>
+          <ChoiceRow>
+            {choices.map((text) =>
+              text === replacement ? (
+                <TokenPlaceholder key={text} text={text} size={tokenSize} />
+              ) : (
+                <TokenButton
+                  key={text}
+                  text={text}
+                  size={tokenSize}
+                  hint="Puts it in your line"
+                  onPress={() => selectReplacement(text)}
+                />
+              ),
+            )}
+          </ChoiceRow>
+        </SlideIn>
+      </ContentColumn>
+    </ScrollView>
   );
   return (
     <ExerciseLayout
@@ -112,5 +114,7 @@ export function RepairExerciseView({ exercise, step }: ExerciseViewProps<RepairE
 }
 
 const styles = StyleSheet.create({
+  // Long replacements at a large text size would otherwise push the Check button off the screen.
+  picker: { flexGrow: 0, maxHeight: '50%' },
   replacements: { gap: SPACING.md, paddingVertical: SPACING.sm },
 });

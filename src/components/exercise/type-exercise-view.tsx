@@ -2,12 +2,14 @@ import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import Pointer from 'lucide-react-native/icons/pointer';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { CommandField, useIsFieldBlank } from '@/components/terminal/command-field';
 import { PromptInput } from '@/components/terminal/prompt-input';
 import { SymbolRow } from '@/components/terminal/symbol-row';
 import { TextButton } from '@/ui/controls/text-button';
 import { ContentColumn } from '@/ui/layout/screen';
+import { useHasLargeText } from '@/ui/layout/use-has-large-text';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { BankExerciseView } from './bank/bank-exercise-view';
@@ -18,6 +20,9 @@ import { AnswerTerminal } from './outcome/answer-terminal';
 
 export function TypeExerciseView({ step }: { step: ExerciseStep }): ReactElement {
   const { isCompact } = useExerciseMetrics();
+  const hasLargeText = useHasLargeText();
+  // At a large text size, the button below the input would fill the space above the keyboard.
+  const isBankButtonHidden = useKeyboardState(({ isVisible }) => isVisible) && hasLargeText;
   const [isUsingBank, setIsUsingBank] = useState(false);
   const [field] = useState(() => new CommandField());
   const checkLine = useIsFieldBlank(field)
@@ -47,7 +52,9 @@ export function TypeExerciseView({ step }: { step: ExerciseStep }): ReactElement
           onSubmit={() => checkLine?.()}
         />
       </AnswerTerminal>
-      {!step.grade && <TextButton label="Tap the words instead" icon={Pointer} onPress={() => setIsUsingBank(true)} />}
+      {!step.grade && !isBankButtonHidden && (
+        <TextButton label="Tap the words instead" icon={Pointer} onPress={() => setIsUsingBank(true)} />
+      )}
     </ExerciseLayout>
   );
 }

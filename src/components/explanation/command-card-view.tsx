@@ -11,6 +11,7 @@ import { Badge } from '@/ui/display/badge';
 import { ListCard } from '@/ui/display/card';
 import { Icon } from '@/ui/display/icon';
 import { Text } from '@/ui/display/text';
+import { useHasLargeText } from '@/ui/layout/use-has-large-text';
 import { SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 
@@ -34,6 +35,7 @@ interface CommandCardViewProps {
 
 function CardHeader({ card }: { card: CommandCard }): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { invocation, name, summary, severity, remarks, macNote } = card;
   const isKnown = invocation.entry !== undefined || invocation.resolution === 'function';
   return (
@@ -45,7 +47,7 @@ function CardHeader({ card }: { card: CommandCard }): ReactElement {
           color={isKnown ? 'command' : 'text'}
           role="heading"
           numberOfLines={3}
-          style={styles.name}
+          style={hasLargeText ? styles.fullWidthName : styles.name}
         >
           {revealHiddenCharacters(name) || '""'}
         </Text>
@@ -95,7 +97,8 @@ export function CommandCardView({ card, selectedSpan }: CommandCardViewProps): R
 const useStyles = createStylesHook((colors) => ({
   unlistedCard: { borderStyle: 'dashed', borderColor: colors.textMuted, backgroundColor: colors.background },
   header: { gap: SPACING.xs, paddingVertical: SPACING.md },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   name: { flex: 1 },
+  fullWidthName: { flexGrow: 1 },
   effect: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: SPACING.md },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { WordsStep } from '@/engine/explainer/explanation';
 import type { Span } from '@/engine/syntax/span';
@@ -22,6 +22,7 @@ interface StepViewProps {
 }
 
 function WordList({ words }: Pick<WordsStep, 'words'>): ReactElement {
+  const maxLineCount = Math.ceil(useWindowDimensions().fontScale);
   const omittedCount = words.length - MAX_VISIBLE_WORD_COUNT;
   return (
     <View style={styles.words}>
@@ -29,7 +30,7 @@ function WordList({ words }: Pick<WordsStep, 'words'>): ReactElement {
         {formatCount(words.length, 'word')}
       </Text>
       {words.slice(0, MAX_VISIBLE_WORD_COUNT).map(({ text, role }, index) => (
-        <CodeChip key={index} code={text} syntaxRole={role} maxLineCount={1} />
+        <CodeChip key={index} code={text} syntaxRole={role} maxLineCount={maxLineCount} />
       ))}
       {omittedCount > 0 && (
         <Text variant="caption" color="textMuted">

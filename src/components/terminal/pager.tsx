@@ -19,6 +19,8 @@ import { useColumnCount } from './output/use-column-count';
 import type { PagerContent } from './use-terminal-session';
 
 const PAGER_PADDING = SPACING.lg;
+/** The placeholder cannot wrap, and has no room to grow further at 320 points. */
+const MAX_INPUT_FONT_SCALE = 1.4;
 
 interface PagerProps {
   content: PagerContent;
@@ -63,6 +65,7 @@ export function Pager({ content: { line, text }, onClose }: PagerProps): ReactEl
           <CommandInput
             label="Pager command"
             placeholder="Press q to quit"
+            maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
             autoFocus
             caretHidden
             showSoftInputOnFocus={false}

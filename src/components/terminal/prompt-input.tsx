@@ -40,6 +40,7 @@ export function PromptInput({
   const { text, selection, isSelectionControlled } = useFieldState(field);
   const { attachInput } = field;
   const lastSubmitTimeRef = useRef(-Infinity);
+  const isPlaceholderVisible = text === '' && props.placeholder !== undefined;
 
   function handleAndroidSubmit({ timeStamp }: TextInputSubmitEditingEvent): void {
     if (timeStamp - lastSubmitTimeRef.current > KEY_RELEASE_TIMEOUT_MS) {
@@ -78,8 +79,9 @@ export function PromptInput({
           onSubmitEditing={Platform.OS === 'android' ? handleAndroidSubmit : () => onSubmit()}
           style={styles.input}
         />
-        <View aria-hidden style={styles.highlight}>
+        <View aria-hidden style={[styles.highlight, isPlaceholderVisible && styles.placeholderSpacer]}>
           <Text variant="code" textBreakStrategy="simple">
+            {isPlaceholderVisible && props.placeholder}
             {checkLength(text) ? text : <HighlightedSpans source={text} />}
             {text.endsWith('\n') && ' '}
           </Text>
@@ -100,4 +102,6 @@ const useStyles = createStylesHook((colors) => ({
     color: colors.terminalBackground,
   },
   highlight: { paddingBottom: SPACING.xl, pointerEvents: 'none' },
+  // The input draws the placeholder. Its copy only reserves the height of the lines that it wraps to.
+  placeholderSpacer: { paddingBottom: 0, opacity: 0 },
 }));

@@ -16,9 +16,12 @@ import { Text } from '@/ui/display/text';
 import type { ColorName } from '@/ui/theme/colors';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook, useColors } from '@/ui/theme/theme';
+import { MAX_FONT_SCALE } from '@/ui/theme/typography';
 
 /** At the default font scale. With less room than this, the lesson's label moves below its title. */
 const MIN_TITLE_WIDTH = 96;
+/** The longest word of a title, at the default font scale. With less room, the texts move below the marker. */
+const MIN_TEXTS_WIDTH = 120;
 
 interface StatusDisplay {
   description: string;
@@ -36,7 +39,8 @@ const STATUS_DISPLAYS: Record<LessonStatus, StatusDisplay> = {
 export function LessonRow({ lesson, status }: { lesson: LessonSummary; status: LessonStatus }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const titleStyle = { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH * useWindowDimensions().fontScale };
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const titleStyle = { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH * fontScale };
   const { description, icon, iconColor, markerColor } = STATUS_DISPLAYS[status];
   const isLocked = status === 'locked';
   const isOpen = status === 'open';
@@ -51,7 +55,7 @@ export function LessonRow({ lesson, status }: { lesson: LessonSummary; status: L
       <ArchMarker width={38} backgroundColor={colors[markerColor]}>
         <Icon icon={icon} color={iconColor} size={18} isFilled={isOpen} />
       </ArchMarker>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_TEXTS_WIDTH * fontScale }]}>
         <Text variant="bodyStrong" color={isLocked ? 'textMuted' : 'text'} style={titleStyle}>
           {lesson.title}
         </Text>
@@ -66,8 +70,9 @@ export function LessonRow({ lesson, status }: { lesson: LessonSummary; status: L
 const useStyles = createStylesHook((colors) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     marginHorizontal: SPACING.sm,
     padding: SPACING.sm,
     paddingRight: SPACING.md,
@@ -75,7 +80,8 @@ const useStyles = createStylesHook((colors) => ({
   },
   openRow: { backgroundColor: colors.accentBackground },
   texts: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

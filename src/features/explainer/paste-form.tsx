@@ -10,6 +10,7 @@ import { Icon } from '@/ui/display/icon';
 import { Text } from '@/ui/display/text';
 import { ScreenScrollView } from '@/ui/layout/screen';
 import { SPACING } from '@/ui/theme/metrics';
+import { MAX_FONT_SCALE } from '@/ui/theme/typography';
 
 import { ExampleList } from './example-list';
 import { InputProblemNotice } from './input-problem-notice';
@@ -17,6 +18,8 @@ import type { Explainer } from './use-explainer';
 
 /** Leaves room for the buttons between the field and the keyboard. */
 const INPUT_HEIGHT_RATIO = 0.16;
+/** At the default font scale. With less room the buttons stack, and the keyboard may cover the second. */
+const MIN_BUTTON_WIDTH = 80;
 /** Android's visible-password keyboard has an action key instead of a newline key. */
 const ANDROID_RETURN_KEY_PROPS = { submitBehavior: 'submit', enterKeyHint: 'go' } as const;
 
@@ -24,7 +27,7 @@ export function PasteForm({ explainer }: { explainer: Explainer }): ReactElement
   const { text, result, problem, editText, pasteText, explainText } = explainer;
   const { height, fontScale } = useWindowDimensions();
   const isEmpty = text.trim() === '';
-  const buttonStyle = { flexGrow: 1, flexBasis: 120 * fontScale };
+  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) };
   return (
     <ScreenScrollView keyboardDismissMode="on-drag">
       <TerminalCard style={styles.card}>

@@ -8,6 +8,7 @@ import { getPlainText } from '@/engine/text/plain-text';
 import { ArchIcon } from '@/ui/arch/arch-icon';
 import { TouchableCard } from '@/ui/display/card';
 import { Text } from '@/ui/display/text';
+import { useHasLargeText } from '@/ui/layout/use-has-large-text';
 import type { Tone } from '@/ui/theme/colors';
 import { SPACING } from '@/ui/theme/metrics';
 
@@ -35,13 +36,14 @@ export function ActivityTileGroup({ children }: { children: ReactNode }): ReactE
 
 export function ActivityTile({ icon, tone, label, title, status, href }: ActivityTileProps): ReactElement {
   const hasTwoColumns = useHasTwoColumns();
+  const hasLargeText = useHasLargeText();
   return (
     <TouchableCard
       label={`${label}: ${getPlainText(title)}. ${status}`}
       onPress={() => router.navigate(href)}
       style={hasTwoColumns ? styles.halfWidthTile : styles.fullWidthTile}
     >
-      <ArchIcon icon={icon} tone={tone} />
+      {!hasLargeText && <ArchIcon icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <Text variant="label" color="textMuted">
           {label}

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { TouchableCard } from '@/ui/display/card';
 import { Icon } from '@/ui/display/icon';
 import { Text } from '@/ui/display/text';
+import { useHasLargeText } from '@/ui/layout/use-has-large-text';
 import { SPACING } from '@/ui/theme/metrics';
 
 interface ShortcutRowProps {
@@ -16,9 +17,11 @@ interface ShortcutRowProps {
 }
 
 export function ShortcutRow({ icon, title, href }: ShortcutRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+
   return (
     <TouchableCard label={title} onPress={() => router.navigate(href)} style={styles.row}>
-      <Icon icon={icon} color="accentText" size={22} />
+      {!hasLargeText && <Icon icon={icon} color="accentText" size={22} />}
       <Text variant="bodyStrong" style={styles.title}>
         {title}
       </Text>

@@ -11,6 +11,7 @@ import { Icon } from '@/ui/display/icon';
 import { Text } from '@/ui/display/text';
 import { useAnnouncement } from '@/ui/feedback/use-announcement';
 import { ContentColumn } from '@/ui/layout/screen';
+import { useHasLargeText } from '@/ui/layout/use-has-large-text';
 import { SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 
@@ -21,6 +22,7 @@ const HEADER_HEIGHT = 60;
 function Banner(): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const retrySave = useSetAtom(retrySaveAtom);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const position = { position: 'absolute', top: top + HEADER_HEIGHT } as const;
@@ -39,8 +41,8 @@ function Banner(): ReactElement {
   }
   return (
     <ContentColumn style={position}>
-      <View role="alert" style={styles.banner}>
-        <View style={styles.texts}>
+      <View role="alert" style={[styles.banner, hasLargeText && styles.stackedBanner]}>
+        <View style={hasLargeText ? styles.stackedTexts : styles.texts}>
           <Text variant="secondaryStrong" color="danger">
             {TITLE}
           </Text>
@@ -71,4 +73,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   collapsed: { right: 0, paddingHorizontal: SPACING.md, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   texts: { flex: 1 },
+  stackedBanner: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
+  stackedTexts: { width: '100%' },
 }));

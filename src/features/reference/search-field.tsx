@@ -7,12 +7,14 @@ import { CommandInput } from '@/components/code/command-input';
 import { IconButton } from '@/ui/controls/icon-button';
 import { Icon } from '@/ui/display/icon';
 import { ContentColumn } from '@/ui/layout/screen';
+import { useHasLargeText } from '@/ui/layout/use-has-large-text';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
 import { FONT_FAMILIES } from '@/ui/theme/typography';
 
 export function SearchField({ query, onChange }: { query: string; onChange(query: string): void }): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <ContentColumn style={styles.container}>
       <View style={styles.field}>
@@ -20,7 +22,7 @@ export function SearchField({ query, onChange }: { query: string; onChange(query
         <CommandInput
           label="Search what you have learned"
           role="searchbox"
-          placeholder="Name, flag or purpose"
+          placeholder={hasLargeText ? 'Search' : 'Name, flag or purpose'}
           returnKeyType="search"
           value={query}
           onChangeText={onChange}

@@ -17,6 +17,7 @@ import { ArchIcon } from '@/ui/arch/arch-icon';
 import { TouchableCard } from '@/ui/display/card';
 import { Icon } from '@/ui/display/icon';
 import { Text } from '@/ui/display/text';
+import { useHasLargeText } from '@/ui/layout/use-has-large-text';
 import type { ColorName, Tone } from '@/ui/theme/colors';
 import { SPACING } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme';
@@ -45,6 +46,7 @@ interface ResourceCardProps {
 
 export function ResourceCard({ resource, copyStatus, onPress }: ResourceCardProps): ReactElement {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { name, kind, description, address } = resource;
   const { label, icon, color } = COPY_DISPLAYS[copyStatus];
   return (
@@ -54,7 +56,7 @@ export function ResourceCard({ resource, copyStatus, onPress }: ResourceCardProp
       style={[styles.card, copyStatus !== 'idle' && { borderColor: colors[color] }]}
     >
       <View style={styles.header}>
-        <ArchIcon {...KIND_ICONS[kind]} />
+        {!hasLargeText && <ArchIcon {...KIND_ICONS[kind]} />}
         <View style={styles.titles}>
           <View style={styles.labelRow}>
             <Text variant="label" color="textMuted">
@@ -82,6 +84,12 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   header: { flexDirection: 'row', gap: SPACING.md },
   titles: { flex: 1, gap: 2 },
-  labelRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   copyStatus: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -19,7 +19,7 @@ export function TextButton({ label, onPress, icon, color = 'accentText' }: TextB
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.button}>
       {icon && <Icon icon={icon} color={color} size={18} />}
-      <Text variant="bodyStrong" color={color}>
+      <Text variant="bodyStrong" color={color} isCentered>
         {label}
       </Text>
     </Touchable>

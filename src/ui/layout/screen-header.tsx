@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../display/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
+import { MAX_FONT_SCALE } from '../theme/typography';
 import { ContentColumn } from './screen';
 import { useIsNarrowWindow } from './use-is-narrow-window';
 
@@ -14,12 +15,14 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactElement {
   const isNarrowWindow = useIsNarrowWindow();
+  // A fixed gap between two text buttons would look like a space between words at a large text size.
+  const gap = SPACING.sm * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <ContentColumn style={styles.header}>
       <Text variant={isNarrowWindow ? 'heading' : 'title'} role="heading">
         {title}
       </Text>
-      <View style={styles.actions}>{children}</View>
+      <View style={[styles.actions, { gap }]}>{children}</View>
     </ContentColumn>
   );
 }
@@ -33,5 +36,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xs,
     paddingVertical: SPACING.md,
   },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: MIN_TOUCH_SIZE },
+  actions: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
 });

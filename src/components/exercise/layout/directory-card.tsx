@@ -9,6 +9,7 @@ import { getSpokenCode } from '@/engine/text/spoken-code';
 import { Card, Divider } from '@/ui/display/card';
 import { Icon } from '@/ui/display/icon';
 import { Text } from '@/ui/display/text';
+import { useHasLargeText } from '@/ui/layout/use-has-large-text';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { useExerciseMetrics } from './use-exercise-metrics';
@@ -47,6 +48,7 @@ export const DirectoryCard = memo(function DirectoryCard({
   isDirectoryHidden,
 }: DirectoryCardProps): ReactElement {
   const { terminalWidth, fontScale, measureCodeWidth } = useExerciseMetrics();
+  const hasLargeText = useHasLargeText();
   const directoryText = isDirectoryHidden ? 'somewhere…' : workingDirectory;
   const hasCaption = measureCodeWidth([directoryText], 'codeStrong') + CAPTION_WIDTH * fontScale <= terminalWidth;
   const innerFiles = contextFiles.filter((file) => !isOutsideDirectory(file));
@@ -66,7 +68,7 @@ export const DirectoryCard = memo(function DirectoryCard({
         )}
       </View>
       {innerFiles.length > 0 && (
-        <View style={[styles.files, styles.innerFiles]}>
+        <View style={[styles.files, !hasLargeText && styles.innerFiles]}>
           <FileItems files={innerFiles} />
         </View>
       )}

@@ -1,6 +1,6 @@
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import { type ReactElement, type ReactNode, useRef } from 'react';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
 
 import { Prose } from '@/components/code/prose';
 import { getSpokenProse } from '@/engine/text/spoken-code';
@@ -67,6 +67,15 @@ export function ExerciseLayout({
     }
   }
 
+  // While the keyboard is visible, the content grows because the typed line wraps.
+  function handleContentResize(): void {
+    if (grade || (exercise.type === 'type' && Keyboard.isVisible())) {
+      scrollToAnswer();
+    } else {
+      scrollViewRef.current?.flashScrollIndicators();
+    }
+  }
+
   return (
     <>
       <ScreenScrollView
@@ -77,7 +86,7 @@ export function ExerciseLayout({
         alwaysBounceVertical={false}
         persistentScrollbar
         onLayout={({ nativeEvent }) => handleViewportResize(nativeEvent.layout.height)}
-        onContentSizeChange={() => (grade ? scrollToAnswer() : scrollViewRef.current?.flashScrollIndicators())}
+        onContentSizeChange={handleContentResize}
       >
         <SlideIn offsetX={SCREEN_MARGIN} style={[styles.section, !isCompact && styles.topPadding]}>
           <View style={styles.heading}>
@@ -86,12 +95,12 @@ export function ExerciseLayout({
                 {instruction}
               </Text>
               {isRetry && (
-                <>
+                <View style={styles.labelRow}>
                   <Icon icon={Repeat2} color="accentText" size={14} />
                   <Text variant="label" color="accentText">
                     Once more
                   </Text>
-                </>
+                </View>
               )}
             </View>
             <Prose variant={isPromptSmall ? 'subheading' : 'heading'} role="heading">
@@ -129,6 +138,6 @@ const styles = StyleSheet.create({
   section: { flexGrow: 1, gap: SPACING.md },
   topPadding: { paddingTop: SPACING.sm },
   heading: { gap: SPACING.xs },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  labelRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
   instruction: { flexGrow: 1 },
 });

@@ -20,11 +20,17 @@ import { INITIAL_MATCH_STATE, isTileSelected, type MatchTileId, type Pairing, pr
 import { MatchTile, type MatchTileProps } from './match-tile';
 import { useMatchLayout } from './use-match-layout';
 
-function MatchCode({ code, codeKind }: { code: string; codeKind: MatchExercise['codeKind'] }): ReactElement {
+interface MatchCodeProps {
+  code: string;
+  codeKind: MatchExercise['codeKind'];
+  maxFontScale: number;
+}
+
+function MatchCode({ code, codeKind, maxFontScale }: MatchCodeProps): ReactElement {
   return codeKind === 'command' ? (
-    <CommandText variant="codeStrong" source={code} />
+    <CommandText variant="codeStrong" source={code} maxFontSizeMultiplier={maxFontScale} />
   ) : (
-    <Text variant="codeStrong" aria-label={getSpokenLabel(code)}>
+    <Text variant="codeStrong" aria-label={getSpokenLabel(code)} maxFontSizeMultiplier={maxFontScale}>
       {code}
     </Text>
   );
@@ -66,7 +72,7 @@ export function MatchExerciseView({ exercise, step }: ExerciseViewProps<MatchExe
   const correctedPair = pairs.find(({ code }) => code === pairings.find(isWrongPairing)?.code);
   const correction = correctedPair && (
     <View style={styles.correction}>
-      <MatchCode code={correctedPair.code} codeKind={codeKind} />
+      <MatchCode code={correctedPair.code} codeKind={codeKind} maxFontScale={layout.maxCodeFontScale} />
       <Prose variant="secondary">{correctedPair.effect}</Prose>
     </View>
   );
@@ -90,7 +96,7 @@ export function MatchExerciseView({ exercise, step }: ExerciseViewProps<MatchExe
                 style={layout.codeTile}
                 {...getTileProps({ side: 'code', text: code })}
               >
-                <MatchCode code={code} codeKind={codeKind} />
+                <MatchCode code={code} codeKind={codeKind} maxFontScale={layout.maxCodeFontScale} />
               </MatchTile>
             ))}
           </View>

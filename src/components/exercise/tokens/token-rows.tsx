@@ -9,7 +9,7 @@ import { PROMPT_SIGN_WIDTH, TOKEN_GAP } from './use-token-size';
 export function TokenLine({ children, ...props }: Omit<ViewProps, 'style'>): ReactElement {
   return (
     <View role="group" aria-label="Your line" style={styles.line} {...props}>
-      <Text aria-hidden variant="codeLarge" color="prompt" style={styles.promptSign}>
+      <Text aria-hidden variant="codeLarge" color="prompt" allowFontScaling={false} style={styles.promptSign}>
         $
       </Text>
       <View style={styles.answerTokens}>{children}</View>

@@ -15,6 +15,7 @@ import { TextButton } from '@/ui/controls/text-button';
 import { useCloseScreen } from '@/ui/controls/use-close-screen';
 import { Card } from '@/ui/display/card';
 import { Text } from '@/ui/display/text';
+import { useHasLargeText } from '@/ui/layout/use-has-large-text';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { ChapterProgressRow } from './chapter-progress-row';
@@ -61,9 +62,10 @@ function LearnedCodeChips({ chapter }: { chapter: Chapter }): ReactElement {
 
 function NextChapterCard({ chapter }: { chapter: Chapter }): ReactElement {
   const art = getChapterArt(chapter.number);
+  const hasLargeText = useHasLargeText();
   return (
     <Card accessible style={[styles.card, { backgroundColor: art.palette.background }]}>
-      <ArchIllustration width={64} {...art} />
+      {!hasLargeText && <ArchIllustration width={64} {...art} />}
       <View style={styles.cardText}>
         <Text variant="label" color="textMuted">
           Now open

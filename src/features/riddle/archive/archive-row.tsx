@@ -14,6 +14,7 @@ import { ArchMarker } from '@/ui/arch/arch-marker';
 import { Touchable } from '@/ui/controls/touchable';
 import { Icon } from '@/ui/display/icon';
 import { Text } from '@/ui/display/text';
+import { useHasLargeText } from '@/ui/layout/use-has-large-text';
 import { TONE_COLORS } from '@/ui/theme/colors';
 import { SPACING } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme';
@@ -35,24 +36,26 @@ function formatStatus(attempt: AttemptState | undefined, par: number): string {
 
 export function ArchiveRow({ riddle: { date, number, title, par }, attempt }: ArchiveRowProps): ReactElement {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const display = attempt && RIDDLE_OUTCOME_DISPLAYS[attempt.outcome];
   const dateLabel = dayjs(date).format('dddd D MMMM');
   const status = formatStatus(attempt, par);
+  const marker = display ? (
+    <ArchIcon width={MARKER_WIDTH} {...display} />
+  ) : (
+    <ArchMarker width={MARKER_WIDTH} backgroundColor={colors.accentBackground}>
+      <Text variant="secondaryStrong" color="accentText" allowFontScaling={false}>
+        {number}
+      </Text>
+    </ArchMarker>
+  );
   return (
     <Touchable
       label={`Riddle ${number}, ${dateLabel}, ${title}, ${status}`}
       onPress={() => router.navigate({ pathname: '/riddle', params: { date } })}
       style={styles.row}
     >
-      {display ? (
-        <ArchIcon width={MARKER_WIDTH} {...display} />
-      ) : (
-        <ArchMarker width={MARKER_WIDTH} backgroundColor={colors.accentBackground}>
-          <Text variant="secondaryStrong" color="accentText" allowFontScaling={false}>
-            {number}
-          </Text>
-        </ArchMarker>
-      )}
+      {!hasLargeText && marker}
       <View style={styles.texts}>
         <Text variant="caption" color="textMuted">
           {dateLabel}

@@ -9,6 +9,7 @@ import { CloseButton } from '@/ui/controls/close-button';
 import { IconButton } from '@/ui/controls/icon-button';
 import { Touchable } from '@/ui/controls/touchable';
 import { Text } from '@/ui/display/text';
+import { useHasLargeText } from '@/ui/layout/use-has-large-text';
 import { SPACING } from '@/ui/theme/metrics';
 
 import type { RiddlePlay } from './use-riddle-play';
@@ -17,6 +18,7 @@ import type { RiddlePlay } from './use-riddle-play';
 const MAX_HEADER_FONT_SCALE = 1.3;
 
 export function PlayHeader({ riddle, play }: { riddle: Riddle; play: RiddlePlay }): ReactElement {
+  const hasLargeText = useHasLargeText();
   const { moveCount, remainingHintCount, requestHint, requestRestore, requestGiveUp } = play;
   const hintLabel = remainingHintCount > 0 ? `Hint, ${remainingHintCount} left` : 'Show the hints again';
   return (
@@ -26,9 +28,11 @@ export function PlayHeader({ riddle, play }: { riddle: Riddle; play: RiddlePlay 
         <Text variant="secondaryStrong" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {formatCount(moveCount, 'move')} · Par {riddle.par}
         </Text>
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-          Needs chapter {riddle.chapterNumber}
-        </Text>
+        {!hasLargeText && (
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            Needs chapter {riddle.chapterNumber}
+          </Text>
+        )}
       </View>
       <IconButton label={hintLabel} icon={Lightbulb} onPress={requestHint} />
       <IconButton label="Restore the files" icon={RotateCcw} onPress={requestRestore} />
