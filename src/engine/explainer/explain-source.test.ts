@@ -23,18 +23,18 @@ describe('limits', () => {
     expect(explainSource(DEEP_SOURCE, manual).risks).toMatchObject([{ severity: 'danger' }]);
   });
 
-  describe.each(['\n', ';', '|', '&&'])('251 commands joined by %j', (separator) => {
-    const explainedText = `ls${separator}`.repeat(250);
+  describe.each(['\n', ';', '|', '&&'])('401 commands joined by %j', (separator) => {
+    const explainedText = `ls${separator}`.repeat(400);
     const result = explainSource(`${explainedText}rm -r logs`, manual);
 
-    it('gives cards to the first 250', () => {
-      expect(result.cards).toHaveLength(250);
+    it('gives cards to the first 400', () => {
+      expect(result.cards).toHaveLength(400);
     });
 
-    it('gives steps to the first 250', () => {
+    it('gives steps to the first 400', () => {
       const steps = result.stepGroups.flatMap((group) => group.steps);
 
-      expect(steps.filter(({ kind }) => kind === 'words')).toHaveLength(250);
+      expect(steps.filter(({ kind }) => kind === 'words')).toHaveLength(400);
     });
 
     it('finds the risk of the last one', () => {

@@ -8,8 +8,8 @@ export const MAX_CHARACTER_COUNT = 4000;
 /** Commands nested deeper get no steps and no card. Risk rules see every depth. */
 export const MAX_EXPLAINED_DEPTH = 3;
 
-/** Later commands get no steps, card or syntax colours. Risk rules see every command. */
-export const MAX_EXPLAINED_COMMAND_COUNT = 250;
+/** Later commands get no steps, card or syntax colors. Risk rules see every command. */
+export const MAX_EXPLAINED_COMMAND_COUNT = 400;
 
 /** A paste with more word parts is not parsed again without its masks. The masked text is reported as unchecked. */
 const MAX_VERBATIM_PART_COUNT = 600;
