@@ -16,6 +16,7 @@ export const REFERENCE_FLOWS: ScreenFlow[] = [
       await capture('no-match');
       await searchReference(page, '--recursive');
       await capture('search');
+      await searchReference(page, 'grep');
       await tapButton(page, /^grep:/);
       await capture('command-topic');
       await tapButton(page, /more flags$/);

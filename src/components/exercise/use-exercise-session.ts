@@ -87,6 +87,11 @@ export function useExerciseSession<Item extends { exercise: Exercise }>({
     setGrade(undefined);
   }
 
+  /** A transition cannot render before the one in which the last answer was reported. */
+  function finishSession(): void {
+    startTransition(onFinish);
+  }
+
   const step: ExerciseStep = {
     id: stepId,
     exercise,
@@ -96,7 +101,7 @@ export function useExerciseSession<Item extends { exercise: Exercise }>({
     isLastInQueue: queue.pendingEntries.length === 1,
     grade,
     checkAnswer,
-    showNextStep: isComplete ? onFinish : showNextExercise,
+    showNextStep: isComplete ? finishSession : showNextExercise,
   };
   return { step, progressFraction: getProgressFraction(nextQueue), isComplete };
 }
