@@ -12,6 +12,7 @@ it.each([
   ['while true; do :; done', 'stepLimit'],
   ['for ((;;)); do continue; done', 'stepLimit'],
   ['while true; do echo y; done | wc -l', 'stepLimit'],
+  [String.raw`pattern='(a*)*\bb'; [[ ${'a'.repeat(40)} =~ $pattern ]]`, 'stepLimit'],
   ['echo {1..999999999}', 'expansionLimit'],
   [`echo ${'{a,b}'.repeat(40)}`, 'expansionLimit'],
   ['x=a; while true; do x=$x$x; done', 'expansionLimit'],

@@ -140,7 +140,6 @@ describe('features that are not simulated', () => {
     ['seq 1 inf', '`seq inf`'],
     ['sort +1 fruits.txt', '`sort +1`'],
     ['TZ=Asia/Tokyo date', '`TZ=Asia/Tokyo date`'],
-    [String.raw`pattern='(a)\1'; [[ aa =~ $pattern ]]`, '=~'],
   ])('shows only a note for %s', (line, feature) => {
     const { chunks } = createTestShell().runLine(line);
 
@@ -185,6 +184,12 @@ describe('files', () => {
       expect(createTestShell().runLine(line).readPaths).toEqual(['/home/learner/hello.sh']);
     },
   );
+
+  it('records the absolute paths that a recursive search reads', () => {
+    const { readPaths } = createTestShell({ workingDirectory: 'docs' }).runLine('grep -r Ada ../data/');
+
+    expect(readPaths).toEqual(['/home/learner/data/people.csv', '/home/learner/data/scores.tsv']);
+  });
 
   it('records no read for a listing', () => {
     expect(createTestShell().runLine('ls -l hello.sh').readPaths).toEqual([]);

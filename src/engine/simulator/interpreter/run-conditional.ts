@@ -1,19 +1,16 @@
-import { RE2JS } from 're2js';
-
 import { expandParts } from '../../expansion/expand-parts';
 import { expandWordToText, matchPatternWord } from '../../expansion/expand-word';
 import type { ConditionalExpression, Word } from '../../syntax/nodes';
 import { evaluateOrReport } from '../builtins/let';
 import { BINARY_TESTS, INTEGER_TESTS, UNARY_TESTS } from '../builtins/test-operators';
-import { compileRe2 } from '../commands/regex/compile-re2';
-import { hasUnclosedBracket, parseRegex } from '../commands/regex/parse-regex';
-import { escapeLiteral, formatRe2Source, isExpressibleInRe2 } from '../commands/regex/regex-node';
+import { matchGroups } from '../commands/regex/match-groups';
+import { hasUnclosedBracket } from '../commands/regex/parse-regex';
+import { escapeLiteral } from '../commands/regex/regex-node';
 import { USAGE_EXIT_CODE } from '../process/exit-codes';
 import type { ShellProcess } from '../process/shell-process';
 
 const STEPS_PER_REGULAR_EXPRESSION = 20;
 const STEPS_PER_PARSED_CHARACTER = 0.1;
-const STEPS_PER_SEARCHED_CHARACTER = 0.02;
 
 /** Quoted text is escaped, except in a bracket expression, where a backslash would be one more member. */
 function expandRegexWord({ parts }: Word, shell: ShellProcess): string {
@@ -25,33 +22,15 @@ function expandRegexWord({ parts }: Word, shell: ShellProcess): string {
   return pattern;
 }
 
-/** Follows regcomp(3), which also rejects what grep only warns about. */
-function compileExtendedRegex(pattern: string, shell: ShellProcess): RE2JS | { error: string } {
-  const { node, warnings, error = warnings[0] } = parseRegex(pattern, true);
-  if (error !== undefined) {
-    return { error };
-  }
-  return isExpressibleInRe2(node)
-    ? compileRe2(formatRe2Source(node, true), RE2JS.LONGEST_MATCH | RE2JS.DOTALL)
-    : shell.stopAsNotSimulated(`=~ ${pattern}`);
-}
-
 function runRegularExpressionTest(text: string, patternWord: Word, shell: ShellProcess): number {
   const pattern = expandRegexWord(patternWord, shell);
   shell.consumeSteps(STEPS_PER_REGULAR_EXPRESSION + pattern.length);
-  const expression = compileExtendedRegex(pattern, shell);
-  if ('error' in expression) {
+  const result = matchGroups(pattern, text, (stepCount) => shell.consumeSteps(stepCount));
+  if ('error' in result) {
     return USAGE_EXIT_CODE;
   }
-  shell.consumeSteps(expression.programSize() * (1 + text.length * STEPS_PER_SEARCHED_CHARACTER));
-  const matcher = expression.matcher(text);
-  const isMatch = matcher.find();
-  const groups = Array.from(
-    { length: isMatch ? matcher.groupCount() + 1 : 0 },
-    (_group, index) => matcher.group(index) ?? '',
-  );
-  shell.variables.setList('BASH_REMATCH', groups);
-  return isMatch ? 0 : 1;
+  shell.variables.setList('BASH_REMATCH', result.groups);
+  return result.groups.length > 0 ? 0 : 1;
 }
 
 function evaluateComparison(left: string, operator: string, rightWord: Word, shell: ShellProcess): boolean {

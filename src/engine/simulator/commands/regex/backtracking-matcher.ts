@@ -19,6 +19,12 @@ interface Thread {
   tasks: TaskList | undefined;
 }
 
+interface Match {
+  end: number;
+  /** The text of each group that took part, keyed by group number. */
+  captures: ReadonlyMap<number, string>;
+}
+
 const TASKS_PER_STEP = 20;
 const WORD_CHARACTER_PATTERN = new RegExp(`[${WORD_CHARACTERS}]`, 'u');
 
@@ -49,22 +55,22 @@ export class BacktrackingMatcher {
     this.consumeSteps = consumeSteps;
   }
 
-  /** Returns the end of the longest match that begins at `start`, or undefined if there is none. */
-  findMatchEnd(text: string, start: number): number | undefined {
+  /** Returns the longest match that begins at `start`, or undefined if there is none. */
+  findLongestMatch(text: string, start: number): Match | undefined {
     const threads: Thread[] = [{ offset: start, captures: new Map(), tasks: { task: this.root, next: undefined } }];
-    let end: number | undefined;
-    for (let thread = threads.pop(); thread && end !== text.length; thread = threads.pop()) {
+    let match: Match | undefined;
+    for (let thread = threads.pop(); thread && match?.end !== text.length; thread = threads.pop()) {
       if (thread.tasks) {
         threads.push(...this.runTask(thread.tasks.task, { ...thread, tasks: thread.tasks.next }, text));
-      } else {
-        end = Math.max(end ?? start, thread.offset);
+      } else if (!match || thread.offset > match.end) {
+        match = { end: thread.offset, captures: thread.captures };
       }
       this.taskCount += 1;
       if (this.taskCount % TASKS_PER_STEP === 0) {
         this.consumeSteps(1);
       }
     }
-    return end;
+    return match;
   }
 
   private consumeLiteral(literal: string, thread: Thread, text: string): Thread[] {

@@ -37,7 +37,7 @@ function verifyCandidates(candidates: Pattern, matcher: BacktrackingMatcher): Pa
   const findMatch: Pattern['findMatch'] = (line, offset) => {
     let start = candidates.findMatch(line, offset)?.start;
     while (start !== undefined) {
-      const end = matcher.findMatchEnd(line, start);
+      const end = matcher.findLongestMatch(line, start)?.end;
       if (end !== undefined) {
         return { start, end };
       }

@@ -5,6 +5,7 @@ import { combineNodes, PATTERN_TOO_BIG_MESSAGE, type RegexNode } from './regex-n
 interface ParsedRegex {
   /** Incomplete if `error` is set. */
   node: RegexNode;
+  groupCount: number;
   error?: string;
   warnings: string[];
 }
@@ -56,7 +57,7 @@ class RegexParser {
 
   parsePattern(): ParsedRegex {
     const node = this.parseAlternation();
-    return { node, error: this.error, warnings: this.warnings };
+    return { node, groupCount: this.groupCount, error: this.error, warnings: this.warnings };
   }
 
   /** Keeps the first error and skips the rest of the pattern, which ends every loop. Returns an empty node. */
