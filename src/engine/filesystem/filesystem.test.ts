@@ -50,6 +50,7 @@ it.each([
   ['renamePath', ['empty', 'full'], 'ENOTEMPTY'],
   ['renamePath', ['a.txt', 'empty'], 'EISDIR'],
   ['renamePath', ['empty', 'a.txt'], 'ENOTDIR'],
+  ['renamePath', ['full', 'empty', { isNoReplace: true }], 'EEXIST'],
   ['setMode', ['sealed.txt', 0o644], 'EPERM'],
 ])('fails %s(%j) with %s', (methodName, args, errno) => {
   const result = createFilesystem()[methodName](...args);

@@ -110,10 +110,11 @@ export class Filesystem {
   /** open(2) and read(2). Only EISDIR comes from the read. */
   readFile(path: string): FsResult<string> {
     const location = this.locateExisting(path);
-    if (!location.ok) {
-      return location;
-    }
-    const { inode } = location.value;
+    return location.ok ? this.readInode(location.value.inode, getAbsolutePath(location.value)) : location;
+  }
+
+  /** Like `readFile`, without the lookup. The caller must have found `inode` at `absolutePath`. */
+  readInode(inode: Inode, absolutePath: string): FsResult<string> {
     if (!this.hasPermission(inode, 'read')) {
       return createFailure('EACCES');
     }
@@ -121,7 +122,7 @@ export class Filesystem {
       return inode.kind === 'dir' ? createFailure('EISDIR') : createSuccess('');
     }
     this.volume.consumeSteps(inode.content.length * STEPS_PER_READ_CHARACTER);
-    this.volume.readPaths.add(getAbsolutePath(location.value));
+    this.volume.readPaths.add(absolutePath);
     return createSuccess(inode.content);
   }
 
@@ -205,8 +206,8 @@ export class Filesystem {
     return inode.children.size > 0 ? createFailure('ENOTEMPTY') : removeEntry(location.value, this.volume);
   }
 
-  /** rename(2). EINVAL means that `targetPath` is inside `sourcePath`. */
-  renamePath(sourcePath: string, targetPath: string): FsResult {
+  /** rename(2). EINVAL means that `targetPath` is inside `sourcePath`. `isNoReplace` is RENAME_NOREPLACE. */
+  renamePath(sourcePath: string, targetPath: string, { isNoReplace = false } = {}): FsResult {
     const source = this.locateExisting(sourcePath);
     if (!source.ok) {
       return source;
@@ -215,6 +216,9 @@ export class Filesystem {
     if (!target.ok) {
       return target;
     }
+    if (isNoReplace && target.value.inode) {
+      return createFailure('EEXIST');
+    }
     if (!source.value.parent || !target.value.parent) {
       return createFailure('EBUSY');
     }
@@ -222,7 +226,7 @@ export class Filesystem {
       return createFailure('ENOTDIR');
     }
     const result = moveEntry(source.value, target.value, this.volume);
-    if (result.ok) {
+    if (result.ok && source.value.inode.kind === 'dir') {
       this.followRename(getAbsolutePath(source.value), getAbsolutePath(target.value));
     }
     return result;

@@ -112,5 +112,8 @@ export function replaceDescendant(
   } else {
     children.delete(name);
   }
-  return { ...directory, children, mtime: children.size === directory.children.size ? directory.mtime : mtime };
+  // This runs for every ancestor of every write, and without a JIT compiler a literal is faster than a spread.
+  const { kind, mode, owner, group } = directory;
+  const hasSameNames = children.size === directory.children.size;
+  return { kind, mode, mtime: hasSameNames ? directory.mtime : mtime, owner, group, children };
 }

@@ -12,10 +12,10 @@ import { createProcess, initializeShellVariables } from './process/start-process
 import type { Terminal } from './process/terminal';
 import { PROGRAM_NAMES } from './programs/execute-file';
 import type { ShellOptions } from './shell-types';
-import { createProgramDirectory, createRootDirectory } from './system-tree';
+import { createRootDirectory, createStandardRoot } from './system-tree';
 
 const DEFAULT_COLUMN_COUNT = 80;
-const PROGRAM_DIRECTORY = createProgramDirectory(PROGRAM_NAMES);
+const STANDARD_ROOT = createStandardRoot(PROGRAM_NAMES);
 
 function getHomeDirectory(userName: string): string {
   return `/home/${userName}`;
@@ -51,7 +51,7 @@ function createTerminal(options: ShellOptions): Terminal {
     line: new LineState(limits),
     randomSeed: getCurrentTime(),
     volume: {
-      root: createRootDirectory(userName, home, PROGRAM_DIRECTORY, systemNodes),
+      root: createRootDirectory(STANDARD_ROOT, userName, home, systemNodes),
       nodeCount: countDescendants(home),
       readPaths: new Set(),
       limits,

@@ -39,14 +39,17 @@ function runLine(text: string, shell: ShellProcess): LineResult {
   if (text.trim() !== '' && text.length <= terminal.limits.maxLineLength) {
     terminal.history = [...terminal.history, text].slice(-MAX_HISTORY_LENGTH);
   }
-  const outcome = runTypedLine(text, shell);
-  shell.lastExitCode = outcome.exitCode;
+  const { status, exitCode, moveCount } = runTypedLine(text, shell);
+  shell.lastExitCode = exitCode;
   removePipeFiles(terminal.volume);
   const { chunks, pagerText, shouldClearScreen, hint } = terminal.line;
-  const changes = diffInodes(homeBefore, getHomeInode(terminal));
+  const { changedRecords, removedPaths } = diffInodes(homeBefore, getHomeInode(terminal));
   return {
-    ...outcome,
-    ...changes,
+    status,
+    exitCode,
+    moveCount,
+    changedRecords,
+    removedPaths,
     chunks: chunks.map((chunk) => ({ ...chunk, text: replaceInvalidBytes(chunk.text) })),
     pagerText: pagerText && replaceInvalidBytes(pagerText),
     shouldClearScreen,

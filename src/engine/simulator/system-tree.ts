@@ -28,7 +28,7 @@ function createFile(content: string, mode = DEFAULT_FILE_MODE): Inode {
   return { kind: 'file', mode, ...ROOT_OWNERSHIP, content };
 }
 
-export function createProgramDirectory(programNames: readonly string[]): DirectoryInode {
+function createProgramDirectory(programNames: readonly string[]): DirectoryInode {
   return createDirectory(programNames.map((name) => [name, createFile(PROGRAM_HEADER + name, PROGRAM_MODE)]));
 }
 
@@ -38,10 +38,9 @@ export function getProgramName(content: string): string | undefined {
 }
 
 function mergeInodes(base: Inode | undefined, overlay: Inode): Inode {
-  return base?.kind === 'dir' && overlay.kind === 'dir' ? mergeDirectories(base, overlay) : overlay;
-}
-
-function mergeDirectories(base: DirectoryInode, overlay: DirectoryInode): DirectoryInode {
+  if (base?.kind !== 'dir' || overlay.kind !== 'dir') {
+    return overlay;
+  }
   const children = new Map(base.children);
   overlay.children.forEach((child, name) => children.set(name, mergeInodes(children.get(name), child)));
   return { ...base, children };
@@ -55,13 +54,10 @@ function createAccountFiles(userName: string): [string, Inode][] {
   ];
 }
 
-export function createRootDirectory(
-  userName: string,
-  home: Inode,
-  programDirectory: DirectoryInode,
-  systemNodes: readonly FsNode[],
-): DirectoryInode {
-  const standardRoot = createDirectory([
+/** Returns the part of `/` that every shell shares. */
+export function createStandardRoot(programNames: readonly string[]): DirectoryInode {
+  const programDirectory = createProgramDirectory(programNames);
+  return createDirectory([
     ['bin', programDirectory],
     [
       'dev',
@@ -70,8 +66,6 @@ export function createRootDirectory(
         ['null', { kind: 'device', mode: 0o666, ...ROOT_OWNERSHIP }],
       ]),
     ],
-    ['etc', createDirectory(createAccountFiles(userName))],
-    ['home', createDirectory([[userName, home]])],
     ['root', createDirectory([], 0o700)],
     ['tmp', createDirectory([], 0o1777)],
     [
@@ -82,8 +76,21 @@ export function createRootDirectory(
       ]),
     ],
   ]);
-  const overlay = createDirectory(systemNodes.map((node) => [node.name, convertSnapshotToInode(node, 'root')]));
-  return mergeDirectories(standardRoot, overlay);
+}
+
+export function createRootDirectory(
+  standardRoot: DirectoryInode,
+  userName: string,
+  home: Inode,
+  systemNodes: readonly FsNode[],
+): DirectoryInode {
+  const children = new Map(standardRoot.children);
+  children.set('etc', createDirectory(createAccountFiles(userName)));
+  children.set('home', createDirectory([[userName, home]]));
+  systemNodes.forEach((node) =>
+    children.set(node.name, mergeInodes(children.get(node.name), convertSnapshotToInode(node, 'root'))),
+  );
+  return { ...standardRoot, children };
 }
 
 function countPipeFiles({ root }: Volume): number {

@@ -1,6 +1,6 @@
 import type { Errno } from '../../../filesystem/errno';
-import { listChildNames } from '../../../filesystem/inode';
-import { joinPath } from '../../../filesystem/path';
+import { type Inode, listChildNames } from '../../../filesystem/inode';
+import { joinPath, normalizePath } from '../../../filesystem/path';
 import { getOptionValue, hasOption } from '../../../invocation/invocation';
 import type { CommandDefinition } from '../../command';
 import { formatHelpText } from '../../manual-page';
@@ -9,6 +9,7 @@ import { type CommandRun, defineCommand } from '../support/define-command';
 import { openDirectory } from '../support/directories';
 import { getInputPaths, isOutputFile, readInput, STDIN_OPERAND } from '../support/input-files';
 import { splitLines } from '../support/lines';
+import { consumeEntrySteps } from '../support/step-costs';
 import { createGrepOutput } from './grep-output';
 import { GREP_USAGE_LINE, type GrepSettings, readGrepSettings } from './grep-settings';
 import { hasPatternOperand, isEveryLineMatched, readPattern } from './read-pattern';
@@ -26,6 +27,8 @@ interface SearchInput {
   /** The name in the output. */
   name: string;
   isNameShown: boolean;
+  /** Set for an entry of a searchable directory, which needs no second lookup. */
+  entry?: { inode: Inode; absolutePath: string };
 }
 
 const NO_MATCH_EXIT_CODE = 1;
@@ -73,18 +76,28 @@ function searchContent(content: string, { name, isNameShown }: SearchInput, sear
 }
 
 function searchDirectory({ path, name }: SearchInput, search: Search): void {
-  const directory = openDirectory(path, search.context.filesystem);
+  const { filesystem } = search.context;
+  const directory = openDirectory(path, filesystem);
   if (!directory.ok) {
     reportInputError(path, directory.errno, search);
     return;
   }
+  consumeEntrySteps(directory.value.children.size, search.context);
+  const isSearchable = filesystem.hasPermission(directory.value, 'execute');
   const isNameShown = search.settings.shouldShowNames ?? true;
   const pathPrefix = joinPath(path, '');
+  const absolutePrefix = joinPath(normalizePath(filesystem.getWorkingDirectory(), path), '');
   const namePrefix = name && joinPath(name, '');
   for (const childName of listChildNames(directory.value)) {
-    const isDirectory = directory.value.children.get(childName)?.kind === 'dir';
+    const inode = directory.value.children.get(childName);
+    const isDirectory = inode?.kind === 'dir';
     if (isIncluded(childName, isDirectory, search.settings)) {
-      searchEntry({ path: pathPrefix + childName, name: namePrefix + childName, isNameShown }, isDirectory, search);
+      const entry = inode && isSearchable ? { inode, absolutePath: absolutePrefix + childName } : undefined;
+      searchEntry(
+        { path: pathPrefix + childName, name: namePrefix + childName, isNameShown, entry },
+        isDirectory,
+        search,
+      );
     }
   }
 }
@@ -111,7 +124,9 @@ function searchFile(input: SearchInput, search: Search): void {
     search.diagnostics.reportError(`${input.name}: input file is also the output`);
     return;
   }
-  const content = readInput(input.path, search.context);
+  const content = input.entry
+    ? search.context.filesystem.readInode(input.entry.inode, input.entry.absolutePath)
+    : readInput(input.path, search.context);
   if (!content.ok) {
     reportInputError(input.name, content.errno, search);
   }

@@ -144,8 +144,10 @@ export function readLsSettings(run: CommandRun): LsSettings {
   const isColorEnabled = context.isColorEnabled && context.stdout.isTerminal && colorWhen !== 'never';
   const sortKeyword = readKeyword({ name: '--sort', keywords: SORT_KEYWORDS }, run);
   const tabWidth = readCount('--tabsize', (text) => `invalid tab size: ${quoteText(text)}`, run) ?? TAB_WIDTH;
+  const { formatFileSize, formatAllocatedSize } = readSizeFormats(run);
   return {
-    ...readSizeFormats(run),
+    formatFileSize,
+    formatAllocatedSize,
     layout: readLayout(run),
     sortKey: selectByLastOption(invocation, { ...SORT_KEYS_BY_OPTION, '--sort': sortKeyword }) ?? 'name',
     indicatorStyle: readIndicatorStyle(run),

@@ -100,25 +100,36 @@ function readOperandEntries({ invocation, context, diagnostics }: CommandRun, se
   });
 }
 
+/** Directories and inaccessible operands take part in the alignment of the file operands. */
+function listFileOperands(
+  entries: readonly ListEntry[],
+  hasDirectoryListings: boolean,
+  { invocation, context }: CommandRun,
+  settings: LsSettings,
+): void {
+  const operandNames = invocation.operands.map((name) => ({
+    name,
+    quotedName: quoteEntryName(name, settings.quotingStyle),
+  }));
+  const fileCells = createCells(entries, settings, operandNames).filter(
+    (_cell, index) => !hasDirectoryListings || entries[index]?.kind !== 'dir',
+  );
+  writeCells(fileCells, settings, context.stdout);
+  if (hasDirectoryListings) {
+    context.stdout.write('\n');
+  }
+}
+
 function runLs(run: CommandRun): number {
-  const { invocation, context, diagnostics } = run;
+  const { invocation, diagnostics } = run;
   const settings = readLsSettings(run);
   if (diagnostics.hasFailed()) {
     return diagnostics.exitCode;
   }
   const entries = sortEntries(readOperandEntries(run, settings), settings);
   const directories = hasOption(invocation, '--directory') ? [] : entries.filter(({ kind }) => kind === 'dir');
-  // Directories and inaccessible operands take part in the alignment of the file operands.
-  const operandNames = invocation.operands.map((name) => ({
-    name,
-    quotedName: quoteEntryName(name, settings.quotingStyle),
-  }));
-  const fileCells = createCells(entries, settings, operandNames).filter(
-    (_cell, index) => directories.length === 0 || entries[index]?.kind !== 'dir',
-  );
-  writeCells(fileCells, settings, context.stdout);
-  if (fileCells.length > 0 && directories.length > 0) {
-    context.stdout.write('\n');
+  if (directories.length < entries.length) {
+    listFileOperands(entries, directories.length > 0, run, settings);
   }
   const listing = { ...run, settings, isRecursive: hasOption(invocation, '--recursive'), hasPrintedHeading: false };
   directories.forEach(({ name }) => listDirectory(name, listing));

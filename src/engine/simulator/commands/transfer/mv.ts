@@ -4,10 +4,17 @@ import { findLastOption } from '../support/option-values';
 import { quoteName } from '../support/quoting';
 import { readBackupMethod } from './backups';
 import { backUpTarget, checkTransfer, type TransferRun } from './overwrite-rules';
-import { describeTransfer, type InspectedTransfer, inspectTransfer, listTransfers } from './transfers';
+import { describeTransfer, type InspectedTransfer, inspectTransfer, listTransfers, type Transfer } from './transfers';
+
+function recordMove(transfer: Transfer, { invocation, context, createdPaths }: TransferRun, backupPath?: string): void {
+  createdPaths.add(transfer.targetPath);
+  if (hasOption(invocation, '--verbose')) {
+    context.stdout.write(`renamed ${describeTransfer(transfer, backupPath)}\n`);
+  }
+}
 
 function moveEntry(transfer: InspectedTransfer, run: TransferRun): void {
-  const { invocation, context, diagnostics } = run;
+  const { context, diagnostics } = run;
   const { sourcePath, targetPath } = transfer;
   const backup = backUpTarget(transfer, run);
   if (!backup.ok) {
@@ -15,10 +22,7 @@ function moveEntry(transfer: InspectedTransfer, run: TransferRun): void {
   }
   const result = context.filesystem.renamePath(sourcePath, targetPath);
   if (result.ok) {
-    run.createdPaths.add(targetPath);
-    if (hasOption(invocation, '--verbose')) {
-      context.stdout.write(`renamed ${describeTransfer(transfer, backup.backupPath)}\n`);
-    }
+    recordMove(transfer, run, backup.backupPath);
   } else if (result.errno === 'EINVAL') {
     diagnostics.reportError(
       `cannot move ${quoteName(sourcePath)} to a subdirectory of itself, ${quoteName(targetPath)}`,
@@ -44,6 +48,11 @@ function runMv(run: CommandRun): number {
       (shouldConfirmProtected && !context.filesystem.hasPermission(target, 'write')),
   };
   for (const paths of listTransfers(run)) {
+    // Like GNU mv, inspect the two paths only if a rename that replaces nothing fails.
+    if (context.filesystem.renamePath(paths.sourcePath, paths.targetPath, { isNoReplace: true }).ok) {
+      recordMove(paths, moveRun);
+      continue;
+    }
     const transfer = inspectTransfer(paths, run);
     if (transfer && checkTransfer(transfer, moveRun)) {
       moveEntry(transfer, moveRun);

@@ -67,22 +67,22 @@ export function listTransfers(run: CommandRun): Transfer[] {
   }));
 }
 
-/** Looks up both ends of `transfer`. Returns undefined after reporting an error. */
+/** Looks up both ends of a transfer. Returns undefined after reporting an error. */
 export function inspectTransfer(
-  transfer: Transfer,
+  { sourcePath, targetPath }: Transfer,
   { context, diagnostics }: CommandRun,
 ): InspectedTransfer | undefined {
-  const source = context.filesystem.getInode(transfer.sourcePath);
-  const target = context.filesystem.getInode(transfer.targetPath);
+  const source = context.filesystem.getInode(sourcePath);
+  const target = context.filesystem.getInode(targetPath);
   if (!source.ok) {
-    diagnostics.reportErrno(`cannot stat ${quoteName(transfer.sourcePath)}`, source.errno);
+    diagnostics.reportErrno(`cannot stat ${quoteName(sourcePath)}`, source.errno);
     return undefined;
   }
   if (!target.ok && target.errno !== 'ENOENT') {
-    diagnostics.reportErrno(`cannot stat ${quoteName(transfer.targetPath)}`, target.errno);
+    diagnostics.reportErrno(`cannot stat ${quoteName(targetPath)}`, target.errno);
     return undefined;
   }
-  return { ...transfer, source: source.value, target: target.ok ? target.value : undefined };
+  return { sourcePath, targetPath, source: source.value, target: target.ok ? target.value : undefined };
 }
 
 /** Formats `transfer` for `--verbose`. */
