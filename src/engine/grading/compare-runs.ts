@@ -46,15 +46,15 @@ function hasDifferentSource(actual: LineRun, expected: LineRun): boolean {
   return hasProducedText(expected) && emitsLiteralText(actual.line) && !emitsLiteralText(expected.line);
 }
 
-/** Returns true if `actual` is another spelling of one of `expectedLines`. `runLine` must start from the same state. */
+/**
+ * Returns true if `actual`, which must have a distinctive outcome, is another spelling of one of `expectedLines`.
+ * `runLine` must start from the same state as `actual` did.
+ */
 export function isEquivalentToAny(
   actual: LineRun,
   expectedLines: readonly string[],
   runLine: (line: string) => LineRun,
 ): boolean {
-  if (!hasDistinctiveOutcome(actual)) {
-    return false;
-  }
   const outcomeKey = getOutcomeKey(actual);
   return expectedLines.some((line) => {
     const expected = runLine(line);

@@ -2,7 +2,7 @@ import { isIdentifier } from '../expansion/variable-store';
 import type { Exercise, LineExercise, MatchExercise, RepairExercise } from '../schema/exercise';
 import { formatCode } from '../text/prose';
 import { findSurplusToken, getLineKey } from './compare-lines';
-import { isEquivalentToAny } from './compare-runs';
+import { hasDistinctiveOutcome, isEquivalentToAny } from './compare-runs';
 import { describeDifference } from './describe-difference';
 import { getRepairedLine, listAcceptedLines } from './exercise-lines';
 import { type GradingContext, runExerciseLine } from './exercise-setup';
@@ -42,9 +42,13 @@ export interface Grade {
 const UNEXPECTED_RUN_FEEDBACK = 'That is not quite what was asked. Compare what your line did with the answer.';
 const UNEXPECTED_LINE_FEEDBACK = 'That line would not do what was asked. Compare it with the answer.';
 
-function createLineMatcher(line: string): (otherLine: string) => boolean {
+/** Returns the index of a candidate that has the same words as `line`, or -1. An exact match needs no parsing. */
+function findLineIndex(line: string, candidateLines: readonly string[]): number {
+  if (candidateLines.includes(line)) {
+    return candidateLines.indexOf(line);
+  }
   const lineKey = getLineKey(line);
-  return (otherLine) => otherLine === line || getLineKey(otherLine) === lineKey;
+  return candidateLines.findIndex((candidateLine) => getLineKey(candidateLine) === lineKey);
 }
 
 function gradeLine(exercise: LineExercise | RepairExercise, line: string, context: GradingContext): Grade {
@@ -52,15 +56,19 @@ function gradeLine(exercise: LineExercise | RepairExercise, line: string, contex
   const [modelLine] = acceptedLines;
   const runLine = (source: string): LineRun => runExerciseLine(exercise, source, context);
   const run = exercise.isReadOnly ? undefined : runLine(line);
-  const hasSameWords = createLineMatcher(line);
-  if (acceptedLines.some(hasSameWords) || (run && isEquivalentToAny(run, acceptedLines, runLine))) {
-    return { isCorrect: true, feedback: exercise.correctFeedback, run, modelLine };
+  const isCorrect =
+    run && hasDistinctiveOutcome(run)
+      ? acceptedLines.includes(line) || isEquivalentToAny(run, acceptedLines, runLine)
+      : findLineIndex(line, acceptedLines) !== -1;
+  if (isCorrect) {
+    return { isCorrect, feedback: exercise.correctFeedback, run, modelLine };
   }
   const wrongAnswers = exercise.type === 'repair' ? [] : exercise.wrongAnswers;
-  const wrongAnswer = wrongAnswers.find((candidate) => hasSameWords(candidate.line));
+  const wrongLines = wrongAnswers.map((candidate) => candidate.line);
+  const wrongAnswer = wrongAnswers[findLineIndex(line, wrongLines)];
   const defaultFeedback = run ? UNEXPECTED_RUN_FEEDBACK : UNEXPECTED_LINE_FEEDBACK;
   const feedback = wrongAnswer?.feedback ?? describeDifference(line, modelLine) ?? defaultFeedback;
-  return { isCorrect: false, feedback, run, modelLine };
+  return { isCorrect, feedback, run, modelLine };
 }
 
 /** An identifier must occur whole, because `$HOMES` is not a use of `HOME`. */
