@@ -141,3 +141,31 @@ describe('any text up to the limit', () => {
     );
   });
 });
+
+describe('a word of only whitespace', () => {
+  it.each([
+    ['docker run -d --name pg \\ ', '‹space›'],
+    ["cut -d ' '", '-d ‹space›'],
+    ["cut --delimiter=' '", '--delimiter=‹space›'],
+  ])('has a marker in the last row of %j', (source, expectedCode) => {
+    expect(explainSource(source, manual).cards[0].rows.at(-1).code).toBe(expectedCode);
+  });
+
+  it('has a marker in the effect', () => {
+    expect(explainSource('docker run \\ ', manual).cards[0].effect).toContain('from `‹space›`');
+  });
+
+  it('has a marker in the list of words', () => {
+    expect(explainSource("echo ' '", manual).stepGroups[0].steps[0].words[1].text).toBe('‹space›');
+  });
+});
+
+it.each([
+  ['go() { :; }; go', 'function'],
+  ['go; go() { :; }', 'manual'],
+  ['go() { command go; }', 'manual'],
+])('resolves the go of %j as %s on its card', (source, expectedResolution) => {
+  const card = explainSource(source, manual).cards.find(({ name }) => name === 'go');
+
+  expect(card.invocation.resolution).toBe(expectedResolution);
+});

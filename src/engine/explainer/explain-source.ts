@@ -1,14 +1,11 @@
 import { analyzeScript } from '../invocation/analyze-script';
-import { createLocatedInvocation } from '../invocation/locate-invocation';
-import type { ResolvedName } from '../invocation/resolve-command-name';
-import type { LocatedInvocation } from '../invocation/script-analysis';
 import { findRisks } from '../risk/find-risks';
 import type { Manual } from '../schema/manual-entry';
 import { compareBySpanStart, type Span } from '../syntax/span';
-import { getUnquotedText } from '../syntax/word-value';
 import { normalizeLineEndings } from '../text/line-endings';
 import { annotateSource } from './annotate-source';
 import { createCommandCard } from './cards/create-command-card';
+import { removeUncertainEntries } from './cards/remove-uncertain-entries';
 import { describeParseError } from './describe-parse-error';
 import type { ExplainResult, PasteNote } from './explanation';
 import {
@@ -18,27 +15,15 @@ import {
   MAX_EXPLAINED_COMMAND_COUNT,
   MAX_EXPLAINED_DEPTH,
 } from './limits';
+import { findRetypedRisks } from './paste/find-retyped-risks';
 import { findVerbatimRisks, listMaskedItems } from './paste/find-verbatim-risks';
 import { listPasteNotes } from './paste/list-paste-notes';
 import { parsePaste } from './paste/parse-paste';
+import { removeOutputLines } from './paste/remove-output-lines';
 import { createSeverityMap } from './severity-map';
 import { listStepGroups } from './steps/list-step-groups';
 import { listUncheckedItems } from './unchecked-items';
-import { isWindowsBuiltin } from './windows-commands';
-
-/** The entry of `RM`, `bin/rails` or `rmdir /s` may not apply. That is enough for a warning, but not for a card. */
-function removeUncertainEntry(invocation: LocatedInvocation): LocatedInvocation {
-  const { entry, resolution, nameWord, argumentWords } = invocation;
-  if (!entry || (resolution === 'manual' && !isWindowsBuiltin(invocation))) {
-    return invocation;
-  }
-  const name: ResolvedName = {
-    name: getUnquotedText(nameWord),
-    resolution: resolution === 'manual' ? 'unknown' : resolution,
-    entry: undefined,
-  };
-  return createLocatedInvocation(name, nameWord, argumentWords, invocation);
-}
+import { findWindowsBuiltins } from './windows-commands';
 
 function createTruncationNote(span: Span): PasteNote {
   return {
@@ -56,16 +41,19 @@ export function explainSource(text: string, manual: Manual): ExplainResult {
   }
 
   const source = normalizeLineEndings(text);
-  const paste = parsePaste(source);
+  const paste = removeOutputLines(parsePaste(source), manual);
   const analysis = analyzeScript(source, paste.script, manual);
   const explainedRisks = findRisks(analysis);
-  const shouldParseVerbatim = isWithinVerbatimLimit(analysis.commands);
-  const verbatimRisks = shouldParseVerbatim ? findVerbatimRisks(paste, manual, explainedRisks) : [];
-  const risks = [...explainedRisks, ...verbatimRisks].sort(compareBySpanStart);
+  const shouldParseAgain = isWithinVerbatimLimit(analysis.commands);
+  const verbatimRisks = shouldParseAgain ? findVerbatimRisks(paste, manual, explainedRisks) : [];
+  const pastedRisks = [...explainedRisks, ...verbatimRisks];
+  const retypedRisks = shouldParseAgain ? findRetypedRisks(analysis, pastedRisks) : [];
+  const risks = [...pastedRisks, ...retypedRisks].sort(compareBySpanStart);
   const severityMap = createSeverityMap(source.length, risks);
   const endOffset = findTruncationOffset(analysis.commands) ?? source.length;
   const tokens = annotateSource(paste, analysis, severityMap, endOffset);
-  const notes = listPasteNotes(paste, analysis);
+  const windowsBuiltins = findWindowsBuiltins(paste, analysis);
+  const notes = listPasteNotes(paste, analysis, windowsBuiltins);
   if (paste.error) {
     const { position } = paste.error;
     return {
@@ -79,8 +67,8 @@ export function explainSource(text: string, manual: Manual): ExplainResult {
     };
   }
 
-  const invocations = analysis.invocations.map(removeUncertainEntry);
-  const maskedItems = shouldParseVerbatim ? [] : listMaskedItems(paste);
+  const invocations = removeUncertainEntries(analysis, windowsBuiltins);
+  const maskedItems = shouldParseAgain ? [] : listMaskedItems(paste);
   return {
     kind: 'explanation',
     source,

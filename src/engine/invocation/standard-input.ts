@@ -1,6 +1,6 @@
 import { getBaseName } from '../filesystem/path';
-import type { Command, Pipeline, Word } from '../syntax/nodes';
-import { isInlineInput } from '../syntax/redirection';
+import type { Command, Pipeline, Redirection, Word } from '../syntax/nodes';
+import { isInlineInput, isInputRedirection } from '../syntax/redirection';
 import { flattenWordParts, getUnquotedText, isTextPart } from '../syntax/word-value';
 import { hasAnyOption, hasOption } from './invocation';
 import type { LocatedInvocation, PipeSources } from './script-analysis';
@@ -9,6 +9,7 @@ export const SHELL_NAMES: ReadonlySet<string> = new Set('sh bash zsh dash ash ks
 /** Commands that pass their standard input to a shell if they are given no command. */
 const SHELL_LAUNCHER_NAMES = new Set(['su', 'ssh', 'at', 'batch', 'parallel']);
 const STANDARD_INPUT_PATHS = new Set(['-', '/dev/stdin', '/dev/fd/0', '/proc/self/fd/0']);
+const TERMINAL_PATH = '/dev/tty';
 const ECHO_OPTION_PATTERN = /^-[neE]+$/;
 const BARE_FORMAT_PATTERN = /^(?:%[sbq]|\\[nt0]|\s)*$/;
 
@@ -16,6 +17,16 @@ export function recordPipeSources({ commands }: Pipeline, pipeSources: PipeSourc
   if (commands.length > 1) {
     commands.slice(1).forEach((command, index) => pipeSources.set(command, commands[index]));
   }
+}
+
+function isStandardInputRedirection(redirection: Redirection): boolean {
+  return isInputRedirection(redirection) && (redirection.descriptor ?? 0) === 0;
+}
+
+/** Returns true if a pipe or a redirection of `command` replaces the terminal as its standard input. */
+export function hasRedirectedInput(command: Command, pipeSources: PipeSources): boolean {
+  const redirection = command.redirections.find(isStandardInputRedirection);
+  return redirection ? getUnquotedText(redirection.target) !== TERMINAL_PATH : pipeSources.has(command);
 }
 
 export function isStandardInputPath(path: string): boolean {

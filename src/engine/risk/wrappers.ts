@@ -1,3 +1,4 @@
+import { getOptionValue } from '../invocation/invocation';
 import type { LocatedInvocation } from '../invocation/script-analysis';
 import { describeHost } from './paths/network-address';
 
@@ -9,6 +10,7 @@ export const PRIVILEGE_COMMAND_NAMES: ReadonlySet<string> = new Set([
   'pkexec',
   'run0',
 ]);
+const ROOT_USER_NAMES = new Set(['root', '#0']);
 const CONTAINER_TOOL_NAMES = new Set(['docker', 'docker-compose', 'podman', 'nerdctl', 'kubectl']);
 const FILE_SUPPLIER_NAMES = new Set(['find', 'fd', 'xargs', 'parallel']);
 
@@ -18,6 +20,15 @@ export function findWrapper(
   commandNames: ReadonlySet<string>,
 ): LocatedInvocation | undefined {
   return !wrapper || commandNames.has(wrapper.commandName) ? wrapper : findWrapper(wrapper, commandNames);
+}
+
+/** Returns the user to which a command such as `sudo` switches, or undefined for root. */
+export function getTargetUser(invocation: LocatedInvocation): string | undefined {
+  const user =
+    invocation.commandName === 'su'
+      ? invocation.operands.find((operand) => operand !== '-')
+      : (getOptionValue(invocation, '-u') ?? getOptionValue(invocation, '--user'));
+  return user === undefined || ROOT_USER_NAMES.has(user) ? undefined : user;
 }
 
 /** Returns a sentence on where the commands inside `wrapper` run, or undefined if they run on this computer. */

@@ -2,7 +2,7 @@ import type { Script, SimpleCommand, Token, Word, WordPart } from './nodes';
 import { parseScript } from './parse-script';
 import { type Span, splitIntoSpans } from './span';
 import { listAssignments, walkScript } from './walk-script';
-import { hasOptionPrefix, isPlainWord } from './word-value';
+import { hasAssignmentPrefix, hasOptionPrefix, isPlainWord } from './word-value';
 
 export type SyntaxRole = 'plain' | 'command' | 'option' | 'string' | 'expansion' | 'operator' | 'comment';
 
@@ -48,6 +48,12 @@ function assignVariableNameRoles(roles: CharacterRoles, command: SimpleCommand):
   listAssignments(command).forEach(({ span }) => assignRole(roles, span, 'plain'));
 }
 
+/** Returns the `ls` of `sudo ls`. After an option, only the manual can tell which word is the command name. */
+function findSudoCommandWord({ words }: SimpleCommand): Word | undefined {
+  const word = words[0]?.text === 'sudo' ? words[1] : undefined;
+  return word && !hasOptionPrefix(word.text) && !hasAssignmentPrefix(word.text) ? word : undefined;
+}
+
 function assignWordRoles(roles: CharacterRoles, script: Script, wrappedNameWords: readonly Word[]): void {
   const literalRolesByOffset = new Map<number, SyntaxRole>(wrappedNameWords.map(({ span }) => [span.start, 'command']));
   const setLiteralRole = (word: Word | undefined, role: SyntaxRole): void => {
@@ -61,6 +67,7 @@ function assignWordRoles(roles: CharacterRoles, script: Script, wrappedNameWords
       if (command.kind === 'simple') {
         assignVariableNameRoles(roles, command);
         setLiteralRole(command.words[0], 'command');
+        setLiteralRole(findSudoCommandWord(command), 'command');
       } else if (command.kind === 'function') {
         assignRole(roles, command.name.span, 'command');
       }

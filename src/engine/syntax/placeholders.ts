@@ -7,18 +7,26 @@ const ANGLE_PLACEHOLDER_PATTERN =
 const DESCRIPTOR_SUFFIX_PATTERN = / [12]>$/;
 /** In `<a|b>`, the bar separates alternatives. Next to a space it may be a pipe, which must stay visible. */
 const PIPELINE_PATTERN = /\|.* | .*\|/;
+/** In `numpy<2 pandas>=1`, the brackets belong to two version constraints. */
+const VERSION_PREFIX_PATTERN = /^<[\d.]+[ ,]/;
 
 /** Matches `[APP_NAME]`, `[your-name]` and `{{project-name}}`, and not a glob such as `[A-Z]` or `[ABCD]*`. */
 const BRACKET_PLACEHOLDER_PATTERN =
   /\[(?<![\w*]\[)(?:[A-Z]{2}[A-Z_ -]{2,40}|your[\w -]{1,40})\](?!\*)|\{\{(?<!\$\{\{) ?[A-Za-z][\w/-]{1,40} ?\}\}/;
+/** Matches `[my-host]` and `[branch]`, and neither the glob `[aeiou]` nor the extra in `pip install .[dev-tools]`. */
+const LOWERCASE_PLACEHOLDER_PATTERN =
+  /\[(?<=[ @/:=]\[)(?:[a-z]{2,20}(?:[_-][a-z]{2,20}){1,4}|[a-z]{0,12}name|(?:arg|argument|branch|command|container|file|flag|host|option|parameter|path|port|query|remote|subcommand|url|user|version)s?)\](?!\*)/;
 const PLACEHOLDER_PATTERN = new RegExp(
-  `${ANGLE_PLACEHOLDER_PATTERN.source}|${BRACKET_PLACEHOLDER_PATTERN.source}`,
+  `${ANGLE_PLACEHOLDER_PATTERN.source}|${BRACKET_PLACEHOLDER_PATTERN.source}|${LOWERCASE_PLACEHOLDER_PATTERN.source}`,
   'gu',
 );
 
 /** Returns the spans of documentation placeholders such as `<your-repo>`, which bash would read as shell syntax. */
 export function findPlaceholders(source: string): Span[] {
   return listMatches(source, PLACEHOLDER_PATTERN)
-    .filter(({ text }) => !DESCRIPTOR_SUFFIX_PATTERN.test(text) && !PIPELINE_PATTERN.test(text))
+    .filter(
+      ({ text }) =>
+        !DESCRIPTOR_SUFFIX_PATTERN.test(text) && !PIPELINE_PATTERN.test(text) && !VERSION_PREFIX_PATTERN.test(text),
+    )
     .map(({ span }) => span);
 }

@@ -5,6 +5,13 @@ const EMOJI_JOINERS = new Set(['\u200D', '\uFE0F']);
 /** In UTF-16 code units: a surrogate pair and a variation selector. */
 const MAX_EMOJI_LENGTH = 3;
 const PRINTABLE_ASCII_PATTERN = /^[\t\n\r -~]*$/;
+const BLANK_TEXT_PATTERN = /^[ \t\n\r]+$/;
+const WHITESPACE_MARKERS = new Map([
+  [' ', '‹space›'],
+  ['\t', '‹tab›'],
+  ['\n', '‹new line›'],
+  ['\r', '‹return›'],
+]);
 
 export interface HiddenCharacter {
   character: string;
@@ -45,4 +52,11 @@ export function revealHiddenCharacters(text: string): string {
     copiedLength = offset + character.length;
   }
   return revealedText + text.slice(copiedLength);
+}
+
+/** Replaces a `text` of only whitespace with a marker for each character, such as "‹space›". Other text is unchanged. */
+export function revealBlankText(text: string): string {
+  return BLANK_TEXT_PATTERN.test(text)
+    ? Array.from(text, (character) => WHITESPACE_MARKERS.get(character)).join('')
+    : text;
 }

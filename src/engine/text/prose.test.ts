@@ -8,7 +8,7 @@ it('splits prose into text and code', () => {
   ]);
 });
 
-it.each(['`', '`date`', 'a``b', ' '])('keeps %j inside one code span', (text) => {
+it.each(['`', '`date`', 'a``b', ' a '])('keeps %j inside one code span', (text) => {
   expect(parseProse(`a ${formatCode(text)} b`)[1]).toEqual({ text, isCode: true });
 });
 
@@ -20,4 +20,11 @@ it('keeps both ends of long code', () => {
 
 it('counts the items that a long list omits', () => {
   expect(formatCodeList(['a', 'b', 'c', 'd', 'e'])).toBe('`a`, `b`, `c` and 2 more');
+});
+
+it.each([
+  [' ', '`‹space›`'],
+  ['\t\n', '`‹tab›‹new line›`'],
+])('names the whitespace of the blank text %j', (text, expectedCode) => {
+  expect(formatCode(text)).toBe(expectedCode);
 });

@@ -1,4 +1,4 @@
-import { revealHiddenCharacters } from './hidden-characters';
+import { revealBlankText, revealHiddenCharacters } from './hidden-characters';
 
 /** Prose is user-facing text in which code stands between backticks, as in a CommonMark code span. */
 export interface ProseSegment {
@@ -7,8 +7,8 @@ export interface ProseSegment {
 }
 
 const CODE_SPAN_PATTERN = /(`+)([^`]|[^`][^]*?[^`])\1(?!`)/g;
-/** Printable ASCII without a backtick. */
-const PLAIN_CODE_PATTERN = /^[ -_a-~]+$/;
+/** Printable ASCII without a backtick or a leading space. */
+const PLAIN_CODE_PATTERN = /^(?! )[ -_a-~]+$/;
 const MAX_CODE_LENGTH = 48;
 const MAX_LISTED_ITEM_COUNT = 3;
 
@@ -42,7 +42,7 @@ export function formatCode(text: string): string {
   if (text.length <= MAX_CODE_LENGTH && PLAIN_CODE_PATTERN.test(text)) {
     return `\`${text}\``;
   }
-  const code = revealHiddenCharacters(abbreviateText(text.replace(/[\t\n\r]+ */g, ' '))) || '""';
+  const code = revealHiddenCharacters(abbreviateText(revealBlankText(text).replace(/[\t\n\r]+ */g, ' '))) || '""';
   if (!code.includes('`')) {
     return `\`${code}\``;
   }

@@ -3,6 +3,7 @@ import { getActiveEntry, hasAnyOption, hasOption, type ParsedOption } from '../.
 import type { LocatedInvocation, NameResolution } from '../../invocation/script-analysis';
 import { canFillTemplate, fillTemplate } from '../../invocation/template';
 import { getUnquotedText } from '../../syntax/word-value';
+import { revealBlankText } from '../../text/hidden-characters';
 import { formatCode } from '../../text/prose';
 import type { CommandCard } from '../explanation';
 import { getHighestSeverity, type SeverityMap } from '../severity-map';
@@ -79,7 +80,7 @@ export function createCommandCard(invocation: LocatedInvocation, severityMap: Se
   const ownSpans = rows.filter(({ kind }) => kind !== 'wrapped-command').map(({ span }) => span);
   return {
     invocation,
-    name: getUnquotedText(nameWord),
+    name: revealBlankText(getUnquotedText(nameWord)),
     summary: entry?.summary ?? SUMMARIES_BY_RESOLUTION[resolution] ?? UNKNOWN_COMMAND_SUMMARY,
     effect: hasAppendedOperands(invocation) ? undefined : describeEffect(invocation),
     remarks: listRemarks(invocation, ambiguousOption),

@@ -11,6 +11,7 @@ import type { LocatedInvocation } from '../../invocation/script-analysis';
 import type { OperandSpec, OptionSpec } from '../../schema/manual-entry';
 import { compareBySpanStart, mergeSpans } from '../../syntax/span';
 import { hasAssignmentPrefix } from '../../syntax/word-value';
+import { revealBlankText } from '../../text/hidden-characters';
 import type { ArgumentRow } from '../explanation';
 import { describeMode } from './describe-mode';
 
@@ -50,11 +51,14 @@ function formatOption(
   { name, value, isValueAttached, argumentIndex }: ParsedOption,
   { args }: LocatedInvocation,
 ): string {
-  const word = args[argumentIndex] ?? '';
-  if (isValueAttached && word.startsWith(name)) {
-    return word;
+  if (value === undefined) {
+    return name;
   }
-  return value === undefined ? name : `${name} ${value || '""'}`;
+  const word = args[argumentIndex] ?? '';
+  const visibleValue = revealBlankText(value);
+  return isValueAttached && word.startsWith(name)
+    ? word.slice(0, word.length - value.length) + visibleValue
+    : `${name} ${visibleValue || '""'}`;
 }
 
 function describeOption(option: ParsedOption): string {
@@ -96,7 +100,9 @@ function bindEnvironmentAssignments(bindings: OperandBinding[]): OperandBinding[
 
 /** In a list of operands, one that is empty or contains a space keeps its quotes. */
 function formatOperand({ value, spec, argumentIndex }: OperandBinding, { argumentWords }: LocatedInvocation): string {
-  return spec?.isRepeated && /\s|^$/.test(value) ? (argumentWords[argumentIndex]?.text ?? value) : value;
+  return spec?.isRepeated && /\s|^$/.test(value)
+    ? (argumentWords[argumentIndex]?.text ?? value)
+    : revealBlankText(value);
 }
 
 /** Adjacent operands with the same description share one row. */

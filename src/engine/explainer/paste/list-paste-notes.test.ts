@@ -58,6 +58,16 @@ it.each([
   ['ls\u00A0-l', 'A no-break space is not a space'],
   ['ls \\ \n-l', 'A space after the backslash'],
   ['cat <<E\na\nE \nls', 'The block of text never ends'],
+  ['ls \\ ', 'A space after the backslash'],
+  ['pip install numpy<2', 'The version needs quotes'],
+  ['pip install numpy<2 pandas>=1', 'The version needs quotes'],
+  ['Run `sudo apt update`', 'This looks like a sentence'],
+  ['Install it with `npm i`.', 'This looks like a sentence'],
+  ['- `npm test`', 'This looks like a sentence'],
+  ['`npm test` runs the tests', 'This looks like a sentence'],
+  ['npm run build // builds the app', '// is not a comment'],
+  ['// build it\nmake', '// is not a comment'],
+  ['ls /* a comment */', '/* is not a comment'],
   ['> npm install', 'The line starts with >'],
   ['Get-ChildItem -Recurse', 'This looks like a Windows command'],
   ['del C:\\temp\\a.txt', 'This looks like a Windows command'],
@@ -69,6 +79,13 @@ it.each([
   'echo "it’s “fine” – really"',
   "grep '<title>' a.html",
   'sort <a.txt >b.txt',
+  'pip install "numpy<2"',
+  'echo Today is `date`',
+  'mytool `pwd`',
+  '`which python` app.py',
+  'bazel build //app //lib',
+  "jq '.a // 1' a.json",
+  'ls /* /usr',
   'ls [A-Z] [ABCD]*',
   'echo ${ports[HTTP]}',
   "docker ps --format '{{end}}'",
@@ -89,7 +106,11 @@ it('explains an optional sudo after a prompt', () => {
 });
 
 it('notes that a line without a prompt may be output', () => {
-  expect(listNoteTitles('$ ls\nnotes.txt')).toEqual(['The prompt is not typed', 'Some lines have no prompt']);
+  expect(listNoteTitles('$ ls\ntest')).toEqual(['The prompt is not typed', 'Some lines have no prompt']);
+});
+
+it('notes a sentence after a list marker', () => {
+  expect(listNoteTitles('1. Run `sudo apt update`')).toContain('This looks like a sentence');
 });
 
 it('skips output that is not valid syntax', () => {

@@ -2,6 +2,7 @@ import type { Assignment, SimpleCommand, Word, WordPart } from '../../syntax/nod
 import { mergeSpans } from '../../syntax/span';
 import { listAssignmentWords } from '../../syntax/walk-script';
 import { flattenWordParts, getUnquotedText, hasExpansion, hasOptionPrefix } from '../../syntax/word-value';
+import { revealBlankText } from '../../text/hidden-characters';
 import { formatCode, formatCount } from '../../text/prose';
 import type { ShellStep, SyntaxStep, WordsStep } from '../explanation';
 import { describeVariable } from './describe-parameter';
@@ -36,7 +37,7 @@ function describeAssignment(assignment: Assignment, scope: string): SyntaxStep[]
 }
 
 function createWordItem(word: Word, nameWords: ReadonlySet<Word>): WordsStep['words'][number] {
-  const text = getUnquotedText(word);
+  const text = revealBlankText(getUnquotedText(word));
   if (hasExpansion(word)) {
     return { text, role: 'expansion' };
   }

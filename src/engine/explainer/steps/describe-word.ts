@@ -45,8 +45,8 @@ function describeExpansion(part: WordPart): string | undefined {
       return 'Runs the inner command first, and expands to what it prints.';
     case 'process-substitution':
       return part.operator === '<'
-        ? 'Runs the inner command, and expands to the name of a temporary file that holds what it prints.'
-        : 'Runs the inner command, and expands to the name of a temporary file that feeds it.';
+        ? 'Runs the inner command, and expands to a temporary file name from which its output can be read.'
+        : 'Runs the inner command, and expands to a temporary file name that leads to its input.';
     default:
       return undefined;
   }

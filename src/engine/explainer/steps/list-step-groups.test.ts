@@ -33,7 +33,7 @@ describe.each([
       ['echo {{1..99},a}', '{{1..99},a}', 'each choice between the commas'],
       ['echo $(date)', '$(date)', 'Runs the inner command first'],
       ['echo `date`', '`date`', 'Runs the inner command first'],
-      ['cat <(ls)', '<(ls)', 'a temporary file that holds what it prints'],
+      ['cat <(ls)', '<(ls)', 'from which its output can be read'],
       ['echo $((1 + 2))', '$((1 + 2))', 'the result of this calculation'],
     ],
   ],

@@ -1,5 +1,8 @@
 import { isOptionNamed, type ParsedOption } from '../../invocation/invocation';
 import type { LocatedInvocation, ScriptAnalysis } from '../../invocation/script-analysis';
+import { hasRedirectedInput } from '../../invocation/standard-input';
+import type { Command } from '../../syntax/nodes';
+import { indexByOffset } from '../../syntax/span';
 import type { TaintFlow } from '../taint/taint';
 import { traceTaintFlows } from '../taint/trace-taint';
 import { type FileWrite, listFileWrites } from './file-writes';
@@ -15,6 +18,8 @@ export interface RiskContext extends ScriptAnalysis {
   fileWrites: FileWrite[];
   variableChanges: VariableChange[];
   taintFlows: TaintFlow[];
+  /** For each source offset, a command around it whose standard input is not the terminal. */
+  inputReceiversByOffset: (Command | undefined)[];
 }
 
 function isHelpOption(option: ParsedOption): boolean {
@@ -37,6 +42,7 @@ function isHelpRequest({ commandName, args, subcommands, options, operandBinding
 export function createRiskContext(fullAnalysis: ScriptAnalysis): RiskContext {
   const invocations = fullAnalysis.invocations.filter((invocation) => !isHelpRequest(invocation));
   const analysis = { ...fullAnalysis, invocations };
+  const inputReceivers = analysis.commands.filter((command) => hasRedirectedInput(command, analysis.pipeSources));
   const loopVariables = collectLoopVariables(analysis.commands);
   return {
     ...analysis,
@@ -44,5 +50,6 @@ export function createRiskContext(fullAnalysis: ScriptAnalysis): RiskContext {
     fileWrites: listFileWrites(analysis, loopVariables),
     variableChanges: listVariableChanges(analysis),
     taintFlows: traceTaintFlows(analysis),
+    inputReceiversByOffset: indexByOffset(inputReceivers, analysis.source.length),
   };
 }

@@ -29,8 +29,31 @@ it('names the target user', () => {
   expect(risks).toMatchObject([{ reason: expect.stringContaining('the user `postgres`') }]);
 });
 
-it.each(['sudo -i', 'sudo -u postgres bash', 'sudo /bin/sh'])('describes the interactive shell of %j', (source) => {
+it.each([
+  'sudo -i',
+  'sudo -u postgres bash',
+  'sudo /bin/sh',
+  'sudo bash | tee log',
+  'sudo bash 3< a',
+  'ls | sudo bash < /dev/tty',
+])('describes the interactive shell of %j', (source) => {
   const risks = runInvocationRule(checkPrivilegeEscalation, source);
 
   expect(risks).toMatchObject([{ reason: expect.stringContaining('Opens a shell') }]);
+});
+
+it.each([
+  'curl -s x.sh | sudo bash',
+  'cat a | sudo -i',
+  'cat a | sudo su -',
+  'cat a | (cd /tmp && sudo sh)',
+  'sudo bash < a.sh',
+  'sudo -u postgres bash <<< ls',
+  'su <<E\nls\nE',
+  'ssh host <<E\nsudo bash\nE',
+])('says that the shell of %j runs its input', (source) => {
+  const [risk] = runInvocationRule(checkPrivilegeEscalation, source);
+
+  expect(risk.reason).toContain('the text that is fed to this shell runs as');
+  expect(risk.saferWay).toBeUndefined();
 });

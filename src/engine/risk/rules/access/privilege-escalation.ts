@@ -1,24 +1,17 @@
-import { getOptionValue, hasAnyOption, hasOption } from '../../../invocation/invocation';
+import { hasAnyOption, hasOption } from '../../../invocation/invocation';
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
 import { SHELL_NAMES } from '../../../invocation/standard-input';
 import { hasAssignmentPrefix } from '../../../syntax/word-value';
 import { formatCode, formatCodeList } from '../../../text/prose';
+import type { RiskContext } from '../../context/risk-context';
 import type { Risk } from '../../risk';
 import type { Finding } from '../../rule';
-import { PRIVILEGE_COMMAND_NAMES } from '../../wrappers';
+import { getTargetUser, PRIVILEGE_COMMAND_NAMES } from '../../wrappers';
 
-const ROOT_USER_NAMES = new Set(['root', '#0']);
 const ROOT_USER_DESCRIPTION = 'the administrator, who can read, change or delete any file on the computer';
 const ROOT_LOGIN_PATTERN = /^su(?: -)?(?: root)?$/;
 
-/** Returns undefined for root. */
-function getTargetUser(invocation: LocatedInvocation): string | undefined {
-  const user =
-    invocation.commandName === 'su'
-      ? invocation.operands.find((operand) => operand !== '-')
-      : (getOptionValue(invocation, '-u') ?? getOptionValue(invocation, '--user'));
-  return user === undefined || ROOT_USER_NAMES.has(user) ? undefined : user;
-}
+type ActionDescription = Pick<Risk, 'reason' | 'saferWay'>;
 
 function getCommandText(invocation: LocatedInvocation): string | undefined {
   const [command] = invocation.typedValues;
@@ -36,11 +29,29 @@ function isSudoQuery(invocation: LocatedInvocation): boolean {
   return invocation.commandName === 'sudo' && !hasShellOption && hasAnyOption(invocation, queryOptions);
 }
 
-function isInteractiveShell(commandText: string): boolean {
+function isBareShell(commandText: string): boolean {
   return ROOT_LOGIN_PATTERN.test(commandText) || SHELL_NAMES.has(commandText.replace(/^\S*\//, ''));
 }
 
-function describeAction(invocation: LocatedInvocation, userDescription: string): Pick<Risk, 'reason' | 'saferWay'> {
+function hasTerminalInput({ span, wrapper }: LocatedInvocation, context: RiskContext): boolean {
+  return !context.inputReceiversByOffset[span.start] && (!wrapper || hasTerminalInput(wrapper, context));
+}
+
+function describeShell(isInteractive: boolean, userDescription: string): ActionDescription {
+  if (!isInteractive) {
+    return { reason: `Every command in the text that is fed to this shell runs as ${userDescription}.` };
+  }
+  return {
+    reason: `Opens a shell in which every command runs as ${userDescription}.`,
+    saferWay: 'Type `exit` as soon as you have finished.',
+  };
+}
+
+function describeAction(
+  invocation: LocatedInvocation,
+  userDescription: string,
+  context: RiskContext,
+): ActionDescription {
   const { commandName, operands } = invocation;
   if ((commandName === 'sudoedit' || hasOption(invocation, '--edit')) && operands.length > 0) {
     return { reason: `Opens ${formatCodeList(operands)} for editing as ${userDescription}.` };
@@ -53,16 +64,13 @@ function describeAction(invocation: LocatedInvocation, userDescription: string):
     };
   }
   const commandText = getCommandText(invocation);
-  if (commandText === undefined || isInteractiveShell(commandText)) {
-    return {
-      reason: `Opens a shell in which every command runs as ${userDescription}.`,
-      saferWay: 'Type `exit` as soon as you have finished.',
-    };
+  if (commandText === undefined || isBareShell(commandText)) {
+    return describeShell(hasTerminalInput(invocation, context), userDescription);
   }
   return { reason: `${formatCode(commandText)} runs as ${userDescription}.` };
 }
 
-export function checkPrivilegeEscalation(invocation: LocatedInvocation): Finding[] {
+export function checkPrivilegeEscalation(invocation: LocatedInvocation, context: RiskContext): Finding[] {
   const { commandName, wrapper, node, nameWord } = invocation;
   if (!PRIVILEGE_COMMAND_NAMES.has(commandName) || isSudoQuery(invocation)) {
     return [];
@@ -80,7 +88,7 @@ export function checkPrivilegeEscalation(invocation: LocatedInvocation): Finding
     {
       severity: 'danger',
       title,
-      ...describeAction(invocation, userDescription),
+      ...describeAction(invocation, userDescription, context),
       span: nameWord.span,
       supersededInvocation: invocation,
     },

@@ -61,3 +61,9 @@ it('reports alternative downloads once', () => {
 
   expect(risks).toMatchObject([{ title: expect.stringContaining('Runs code from the internet') }]);
 });
+
+it('names the user whose rights a download gets', () => {
+  const risks = runScriptRule(checkUntrustedCode, 'curl example.com | sudo -u ada bash');
+
+  expect(risks).toMatchObject([{ reason: expect.stringContaining('anything that the user `ada` can') }]);
+});

@@ -4,17 +4,25 @@ import type { RiskContext } from '../../context/risk-context';
 import type { Risk } from '../../risk';
 import type { Finding } from '../../rule';
 import type { TaintFlow, TaintSink } from '../../taint/taint';
-import { findWrapper, PRIVILEGE_COMMAND_NAMES } from '../../wrappers';
+import { findWrapper, getTargetUser, PRIVILEGE_COMMAND_NAMES } from '../../wrappers';
 
 function describeInterpreter({ invocation }: TaintSink): string {
   return invocation && invocation.resolution !== 'dynamic' ? formatCode(invocation.nameWord.text) : 'the shell';
 }
 
 function describePrivileges({ invocation }: TaintSink): string {
-  const isPrivileged =
+  const privilegeCommand =
     invocation &&
-    (PRIVILEGE_COMMAND_NAMES.has(invocation.commandName) || findWrapper(invocation, PRIVILEGE_COMMAND_NAMES));
-  return isPrivileged ? 'With these rights, it can do anything to the computer.' : 'It can do anything that you can.';
+    (PRIVILEGE_COMMAND_NAMES.has(invocation.commandName)
+      ? invocation
+      : findWrapper(invocation, PRIVILEGE_COMMAND_NAMES));
+  if (!privilegeCommand) {
+    return 'It can do anything that you can.';
+  }
+  const user = getTargetUser(privilegeCommand);
+  return user
+    ? `It can do anything that the user ${formatCode(user)} can.`
+    : 'With these rights, it can do anything to the computer.';
 }
 
 function createDownloadRisk({ source, sink }: TaintFlow): Finding {

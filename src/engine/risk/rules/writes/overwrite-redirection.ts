@@ -1,6 +1,8 @@
 import { expandPathVariable } from '../../../invocation/assigned-values';
 import type { PipeSources } from '../../../invocation/script-analysis';
-import type { Command } from '../../../syntax/nodes';
+import type { Command, Token } from '../../../syntax/nodes';
+import { indexByOffset } from '../../../syntax/span';
+import { listVersionConstraints } from '../../../syntax/version-constraints';
 import { getUnquotedText } from '../../../syntax/word-value';
 import { formatCode } from '../../../text/prose';
 import { appendToGroup } from '../../context/append-to-group';
@@ -45,7 +47,17 @@ function isOrdinaryTruncation({ isOverwrite, invocation, fileKind }: FileWrite):
   return isOverwrite && !invocation && fileKind === 'ordinary';
 }
 
-function createRisk({ path, span }: FileWrite, isInput: boolean): Risk {
+function createConstraintRisk({ path, span }: FileWrite, constraint: Token): Risk {
+  return {
+    severity: 'caution',
+    title: 'The version becomes a file',
+    reason: `The shell takes the \`>\` in ${formatCode(constraint.text)} as a redirection. It creates or empties a file named ${formatCode(path)} and sends the output there, so the version limit is lost.`,
+    saferWay: `Put quotes around it: ${formatCode(`"${constraint.text}"`)}.`,
+    span,
+  };
+}
+
+function createOverwriteRisk({ path, span }: FileWrite, isInput: boolean): Risk {
   const file = formatCode(path);
   if (isInput) {
     return {
@@ -72,13 +84,17 @@ export function checkOverwriteRedirection(context: RiskContext): Risk[] {
     return [];
   }
   const readersByPath = mapReadersByPath(context);
+  const { commands, source } = context;
+  const constraintsByOffset = indexByOffset(listVersionConstraints(commands, source), source.length);
   const risksByPath = new Map<string, Risk>();
   for (const fileWrite of fileWrites) {
     const readers = readersByPath.get(fileWrite.path);
     const isInput = readers !== undefined && hasReaderInPipeline(fileWrite.command, readers, context.pipeSources);
     const path = canonicalizePath(fileWrite.path);
     if (isInput || !risksByPath.has(path)) {
-      risksByPath.set(path, createRisk(fileWrite, isInput));
+      const constraint = constraintsByOffset[fileWrite.span.start];
+      const risk = constraint ? createConstraintRisk(fileWrite, constraint) : createOverwriteRisk(fileWrite, isInput);
+      risksByPath.set(path, risk);
     }
   }
   return [...risksByPath.values()];
