@@ -7,7 +7,7 @@ import type { Services } from './services/services';
 import { ServicesProvider } from './services/services-context';
 import type { AppStore } from './state/app-store';
 import { startBackgroundTasks } from './state/background-tasks';
-import { TouchBlocker } from './ui/controls/touch-blocker';
+import { DoubleTapBlocker } from './ui/controls/double-tap-blocker';
 import { SystemThemeScope } from './ui/theme/theme';
 
 interface AppProvidersProps {
@@ -25,7 +25,7 @@ export function AppProviders({ services, store, children }: AppProvidersProps): 
         <ServicesProvider services={services}>
           <StoreProvider store={store}>
             <SystemThemeScope>
-              <TouchBlocker>{children}</TouchBlocker>
+              <DoubleTapBlocker>{children}</DoubleTapBlocker>
             </SystemThemeScope>
           </StoreProvider>
         </ServicesProvider>

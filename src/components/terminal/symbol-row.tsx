@@ -25,7 +25,13 @@ export const SymbolRow = memo(function SymbolRow({ onInsert }: { onInsert(symbol
   return (
     <View style={styles.row}>
       {SYMBOLS.map((symbol) => (
-        <Touchable key={symbol} label={getSpokenCode(symbol)} onPress={() => insertSymbol(symbol)} style={styles.key}>
+        <Touchable
+          key={symbol}
+          label={getSpokenCode(symbol)}
+          isRepeatable
+          onPress={() => insertSymbol(symbol)}
+          style={styles.key}
+        >
           <View style={styles.face}>
             <Text variant="codeLargeStrong" maxFontSizeMultiplier={MAX_KEY_FONT_SCALE}>
               {symbol}

@@ -8,7 +8,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useDoubleTapGuard } from '@/ui/controls/use-double-tap-guard';
 import { DARK_COLORS } from '@/ui/theme/colors';
 import { SPACING } from '@/ui/theme/metrics';
 import { useColors } from '@/ui/theme/theme';
@@ -26,15 +25,12 @@ const TABS = [
 
 export function TabsLayout(): ReactElement {
   const themeColors = useColors();
-  // The bar replaces the last button of onboarding.
-  const guardStyle = useDoubleTapGuard();
   const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
         tabBarAllowFontScaling: false,
-        tabBarItemStyle: guardStyle,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
       }}

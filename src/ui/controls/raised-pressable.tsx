@@ -4,6 +4,7 @@ import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'rea
 import type { ColorName } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
 import { useColors } from '../theme/theme';
+import { useSingleTapHandler } from './double-tap-blocker';
 import type { TouchableProps } from './touchable';
 
 const EDGE_HEIGHT = 4;
@@ -46,11 +47,13 @@ export function RaisedPressable({
   colorNames,
   radius,
   faceStyle,
+  onPress,
   children,
   ...props
 }: RaisedSurfaceProps & Omit<TouchableProps, 'children'>): ReactElement {
+  const handleSingleTap = useSingleTapHandler(onPress);
   return (
-    <Pressable role="button" aria-label={label} {...props}>
+    <Pressable role="button" aria-label={label} onPress={handleSingleTap} {...props}>
       {({ pressed }) => (
         <RaisedSurface colorNames={colorNames} radius={radius} faceStyle={faceStyle} isPressed={pressed}>
           {children}

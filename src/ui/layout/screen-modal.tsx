@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal } from 'react-native';
 
-import { useTouchBlockOnUnmount } from '../controls/touch-blocker';
+import { DoubleTapWindow } from '../controls/double-tap-blocker';
 
 interface ScreenModalProps {
   label: string;
@@ -17,7 +17,6 @@ interface ScreenModalProps {
  */
 export function ScreenModal({ label, onClose, children }: ScreenModalProps): ReactElement {
   const isFocused = useIsFocused();
-  useTouchBlockOnUnmount();
   return (
     <Modal
       visible={isFocused}
@@ -27,13 +26,9 @@ export function ScreenModal({ label, onClose, children }: ScreenModalProps): Rea
       aria-label={label}
       onRequestClose={onClose}
     >
-      <View collapsable={false} onAccessibilityEscape={onClose} style={styles.fill}>
+      <DoubleTapWindow collapsable={false} onAccessibilityEscape={onClose}>
         {children}
-      </View>
+      </DoubleTapWindow>
     </Modal>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSingleTapHandler } from '../controls/double-tap-blocker';
 import { IconButton } from '../controls/icon-button';
-import { useDoubleTapGuard } from '../controls/use-double-tap-guard';
 import { Text } from '../display/text';
 import { SlideIn } from '../motion/slide-in';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SPACING } from '../theme/metrics';
@@ -22,11 +22,11 @@ interface SheetProps {
 /** A modal panel that rises from the bottom of the screen. It is open while it is mounted. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
-  const guardStyle = useDoubleTapGuard();
+  const handleScrimPress = useSingleTapHandler(onClose);
   const { top, bottom } = useSafeAreaInsets();
   return (
     <ScreenModal label={title} onClose={onClose}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[styles.scrim, guardStyle]} />
+      <Pressable aria-hidden tabIndex={-1} onPress={handleScrimPress} style={styles.scrim} />
       <SlideIn offsetY={SPACING.xxl} style={[styles.panel, { marginTop: top + MIN_TOUCH_SIZE, paddingBottom: bottom }]}>
         <View style={styles.header}>
           <Text variant="heading" role="heading">

@@ -34,6 +34,7 @@ function IconKey({ label, icon, isEnabled = true, onPress }: IconKeyProps): Reac
     <Touchable
       label={label}
       disabled={!isEnabled}
+      isRepeatable
       onPress={handlePress}
       style={[styles.key, !isEnabled && styles.disabledKey]}
     >

@@ -1,0 +1,61 @@
+import { getButton, tapButton } from '../../scripts/browser/page-actions';
+import { getCommandLine, runTerminalLine } from '../../scripts/browser/terminal-actions';
+import { openApp } from './browser-session';
+
+const SHELL_PATH = '/shell?scenario=first-day';
+const TAP_INTERVAL_MS = 60;
+const RENDER_DELAY_MS = 1000;
+
+async function doubleTapButton(page, name) {
+  const button = getButton(page, name);
+  await button.tap({ trial: true });
+  await page.waitForTimeout(RENDER_DELAY_MS);
+  const { x, y, width, height } = await button.boundingBox();
+  const tapCenter = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  await Promise.all([tapCenter(), page.waitForTimeout(TAP_INTERVAL_MS).then(tapCenter)]);
+  await page.waitForTimeout(RENDER_DELAY_MS);
+}
+
+function getPathname(page) {
+  return new URL(page.url()).pathname;
+}
+
+it.each([
+  ['No reminder', '/onboarding/reminder?scenario=new-user', '/'],
+  ['Try it in the Undercroft', '/topic/pwd?scenario=mid-course', '/shell'],
+])('does not press the tab that replaces "%s"', async (buttonName, path, expectedPathname) => {
+  const page = await openApp(path);
+
+  await doubleTapButton(page, buttonName);
+
+  expect(getPathname(page)).toBe(expectedPathname);
+});
+
+it('does not press the tab below the pager', async () => {
+  const page = await openApp(SHELL_PATH);
+  await runTerminalLine(page, 'less welcome.txt');
+
+  await doubleTapButton(page, 'q, quit');
+
+  expect(getPathname(page)).toBe('/shell');
+});
+
+it('goes back by one screen', async () => {
+  const page = await openApp('/settings?scenario=first-day');
+  await tapButton(page, /^Where next/);
+
+  await doubleTapButton(page, 'Back');
+
+  expect(getPathname(page)).toBe('/settings');
+});
+
+it.each([
+  ['one suggestion', 'Insert cd', 'cd '],
+  ['a symbol twice', 'dash', '--'],
+])('inserts %s', async (_description, buttonName, expectedText) => {
+  const page = await openApp(SHELL_PATH);
+
+  await doubleTapButton(page, buttonName);
+
+  expect(await getCommandLine(page).inputValue()).toBe(expectedText);
+});
