@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { LineResult, Shell } from '@/engine/simulator/shell-types';
@@ -8,7 +8,12 @@ import { CommandField } from './command-field';
 import { type HistoryNavigation, useHistoryNavigation } from './keys/use-history-navigation';
 import { getSpokenResult } from './output/spoken-result';
 import { appendToScrollback, type ScrollbackRow } from './scrollback';
-import type { TranscriptEntry } from './transcript';
+import type { MessageEntry, TranscriptEntry } from './transcript';
+
+const UNFINISHED_LINE_HINT: MessageEntry = {
+  kind: 'hint',
+  text: 'Your line is still at the prompt. Finish it or clear it.',
+};
 
 type TerminalShell = Pick<Shell, 'getCompletions' | 'getHistory' | 'getPromptPath' | 'setColumnCount'>;
 
@@ -47,9 +52,10 @@ export function useTerminalSession({ shell, runLine, initialEntries = [] }: Term
   const [field] = useState(() => new CommandField());
   const history = useHistoryNavigation(shell.getHistory(), field);
 
-  function appendEntries(entries: readonly TranscriptEntry[]): void {
-    setRows((previousRows) => appendToScrollback(previousRows, entries));
-  }
+  const appendEntries = useCallback(
+    (entries: readonly TranscriptEntry[]) => setRows((previousRows) => appendToScrollback(previousRows, entries)),
+    [],
+  );
 
   function resetField(text: string): void {
     field.setText(text);
@@ -64,8 +70,9 @@ export function useTerminalSession({ shell, runLine, initialEntries = [] }: Term
   function submitLine(line: string): void {
     const promptPath = shell.getPromptPath();
     const result = runLine(line);
-    appendEntries([{ promptPath, line, result }]);
-    resetField(result.status === 'unfinished' ? line : '');
+    const isUnfinished = result.status === 'unfinished';
+    appendEntries([{ promptPath, line, result }, ...(isUnfinished ? [UNFINISHED_LINE_HINT] : [])]);
+    resetField(isUnfinished ? line : '');
     if (result.pagerText === undefined) {
       announceMessage(getSpokenResult(result));
     } else {

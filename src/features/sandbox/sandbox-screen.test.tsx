@@ -27,6 +27,15 @@ describe('line parameter', () => {
     expect(screen.queryByText('/home/keeper')).toBeNull();
   });
 
+  it('keeps a replaced draft in the transcript', async () => {
+    await renderApp('/shell');
+    await typeTerminalLine('grep tuba led');
+
+    await act(async () => router.navigate('/shell?line=pwd'));
+
+    expect(screen.getByText(/did not run: grep tuba led$/)).toBeOnTheScreen();
+  });
+
   it('places the same line a second time', async () => {
     await renderApp('/shell?line=pwd');
     await pressButton('Run');

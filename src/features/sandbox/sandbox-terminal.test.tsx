@@ -88,6 +88,14 @@ describe('running', () => {
     expect(getCommandLine()).toHaveDisplayValue('echo "hi');
   });
 
+  it('clears an unfinished line on request', async () => {
+    await runTerminalLine("echo it's");
+
+    await pressButton('Clear line');
+
+    expect(getCommandLine()).toHaveDisplayValue('');
+  });
+
   it('shows a hint after an error with a certain cause', async () => {
     await runTerminalLine('cd Logs');
 

@@ -65,6 +65,11 @@ const SuggestionChips = memo(function SuggestionChips(props: SuggestionChipsProp
     }
   }
 
+  function clearLine(): void {
+    session.field.setText('');
+    session.field.focusInput();
+  }
+
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -88,6 +93,13 @@ const SuggestionChips = memo(function SuggestionChips(props: SuggestionChipsProp
           </Text>
         </Touchable>
       ))}
+      {fieldState.text.trim() !== '' && (
+        <Touchable label="Clear line" onPress={clearLine} style={[styles.chip, styles.clearChip]}>
+          <Text variant="secondaryStrong" color="textMuted" numberOfLines={1}>
+            Clear line
+          </Text>
+        </Touchable>
+      )}
     </ScrollView>
   );
 });
@@ -100,7 +112,7 @@ export function SuggestionList(props: SuggestionListProps): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   list: { flex: 1 },
-  content: { gap: SPACING.xs },
+  content: { flexGrow: 1, gap: SPACING.xs },
   chip: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -108,4 +120,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },
+  clearChip: { marginLeft: 'auto', backgroundColor: 'transparent' },
 }));

@@ -92,7 +92,7 @@ function explainMissingSpace({ name, shell }: FailedCommand): string | undefined
         return `The quotes made ${formatCode(name)} a single name. Leave them off the command.`;
       }
       if (/^(?:-|\.\.|[/~])/.test(rest) || shell.filesystem.findInode(rest)) {
-        return `A space is missing after the command: ${formatCode(`${commandName} ${rest}`)}.`;
+        return `A space is missing after the command. Type ${formatCode(`${commandName} ${rest}`)} instead.`;
       }
     }
   }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DEFAULT_STARTER_LINES } from '@/components/terminal/keys/suggestion-list';
 import { Terminal } from '@/components/terminal/terminal';
 import { manual } from '@/content/manual';
 import { Screen } from '@/ui/layout/screen';
@@ -14,6 +15,8 @@ import { useRiddlePlay } from './use-riddle-play';
 
 /** The key bar and the prompt. */
 const MIN_TERMINAL_HEIGHT = 164;
+/** Each command costs a move, so the ones that cannot lead to a solution are not suggested. */
+const STARTER_LINES = DEFAULT_STARTER_LINES.filter((line) => line !== 'help' && line !== 'clear');
 
 export function PlayView({ activeAttempt }: { activeAttempt: ActiveAttempt }): ReactElement {
   const { riddle, isScored } = activeAttempt;
@@ -27,6 +30,7 @@ export function PlayView({ activeAttempt }: { activeAttempt: ActiveAttempt }): R
           <Terminal
             session={play.session}
             manual={manual}
+            starterLines={STARTER_LINES}
             header={<RulesSummary riddle={riddle} hasArchiveLink={isScored} />}
           />
         </View>

@@ -28,7 +28,7 @@ export function RulesSummary({ riddle: { par, chapterNumber }, hasArchiveLink }:
   const chapterTitle = course.chapters[chapterNumber - 1]?.title;
   const rules = [
     { icon: Footprints, text: `Each command is a move. Aim for ${par} or fewer.` },
-    { icon: Lightbulb, text: 'A hint costs a move. Suggestions are free.' },
+    { icon: Lightbulb, text: 'A hint costs a move too.' },
     { icon: BookOpen, text: `Uses the lessons up to ${chapterTitle}.` },
   ];
   return (
