@@ -22,10 +22,10 @@ export interface ExerciseSessionOptions<Item extends { exercise: Exercise }> {
   items: readonly Item[];
   gradingContext: GradingContext;
   onFirstAnswer(item: Item, isCorrect: boolean): void;
-  /** Called at the last correct answer, before its feedback is shown. `accuracy` is from 0 to 1. */
-  onLastAnswer(accuracy: number): void;
+  /** Called in a transition at the last correct answer. `accuracy` is from 0 to 1. */
+  onLastAnswer?(accuracy: number): void;
   /** Called when the feedback on the last answer is dismissed. */
-  onFinish(): void;
+  onFinish(accuracy: number): void;
 }
 
 interface ExerciseSession {
@@ -65,7 +65,7 @@ export function useExerciseSession<Item extends { exercise: Exercise }>({
     }
     const advancedQueue = advanceQueue(queue, isCorrect);
     if (!getCurrentEntry(advancedQueue)) {
-      onLastAnswer(getAccuracy(advancedQueue));
+      onLastAnswer?.(getAccuracy(advancedQueue));
     }
   }
 
@@ -87,11 +87,6 @@ export function useExerciseSession<Item extends { exercise: Exercise }>({
     setGrade(undefined);
   }
 
-  /** A transition cannot render before the one in which the last answer was reported. */
-  function finishSession(): void {
-    startTransition(onFinish);
-  }
-
   const step: ExerciseStep = {
     id: stepId,
     exercise,
@@ -101,7 +96,7 @@ export function useExerciseSession<Item extends { exercise: Exercise }>({
     isLastInQueue: queue.pendingEntries.length === 1,
     grade,
     checkAnswer,
-    showNextStep: isComplete ? finishSession : showNextExercise,
+    showNextStep: isComplete ? () => onFinish(getAccuracy(nextQueue)) : showNextExercise,
   };
   return { step, progressFraction: getProgressFraction(nextQueue), isComplete };
 }

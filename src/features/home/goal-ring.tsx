@@ -1,9 +1,11 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import type { GoalProgress } from '@/engine/progress/goal';
 import { formatCount } from '@/engine/text/prose';
+import { Icon } from '@/ui/display/icon';
 import { Text } from '@/ui/display/text';
 import { useColors } from '@/ui/theme/theme';
 
@@ -36,9 +38,14 @@ export function GoalRing({ goal }: { goal: GoalProgress }): ReactElement {
           />
         )}
       </Svg>
-      <Text variant="secondaryStrong" allowFontScaling={false}>
-        {completedCount}/{dailyGoal}
-      </Text>
+      {/* A goal that was met stays met when it is raised. */}
+      {isMet && completedCount < dailyGoal ? (
+        <Icon icon={Check} color="success" size={24} />
+      ) : (
+        <Text variant="secondaryStrong" allowFontScaling={false}>
+          {completedCount}/{dailyGoal}
+        </Text>
+      )}
     </View>
   );
 }

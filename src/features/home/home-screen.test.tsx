@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { course } from '@/content/course';
 import { completeLessonAtom, recordFirstAnswerAtom, saveRiddleAttemptAtom } from '@/state/progress/progress-actions';
+import { setDailyGoalAtom } from '@/state/settings';
 import { flushUpdates, pressButton, renderApp } from '@test/render-app';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const FIRST_LESSON_COMPLETION = { lessonId: 'you-are-here', topicIds: ['pwd'], accuracy: 1 };
 
@@ -28,6 +28,14 @@ describe('the daily goal', () => {
     await act(async () => store.set(completeLessonAtom, FIRST_LESSON_COMPLETION));
 
     expect(screen.getByText('1/3')).toBeOnTheScreen();
+  });
+
+  it('shows no shortfall after a met goal is raised', async () => {
+    const { store } = await renderApp('/', { scenario: 'goal-met' });
+
+    await act(async () => store.set(setDailyGoalAtom, 5));
+
+    expect(screen.queryByText('4/5')).not.toBeOnTheScreen();
   });
 
   it('starts again on the next day', async () => {
@@ -123,7 +131,7 @@ describe('the practice card', () => {
 
   it.each([
     [['pwd', 'parent-directory', 'ls'], 'Practice due (3): pwd ls. About a minute'],
-    [['pipes', 'parent-directory'], 'Practice due (2): |. About a minute'],
+    [['pipes', 'parent-directory'], 'Practice due (2): Pipe. About a minute'],
   ])('summarizes the due topics %j', async (topicIds, expectedLabel) => {
     await renderOneDayAfter(completeLessonAtom, topicIds.map(createTopicCompletion));
 

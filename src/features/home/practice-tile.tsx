@@ -19,12 +19,15 @@ function describeSubjects(dueReviews: readonly ReviewItem[]): string {
   const topics = dueReviews
     .filter(({ kind }) => kind === 'command')
     .flatMap(({ subjectId }) => getTopic(subjectId) ?? []);
-  if (topics.length === 0) {
-    return formatCount(dueReviews.length, 'past mistake');
+  const commands = topics.filter(({ kind }) => kind === 'command').slice(0, MAX_COMMAND_COUNT);
+  if (commands.length > 0) {
+    return formatCode(commands.map(({ name }) => name).join(' '));
   }
-  const commands = topics.filter(({ kind }) => kind === 'command');
-  const listedTopics = commands.length > 0 ? commands.slice(0, MAX_COMMAND_COUNT) : topics.slice(0, 1);
-  return formatCode(listedTopics.map(({ name }) => name).join(' '));
+  const [syntaxTopic] = topics;
+  if (syntaxTopic) {
+    return syntaxTopic.title ?? formatCode(syntaxTopic.name);
+  }
+  return formatCount(dueReviews.length, 'past mistake');
 }
 
 function describeDuration(reviewCount: number): string {

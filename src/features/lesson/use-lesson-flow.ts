@@ -1,5 +1,5 @@
 import { useAtomValue, useSetAtom } from 'jotai';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { course } from '@/content/course';
 import type { Chapter, Lesson } from '@/engine/schema/course';
@@ -16,7 +16,7 @@ export interface LessonResult extends LessonOutcome {
 
 interface LessonFlow {
   stage: LessonStage;
-  /** Defined from the last correct answer on. */
+  /** Defined from the `result` stage on. */
   result: LessonResult | undefined;
   completeLesson(accuracy: number): void;
   /** After the last stage, leaves the lesson. */
@@ -43,16 +43,19 @@ export function useLessonFlow(lesson: Lesson, chapter: Chapter): LessonFlow {
   const [stages] = useState(() => listStages(lesson, chapter, isCompleted));
   const [stage, setStage] = useState(stages[0]);
   const [result, setResult] = useState<LessonResult>();
+  // `completeLesson` runs in a transition, whose state could arrive after the next stage has rendered.
+  const resultRef = useRef<LessonResult>(undefined);
 
   function completeLesson(accuracy: number): void {
     const outcome = saveCompletion({ lessonId: lesson.id, topicIds: lesson.topicIds, accuracy });
-    setResult({ ...outcome, accuracy });
+    resultRef.current = { ...outcome, accuracy };
   }
 
   function showNextStage(): void {
     const nextStage = stages[stages.indexOf(stage) + 1];
     if (nextStage) {
       setStage(nextStage);
+      setResult(resultRef.current);
     } else {
       returnToCourse();
     }

@@ -59,6 +59,14 @@ describe('in a round', () => {
     expect(screen.getByRole('heading', { name: 'All caught up' })).toBeOnTheScreen();
   });
 
+  it('asks for a lesson if too few reviews remain to meet the goal', async () => {
+    await startPractice(course.lessons.slice(0, 13).map(({ id }) => `${id}-3`));
+
+    await completeRemainingExercises();
+
+    expect(screen.getByText('1 more lesson to start a streak.')).toBeOnTheScreen();
+  });
+
   it('schedules by the first answer only', async () => {
     const { store } = await startPractice(['lights-on-2']);
 

@@ -21,14 +21,14 @@ const LEAVE_CONFIRMATION: ConfirmationRequest = {
 };
 
 export function PracticeScreen(): ReactElement {
-  const { items, accuracy, isFinished, dueCount, recordAccuracy, finishRound, startNextRound } = usePracticeRound();
+  const { items, accuracy, dueCount, finishRound, startNextRound } = usePracticeRound();
   const answerReview = useSetAtom(answerReviewAtom);
   const gradingContext = useGradingContext({ manual, getSnapshot });
 
   if (items.length === 0) {
     return <PracticeEmptyView />;
   }
-  if (isFinished) {
+  if (accuracy !== undefined) {
     return (
       <RoundResultView
         reviewCount={items.length}
@@ -46,7 +46,6 @@ export function PracticeScreen(): ReactElement {
       onFirstAnswer={({ reviewItem, exercise }, isCorrect) =>
         answerReview({ reviewId: reviewItem.id, exerciseId: exercise.id, isCorrect })
       }
-      onLastAnswer={recordAccuracy}
       onFinish={finishRound}
     />
   );

@@ -26,6 +26,7 @@ export function RoundResultView({ reviewCount, accuracy, dueCount, onNextRound }
   const currentTime = useAtomValue(currentTimeAtom);
   const closeScreen = useCloseScreen();
   const hasNextRound = dueCount > 0;
+  const canReviewsMeetGoal = dueCount >= daySummary.goal.remainingReviewCount;
   const actions = hasNextRound ? (
     <>
       <OneShotButton label={`Practise ${getRoundSize(dueCount)} more`} onPress={onNextRound} />
@@ -46,7 +47,7 @@ export function RoundResultView({ reviewCount, accuracy, dueCount, onNextRound }
           ? `${formatCount(dueCount, 'review is', 'reviews are')} still due, and will keep until you are ready.`
           : describeNextReview(daySummary.nextReviewTime, currentTime)}
       </Text>
-      <ResultStats accuracy={accuracy} daySummary={daySummary} goalUnit={hasNextRound ? 'review' : 'lesson'} />
+      <ResultStats accuracy={accuracy} daySummary={daySummary} goalUnit={canReviewsMeetGoal ? 'review' : 'lesson'} />
     </ResultLayout>
   );
 }

@@ -9,14 +9,13 @@ import { daySummaryAtom, lessonProgressAtom } from '@/state/progress/progress';
 interface Round {
   /** Fixed when the round starts, although each answer removes one from the due reviews. */
   items: ReviewExercise[];
-  accuracy: number;
-  isFinished: boolean;
+  /** Undefined until the round is finished. */
+  accuracy: number | undefined;
 }
 
 interface PracticeRound extends Round {
   dueCount: number;
-  recordAccuracy(accuracy: number): void;
-  finishRound(): void;
+  finishRound(accuracy: number): void;
   startNextRound(): void;
 }
 
@@ -27,7 +26,7 @@ export function usePracticeRound(): PracticeRound {
 
   function createRound(): Round {
     const reviews = dueReviews.slice(0, getRoundSize(dueReviews.length));
-    return { items: pickReviewExercises(reviews, course, lessonProgress), accuracy: 0, isFinished: false };
+    return { items: pickReviewExercises(reviews, course, lessonProgress), accuracy: undefined };
   }
 
   const [round, setRound] = useState(createRound);
@@ -41,8 +40,7 @@ export function usePracticeRound(): PracticeRound {
   return {
     ...round,
     dueCount: dueReviews.length,
-    recordAccuracy: (accuracy) => setRound((previous) => ({ ...previous, accuracy })),
-    finishRound: () => setRound((previous) => ({ ...previous, isFinished: true })),
+    finishRound: (accuracy) => setRound({ ...round, accuracy }),
     startNextRound: () => setRound(createRound()),
   };
 }

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
 import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -34,6 +35,7 @@ function CardHeading({ title, chapterNumber }: NonNullable<TopicListItem['headin
 export const TopicList = memo(function TopicList({ items, selectedTopicId, onSelect }: TopicListProps): ReactElement {
   const listRef = useRef<FlashListRef<TopicListItem>>(null);
 
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [items]);
