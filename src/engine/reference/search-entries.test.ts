@@ -30,6 +30,8 @@ it.each([
   ['a question', 'How do I delete a folder?', 'rm'],
   ['"directory" for "folder"', 'remove directory', 'rm'],
   ['capitals', 'GREP', 'grep'],
+  ['transposed letters', 'gerp', 'grep'],
+  ['a missing letter', 'chmd', 'chmod'],
   ['extra whitespace', ' \u00A0count   lines ', 'wc'],
   ['a word in curly quotes', '“grep”', 'grep'],
   ['a curly quote alone', '‘', 'single-quotes'],

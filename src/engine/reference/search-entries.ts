@@ -1,4 +1,5 @@
 import type { Definition } from '../schema/topic';
+import { isMisspellingOf } from './misspelling';
 import type { ReferenceEntry } from './reference-entry';
 import { listSearchTerms, splitQuery } from './search-terms';
 
@@ -102,14 +103,21 @@ function scoreEntry({ entry, fields }: IndexedEntry, queryWords: readonly string
   };
 }
 
+function findMisspelledNames(index: readonly IndexedEntry[], word: string): SearchResult[] {
+  return index
+    .filter(({ entry }) => isMisspellingOf(word, entry.topic.name))
+    .map(({ entry }) => ({ entry, matchedDefinitions: [] }));
+}
+
 /** Finds entries by name, option or purpose, best match first. Returns null if `query` is blank. */
 export function searchEntries(index: readonly IndexedEntry[], query: string): SearchResult[] | null {
   const queryWords = splitQuery(query);
   if (queryWords.length === 0) {
     return null;
   }
-  return index
+  const results = index
     .map((indexedEntry) => scoreEntry(indexedEntry, queryWords))
     .filter(({ score }) => score > 0)
     .sort((left, right) => right.score - left.score);
+  return results.length > 0 ? results : findMisspelledNames(index, queryWords.join('').toLowerCase());
 }
