@@ -1,6 +1,5 @@
-import { screen } from '@testing-library/react-native';
-
 import { lessonProgressAtom } from '@/state/progress/progress';
+import { screen } from '@testing-library/react-native';
 
 import {
   checkAnswer,
@@ -8,12 +7,8 @@ import {
   completeExercisesUntil,
   completeRemainingExercises,
   findCurrentExercise,
-  startLesson,
+  startFirstLesson,
 } from '../drivers/lesson-driver';
-
-function startFirstLesson() {
-  return startLesson('you-are-here', { scenario: 'first-day' });
-}
 
 describe('acceptance check 6: requeue', () => {
   it('explains a wrong answer', async () => {

@@ -69,3 +69,7 @@ export async function startLesson(lessonId, options = {}) {
   await pressOneShotButton('Try it');
   return app;
 }
+
+export function startFirstLesson() {
+  return startLesson('you-are-here', { scenario: 'first-day' });
+}

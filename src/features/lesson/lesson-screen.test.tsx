@@ -1,4 +1,3 @@
-import { act, screen } from '@testing-library/react-native';
 import { router as appRouter } from 'expo-router';
 
 import { lessonProgressAtom, reviewItemsAtom } from '@/state/progress/progress';
@@ -8,16 +7,14 @@ import {
   completeExercisesUntil,
   completeRemainingExercises,
   findCurrentExercise,
+  startFirstLesson,
   startLesson,
 } from '@test/drivers/lesson-driver';
 import { runTerminalLine } from '@test/drivers/terminal-driver';
 import { flushUpdates, pressButton, pressOneShotButton, renderApp } from '@test/render-app';
+import { act, screen } from '@testing-library/react-native';
 
 const FIRST_LESSON_PATH = '/lesson/you-are-here';
-
-function startFirstLesson() {
-  return startLesson('you-are-here', { scenario: 'first-day' });
-}
 
 describe('opening', () => {
   it('reports an unknown lesson id', async () => {

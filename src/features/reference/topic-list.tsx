@@ -13,6 +13,9 @@ import { SPACING } from '@/ui/theme/metrics';
 import type { TopicListItem } from './topic-list-items';
 import { TopicRow, type TopicSelection } from './topic-row';
 
+/** Each keystroke renders every mounted row again, so only about one is kept beyond each edge. */
+const DRAW_DISTANCE = 120;
+
 interface TopicListProps extends TopicSelection {
   items: readonly TopicListItem[];
 }
@@ -44,6 +47,7 @@ export const TopicList = memo(function TopicList({ items, selectedTopicId, onSel
     <FlashList
       ref={listRef}
       data={items}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
