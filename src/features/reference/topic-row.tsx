@@ -9,7 +9,7 @@ import { getPlainText } from '@/engine/text/plain-text';
 import { Touchable } from '@/ui/controls/touchable';
 import { Icon } from '@/ui/display/icon';
 import { Text } from '@/ui/display/text';
-import { useIsNarrowWindow } from '@/ui/layout/use-is-narrow-window';
+import { useHasLargeText } from '@/ui/layout/use-has-large-text';
 import { DARK_COLORS } from '@/ui/theme/colors';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook } from '@/ui/theme/theme';
@@ -39,7 +39,7 @@ export const TopicRow = memo(function TopicRow({
   onSelect,
 }: TopicRowProps): ReactElement {
   const styles = useStyles();
-  const isNarrowWindow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
   const summary = getFirstSentence(details.summary);
   const optionNames = topic.kind === 'command' && matchedDefinitions.length === 0 ? topic.optionNames : [];
   const definitionTexts = matchedDefinitions.map(({ code, meaning }) => `${code}: ${meaning}`);
@@ -52,7 +52,7 @@ export const TopicRow = memo(function TopicRow({
       onPress={() => onSelect(topic.id)}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <View style={[styles.content, !isNarrowWindow && styles.inlineContent]}>
+      <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
         <View style={styles.nameChip}>
           <Text variant="codeLargeStrong" style={styles.name}>
             {topic.name}

@@ -93,7 +93,7 @@ const SuggestionChips = memo(function SuggestionChips(props: SuggestionChipsProp
           </Text>
         </Touchable>
       ))}
-      {fieldState.text.trim() !== '' && (
+      {suggestions.length === 0 && (
         <Touchable label="Clear line" onPress={clearLine} style={[styles.chip, styles.clearChip]}>
           <Text variant="secondaryStrong" color="textMuted" numberOfLines={1}>
             Clear line
