@@ -1,6 +1,7 @@
 import type { Manual, ManualEntry } from '../schema/manual-entry';
 import type { Word } from '../syntax/nodes';
 import { flattenWordParts, getUnquotedText, isPlainWord, isTextPart } from '../syntax/word-value';
+import { joinPatterns } from '../text/join-patterns';
 import type { NameResolution } from './script-analysis';
 
 /** A program in one of these directories is the installed one that the manual describes. */
@@ -28,7 +29,7 @@ const PROBABLE_NAME_PATTERNS = [
   // The GNU tools as Homebrew names them.
   /^g(base64|chmod|chown|cp|dd|find|ln|mv|rm|sed|shred|tar|tee|truncate|xargs)$/,
 ];
-const PROBABLE_NAME_PATTERN = new RegExp(PROBABLE_NAME_PATTERNS.map(({ source }) => source).join('|'));
+const PROBABLE_NAME_PATTERN = joinPatterns(PROBABLE_NAME_PATTERNS);
 
 export interface ResolvedName {
   name: string;

@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { LessonStatus } from '@/engine/progress/course-progress';
 import type { LessonSummary } from '@/engine/schema/course';
@@ -16,7 +16,7 @@ import { Text } from '@/ui/display/text';
 import type { ColorName } from '@/ui/theme/colors';
 import { RADII, SPACING } from '@/ui/theme/metrics';
 import { createStylesHook, useColors } from '@/ui/theme/theme';
-import { MAX_FONT_SCALE } from '@/ui/theme/typography';
+import { useFontScale } from '@/ui/theme/use-font-scale';
 
 /** At the default font scale. With less room than this, the lesson's label moves below its title. */
 const MIN_TITLE_WIDTH = 96;
@@ -39,7 +39,7 @@ const STATUS_DISPLAYS: Record<LessonStatus, StatusDisplay> = {
 export function LessonRow({ lesson, status }: { lesson: LessonSummary; status: LessonStatus }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const titleStyle = { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH * fontScale };
   const { description, icon, iconColor, markerColor } = STATUS_DISPLAYS[status];
   const isLocked = status === 'locked';

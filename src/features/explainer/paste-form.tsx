@@ -10,7 +10,7 @@ import { Icon } from '@/ui/display/icon';
 import { Text } from '@/ui/display/text';
 import { ScreenScrollView } from '@/ui/layout/screen';
 import { SPACING } from '@/ui/theme/metrics';
-import { MAX_FONT_SCALE } from '@/ui/theme/typography';
+import { useFontScale } from '@/ui/theme/use-font-scale';
 
 import { ExampleList } from './example-list';
 import { InputProblemNotice } from './input-problem-notice';
@@ -25,9 +25,10 @@ const ANDROID_RETURN_KEY_PROPS = { submitBehavior: 'submit', enterKeyHint: 'go' 
 
 export function PasteForm({ explainer }: { explainer: Explainer }): ReactElement {
   const { text, result, problem, editText, pasteText, explainText } = explainer;
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isEmpty = text.trim() === '';
-  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) };
+  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
   return (
     <ScreenScrollView keyboardDismissMode="on-drag">
       <TerminalCard style={styles.card}>

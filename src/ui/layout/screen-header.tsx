@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../display/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
-import { MAX_FONT_SCALE } from '../theme/typography';
+import { useFontScale } from '../theme/use-font-scale';
 import { ContentColumn } from './screen';
 import { useIsNarrowWindow } from './use-is-narrow-window';
 
@@ -16,7 +16,7 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactElement {
   const isNarrowWindow = useIsNarrowWindow();
   // A fixed gap between two text buttons would look like a space between words at a large text size.
-  const gap = SPACING.sm * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const gap = SPACING.sm * useFontScale();
   return (
     <ContentColumn style={styles.header}>
       <Text variant={isNarrowWindow ? 'heading' : 'title'} role="heading">

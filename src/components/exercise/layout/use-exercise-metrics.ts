@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsShortWindow } from '@/ui/layout/use-is-short-window';
 import { type CodeVariant, getCharacterWidth } from '@/ui/theme/code-metrics';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '@/ui/theme/metrics';
-import { MAX_FONT_SCALE } from '@/ui/theme/typography';
+import { useFontScale } from '@/ui/theme/use-font-scale';
 
 const CARD_BORDER_WIDTH = 1;
 
@@ -21,9 +21,9 @@ interface ExerciseMetrics {
 }
 
 export function useExerciseMetrics(): ExerciseMetrics {
-  const { width, fontScale: systemFontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
-  const fontScale = Math.min(systemFontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const contentWidth = Math.min(width - left - right, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN;
   return {
     contentWidth,

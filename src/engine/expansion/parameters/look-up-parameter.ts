@@ -1,3 +1,4 @@
+import { isListOperator } from '../../syntax/list-operator';
 import type { ParameterPart } from '../../syntax/nodes';
 import type { ExpansionContext } from '../expansion-context';
 import { joinSegments, type PartExpander } from '../segment';
@@ -11,10 +12,6 @@ export interface ParameterValue {
 }
 
 const POSITIONAL_NAME_PATTERN = /^0*[1-9]\d*$/;
-
-export function isListOperator(text: string | undefined): text is '@' | '*' {
-  return text === '@' || text === '*';
-}
 
 function createScalar(value: string | undefined): ParameterValue {
   return { values: value === undefined ? [] : [value] };

@@ -2,6 +2,7 @@ import type { ScriptAnalysis } from '../../invocation/script-analysis';
 import type { Token } from '../../syntax/nodes';
 import { compareBySpanStart, indexByOffset, listMatches, maskSpans, sliceSpan } from '../../syntax/span';
 import { listCommandWords } from '../../syntax/walk-script';
+import { joinPatterns } from '../../text/join-patterns';
 import { formatCodeList } from '../../text/prose';
 import type { PasteNote } from '../explanation';
 import type { ParsedPaste } from './parse-paste';
@@ -19,10 +20,7 @@ const PLAIN_PLACEHOLDER_PATTERNS = [
 ];
 const VARIABLE_NAME_PATTERN = /\$\{?\w+|\b\w+=/;
 /** The first alternative consumes variable names, so that `$YOUR_DIR` holds no placeholder. */
-const PLAIN_CANDIDATE_PATTERN = new RegExp(
-  [VARIABLE_NAME_PATTERN, ...PLAIN_PLACEHOLDER_PATTERNS].map(({ source }) => source).join('|'),
-  'g',
-);
+const PLAIN_CANDIDATE_PATTERN = joinPatterns([VARIABLE_NAME_PATTERN, ...PLAIN_PLACEHOLDER_PATTERNS], 'g');
 /** Every plain placeholder contains such a fragment, so one test can replace the search. */
 const PLAIN_FRAGMENT_PATTERN = /path.to|your|_here|change|replace|\{[\w-]+\}/i;
 /** Inside quotes, brackets are usually markup, code or a pattern. These spellings mark a placeholder even there. */

@@ -1,5 +1,6 @@
 import type { Command, Word } from '../../syntax/nodes';
 import { listOwnWords } from '../../syntax/walk-script';
+import { joinPatterns } from '../../text/join-patterns';
 
 export const CURLY_QUOTE_PATTERN = /[“”„‘’«»]/;
 export const LONG_DASH_PATTERN = /[\u2010-\u2015\u2212]/;
@@ -7,10 +8,8 @@ export const SPECIAL_SPACE_PATTERN = /[\u00A0\u2000-\u200A\u202F\u205F\u3000]/;
 export const FULL_WIDTH_SYMBOL_PATTERN = /[\uFF01-\uFF0F\uFF1B-\uFF1E\uFF5C\uFF5E]/;
 const SINGLE_QUOTE_PATTERN = /[‘’]/;
 const ZERO_WIDTH_PATTERN = /\p{Cf}/u;
-const TYPOGRAPHIC_CHARACTER_PATTERN = new RegExp(
-  [CURLY_QUOTE_PATTERN, LONG_DASH_PATTERN, SPECIAL_SPACE_PATTERN, FULL_WIDTH_SYMBOL_PATTERN, ZERO_WIDTH_PATTERN]
-    .map(({ source }) => source)
-    .join('|'),
+const TYPOGRAPHIC_CHARACTER_PATTERN = joinPatterns(
+  [CURLY_QUOTE_PATTERN, LONG_DASH_PATTERN, SPECIAL_SPACE_PATTERN, FULL_WIDTH_SYMBOL_PATTERN, ZERO_WIDTH_PATTERN],
   'u',
 );
 /** The distance from the code point of an ASCII character to that of its full-width form. */

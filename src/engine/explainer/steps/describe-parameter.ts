@@ -1,3 +1,4 @@
+import { isListOperator } from '../../syntax/list-operator';
 import type { ParameterPart } from '../../syntax/nodes';
 import { getUnquotedText } from '../../syntax/word-value';
 import { formatCode } from '../../text/prose';
@@ -46,18 +47,14 @@ function describeNamedValue(name: string): string {
   return /^\d+$/.test(name) ? `argument ${name} of the script or function` : `the value of ${describeVariable(name)}`;
 }
 
-function isAllItemsSelector(text: string | undefined): boolean {
-  return text === '@' || text === '*';
-}
-
 function describeValue({ name, prefix, index }: ParameterPart): string {
-  if (isAllItemsSelector(index?.text)) {
+  if (isListOperator(index?.text)) {
     return `${prefix ? ARRAY_SELECTIONS[prefix] : 'every item'} in the list ${describeVariable(name)}`;
   }
   if (prefix === '!') {
     return `the value of the variable whose name is stored in ${describeVariable(name)}`;
   }
-  if (prefix === '#' && isAllItemsSelector(name)) {
+  if (prefix === '#' && isListOperator(name)) {
     return ARGUMENT_COUNT_DESCRIPTION;
   }
   const value = index

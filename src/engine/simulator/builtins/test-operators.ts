@@ -1,9 +1,9 @@
 import { resolveSubscript } from '../../expansion/parameters/assign-variable';
-import { isListOperator } from '../../expansion/parameters/look-up-parameter';
 import { parseVariableReference } from '../../expansion/variable-store';
 import type { Permission } from '../../filesystem/access';
 import { getInodeSize, type Inode } from '../../filesystem/inode';
 import { SETGID_BIT, SETUID_BIT, STICKY_BIT } from '../../filesystem/permission-mode';
+import { isListOperator } from '../../syntax/list-operator';
 import type { ShellProcess } from '../process/shell-process';
 
 type UnaryTest = (operand: string, shell: ShellProcess) => boolean;

@@ -1,5 +1,5 @@
 import { describeErrno, type Errno } from '../../filesystem/errno';
-import { hasOption, type ParsedOption } from '../../invocation/invocation';
+import { hasAnyOption, hasOption, type ParsedOption } from '../../invocation/invocation';
 import { applyShellOption } from '../builtins/shell-options';
 import { runSource } from '../interpreter/run-source';
 import { runUntilExit } from '../interpreter/run-until-exit';
@@ -93,7 +93,7 @@ export function runShellProgram(invocation: KnownInvocation, shell: ShellProcess
   if (shell.dialect === 'dash') {
     shell.options.delete('braceexpand');
   }
-  if (shell.dialect === 'bash' && (hasOption(invocation, '--help') || hasOption(invocation, '--version'))) {
+  if (shell.dialect === 'bash' && hasAnyOption(invocation, ['--help', '--version'])) {
     const helpText = hasOption(invocation, '--help')
       ? formatHelpText(invocation.entry, shell.terminal.columnCount)
       : '';

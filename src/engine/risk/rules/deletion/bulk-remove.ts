@@ -1,4 +1,4 @@
-import { hasOption } from '../../../invocation/invocation';
+import { hasAnyOption } from '../../../invocation/invocation';
 import type { LocatedInvocation } from '../../../invocation/script-analysis';
 import type { Word, WordPart } from '../../../syntax/nodes';
 import { getUnquotedText, hasPartOfKind } from '../../../syntax/word-value';
@@ -31,7 +31,7 @@ function describeLoopFiles({ argumentWords }: LocatedInvocation, { loopVariables
 
 /** Reports a non-recursive `rm` whose files are not written out. */
 export function checkBulkRemove(invocation: LocatedInvocation, context: RiskContext): Risk[] {
-  if (invocation.commandName !== 'rm' || hasOption(invocation, '-r') || hasOption(invocation, '-i')) {
+  if (invocation.commandName !== 'rm' || hasAnyOption(invocation, ['-r', '-i'])) {
     return [];
   }
   const files =

@@ -1,4 +1,4 @@
-import { hasOption, type Invocation } from '../../../invocation/invocation';
+import { hasAnyOption, hasOption, type Invocation } from '../../../invocation/invocation';
 import type { ShellProcess } from '../../process/shell-process';
 import { handleOperands, printLines } from '../builtin';
 import { listFileResolutions, listShellResolutions, reportUnresolvedName } from './resolve-name';
@@ -6,7 +6,7 @@ import { listFileResolutions, listShellResolutions, reportUnresolvedName } from 
 function describeName(name: string, invocation: Invocation, shell: ShellProcess): number {
   const shouldListAll = hasOption(invocation, '-a');
   const shouldPrintKind = hasOption(invocation, '-t');
-  const shouldPrintPath = hasOption(invocation, '-p') || hasOption(invocation, '-P');
+  const shouldPrintPath = hasAnyOption(invocation, ['-p', '-P']);
   const resolutions = [
     ...(hasOption(invocation, '-P') ? [] : listShellResolutions(name, shell)),
     ...listFileResolutions(name, !shouldListAll, shell),

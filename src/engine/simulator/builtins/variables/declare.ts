@@ -134,7 +134,7 @@ export function runDeclare(invocation: Invocation, shell: ShellProcess): number 
   }
   const attributeChanges = new Map<VariableAttribute, boolean>();
   ATTRIBUTE_LETTERS.forEach((letter, attribute) => {
-    if (hasOption(invocation, `-${letter}`) || hasOption(invocation, `+${letter}`)) {
+    if (hasAnyOption(invocation, [`-${letter}`, `+${letter}`])) {
       attributeChanges.set(attribute, hasOption(invocation, `-${letter}`));
     }
   });

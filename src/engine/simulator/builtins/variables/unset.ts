@@ -1,7 +1,7 @@
 import { resolveSubscript, STEPS_PER_COPIED_ELEMENT } from '../../../expansion/parameters/assign-variable';
-import { isListOperator } from '../../../expansion/parameters/look-up-parameter';
 import { parseVariableReference } from '../../../expansion/variable-store';
 import { hasOption, type Invocation } from '../../../invocation/invocation';
+import { isListOperator } from '../../../syntax/list-operator';
 import type { ShellProcess } from '../../process/shell-process';
 import { handleOperands, reportInvalidIdentifier } from '../builtin';
 

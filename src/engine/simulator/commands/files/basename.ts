@@ -1,5 +1,5 @@
 import { getBaseName } from '../../../filesystem/path';
-import { getOptionValue, hasOption } from '../../../invocation/invocation';
+import { getOptionValue, hasAnyOption } from '../../../invocation/invocation';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { getLineTerminator, joinLines } from '../support/lines';
 import { quoteText } from '../support/quoting';
@@ -10,7 +10,7 @@ function removeSuffix(name: string, suffix = ''): string {
 
 function runBasename({ invocation, context, diagnostics }: CommandRun): number {
   const [firstPath, suffixOperand, extraOperand] = invocation.operands;
-  const hasMultiplePaths = hasOption(invocation, '--multiple') || hasOption(invocation, '--suffix');
+  const hasMultiplePaths = hasAnyOption(invocation, ['--multiple', '--suffix']);
   if (firstPath === undefined) {
     return diagnostics.reportUsageError('missing operand');
   }

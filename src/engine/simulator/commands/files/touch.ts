@@ -1,5 +1,5 @@
 import { SUCCESS } from '../../../filesystem/errno';
-import { getOptionValue, hasOption } from '../../../invocation/invocation';
+import { getOptionValue, hasAnyOption, hasOption } from '../../../invocation/invocation';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { STDOUT_OPERAND } from '../support/input-files';
 import { readKeyword } from '../support/option-values';
@@ -53,7 +53,7 @@ function touchFile(path: string, change: TimeChange, { invocation, context, diag
 
 function runTouch(run: CommandRun): number {
   const { invocation, diagnostics } = run;
-  if (hasOption(invocation, '-t') && (hasOption(invocation, '--date') || hasOption(invocation, '--reference'))) {
+  if (hasOption(invocation, '-t') && hasAnyOption(invocation, ['--date', '--reference'])) {
     return diagnostics.reportUsageError('cannot specify times from more than one source');
   }
   const timeKind = readKeyword({ name: '--time', keywords: TIME_KEYWORDS }, run);

@@ -1,6 +1,6 @@
 import { listChildNames } from '../../../filesystem/inode';
 import { getBaseName, joinPath } from '../../../filesystem/path';
-import { hasOption } from '../../../invocation/invocation';
+import { hasAnyOption, hasOption } from '../../../invocation/invocation';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { openDirectory } from '../support/directories';
 import { quoteText } from '../support/quoting';
@@ -105,7 +105,7 @@ function runFind(run: CommandRun): number {
     search,
     expression,
     defaultAction: tokens.some(({ text }) => OUTPUT_ACTIONS.has(text)) ? undefined : createPrintAction(search),
-    isPostOrder: hasOption(invocation, '-depth') || hasOption(invocation, '-delete'),
+    isPostOrder: hasAnyOption(invocation, ['-depth', '-delete']),
   };
   (invocation.operands.length > 0 ? invocation.operands : ['.']).forEach((path) => visitStartPath(path, traversal));
   search.finalizers.forEach((finalize) => finalize());

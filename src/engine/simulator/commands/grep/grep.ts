@@ -3,7 +3,7 @@ import { type Inode, listChildNames } from '../../../filesystem/inode';
 import { joinPath, normalizePath } from '../../../filesystem/path';
 import { getOptionValue, hasOption } from '../../../invocation/invocation';
 import type { CommandDefinition } from '../../command';
-import { formatHelpText } from '../../manual-page';
+import { printProgramHelp } from '../../programs/check-options';
 import type { Pattern } from '../regex/pattern';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { openDirectory } from '../support/directories';
@@ -160,8 +160,7 @@ function runGrep(run: CommandRun): number {
   const output = createGrepOutput(run);
   if (!output) {
     // GNU grep treats an unknown value of `--color` as `--help`.
-    context.stdout.write(formatHelpText(invocation.entry, context.columnCount));
-    return 0;
+    return printProgramHelp(invocation, context);
   }
   const settings = readGrepSettings(run);
   const pattern = readPattern(run);

@@ -1,4 +1,4 @@
-import { hasOption } from '../../../invocation/invocation';
+import { hasAnyOption } from '../../../invocation/invocation';
 import { formatManualPage } from '../../manual-page';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { COMMAND_SECTION, PAGE_NOT_FOUND_EXIT_CODE, searchManual } from './man-search';
@@ -31,7 +31,7 @@ function showPages({ invocation, context, diagnostics }: CommandRun): number {
 }
 
 function runMan(run: CommandRun): number {
-  return hasOption(run.invocation, '-k') || hasOption(run.invocation, '-f') ? searchManual(run) : showPages(run);
+  return hasAnyOption(run.invocation, ['-k', '-f']) ? searchManual(run) : showPages(run);
 }
 
 export const MAN_COMMAND = defineCommand(runMan, { simulatedOptions: ['-k', '-f'] });

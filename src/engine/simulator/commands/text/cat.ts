@@ -27,7 +27,7 @@ function escapeNonprinting(text: string, invocation: Invocation): string {
 
 /** The returned function keeps its state between calls, because a line can continue in the next file. */
 function createLineFormatter(invocation: Invocation): (line: string) => string {
-  const shouldNumberText = hasOption(invocation, '-n') || hasOption(invocation, '-b');
+  const shouldNumberText = hasAnyOption(invocation, ['-n', '-b']);
   const shouldNumberBlank = shouldNumberText && !hasOption(invocation, '-b');
   const shouldSqueeze = hasOption(invocation, '--squeeze-blank');
   const shouldShowEnds = hasAnyOption(invocation, ['-E', '-A', '-e']);

@@ -1,6 +1,6 @@
 import type { Filesystem } from '../../../filesystem/filesystem';
 import { getBaseName, getDirectoryName } from '../../../filesystem/path';
-import { getOptionValue, hasOption } from '../../../invocation/invocation';
+import { getOptionValue, hasAnyOption, hasOption } from '../../../invocation/invocation';
 import type { CommandRun } from '../support/define-command';
 import { type KeywordOption, readKeyword } from '../support/option-values';
 
@@ -21,7 +21,7 @@ const BACKUP_OPTION: KeywordOption<BackupMethod> = {
 
 /** Reports an invalid method or combination through `run.diagnostics`. */
 export function readBackupMethod(run: CommandRun): BackupMethod {
-  const isImplied = hasOption(run.invocation, '-b') || hasOption(run.invocation, '--suffix');
+  const isImplied = hasAnyOption(run.invocation, ['-b', '--suffix']);
   const method = readKeyword(BACKUP_OPTION, run) ?? (isImplied ? 'existing' : 'none');
   if (method !== 'none' && hasOption(run.invocation, '--no-clobber')) {
     run.diagnostics.reportUsageError('options --backup and --no-clobber are mutually exclusive');

@@ -1,4 +1,4 @@
-import { hasAnyName, hasOption } from '../../../invocation/invocation';
+import { hasAnyName, hasAnyOption, hasOption } from '../../../invocation/invocation';
 import { type CommandRun, defineCommand } from '../support/define-command';
 import { getDirectory, listAncestorPaths } from '../support/directories';
 import { findLastOption, type KeywordOption, matchKeyword } from '../support/option-values';
@@ -32,9 +32,9 @@ function createCopyRun(run: CommandRun): CopyRun {
     createdPaths: new Set(),
     isNoClobber: overwriteOption === '--no-clobber',
     shouldMergeDirectories: true,
-    shouldOverrideMode: hasOption(invocation, '--force') || hasOption(invocation, '--remove-destination'),
+    shouldOverrideMode: hasAnyOption(invocation, ['--force', '--remove-destination']),
     shouldConfirm: () => overwriteOption === '--interactive',
-    isRecursive: hasOption(invocation, '--recursive') || hasOption(invocation, '--archive'),
+    isRecursive: hasAnyOption(invocation, ['--recursive', '--archive']),
     shouldPreserveMode: attributes.includes('all') || attributes.includes('mode'),
     shouldPreserveTime: attributes.includes('all') || attributes.includes('timestamps'),
   };
