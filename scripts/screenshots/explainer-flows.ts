@@ -1,4 +1,4 @@
-import { pasteAndExplain } from '../browser/explainer-actions';
+import { explainPastedText } from '../browser/explainer-actions';
 import { tapButton } from '../browser/page-actions';
 import type { ScreenFlow } from './screen-flow';
 
@@ -30,11 +30,11 @@ export const EXPLAINER_FLOWS: ScreenFlow[] = [
       await capture('too-long');
       for (const [stateName, source] of Object.entries(SOURCES_BY_STATE)) {
         await tapButton(page, 'Clear');
-        await pasteAndExplain(page, source);
+        await explainPastedText(page, source);
         await capture(stateName);
       }
       await tapButton(page, 'Clear');
-      await pasteAndExplain(page, 'sudo rm -rf "$APP_DIR"/* && frobnicate -x');
+      await explainPastedText(page, 'sudo rm -rf "$APP_DIR"/* && frobnicate -x');
       await capture('risky-line');
       await tapButton(page, /dangers/);
       await capture('warnings');

@@ -1,4 +1,4 @@
-import { pasteAndExplain } from '../../scripts/browser/explainer-actions';
+import { explainPastedText } from '../../scripts/browser/explainer-actions';
 import { findSeriousAccessibilityViolations, openApp } from './browser-session';
 
 const READ_PATH = '/read?scenario=first-day';
@@ -14,14 +14,14 @@ $ cp .env.example .env`;
 it('warns about the Homebrew install line', async () => {
   const page = await openApp(READ_PATH);
 
-  await pasteAndExplain(page, HOMEBREW_INSTALL_LINE);
+  await explainPastedText(page, HOMEBREW_INSTALL_LINE);
 
   expect(await page.getByRole('button', { name: /danger/ }).innerText()).toContain('1 danger');
 });
 
 it('scrolls to the card of a word that is tapped in a setup block', async () => {
   const page = await openApp(READ_PATH, { reducedMotion: 'reduce' });
-  await pasteAndExplain(page, SETUP_BLOCK);
+  await explainPastedText(page, SETUP_BLOCK);
 
   await page.getByText('pip', { exact: true }).first().tap();
 
@@ -33,7 +33,7 @@ it('scrolls to the card of a word that is tapped in a setup block', async () => 
 it('keeps pasted text out of the URL', async () => {
   const page = await openApp(READ_PATH);
 
-  await pasteAndExplain(page, 'echo secret-token');
+  await explainPastedText(page, 'echo secret-token');
 
   expect(page.url()).not.toContain('secret-token');
 });
@@ -41,7 +41,7 @@ it('keeps pasted text out of the URL', async () => {
 it.each(['light', 'dark'])('has no serious accessibility violation in the %s theme', async (colorScheme) => {
   const page = await openApp(READ_PATH, { colorScheme, viewport: { width: 390, height: 3000 } });
 
-  await pasteAndExplain(page, 'sudo rm -rf "$APP_DIR"/* && frobnicate -x');
+  await explainPastedText(page, 'sudo rm -rf "$APP_DIR"/* && frobnicate -x');
 
   await page.getByText('Before you run it').waitFor();
   expect(await findSeriousAccessibilityViolations(page)).toEqual([]);

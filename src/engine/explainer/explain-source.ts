@@ -11,7 +11,7 @@ import type { ExplainResult, PasteNote } from './explanation';
 import {
   checkLength,
   findTruncationOffset,
-  isWithinVerbatimLimit,
+  isWithinReparseLimit,
   MAX_EXPLAINED_COMMAND_COUNT,
   MAX_EXPLAINED_DEPTH,
 } from './limits';
@@ -44,7 +44,7 @@ export function explainSource(text: string, manual: Manual): ExplainResult {
   const paste = removeOutputLines(parsePaste(source), manual);
   const analysis = analyzeScript(source, paste.script, manual);
   const explainedRisks = findRisks(analysis);
-  const shouldParseAgain = isWithinVerbatimLimit(analysis.commands);
+  const shouldParseAgain = isWithinReparseLimit(analysis.commands);
   const verbatimRisks = shouldParseAgain ? findVerbatimRisks(paste, manual, explainedRisks) : [];
   const pastedRisks = [...explainedRisks, ...verbatimRisks];
   const retypedRisks = shouldParseAgain ? findRetypedRisks(analysis, pastedRisks) : [];

@@ -11,8 +11,8 @@ export const MAX_EXPLAINED_DEPTH = 3;
 /** Later commands get no steps, card or syntax colors. Risk rules see every command. */
 export const MAX_EXPLAINED_COMMAND_COUNT = 400;
 
-/** A paste with more word parts is not parsed again without its masks. The masked text is reported as unchecked. */
-const MAX_VERBATIM_PART_COUNT = 600;
+/** A paste with more word parts is not parsed again, unmasked or retyped. Masked text is reported as unchecked. */
+const MAX_REPARSED_PART_COUNT = 600;
 
 /** A surrogate pair and a CRLF each count as one character. */
 export function checkLength(text: string): LengthRefusal | undefined {
@@ -30,9 +30,9 @@ function countWordParts(command: Command): number {
   return listCommandWords(command).reduce((partCount, word) => partCount + flattenWordParts(word).length, 0);
 }
 
-export function isWithinVerbatimLimit(commands: Command[]): boolean {
+export function isWithinReparseLimit(commands: Command[]): boolean {
   return (
-    commands.length <= MAX_VERBATIM_PART_COUNT &&
-    commands.reduce((partCount, command) => partCount + countWordParts(command), 0) <= MAX_VERBATIM_PART_COUNT
+    commands.length <= MAX_REPARSED_PART_COUNT &&
+    commands.reduce((partCount, command) => partCount + countWordParts(command), 0) <= MAX_REPARSED_PART_COUNT
   );
 }

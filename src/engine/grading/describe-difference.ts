@@ -10,18 +10,18 @@ interface WordDifference {
   hasCommonWords: boolean;
 }
 
-/** A `reason` applies if its `normalize` makes the two texts equal. */
-const REPLACEMENT_RULES: readonly { normalize: (text: string) => string; reason: string }[] = [
-  { normalize: (text) => text.toLowerCase(), reason: 'Capitals count.' },
-  { normalize: (text) => text.replace(/ /g, ''), reason: 'Spaces decide where each word ends.' },
+/** A `reason` applies if its `normalizeText` makes the two texts equal. */
+const REPLACEMENT_RULES: readonly { normalizeText: (text: string) => string; reason: string }[] = [
+  { normalizeText: (text) => text.toLowerCase(), reason: 'Capitals count.' },
+  { normalizeText: (text) => text.replace(/ /g, ''), reason: 'Spaces decide where each word ends.' },
   {
-    normalize: (text) => text.replace(/ /g, '/'),
+    normalizeText: (text) => text.replace(/ /g, '/'),
     reason: 'A `/` joins names into a path, and a space separates them.',
   },
-  { normalize: (text) => text.replace(/[1I]/g, 'l'), reason: 'A small L, a capital i and the digit 1 look alike.' },
-  { normalize: (text) => text.replace(/['"]/g, ''), reason: 'Look at the quotes.' },
+  { normalizeText: (text) => text.replace(/[1I]/g, 'l'), reason: 'A small L, a capital i and the digit 1 look alike.' },
+  { normalizeText: (text) => text.replace(/['"]/g, ''), reason: 'Look at the quotes.' },
   {
-    normalize: (text) => text.replace(/^\//, ''),
+    normalizeText: (text) => text.replace(/^\//, ''),
     reason: 'A leading `/` starts from the top of the computer. Without it, a path starts from here.',
   },
 ];
@@ -53,7 +53,7 @@ function getWordDifference(actualWords: readonly string[], expectedWords: readon
 
 function describeReplacement({ actualText, expectedText, hasCommonWords }: WordDifference): string | undefined {
   const description = `Your line has ${formatCode(actualText)} where the answer has ${formatCode(expectedText)}.`;
-  const rule = REPLACEMENT_RULES.find(({ normalize }) => normalize(actualText) === normalize(expectedText));
+  const rule = REPLACEMENT_RULES.find(({ normalizeText }) => normalizeText(actualText) === normalizeText(expectedText));
   if (rule) {
     return `${description} ${rule.reason}`;
   }

@@ -4,7 +4,7 @@ import { findRisks } from '../../risk/find-risks';
 import type { Risk } from '../../risk/risk';
 import type { Manual } from '../../schema/manual-entry';
 import { indexByOffset } from '../../syntax/span';
-import { isWithinVerbatimLimit } from '../limits';
+import { isWithinReparseLimit } from '../limits';
 import { parsePaste } from './parse-paste';
 import { hasTypographicCharacter, listSyntaxWords, LONG_DASH_PATTERN, retypeCharacter } from './typographic-characters';
 
@@ -52,7 +52,7 @@ function listLongOptionOffsets({ entry, subcommands, argumentWords }: LocatedInv
 /** A long dash stands for `-` or `--`. It is read as `-` first, which shows the command that can decide. */
 function restoreLongOptions(retypedSource: RetypedSource, source: string): RetypedSource {
   const { texts, sourceOffsets, analysis } = retypedSource;
-  if (!isWithinVerbatimLimit(analysis.commands)) {
+  if (!isWithinReparseLimit(analysis.commands)) {
     return retypedSource;
   }
   const dashOffsets = analysis.invocations

@@ -10,7 +10,7 @@ import { printLines } from './builtin';
 /** POSIX lets exactly two leading slashes mean something else than one, so bash keeps them. */
 const DOUBLE_SLASH_PATTERN = /^\/\/(?!\/)/;
 
-function assignOrReport(name: string, value: string, shell: ShellProcess): number {
+function assignDirectoryVariable(name: string, value: string, shell: ShellProcess): number {
   return assignVariable({ name }, value, shell) ? 0 : shell.reportError(`${name}: readonly variable`);
 }
 
@@ -30,8 +30,8 @@ export function changeDirectory(commandName: string, path: string, shell: ShellP
   const hasDoubleSlash = DOUBLE_SLASH_PATTERN.test(path.startsWith('/') ? path : logicalDirectory);
   shell.logicalDirectory = (hasDoubleSlash ? '/' : '') + filesystem.getWorkingDirectory();
   return Math.max(
-    assignOrReport('OLDPWD', variables.getValue('PWD') ?? logicalDirectory, shell),
-    assignOrReport('PWD', shell.logicalDirectory, shell),
+    assignDirectoryVariable('OLDPWD', variables.getValue('PWD') ?? logicalDirectory, shell),
+    assignDirectoryVariable('PWD', shell.logicalDirectory, shell),
   );
 }
 
