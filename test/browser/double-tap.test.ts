@@ -6,13 +6,24 @@ const SHELL_PATH = '/shell?scenario=first-day';
 const TAP_INTERVAL_MS = 60;
 const RENDER_DELAY_MS = 1000;
 
-async function doubleTapButton(page, name) {
+async function dispatchTap(session, point, timestampMs) {
+  const timestamp = timestampMs / 1000;
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point], timestamp });
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
+}
+
+/** The taps are timestamped `TAP_INTERVAL_MS` apart. The second is dispatched after `deliveryDelayMs`. */
+async function doubleTapButton(page, name, deliveryDelayMs = TAP_INTERVAL_MS) {
   const button = getButton(page, name);
   await button.tap({ trial: true });
   await page.waitForTimeout(RENDER_DELAY_MS);
   const { x, y, width, height } = await button.boundingBox();
-  const tapCenter = () => page.touchscreen.tap(x + width / 2, y + height / 2);
-  await Promise.all([tapCenter(), page.waitForTimeout(TAP_INTERVAL_MS).then(tapCenter)]);
+  const center = { x: x + width / 2, y: y + height / 2 };
+  const session = await page.context().newCDPSession(page);
+  const firstTimestampMs = Date.now();
+  await dispatchTap(session, center, firstTimestampMs);
+  await page.waitForTimeout(deliveryDelayMs);
+  await dispatchTap(session, center, firstTimestampMs + TAP_INTERVAL_MS);
   await page.waitForTimeout(RENDER_DELAY_MS);
 }
 
@@ -29,6 +40,14 @@ it.each([
   await doubleTapButton(page, buttonName);
 
   expect(getPathname(page)).toBe(expectedPathname);
+});
+
+it('ignores a second tap that is delivered after a slow render', async () => {
+  const page = await openApp('/topic/pwd?scenario=mid-course');
+
+  await doubleTapButton(page, 'Try it in the Undercroft', RENDER_DELAY_MS);
+
+  expect(getPathname(page)).toBe('/shell');
 });
 
 it('does not press the tab below the pager', async () => {

@@ -10,11 +10,11 @@ import {
 } from 'react';
 import {
   type GestureResponderEvent,
+  type NativeTouchEvent,
   type PressableProps,
   StyleSheet,
   View,
   type ViewProps,
-  type ViewStyle,
 } from 'react-native';
 
 import { DOUBLE_TAP_INTERVAL_MS } from './use-double-tap-guard';
@@ -22,59 +22,78 @@ import { DOUBLE_TAP_INTERVAL_MS } from './use-double-tap-guard';
 /** The largest distance, on each axis, between the two halves of a double tap. */
 const DOUBLE_TAP_TOLERANCE = 22;
 
-type TouchPosition = Pick<ViewStyle, 'left' | 'top'>;
+type TouchStart = Pick<NativeTouchEvent, 'pageX' | 'pageY' | 'timestamp'>;
 
 interface BlockerActions {
-  recordTouchPosition(position: TouchPosition): void;
+  /** Records the touch. Returns true, which takes it from its target, if it is the second half of a double tap. */
+  handleTouchStart(event: GestureResponderEvent): boolean;
   blockSecondTap(): void;
 }
 
-const BlockedPositionContext = createContext<TouchPosition | undefined>(undefined);
+const CoveredTouchContext = createContext<TouchStart | undefined>(undefined);
 const BlockerActionsContext = createContext<BlockerActions | undefined>(undefined);
 
-/** Tracks touches in one native window, and covers the blocked point. A modal is a separate window. */
+function isDoubleTap(firstTouch: TouchStart, secondTouch: TouchStart): boolean {
+  return (
+    secondTouch.timestamp - firstTouch.timestamp < DOUBLE_TAP_INTERVAL_MS &&
+    Math.abs(secondTouch.pageX - firstTouch.pageX) < DOUBLE_TAP_TOLERANCE &&
+    Math.abs(secondTouch.pageY - firstTouch.pageY) < DOUBLE_TAP_TOLERANCE
+  );
+}
+
+/** Filters the touches of one native window. A modal is a separate window. */
 export function DoubleTapWindow({ children, ...props }: ViewProps): ReactElement {
   const actions = useContext(BlockerActionsContext);
-  const blockedPosition = useContext(BlockedPositionContext);
-
-  /** Returns false, which leaves the touch to its target. */
-  function handleTouchStart({ nativeEvent }: GestureResponderEvent): boolean {
-    actions?.recordTouchPosition({ left: nativeEvent.pageX, top: nativeEvent.pageY });
-    return false;
-  }
-
+  const coveredTouch = useContext(CoveredTouchContext);
   return (
-    <View onStartShouldSetResponderCapture={handleTouchStart} style={styles.window} {...props}>
+    <View
+      onStartShouldSetResponderCapture={actions?.handleTouchStart}
+      // A browser would otherwise send a click to the target of the captured touch.
+      onResponderRelease={(event) => event.preventDefault()}
+      style={styles.window}
+      {...props}
+    >
       {children}
-      {blockedPosition && <View collapsable={false} style={[styles.overlay, blockedPosition]} />}
+      {coveredTouch && (
+        <View collapsable={false} style={[styles.overlay, { left: coveredTouch.pageX, top: coveredTouch.pageY }]} />
+      )}
     </View>
   );
 }
 
-/** Briefly covers the point of each press, so that a double tap cannot also press what replaces the control. */
+/**
+ * Keeps a double tap from also pressing what replaces a control. Touches are compared by timestamp, because a slow
+ * render delays their delivery. Text fields and switches ignore the responder system, so an overlay also covers the
+ * point of each press for `DOUBLE_TAP_INTERVAL_MS`.
+ */
 export function DoubleTapBlocker({ children }: { children: ReactNode }): ReactElement {
-  const touchPositionRef = useRef<TouchPosition>(undefined);
-  const [blockedPosition, setBlockedPosition] = useState<TouchPosition>();
+  const latestTouchRef = useRef<TouchStart>(undefined);
+  const pressTouchRef = useRef<TouchStart>(undefined);
+  const [coveredTouch, setCoveredTouch] = useState<TouchStart>();
   const actions = useMemo<BlockerActions>(
     () => ({
-      recordTouchPosition(position) {
-        touchPositionRef.current = position;
+      handleTouchStart({ nativeEvent: { pageX, pageY, timestamp } }) {
+        latestTouchRef.current = { pageX, pageY, timestamp };
+        return pressTouchRef.current !== undefined && isDoubleTap(pressTouchRef.current, latestTouchRef.current);
       },
-      blockSecondTap: () => setBlockedPosition(touchPositionRef.current),
+      blockSecondTap() {
+        pressTouchRef.current = latestTouchRef.current;
+        setCoveredTouch(latestTouchRef.current);
+      },
     }),
     [],
   );
 
   useEffect(() => {
-    const timer = blockedPosition && setTimeout(() => setBlockedPosition(undefined), DOUBLE_TAP_INTERVAL_MS);
+    const timer = coveredTouch && setTimeout(() => setCoveredTouch(undefined), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
-  }, [blockedPosition]);
+  }, [coveredTouch]);
 
   return (
     <BlockerActionsContext value={actions}>
-      <BlockedPositionContext value={blockedPosition}>
+      <CoveredTouchContext value={coveredTouch}>
         <DoubleTapWindow>{children}</DoubleTapWindow>
-      </BlockedPositionContext>
+      </CoveredTouchContext>
     </BlockerActionsContext>
   );
 }
