@@ -5,7 +5,7 @@ import type { ParsedPaste } from './paste/parse-paste';
 
 const POWERSHELL_NAME_PATTERN = /^(?:[A-Z][a-z]+-[A-Z][A-Za-z]+|irm|iwr|\$env:.+)$/;
 const WINDOWS_PROGRAM_PATTERN = /^(?:powershell|.+\.(?:exe|bat|ps1))$/;
-const WINDOWS_VALUE_PATTERN = /^(?:\w+=)?"?(?:\$env:|[A-Z]:\\|\.\\\w|%[A-Z_]{3,}%)/;
+const WINDOWS_VALUE_PATTERN = /^(?:\w+=)?"?(?:\$[Ee]nv:|\$\{[Ee]nv:[A-Z]|[A-Z]:\\|\.\\\w|%[A-Z_]{3,}%)/;
 const WINDOWS_COMMAND_PATTERN = new RegExp(
   `${POWERSHELL_NAME_PATTERN.source}|${WINDOWS_PROGRAM_PATTERN.source}|${WINDOWS_VALUE_PATTERN.source}`,
 );

@@ -11,7 +11,13 @@ export const PRIVILEGE_COMMAND_NAMES: ReadonlySet<string> = new Set([
   'run0',
 ]);
 const ROOT_USER_NAMES = new Set(['root', '#0']);
-const CONTAINER_TOOL_NAMES = new Set(['docker', 'docker-compose', 'podman', 'nerdctl', 'kubectl']);
+export const CONTAINER_TOOL_NAMES: ReadonlySet<string> = new Set([
+  'docker',
+  'docker-compose',
+  'podman',
+  'nerdctl',
+  'kubectl',
+]);
 const FILE_SUPPLIER_NAMES = new Set(['find', 'fd', 'xargs', 'parallel']);
 
 /** Returns the innermost invocation around `invocation` whose name is in `commandNames`. */
@@ -42,9 +48,14 @@ export function describeRemoteLocation(wrapper: LocatedInvocation | undefined): 
   return wrapper && describeRemoteLocation(wrapper.wrapper);
 }
 
+/** Returns the `find`, `xargs` or the like that runs `invocation` for its items. */
+export function findFileSupplier(invocation: LocatedInvocation): LocatedInvocation | undefined {
+  return findWrapper(invocation, FILE_SUPPLIER_NAMES);
+}
+
 /** Returns prose for the operands that `find -exec` or `xargs` supplies, or undefined if there are none. */
 export function describeSuppliedOperands(invocation: LocatedInvocation): string | undefined {
-  const supplierName = findWrapper(invocation, FILE_SUPPLIER_NAMES)?.commandName;
+  const supplierName = findFileSupplier(invocation)?.commandName;
   const verb = supplierName === 'find' || supplierName === 'fd' ? 'matches' : 'passes on';
   return supplierName && `everything that \`${supplierName}\` ${verb}`;
 }

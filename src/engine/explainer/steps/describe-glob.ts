@@ -4,8 +4,8 @@ import { formatCode, formatList } from '../../text/prose';
 import type { SyntaxStep } from '../explanation';
 import { createStep } from './syntax-step';
 
-/** URLs, Python extras and `key=value` words contain wildcard characters by accident. */
-const UNINTENDED_GLOB_PATTERN = /:\/\/|^[\w.-]*\[[a-z][a-z_,-]{2,}\]$|^[\w-]+=/;
+/** The wildcard characters in URLs, Python extras, `key=value`, `host:path` and `[:upper:]` are not for the shell. */
+const UNINTENDED_GLOB_PATTERN = /:\/\/|^[\w.-]*\[[a-z][a-z_,-]{2,}\]$|^[\w-]+=|^[\w.@-]+:|^\[:[a-z]+:\]$/;
 const CHARACTER_RANGE_PATTERN = /\[.-.\]/;
 const MAX_DESCRIBED_WILDCARD_COUNT = 3;
 
@@ -13,11 +13,17 @@ function describeWildcard({ text }: WordPart): string {
   if (text === '*') {
     return '`*` stands for any text';
   }
+  if (text === '**') {
+    return '`**` stands for any depth of folders (in zsh, or in bash with its `globstar` setting)';
+  }
   if (text === '?') {
     return '`?` stands for any one character';
   }
   if (!text.startsWith('[')) {
-    return `${formatCode(text)} is an extended pattern, which needs the \`extglob\` setting`;
+    return `${formatCode(text)} is a special pattern (bash needs its \`extglob\` setting, and zsh reads it differently)`;
+  }
+  if (text.startsWith('[[:')) {
+    return `${formatCode(text)} stands for one character of that kind`;
   }
   const isNegated = /^\[[!^]/.test(text);
   return `${formatCode(text)} stands for ${isNegated ? 'any one character but those' : 'one of those characters'}`;
@@ -28,6 +34,12 @@ function describeSearchedDirectory({ parts }: Word): string {
   const prefix = getUnquotedText({ parts: parts.slice(0, wildcardIndex) });
   const directory = prefix.slice(0, prefix.lastIndexOf('/') + 1);
   return directory === '' || directory === './' ? 'your current folder' : formatCode(directory);
+}
+
+/** Returns true if a wildcard stands in a directory name, so that the matches are in subdirectories. */
+function hasDirectoryWildcard({ parts }: Word): boolean {
+  const wildcardIndex = parts.findIndex(({ kind }) => kind === 'glob');
+  return /\/./.test(getUnquotedText({ parts: parts.slice(wildcardIndex + 1) }));
 }
 
 export function describeGlob(word: Word): SyntaxStep[] {
@@ -42,6 +54,7 @@ export function describeGlob(word: Word): SyntaxStep[] {
   }
   const matchedKind = word.text.endsWith('/') ? 'folders' : 'files';
   const meanings = [...new Set(wildcards.map(describeWildcard))].slice(0, MAX_DESCRIBED_WILDCARD_COUNT);
-  const expansion = `Expands to a list of matching ${matchedKind} in ${describeSearchedDirectory(word)}.`;
+  const preposition = hasDirectoryWildcard(word) ? 'under' : 'in';
+  const expansion = `Expands to a list of matching ${matchedKind} ${preposition} ${describeSearchedDirectory(word)}.`;
   return [createStep(word, 'expansion', `${expansion} ${formatList(meanings)}.`)];
 }

@@ -1,6 +1,7 @@
 import type { Command, Pipeline, Statement, Token } from '../../syntax/nodes';
 import type { SyntaxStep } from '../explanation';
 import type { CommandLabeler } from './command-labels';
+import { describePipedStreams } from './piped-streams';
 import { createStep } from './syntax-step';
 
 const PREFIX_DESCRIPTIONS = {
@@ -29,8 +30,12 @@ export function describePipelinePrefix(prefix: Pipeline['prefixes'][number]): Sy
 /** `operators[index]` follows `commands[index]`. */
 export function describePipes(operators: Token[], commands: Command[], getLabel: CommandLabeler): SyntaxStep[] {
   return operators.map((operator, index) => {
-    const streams = operator.text === '|&' ? 'output and error messages' : 'output';
-    const description = `A pipe. Sends the ${streams} of ${getLabel(commands[index])} to ${getLabel(commands[index + 1])} instead of the screen.`;
+    const streams = describePipedStreams(operator.text, commands[index]?.redirections ?? []);
+    const writer = getLabel(commands[index]);
+    const reader = getLabel(commands[index + 1]);
+    const description = streams
+      ? `A pipe. Sends the ${streams} of ${writer} to ${reader} instead of the screen.`
+      : `A pipe to ${reader}, but the output of ${writer} has already been sent elsewhere.`;
     return createStep(operator, 'operator', description);
   });
 }
@@ -53,7 +58,12 @@ export function describeLogicalOperators(
   });
 }
 
-export function describeTerminators(statements: Statement[], getLabel: CommandLabeler): SyntaxStep[] {
+/** `hasErrexit` is true if `set -e` may be in force. */
+export function describeTerminators(
+  statements: Statement[],
+  getLabel: CommandLabeler,
+  hasErrexit: boolean,
+): SyntaxStep[] {
   const steps: SyntaxStep[] = [];
   statements.forEach((statement, index) => {
     const { terminator } = statement;
@@ -62,7 +72,9 @@ export function describeTerminators(statements: Statement[], getLabel: CommandLa
       const description = `Runs ${getStatementLabel(statement, getLabel)} in the background. The shell carries on without waiting for it.`;
       steps.push(createStep(terminator, 'operator', description));
     } else if (terminator && nextCommand) {
-      const description = `Runs ${getLabel(nextCommand)} next, whether or not ${getLabel(getLastCommand(statement))} worked.`;
+      const description = hasErrexit
+        ? `Runs ${getLabel(nextCommand)} next, unless a failure has stopped the shell.`
+        : `Runs ${getLabel(nextCommand)} next, whether or not ${getLabel(getLastCommand(statement))} worked.`;
       steps.push(createStep(terminator, 'operator', description));
     }
   });

@@ -1,9 +1,10 @@
 import { isListOperator } from '../../syntax/list-operator';
-import type { ParameterPart } from '../../syntax/nodes';
+import type { ParameterPart, WordPart } from '../../syntax/nodes';
 import { getUnquotedText } from '../../syntax/word-value';
 import { formatCode } from '../../text/prose';
 
 const ARGUMENT_COUNT_DESCRIPTION = 'the number of arguments given to the script or function';
+const NEGATIVE_NUMBER_PATTERN = /^[ (]*-(\d+)\)?$/;
 const ARRAY_SELECTIONS = { '#': 'the number of items', '!': 'the position of every item' };
 
 const SPECIAL_PARAMETERS = new Map(
@@ -63,6 +64,19 @@ function describeValue({ name, prefix, index }: ParameterPart): string {
   return prefix === '#' ? `the number of characters in ${value}` : value;
 }
 
+/** A negative `offset` or `length` counts from the end. */
+function describeSliceRange([offset, length]: (string | undefined)[]): string {
+  const [, offsetFromEnd] = NEGATIVE_NUMBER_PATTERN.exec(offset ?? '') ?? [];
+  const [, omittedCount] = NEGATIVE_NUMBER_PATTERN.exec(length ?? '') ?? [];
+  const start = offsetFromEnd
+    ? `from ${formatCode(offsetFromEnd)} before the end`
+    : `from position ${formatCode(offset || '0')}`;
+  if (omittedCount) {
+    return `${start}, without the last ${formatCode(omittedCount)}`;
+  }
+  return length ? `${start}, with length ${formatCode(length)}` : `${start} on`;
+}
+
 function describeOperation(value: string, operator: string, [first, second]: (string | undefined)[]): string {
   const operand = first ? formatCode(first) : 'nothing';
   const replacement = second ? `replaced by ${formatCode(second)}` : 'removed';
@@ -92,8 +106,6 @@ function describeOperation(value: string, operator: string, [first, second]: (st
     case '/#':
     case '/%':
       return `${value}, with ${operand} at its ${operator === '/#' ? 'start' : 'end'} ${replacement}`;
-    case ':':
-      return `part of ${value}: from position ${formatCode(first || '0')}${second ? `, with length ${formatCode(second)}` : ' on'}`;
     case '^':
     case ',':
       return `${value}, starting with a ${operator === '^' ? 'capital' : 'small'} letter`;
@@ -105,12 +117,28 @@ function describeOperation(value: string, operator: string, [first, second]: (st
   }
 }
 
+function describeResult(part: ParameterPart): string {
+  const { name, prefix, index, operation, text } = part;
+  if (text === `\${!${name}*}` || text === `\${!${name}@}`) {
+    return `the names of the variables that start with ${formatCode(name)}`;
+  }
+  if (!operation) {
+    return describeValue(part);
+  }
+  const operands = operation.operands.map(getUnquotedText);
+  if (operation.operator !== ':') {
+    return describeOperation(describeValue(part), operation.operator, operands);
+  }
+  const isArraySlice = isListOperator(index?.text) && !prefix;
+  return `part of ${isArraySlice ? `the list ${describeVariable(name)}` : describeValue(part)}: ${describeSliceRange(operands)}`;
+}
+
 /** Returns a sentence that starts with "Expands to". */
 export function describeParameter(part: ParameterPart): string {
-  const value = describeValue(part);
-  const { operation } = part;
-  const result = operation
-    ? describeOperation(value, operation.operator, operation.operands.map(getUnquotedText))
-    : value;
-  return `Expands to ${result}.`;
+  return `Expands to ${describeResult(part)}.`;
+}
+
+/** Returns true for `$@` and `${name[@]}`, which expand to several words even inside double quotes. */
+export function isListParameter(part: WordPart): boolean {
+  return part.kind === 'parameter' && part.prefix !== '#' && (part.name === '@' || part.index?.text === '@');
 }

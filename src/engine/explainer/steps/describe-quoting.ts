@@ -1,8 +1,9 @@
 import type { DoubleQuotedPart, TextPart } from '../../syntax/nodes';
 import { isTextPart } from '../../syntax/word-value';
 import { formatCode, formatCodeList } from '../../text/prose';
+import { isListParameter } from './describe-parameter';
 
-const EXPANDING_TEXT_PATTERN = /[*?]|\$\(|\$\{?\w+\}?|^~/g;
+const EXPANDING_TEXT_PATTERN = /[*?]|\$(?:\w+|\{\w+\}|[({])|^~/g;
 const OPERATOR_PATTERN = /&&|\|\||[|;&<>]/g;
 
 /** Says what the shell would have done to `text` without the quotes around it. */
@@ -31,6 +32,9 @@ export function describeQuotes(part: TextPart | DoubleQuotedPart): string {
   }
   if (part.kind === 'ansi-c-quoted') {
     return `The quotes are removed and backslash codes become the characters they stand for, which gives ${formatCode(text)}.`;
+  }
+  if (parts.some(isListParameter)) {
+    return 'The quotes are removed and keep each item whole.';
   }
   return describeSuppressedSyntax(text, !parts.every(isTextPart));
 }

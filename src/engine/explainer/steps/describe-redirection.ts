@@ -1,10 +1,19 @@
 import type { HereDocument, Redirection } from '../../syntax/nodes';
-import { isOutputDuplication, NULL_DEVICE_PATH } from '../../syntax/redirection';
+import {
+  isCombinedOutput,
+  isOutputDuplication,
+  NULL_DEVICE_PATH,
+  STANDARD_ERROR,
+  STANDARD_OUTPUT,
+} from '../../syntax/redirection';
 import { getUnquotedText, hasExpansion, isProcessSubstitution } from '../../syntax/word-value';
 import { formatCode } from '../../text/prose';
 
-const STANDARD_OUTPUT = 1;
-const STANDARD_ERROR = 2;
+/** `/dev/shm` holds ordinary files. */
+const DEVICE_PATH_PATTERN = /^\/dev\/(?!shm\/)/;
+const KERNEL_PATH_PATTERN = /^\/(?:proc|sys)\//;
+/** Bash opens a socket for `/dev/tcp/host/port`. */
+const SOCKET_PATH_PATTERN = /^\/dev\/(?:tcp|udp)\/([^/]+)\//;
 const DESTINATIONS_BY_TARGET = new Map([
   ['1', 'wherever its normal output is going at this point'],
   ['/dev/stdout', 'wherever its normal output is going at this point'],
@@ -14,9 +23,8 @@ const DESTINATIONS_BY_TARGET = new Map([
 ]);
 
 function describeStream(redirection: Redirection, commandLabel: string): string {
-  const { operator, descriptor = STANDARD_OUTPUT } = redirection;
-  const isBothStreams = operator.startsWith('&') || (operator === '>&' && !isOutputDuplication(redirection));
-  if (isBothStreams) {
+  const { descriptor = STANDARD_OUTPUT } = redirection;
+  if (isCombinedOutput(redirection)) {
     return `the output and error messages of ${commandLabel}`;
   }
   if (descriptor === STANDARD_ERROR) {
@@ -25,6 +33,11 @@ function describeStream(redirection: Redirection, commandLabel: string): string 
   return descriptor === STANDARD_OUTPUT
     ? `the output of ${commandLabel}`
     : `what ${commandLabel} writes to channel ${descriptor}`;
+}
+
+function describeSocket(path: string): string | undefined {
+  const [, host] = SOCKET_PATH_PATTERN.exec(path) ?? [];
+  return host && `a network connection to ${formatCode(host)}`;
 }
 
 function describeOutput(redirection: Redirection, path: string, commandLabel: string): string {
@@ -38,9 +51,12 @@ function describeOutput(redirection: Redirection, path: string, commandLabel: st
     return `Closes the channel for ${stream}.`;
   }
   const isDescriptor = isOutputDuplication(redirection);
-  if (isDescriptor || path.startsWith('/dev/')) {
-    const fallback = isDescriptor ? `channel ${file}` : `the device ${file}`;
+  if (isDescriptor || DEVICE_PATH_PATTERN.test(path)) {
+    const fallback = isDescriptor ? `channel ${file}` : (describeSocket(path) ?? `the device ${file}`);
     return `Sends ${stream} to ${DESTINATIONS_BY_TARGET.get(path) ?? fallback}.`;
+  }
+  if (KERNEL_PATH_PATTERN.test(path)) {
+    return `Sends ${stream} to ${file}, which is part of the running system, not a file on a disk.`;
   }
   if (isProcessSubstitution(target)) {
     return `Sends ${stream} to the inner command.`;
@@ -87,7 +103,7 @@ export function describeRedirection(redirection: Redirection, commandLabel: stri
       }
       return isProcessSubstitution(target)
         ? `Feeds what the inner command prints to ${command} ${input}.`
-        : `Feeds the contents of ${file} to ${command} ${input}.`;
+        : `Feeds ${describeSocket(path) ?? `the contents of ${file}`} to ${command} ${input}.`;
     case '<<<':
       return `Feeds the text ${file} to ${command} ${input}.`;
     case '<&':

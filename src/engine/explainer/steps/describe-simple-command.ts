@@ -25,11 +25,11 @@ function describeAssignedValue({ value }: Assignment): string {
 
 /** `scope` completes the sentence, as in " for `make` only". */
 function describeAssignment(assignment: Assignment, scope: string): SyntaxStep[] {
-  const { name, isAppend, span } = assignment;
+  const { name, index, isAppend, span } = assignment;
   const value = describeAssignedValue(assignment);
-  const action = isAppend
-    ? `Adds ${value} to the end of the variable ${describeVariable(name)}`
-    : `Sets the variable ${describeVariable(name)} to ${value}`;
+  const variable = describeVariable(name);
+  const target = index ? `item ${formatCode(index.text)} of the list ${variable}` : `the variable ${variable}`;
+  const action = isAppend ? `Adds ${value} to the end of ${target}` : `Sets ${target} to ${value}`;
   return [
     createStep({ text: `${name}${isAppend ? '+=' : '='}`, span }, 'plain', `${action}${scope}.`),
     ...listAssignmentWords(assignment).flatMap((word) => describeWord(word, Array.isArray(assignment.value))),
@@ -56,6 +56,11 @@ function describeArgument(word: Word): SyntaxStep[] {
   return word.assignment ? describeAssignment(word.assignment, '') : describeWord(word, true);
 }
 
+/** The `name=value` of `alias` is parsed and expanded like an assignment, but sets no variable. */
+function describeAliasArgument(word: Word): SyntaxStep[] {
+  return describeWord(word, word.assignment === undefined);
+}
+
 /** `nameWords` holds the name of every invocation, so that a wrapped command's name is marked too. */
 export function describeSimpleCommand(
   { assignments, words }: SimpleCommand,
@@ -68,6 +73,7 @@ export function describeSimpleCommand(
   const steps: ShellStep[] = [];
   assignments.forEach((assignment) => steps.push(...describeAssignment(assignment, `, for ${label} only`)));
   steps.push(createWordsStep(words, nameWords));
-  words.forEach((word) => steps.push(...describeArgument(word)));
+  const isAlias = words[0]?.text === 'alias';
+  words.forEach((word) => steps.push(...(isAlias ? describeAliasArgument(word) : describeArgument(word))));
   return steps;
 }

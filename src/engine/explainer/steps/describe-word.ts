@@ -11,8 +11,10 @@ import { createStep } from './syntax-step';
 
 const BRACE_SEQUENCE_PATTERN = /^\{(-?\w+)\.\.(-?\w+)(?:\.\.(-?\d+))?\}$/;
 const NUMERIC_PARAMETER_PATTERN = /^\$(?:[?$!#]$|\{#|RANDOM|UID)/;
-/** Matches `$@` and `${name[@]}`, which expand to several words even inside double quotes. */
-const LIST_PARAMETER_PATTERN = /^\$(?:@|\{@\}|\{\w+\[@\]\})$/;
+const FILE_SUBSTITUTION_PATTERN = /^\$\( ?< ?[^\s<(|;&]+ ?\)$/;
+const POWERSHELL_VARIABLE_PATTERN = /^"?\$\{?env:[a-z]/i;
+const POWERSHELL_VARIABLE_DESCRIPTION =
+  'In PowerShell, `env:` marks an environment variable. Bash does not read it that way.';
 
 const TILDE_DIRECTORIES = new Map([
   ['', 'your home folder'],
@@ -42,7 +44,9 @@ function describeExpansion(part: WordPart): string | undefined {
     case 'arithmetic':
       return 'Expands to the result of this calculation, in whole numbers.';
     case 'command-substitution':
-      return 'Runs the inner command first, and expands to what it prints.';
+      return FILE_SUBSTITUTION_PATTERN.test(part.text)
+        ? 'Expands to the text of the file.'
+        : 'Runs the inner command first, and expands to what it prints.';
     case 'process-substitution':
       return part.operator === '<'
         ? 'Runs the inner command, and expands to a temporary file name from which its output can be read.'
@@ -62,10 +66,8 @@ function describeDoubleQuoted(part: DoubleQuotedPart): SyntaxStep[] {
   if (!firstChild || expansion === undefined) {
     return [createStep(part, 'string', describeQuotes(part)), ...describeParts(part.parts, false)];
   }
-  const isList = LIST_PARAMETER_PATTERN.test(firstChild.text);
-  const quoting = isList ? 'The quotes are removed and keep each one whole.' : describeQuotes(part);
   return [
-    createStep(part, 'expansion', `${expansion} ${quoting}`),
+    createStep(part, 'expansion', `${expansion} ${describeQuotes(part)}`),
     ...describeParts(listNestedParts(firstChild), false),
   ];
 }
@@ -114,6 +116,9 @@ function describeWordEscapes(word: Word): SyntaxStep[] {
 export function describeWord(word: Word, isArgument: boolean): SyntaxStep[] {
   if (isPlainWord(word)) {
     return [];
+  }
+  if (POWERSHELL_VARIABLE_PATTERN.test(word.text)) {
+    return [createStep(word, 'expansion', POWERSHELL_VARIABLE_DESCRIPTION)];
   }
   const braceSteps = isArgument ? describeBraceChoices(word) : [];
   const hasOtherBraces = isArgument && braceSteps.length === 0;

@@ -13,6 +13,11 @@ describe.each([
       ["echo '$HOME'", "'$HOME'", 'The shell does not expand the quoted `$HOME`.'],
       [`echo '"a"'`, `'"a"'`, 'The outer quotes are removed.'],
       ['ls a\\ b', 'a\\ b', 'keeps the space inside one word'],
+      ["awk '{print $2}'", "'{print $2}'", 'does not expand the quoted `$2`.'],
+      ["echo '${a} ${b:-c}'", "'${a} ${b:-c}'", 'does not expand the quoted `${a}` and `${`.'],
+      ['ls "${@:2}"', '"${@:2}"', 'keep each item whole'],
+      ['ls "src/${names[@]}"', '"src/${names[@]}"', 'keep each item whole'],
+      ['echo "${#names[@]}"', '"${#names[@]}"', 'keep it one word'],
     ],
   ],
   [
@@ -35,6 +40,22 @@ describe.each([
       ['echo `date`', '`date`', 'Runs the inner command first'],
       ['cat <(ls)', '<(ls)', 'from which its output can be read'],
       ['echo $((1 + 2))', '$((1 + 2))', 'the result of this calculation'],
+      ['echo $(<version.txt)', '$(<version.txt)', 'Expands to the text of the file.'],
+      ['echo ${id: -4}', '${id: -4}', 'from `4` before the end on'],
+      ['echo ${id:0:-1}', '${id:0:-1}', 'from position `0`, without the last `1`'],
+      ['echo ${names[@]:1:2}', '${names[@]:1:2}', 'part of the list `names`: from position `1`'],
+      ['echo ${!AWS_*}', '${!AWS_*}', 'the names of the variables that start with `AWS_`'],
+      ['git init "${env:TEMP}"', '"${env:TEMP}"', 'In PowerShell'],
+      ['git init $env:TEMP', '$env:TEMP', 'In PowerShell'],
+      ['ls src/**/*.ts', 'src/**/*.ts', 'under `src/`. `**` stands for any depth of folders'],
+      ['ls */', '*/', 'matching folders in your current folder'],
+      ['ls [[:upper:]]*', '[[:upper:]]*', 'one character of that kind'],
+      ['scp web:logs/*.gz .', '*', 'bash keeps the word as it is'],
+      ['tr -d [:digit:]', '[:digit:]', 'bash keeps the word as it is'],
+      ["ssh web 'ls ~'", '~', 'the remote account’s home folder'],
+      ['ssh web ls ~', '~', 'your home folder'],
+      ["docker exec web sh -c 'ls ~'", '~', 'the container account’s home folder'],
+      ["sudo sh -c 'echo $USER'", '$USER', 'the other account’s user name'],
     ],
   ],
   [
@@ -48,6 +69,14 @@ describe.each([
       ['nohup npm start &', '&', 'Runs `nohup npm start` in the background.'],
       ['cd a && make &', '&', 'Runs `cd` and everything joined to it in the background.'],
       ['sleep 5 &', '&', 'Runs `sleep` in the background.'],
+      ['make 2>&1 | wc', '|', 'Sends the output and error messages of `make` to `wc`'],
+      ['make |& wc', '|&', 'Sends the output and error messages of `make` to `wc`'],
+      ['make 2>/dev/null | wc', '|', 'Sends the output of `make` to `wc`'],
+      ['make 2>&1 >/dev/null | wc', '|', 'Sends the error messages of `make` to `wc`'],
+      ['make 3>&1 1>&2 2>&3 | wc', '|', 'Sends the error messages of `make` to `wc`'],
+      ['make >log 2>&1 | wc', '|', 'the output of `make` has already been sent elsewhere'],
+      ['set -eu\nmake; ls', ';', 'Runs `ls` next, unless a failure has stopped the shell.'],
+      ["sh -ec 'make; ls'", ';', 'Runs `ls` next, unless a failure has stopped the shell.'],
     ],
   ],
   [
@@ -64,6 +93,12 @@ describe.each([
       ['sort < a.txt', '< a.txt', 'Feeds the contents of `a.txt` to `sort`'],
       ["cat <<'E'\n$a\nE", "<<'E'", 'Nothing in them is expanded'],
       ['cat <<E\na', '<<E', 'a terminal would keep waiting'],
+      ['exec >> log', '>> log', 'Adds the output of every later command'],
+      ['exec make >> log', '>> log', 'Adds the output of `exec make`'],
+      ['date > /dev/shm/stamp', '> /dev/shm/stamp', 'Empties or creates the file'],
+      ['echo 0 > /sys/power/pm_async', '> /sys/power/pm_async', 'part of the running system'],
+      ['echo > /dev/tcp/db/5432', '> /dev/tcp/db/5432', 'to a network connection to `db`'],
+      ['cat < /dev/tcp/db/5432', '< /dev/tcp/db/5432', 'Feeds a network connection to `db`'],
     ],
   ],
   [
@@ -72,6 +107,7 @@ describe.each([
       ['RETRIES=3', 'RETRIES=', 'Sets the variable `RETRIES` to `3` in this shell.'],
       ['DIR=$(pwd)', 'DIR=', 'to the result of `$(pwd)`'],
       ['CI=1 make', 'CI=', 'for `make` only'],
+      ['ports[web]=80', 'ports=', 'Sets item `web` of the list `ports` to `80`'],
       ['if ls a; then pwd; fi', 'if', 'only if `ls` succeeds'],
       ['for f in a b; do ls; done', 'for', 'once for each item from `a` and `b`, with `f` set'],
       ['while read a; do ls; done', 'while', 'for as long as `read` succeeds'],
@@ -95,6 +131,12 @@ it('lists the words of a command with their quotes removed', () => {
 
 it('does not expand a wildcard in an assignment', () => {
   expect(listSteps('PATTERN=*.txt').map(({ code }) => code)).toEqual(['PATTERN=']);
+});
+
+it('does not describe an alias as a variable', () => {
+  const steps = listSteps("alias gs='git status'").filter(({ kind }) => kind === 'syntax');
+
+  expect(steps.map(({ code }) => code)).toEqual(["'git status'"]);
 });
 
 it('explains a variable in the code of sh -c once', () => {

@@ -1,4 +1,6 @@
-import type { AnalyzedScript, ScriptAnalysis } from '../../invocation/script-analysis';
+import { getOptionValues, hasOption } from '../../invocation/invocation';
+import type { AnalyzedScript, LocatedInvocation, ScriptAnalysis } from '../../invocation/script-analysis';
+import { SHELL_NAMES } from '../../invocation/standard-input';
 import type { Command, Redirection, Word } from '../../syntax/nodes';
 import { compareBySpanStart, sliceSpan, type Span } from '../../syntax/span';
 import { listOwnWords, type ScriptVisitor, walkScript } from '../../syntax/walk-script';
@@ -15,6 +17,7 @@ import {
 import { describeRedirection } from './describe-redirection';
 import { describeSimpleCommand } from './describe-simple-command';
 import { describeWord } from './describe-word';
+import { attributeToAccount } from './other-account';
 import { createStep } from './syntax-step';
 
 interface StepContext {
@@ -22,8 +25,27 @@ interface StepContext {
   /** Syntax that starts at or after this offset gets no step. */
   endOffset: number;
   getLabel: CommandLabeler;
+  hasErrexit: boolean;
   nameWords: ReadonlySet<Word>;
   visitedSubstitutionOffsets: Set<number>;
+}
+
+function isErrexitEnabledBy(invocation: LocatedInvocation): boolean {
+  const { commandName, options } = invocation;
+  return (
+    options.length > 0 &&
+    (commandName === 'set' || SHELL_NAMES.has(commandName)) &&
+    (hasOption(invocation, '-e') || getOptionValues(invocation, '-o').includes('errexit'))
+  );
+}
+
+/** Returns undefined if there is no command. The redirections of a lone `exec` apply to the shell itself. */
+function getRedirectedLabel(command: Command, getLabel: CommandLabeler): string | undefined {
+  if (command.kind !== 'simple' || command.words.length > 1) {
+    return getLabel(command);
+  }
+  const [nameWord] = command.words;
+  return nameWord && (nameWord.text === 'exec' ? 'every later command' : getLabel(command));
 }
 
 function listRedirectionSteps(
@@ -32,7 +54,7 @@ function listRedirectionSteps(
   { source, getLabel }: StepContext,
 ): ShellStep[] {
   const { span, target, hereDocument } = redirection;
-  const label = command.kind === 'simple' && command.words.length === 0 ? undefined : getLabel(command);
+  const label = getRedirectedLabel(command, getLabel);
   const token = { text: sliceSpan(source, span), span };
   return [
     createStep(token, 'operator', describeRedirection(redirection, label)),
@@ -49,8 +71,8 @@ function describeCommand(command: Command, context: StepContext): ShellStep[] {
   return [describeCompoundCommand(command, context.getLabel), ...wordSteps];
 }
 
-function listScriptSteps({ script, depth: scriptDepth }: AnalyzedScript, context: StepContext): ShellStep[] {
-  const { endOffset, getLabel, visitedSubstitutionOffsets } = context;
+function listScriptSteps({ script, wrapper, depth: scriptDepth }: AnalyzedScript, context: StepContext): ShellStep[] {
+  const { endOffset, getLabel, hasErrexit, visitedSubstitutionOffsets } = context;
   const isExplained = ({ span }: { span: Span }): boolean => span.start < endOffset;
   const steps: ShellStep[] = [];
   const visitor: ScriptVisitor = {
@@ -58,7 +80,7 @@ function listScriptSteps({ script, depth: scriptDepth }: AnalyzedScript, context
     shouldSkipNode: (span, depth) => depth > MAX_EXPLAINED_DEPTH || span.start >= endOffset,
     visitScript({ statements }, depth) {
       if (depth <= MAX_EXPLAINED_DEPTH) {
-        steps.push(...describeTerminators(statements.filter(isExplained), getLabel));
+        steps.push(...describeTerminators(statements.filter(isExplained), getLabel, hasErrexit));
       }
     },
     visitStatement({ pipelines, operators }) {
@@ -74,7 +96,7 @@ function listScriptSteps({ script, depth: scriptDepth }: AnalyzedScript, context
     },
   };
   walkScript(script, visitor, scriptDepth);
-  return steps;
+  return attributeToAccount(steps, wrapper);
 }
 
 function getStepKey(step: ShellStep): string {
@@ -99,6 +121,7 @@ export function listSteps({ source, scripts, invocations }: ScriptAnalysis, endO
     source,
     endOffset,
     getLabel: createCommandLabeler(labeledInvocations),
+    hasErrexit: labeledInvocations.some(isErrexitEnabledBy),
     nameWords: new Set(labeledInvocations.map(({ nameWord }) => nameWord)),
     visitedSubstitutionOffsets: new Set(),
   };
