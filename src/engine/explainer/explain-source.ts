@@ -5,6 +5,7 @@ import { compareBySpanStart, type Span } from '../syntax/span';
 import { normalizeLineEndings } from '../text/line-endings';
 import { annotateSource } from './annotate-source';
 import { createCommandCard } from './cards/create-command-card';
+import { removeAmbiguousCommands } from './cards/operand-ambiguity';
 import { removeUncertainEntries } from './cards/remove-uncertain-entries';
 import { describeParseError } from './describe-parse-error';
 import type { ExplainResult, PasteNote } from './explanation';
@@ -68,6 +69,9 @@ export function explainSource(text: string, manual: Manual): ExplainResult {
   }
 
   const invocations = removeUncertainEntries(analysis, windowsBuiltins);
+  const explainedInvocations = invocations.filter(
+    ({ depth, node }) => depth <= MAX_EXPLAINED_DEPTH && node.span.start < endOffset,
+  );
   const maskedItems = shouldParseAgain ? [] : listMaskedItems(paste);
   return {
     kind: 'explanation',
@@ -77,9 +81,9 @@ export function explainSource(text: string, manual: Manual): ExplainResult {
       endOffset < source.length ? [...notes, createTruncationNote({ start: endOffset, end: source.length })] : notes,
     risks,
     stepGroups: listStepGroups(analysis, endOffset),
-    cards: invocations
-      .filter(({ depth, node }) => depth <= MAX_EXPLAINED_DEPTH && node.span.start < endOffset)
-      .map((invocation) => createCommandCard(invocation, severityMap)),
+    cards: removeAmbiguousCommands(explainedInvocations).map((invocation) =>
+      createCommandCard(invocation, severityMap),
+    ),
     uncheckedItems: [...listUncheckedItems({ ...analysis, invocations }), ...maskedItems],
   };
 }

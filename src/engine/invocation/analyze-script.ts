@@ -61,10 +61,21 @@ function collectShellCode(
   }
 }
 
+/** Returns the end of `typedValue` without the `;` of `find -exec` or the `:::` item list of `parallel`. */
+function findCommandEndIndex(
+  { kind, startIndex, endIndex }: TypedValue,
+  { commandName, args }: LocatedInvocation,
+): number {
+  if (kind === 'terminated-command' && isCommandTerminator(args, endIndex - 1)) {
+    return endIndex - 1;
+  }
+  const itemListIndex = commandName === 'parallel' ? args.findIndex((argument) => argument.startsWith(':::')) : -1;
+  return itemListIndex > startIndex ? Math.min(itemListIndex, endIndex) : endIndex;
+}
+
 function collectTypedValue(typedValue: TypedValue, wrapper: LocatedInvocation, context: AnalysisContext): void {
-  const { kind, value, startIndex, endIndex, isAttached } = typedValue;
-  const hasTerminator = kind === 'terminated-command' && isCommandTerminator(wrapper.args, endIndex - 1);
-  const words = wrapper.argumentWords.slice(startIndex, hasTerminator ? endIndex - 1 : endIndex);
+  const { kind, value, startIndex, isAttached } = typedValue;
+  const words = wrapper.argumentWords.slice(startIndex, findCommandEndIndex(typedValue, wrapper));
   const args = wrapper.args.slice(startIndex, startIndex + words.length);
   const origin = { node: wrapper.node, wrapper, depth: wrapper.depth };
 

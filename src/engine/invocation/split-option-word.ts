@@ -1,6 +1,8 @@
 import type { OptionSpec } from '../schema/manual-entry';
 import type { OptionScope } from './option-scope';
 
+const PLUS_LONG_OPTION_PATTERN = /^\+[a-z]{2}/;
+
 export interface OptionMatch {
   name: string;
   spec: OptionSpec | undefined;
@@ -79,8 +81,18 @@ export function splitDashlessCluster(word: string, { specsByName }: OptionScope)
   return /^[A-Za-z]+$/.test(word) && matches.some(({ spec }) => spec) ? matches : [];
 }
 
-/** Matches `of=disk.img` and `+eu`. */
+/** Returns true for `+name` if the command has long options of that form, as `dig` does. */
+function isPlusLongOption(word: string, { specsByName }: OptionScope): boolean {
+  return (
+    PLUS_LONG_OPTION_PATTERN.test(word) && [...specsByName.keys()].some((name) => PLUS_LONG_OPTION_PATTERN.test(name))
+  );
+}
+
+/** Matches `of=disk.img`, `+eu` and an unlisted `+name`. */
 function matchWordWithoutDash(word: string, scope: OptionScope): OptionMatch[] {
+  if (isPlusLongOption(word, scope)) {
+    return [splitAtEqualsSign(word, scope)];
+  }
   if (word.startsWith('+')) {
     const matches = splitCluster(word, scope);
     return matches.every(({ spec }) => spec) ? matches : [];

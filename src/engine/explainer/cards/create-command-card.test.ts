@@ -17,6 +17,8 @@ describe('command names', () => {
     ["ssh -p 22 host 'df -h'", ['ssh', 'df']],
     ['python3 -m pip install app', ['python3', 'pip']],
     ['RETRIES=3', []],
+    ['ssh --frob a host sudo ls', ['ssh']],
+    ['ssh $SSH_OPTS host ls', ['ssh']],
   ])('finds the commands of %j', (source, expectedNames) => {
     expect(listCards(source).map(({ name }) => name)).toEqual(expectedNames);
   });
@@ -99,12 +101,31 @@ describe('argument rows', () => {
   it.each([
     ['ls --frob', '--frob', 'flag not in the manual'],
     ['git frob', 'frob', 'subcommand not in the manual'],
+    ['dig example.com +frob', '+frob', 'flag not in the manual'],
   ])('reports the unlisted word of %j', (source, code, description) => {
     expect(findRow(source, code)).toMatchObject({ isKnown: false, description });
   });
 
   it('gives no role to a word that may be the value of an unlisted option', () => {
     expect(findRow('cp --frob a b', 'a b').isKnown).toBe(false);
+  });
+
+  it.each([
+    ['git --frob a', 'a'],
+    ['docker run $RUN_OPTS alpine', '$RUN_OPTS alpine'],
+    ['cp "${cp_flags[@]}" a b', '${cp_flags[@]} a b'],
+    ['docker run [OPTIONS] IMAGE', '[OPTIONS] IMAGE'],
+    ['find src -name a b', 'b'],
+  ])('in %j, gives no role to %j', (source, code) => {
+    expect(findRow(source, code).description).toBe('Passed to the command. The manual cannot say what for.');
+  });
+
+  it.each(['find src -name a b', 'find -L src -name a'])('keeps the starting point of %j', (source) => {
+    expect(findRow(source, 'src').description).toContain('Where the search starts');
+  });
+
+  it('does not call a text with a leading dash a flag', () => {
+    expect(findRow('xargs printf "- %s"', '- %s').description).toContain('Text that starts with a dash');
   });
 });
 
@@ -173,8 +194,55 @@ describe('effects', () => {
     expect(listCards('cp a{,.bak}')[0].effect).toBe('Copies `a` to `a.bak`.');
   });
 
-  it.each(['cp a.txt', 'cp a b --frob', 'cp --help a b', 'xargs cp a b'])('states no effect for %j', (source) => {
+  it('states the effect beside an option that chooses a version', () => {
+    expect(listCards('cargo install just --version 1.2.0')[0].effect).toBe('Builds and installs `just`.');
+  });
+
+  it.each([
+    'find . -exec rm {} +',
+    'find . -exec sudo rm {} +',
+    'xargs -I % rm %',
+    'xargs -i rm {}',
+    'fd -x rm {}',
+    'parallel rm {} ::: a b',
+  ])('names the placeholder of %j as each item', (source) => {
+    expect(listCards(source).at(-1).effect).toBe('Deletes each item.');
+  });
+
+  it.each([
+    'cp a.txt',
+    'cp a b --frob',
+    'cp --help a b',
+    'cp --version a b',
+    'cp $CP_FLAGS a b',
+    'find src -name a b',
+    'sort a > a',
+    'xargs cp a b',
+    'xargs sudo wc -l',
+    'fd -x wc -l',
+    'parallel wc -l',
+    'parallel wc -l ::: a b',
+  ])('states no effect for %j', (source) => {
     expect(listCards(source).at(-1).effect).toBeUndefined();
+  });
+});
+
+describe('summaries', () => {
+  it('qualifies the summary of a command in another mode', () => {
+    expect(listCards('black --check .')[0].summary).toMatch(/^Normally rewrites/);
+  });
+
+  it('qualifies only the summary of the innermost subcommand', () => {
+    const [{ summary, rows }] = listCards('git clean -n');
+
+    expect([summary, rows[0].description]).toEqual([
+      expect.stringMatching(/^Keeps/),
+      expect.stringMatching(/^Normally deletes/),
+    ]);
+  });
+
+  it('keeps the summary of a command in its usual mode', () => {
+    expect(listCards('black .')[0].summary).toMatch(/^Rewrites/);
   });
 });
 

@@ -14,9 +14,12 @@ import { hasAssignmentPrefix } from '../../syntax/word-value';
 import { revealBlankText } from '../../text/hidden-characters';
 import type { ArgumentRow } from '../explanation';
 import { describeMode } from './describe-mode';
+import { describeSummary } from './describe-summary';
+import { findAmbiguousOption, listMisplacedOperands } from './operand-ambiguity';
 
 const MAC_ONLY_NOTE = 'Mac only. The usual Linux version does not have this flag.';
 const UNKNOWN_OPERAND_DESCRIPTION = 'Passed to the command. The manual cannot say what for.';
+const DASH_TEXT_DESCRIPTION = 'Text that starts with a dash, which the command may mistake for a flag.';
 const ENVIRONMENT_ASSIGNMENT_SPEC: OperandSpec = {
   name: 'assignment',
   meaning: 'Sets a variable for the command that follows.',
@@ -33,6 +36,11 @@ function describeValue({ meaning, kind, knownValues }: OptionSpec | OperandSpec,
   return knownValues?.find(({ pattern }) => matchesPattern(value, pattern))?.meaning ?? meaning;
 }
 
+function describeUnlistedSubcommand(argumentIndex: number, invocation: LocatedInvocation): string {
+  const isPossibleOptionValue = findAmbiguousOption(invocation)?.argumentIndex === argumentIndex - 1;
+  return isPossibleOptionValue ? UNKNOWN_OPERAND_DESCRIPTION : 'subcommand not in the manual';
+}
+
 function createSubcommandRow(
   { name, entry, argumentIndex }: ParsedSubcommand,
   invocation: LocatedInvocation,
@@ -40,7 +48,7 @@ function createSubcommandRow(
   return {
     kind: 'subcommand',
     code: name,
-    description: entry?.summary ?? 'subcommand not in the manual',
+    description: entry ? describeSummary(entry, invocation) : describeUnlistedSubcommand(argumentIndex, invocation),
     isKnown: entry !== undefined,
     macNote: entry?.macNote,
     span: getArgumentSpan(invocation, argumentIndex),
@@ -62,9 +70,9 @@ function formatOption(
 }
 
 function describeOption(option: ParsedOption): string {
-  const { spec, value } = option;
+  const { name, spec, value } = option;
   if (!spec) {
-    return 'flag not in the manual';
+    return name.includes(' ') ? DASH_TEXT_DESCRIPTION : 'flag not in the manual';
   }
   return isValueMissing(option) ? `${spec.meaning} Its value is missing here.` : describeValue(spec, value);
 }
@@ -132,9 +140,10 @@ export function listArgumentRows(invocation: LocatedInvocation, hasCertainOperan
   if (args.length === 0) {
     return [];
   }
-  const bindings = hasCertainOperandRoles
-    ? bindEnvironmentAssignments(operandBindings)
-    : operandBindings.map((binding) => ({ ...binding, spec: undefined }));
+  const uncertainBindings = new Set(hasCertainOperandRoles ? listMisplacedOperands(invocation) : operandBindings);
+  const bindings = bindEnvironmentAssignments(
+    operandBindings.map((binding) => (uncertainBindings.has(binding) ? { ...binding, spec: undefined } : binding)),
+  );
   // `-vvv` repeats one option, which needs one row.
   const distinctOptions = options.filter(
     ({ name, argumentIndex }, index) =>
