@@ -5,17 +5,13 @@ import { formatCode } from '../text/prose';
 import { createRiskContext, type RiskContext } from './context/risk-context';
 import { listIndirectCode } from './indirect/list-indirect-code';
 import type { Risk } from './risk';
-import type { Finding, InvocationRule } from './rule';
+import { appendSentence, type Finding, type InvocationRule } from './rule';
 import { ARGUMENT_RULES, INVOCATION_RULES, SCRIPT_RULES } from './rule-registry';
 import { checkManualRisks } from './rules/manual-risks';
 import { describeRemoteLocation } from './wrappers';
 
 /** An alias that is defined in a start-up file is at depth 2. */
 const MAX_INDIRECTION_DEPTH = 2;
-
-function appendSentence(finding: Finding, sentence: string | undefined): Finding {
-  return sentence === undefined ? finding : { ...finding, reason: `${finding.reason} ${sentence}` };
-}
 
 function applyInvocationRule(
   checkInvocation: InvocationRule,

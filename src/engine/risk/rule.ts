@@ -9,3 +9,7 @@ export interface Finding extends Risk {
 
 export type InvocationRule = (invocation: LocatedInvocation, context: RiskContext) => Finding[];
 export type ScriptRule = (context: RiskContext) => Finding[];
+
+export function appendSentence(finding: Finding, sentence: string | undefined): Finding {
+  return sentence === undefined ? finding : { ...finding, reason: `${finding.reason} ${sentence}` };
+}

@@ -74,7 +74,7 @@ function listDeclaredTargets(invocation: LocatedInvocation): WriteTarget[] {
 function isOverwritingCopy(invocation: LocatedInvocation): boolean {
   return invocation.commandName === 'ln'
     ? hasOption(invocation, '-f')
-    : !hasAnyOption(invocation, ['--no-clobber', '--interactive', '--dry-run']);
+    : !hasAnyOption(invocation, ['--no-clobber', '--interactive']);
 }
 
 function listPathsInDirectory(directoryPath: string, { operands }: LocatedInvocation): string[] {
@@ -85,6 +85,9 @@ function listPathsInDirectory(directoryPath: string, { operands }: LocatedInvoca
 
 /** A destination that is recognisably a directory receives a file for each source. */
 function listCopyTargets(invocation: LocatedInvocation): WriteTarget[] {
+  if (hasOption(invocation, '--dry-run')) {
+    return [];
+  }
   const isOverwrite = isOverwritingCopy(invocation);
   const directoryPath = getOptionValue(invocation, '--target-directory');
   if (directoryPath !== undefined) {

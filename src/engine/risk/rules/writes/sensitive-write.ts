@@ -1,9 +1,12 @@
+import type { LocatedInvocation } from '../../../invocation/script-analysis';
+import type { Command } from '../../../syntax/nodes';
 import { formatCode } from '../../../text/prose';
 import type { FileWrite } from '../../context/file-writes';
 import type { RiskContext } from '../../context/risk-context';
 import type { FileKind } from '../../paths/file-kind';
 import type { Risk } from '../../risk';
-import type { Finding } from '../../rule';
+import { appendSentence, type Finding } from '../../rule';
+import { describeRemoteLocation } from '../../wrappers';
 
 interface WriteWarning extends Pick<Risk, 'severity' | 'title' | 'saferWay'> {
   describeWrite(file: string): string;
@@ -122,7 +125,20 @@ function checkFileWrite({ path, fileKind, isOverwrite, invocation, span }: FileW
   return [{ severity, title, reason: warning.describeWrite(formatCode(path)), saferWay, span, supersededInvocation }];
 }
 
+/** Maps each command in nested shell code to the invocation that runs that code. */
+function mapCodeWrappers(invocations: LocatedInvocation[]): Map<Command, LocatedInvocation | undefined> {
+  const nestedInvocations = invocations.filter(({ wrapper, node }) => wrapper && wrapper.node !== node);
+  return new Map(nestedInvocations.map(({ node, wrapper }) => [node, wrapper]));
+}
+
 /** Reports writes to devices and to files that configure the shell, access or the system. */
-export function checkSensitiveWrite({ fileWrites }: RiskContext): Finding[] {
-  return fileWrites.flatMap(checkFileWrite);
+export function checkSensitiveWrite({ fileWrites, invocations }: RiskContext): Finding[] {
+  if (fileWrites.length === 0) {
+    return [];
+  }
+  const codeWrappers = mapCodeWrappers(invocations);
+  return fileWrites.flatMap((write) => {
+    const wrapper = write.invocation ? write.invocation.wrapper : codeWrappers.get(write.command);
+    return checkFileWrite(write).map((finding) => appendSentence(finding, describeRemoteLocation(wrapper)));
+  });
 }
