@@ -3,7 +3,7 @@ import { MAX_NESTING_DEPTH } from '../syntax/nesting-limit';
 import type { Script, Word } from '../syntax/nodes';
 import { compareBySpanStart } from '../syntax/span';
 import { type ScriptVisitor, walkScript } from '../syntax/walk-script';
-import { flattenWordParts, hasAssignmentPrefix, isTextPart } from '../syntax/word-value';
+import { flattenWordParts, hasAssignmentPrefix, isCommentSubstitution, isTextPart } from '../syntax/word-value';
 import { expandLiteralVariable, findAssignedValue, recordAssignedValues } from './assigned-values';
 import { expandBraceWord, hasBracePart } from './brace-words';
 import { createLocatedInvocation, type InvocationOrigin } from './locate-invocation';
@@ -110,6 +110,11 @@ function collectVariableCommand(wrapper: LocatedInvocation, context: AnalysisCon
   }
 }
 
+/** A word that expands to nothing is not an argument. */
+function listArgumentWords(words: Word[]): Word[] {
+  return words.filter(({ parts }, index) => index > 0 && !(parts.length === 1 && parts.every(isCommentSubstitution)));
+}
+
 function collectInvocation(
   words: Word[],
   origin: InvocationOrigin,
@@ -123,7 +128,7 @@ function collectInvocation(
   const { analysis, functionNames } = context;
   const name =
     resolvedName ?? resolveCommandName(nameWord, analysis.manual, functionNames, origin.wrapper?.commandName);
-  const invocation = createLocatedInvocation(name, nameWord, words.slice(1), origin);
+  const invocation = createLocatedInvocation(name, nameWord, listArgumentWords(words), origin);
   analysis.invocations.push(invocation);
   invocation.typedValues.forEach((typedValue) => collectTypedValue(typedValue, invocation, context));
   if (invocation.resolution === 'dynamic') {

@@ -1,5 +1,12 @@
 import type { Condition } from '../schema/manual-entry';
-import { hasAnyName, hasAnyOption, hasOption, type Invocation, type ParsedOption } from './invocation';
+import {
+  hasAnyName,
+  hasAnyOption,
+  hasOption,
+  type Invocation,
+  isOptionDisabled,
+  type ParsedOption,
+} from './invocation';
 
 const SUBSTITUTION_START_PATTERN = /^(?:\$\(|`)/;
 
@@ -22,7 +29,10 @@ export function findMatchingOption(
   { withAnyOption = [], valuePattern }: Condition,
 ): ParsedOption | undefined {
   return options.find(
-    (option) => hasAnyName(option, withAnyOption) && matchesPattern(option.value ?? '', valuePattern),
+    (option) =>
+      hasAnyName(option, withAnyOption) &&
+      !isOptionDisabled(option) &&
+      matchesPattern(option.value ?? '', valuePattern),
   );
 }
 

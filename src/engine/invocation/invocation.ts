@@ -57,13 +57,18 @@ export function isValueMissing({ spec, value }: ParsedOption): boolean {
   return spec?.value !== undefined && spec.valueForm === undefined && value === undefined;
 }
 
-/** `name` is any spelling of the option in the manual, such as `--recursive` or `-r`. */
+/** Returns true for a Boolean option that its value turns off, as in `--rm=false` and `--dry-run=none`. */
+export function isOptionDisabled({ name, spec, value }: ParsedOption): boolean {
+  return name === '--dry-run' ? value === 'false' || value === 'none' : value === 'false' && spec?.value === undefined;
+}
+
+/** A disabled option does not count. `name` is any spelling of the option in the manual, such as `--recursive` or `-r`. */
 export function hasOption(invocation: Pick<Invocation, 'options'>, name: string): boolean {
-  return invocation.options.some((option) => isOptionNamed(option, name));
+  return invocation.options.some((option) => isOptionNamed(option, name) && !isOptionDisabled(option));
 }
 
 export function hasAnyOption(invocation: Pick<Invocation, 'options'>, names: readonly string[]): boolean {
-  return invocation.options.some((option) => hasAnyName(option, names));
+  return invocation.options.some((option) => hasAnyName(option, names) && !isOptionDisabled(option));
 }
 
 export function getOptionValues(invocation: Pick<Invocation, 'options'>, name: string): string[] {

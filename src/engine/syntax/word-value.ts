@@ -39,6 +39,11 @@ export function isProcessSubstitution({ parts }: Word): boolean {
   return parts[0]?.kind === 'process-substitution';
 }
 
+/** Returns true for a substitution that holds only a comment, which annotates a continued line. */
+export function isCommentSubstitution(part: WordPart): boolean {
+  return part.kind === 'command-substitution' && part.text.startsWith('`#') && part.script.statements.length === 0;
+}
+
 export function hasPartOfKind({ parts }: Word, partKind: WordPart['kind']): boolean {
   return parts.some(({ kind }) => kind === partKind);
 }

@@ -4,7 +4,7 @@ import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { canFillTemplate, fillTemplate } from '../../invocation/template';
 import { getUnquotedText } from '../../syntax/word-value';
 import { formatCode } from '../../text/prose';
-import { describeOperandAmbiguity, listMisplacedOperands } from './operand-ambiguity';
+import { describeOperandAmbiguity, listStrayOperands } from './operand-ambiguity';
 import type { SuppliedItems } from './supplied-items';
 
 /** A `--version` that takes a value chooses a version, as in `cargo install`. */
@@ -27,7 +27,7 @@ function hasPredictableEffect(invocation: LocatedInvocation): boolean {
     !isVersionRequest(invocation) &&
     !hasTruncatedOperand(invocation) &&
     describeOperandAmbiguity(invocation) === undefined &&
-    listMisplacedOperands(invocation).length === 0
+    listStrayOperands(invocation).length === 0
   );
 }
 

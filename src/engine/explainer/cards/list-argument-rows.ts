@@ -1,12 +1,14 @@
 import { isRemainderOperand } from '../../invocation/bind-operands';
 import { matchesPattern } from '../../invocation/condition';
 import {
+  isOptionDisabled,
   isValueMissing,
   type OperandBinding,
   type ParsedOption,
   type ParsedSubcommand,
 } from '../../invocation/invocation';
 import { getArgumentSpan, getOptionSpan } from '../../invocation/invocation-spans';
+import { isCommandTerminator } from '../../invocation/parse-invocation';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import type { OperandSpec, OptionSpec } from '../../schema/manual-entry';
 import { compareBySpanStart, mergeSpans } from '../../syntax/span';
@@ -15,11 +17,13 @@ import { revealBlankText } from '../../text/hidden-characters';
 import type { ArgumentRow } from '../explanation';
 import { describeMode } from './describe-mode';
 import { describeSummary } from './describe-summary';
-import { findAmbiguousOption, listMisplacedOperands } from './operand-ambiguity';
+import { findAmbiguousOption, listStrayOperands } from './operand-ambiguity';
 
 const MAC_ONLY_NOTE = 'Mac only. The usual Linux version does not have this flag.';
 const UNKNOWN_OPERAND_DESCRIPTION = 'Passed to the command. The manual cannot say what for.';
 const DASH_TEXT_DESCRIPTION = 'Text that starts with a dash, which the command may mistake for a flag.';
+const MISSING_TERMINATOR_DESCRIPTION =
+  'Should run this command, but it does not end with `\\;` or `{} +`, so `find` stops with an error.';
 const ENVIRONMENT_ASSIGNMENT_SPEC: OperandSpec = {
   name: 'assignment',
   meaning: 'Sets a variable for the command that follows.',
@@ -69,10 +73,16 @@ function formatOption(
     : `${name} ${visibleValue || '""'}`;
 }
 
-function describeOption(option: ParsedOption): string {
-  const { name, spec, value } = option;
+function describeOption(option: ParsedOption, { args, commandName }: LocatedInvocation): string {
+  const { name, spec, value, lastArgumentIndex } = option;
   if (!spec) {
     return name.includes(' ') ? DASH_TEXT_DESCRIPTION : 'flag not in the manual';
+  }
+  if (isOptionDisabled(option)) {
+    return `Turned off here. When it is on: ${spec.meaning}`;
+  }
+  if (commandName === 'find' && spec.kind === 'terminated-command' && !isCommandTerminator(args, lastArgumentIndex)) {
+    return MISSING_TERMINATOR_DESCRIPTION;
   }
   return isValueMissing(option) ? `${spec.meaning} Its value is missing here.` : describeValue(spec, value);
 }
@@ -88,7 +98,7 @@ function createOptionRow(option: ParsedOption, invocation: LocatedInvocation): A
   return {
     kind: 'option',
     code: formatOption(option, invocation),
-    description: describeOption(option),
+    description: describeOption(option, invocation),
     isKnown: spec !== undefined,
     macNote: spec && getMacNote(spec, invocation),
     span: hasWrappedCommand ? getArgumentSpan(invocation, argumentIndex) : getOptionSpan(invocation, option),
@@ -140,7 +150,7 @@ export function listArgumentRows(invocation: LocatedInvocation, hasCertainOperan
   if (args.length === 0) {
     return [];
   }
-  const uncertainBindings = new Set(hasCertainOperandRoles ? listMisplacedOperands(invocation) : operandBindings);
+  const uncertainBindings = new Set(hasCertainOperandRoles ? listStrayOperands(invocation) : operandBindings);
   const bindings = bindEnvironmentAssignments(
     operandBindings.map((binding) => (uncertainBindings.has(binding) ? { ...binding, spec: undefined } : binding)),
   );

@@ -1,11 +1,23 @@
 import type { Word, WordPart } from '../../syntax/nodes';
 import { getUnquotedText } from '../../syntax/word-value';
+import { joinPatterns } from '../../text/join-patterns';
 import { formatCode, formatList } from '../../text/prose';
 import type { SyntaxStep } from '../explanation';
 import { createStep } from './syntax-step';
 
-/** The wildcard characters in URLs, Python extras, `key=value`, `host:path` and `[:upper:]` are not for the shell. */
-const UNINTENDED_GLOB_PATTERN = /:\/\/|^[\w.-]*\[[a-z][a-z_,-]{2,}\]$|^[\w-]+=|^[\w.@-]+:|^\[:[a-z]+:\]$/;
+/** Words whose wildcard characters are not meant for the shell. */
+const UNINTENDED_GLOB_PATTERN = joinPatterns([
+  // A URL, with or without its scheme
+  /:\/\/|\?\w+=/,
+  // Python extras: `app[dev]`
+  /^[\w.-]*\[[a-z][a-z_,-]{2,}\]$/,
+  // `key=value` and `host:path`
+  /^[\w.@-]+[=:]/,
+  // A character class of `tr`
+  /^\[:[a-z]+:\]$/,
+  // An optional part of a synopsis: `[--all]`, `[<name>]`, `[OPTIONS]`, `[...]`
+  /^\[(?:-|<|[A-Z_]{4}|\.{3})/,
+]);
 const CHARACTER_RANGE_PATTERN = /\[.-.\]/;
 const MAX_DESCRIBED_WILDCARD_COUNT = 3;
 

@@ -1,7 +1,7 @@
 import { expandBraceWord } from '../../invocation/brace-words';
 import type { DoubleQuotedPart, Word, WordPart } from '../../syntax/nodes';
 import { listNestedParts } from '../../syntax/walk-script';
-import { getUnquotedText, isPlainWord, isTextPart } from '../../syntax/word-value';
+import { getUnquotedText, isCommentSubstitution, isPlainWord, isTextPart } from '../../syntax/word-value';
 import { formatCode, formatCodeList } from '../../text/prose';
 import type { SyntaxStep } from '../explanation';
 import { describeGlob } from './describe-glob';
@@ -33,6 +33,15 @@ function describeBraces(text: string): string {
     : 'Bash leaves these braces as they are, because it only counts between plain numbers or letters.';
 }
 
+function describeCommandSubstitution(part: WordPart): string {
+  if (isCommentSubstitution(part)) {
+    return 'Holds only a comment, so it expands to nothing.';
+  }
+  return FILE_SUBSTITUTION_PATTERN.test(part.text)
+    ? 'Expands to the text of the file.'
+    : 'Runs the inner command first, and expands to what it prints.';
+}
+
 function describeExpansion(part: WordPart): string | undefined {
   switch (part.kind) {
     case 'parameter':
@@ -44,9 +53,7 @@ function describeExpansion(part: WordPart): string | undefined {
     case 'arithmetic':
       return 'Expands to the result of this calculation, in whole numbers.';
     case 'command-substitution':
-      return FILE_SUBSTITUTION_PATTERN.test(part.text)
-        ? 'Expands to the text of the file.'
-        : 'Runs the inner command first, and expands to what it prints.';
+      return describeCommandSubstitution(part);
     case 'process-substitution':
       return part.operator === '<'
         ? 'Runs the inner command, and expands to a temporary file name from which its output can be read.'
@@ -56,8 +63,10 @@ function describeExpansion(part: WordPart): string | undefined {
   }
 }
 
-function isSubjectToSplitting({ kind, text }: WordPart): boolean {
-  return kind === 'command-substitution' || (kind === 'parameter' && !NUMERIC_PARAMETER_PATTERN.test(text));
+function isSubjectToSplitting(part: WordPart): boolean {
+  return part.kind === 'parameter'
+    ? !NUMERIC_PARAMETER_PATTERN.test(part.text)
+    : part.kind === 'command-substitution' && !isCommentSubstitution(part);
 }
 
 function describeDoubleQuoted(part: DoubleQuotedPart): SyntaxStep[] {

@@ -11,19 +11,26 @@ it.each(['mkfs.ext4 /dev/sdb1', 'diskutil eraseDisk APFS Backup disk3', 'echo "D
   },
 );
 
-it.each(['ufw disable', 'xattr -cr Example.app', 'sqlite3 a.db <<END\nDROP TABLE a;\nEND'])(
-  'reports caution for %j',
-  (source) => {
-    const risks = runInvocationRule(checkManualRisks, source);
+it.each([
+  'ufw disable',
+  'npm publish --dry-run=false',
+  'kubectl drain worker --dry-run=none',
+  'xattr -cr Example.app',
+  'sqlite3 a.db <<END\nDROP TABLE a;\nEND',
+])('reports caution for %j', (source) => {
+  const risks = runInvocationRule(checkManualRisks, source);
 
-    expect(risks).toMatchObject([{ severity: 'caution' }]);
-  },
-);
+  expect(risks).toMatchObject([{ severity: 'caution' }]);
+});
 
 it.each([
   'ufw status',
   'mkfs.ext4 -n /dev/sdb1',
   'ufw disable --help',
+  'docker run --privileged=false alpine',
+  'systemctl reboot --dry-run',
+  'brew link --overwrite --dry-run node',
+  'uv pip install --dry-run --break-system-packages httpx',
   'aws s3 rb help',
   'echo "SELECT 1" | mysql',
   'frobnicate --force',
