@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
+import { openTab } from '@/ui/controls/open-tab';
 
 export function returnToCourse(): void {
-  router.dismissTo('/learn');
+  openTab('/learn');
 }

@@ -7,6 +7,7 @@ import type { CalendarDate } from '@/engine/progress/calendar';
 import { listEarlierDates } from '@/engine/riddle/riddle-calendar';
 import { daySummaryAtom, riddleAttemptsAtom } from '@/state/progress/progress';
 import { Button } from '@/ui/controls/button';
+import { openTab } from '@/ui/controls/open-tab';
 import { MessageScreen } from '@/ui/layout/empty-state';
 
 import { PlayView } from './play/play-view';
@@ -47,7 +48,7 @@ export function RiddleScreen(): ReactElement {
       message="There is a new one every midnight, and today’s is open now."
     >
       <Button label="Open today’s riddle" onPress={() => router.setParams({ date: today })} />
-      <Button label="Go to Home" variant="secondary" onPress={() => router.dismissTo('/')} />
+      <Button label="Go to Home" variant="secondary" onPress={() => openTab('/')} />
     </MessageScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
@@ -6,6 +6,7 @@ import { course } from '@/content/course';
 import { indexLessonsByTopic } from '@/engine/reference/reference-entry';
 import { referenceEntriesAtom } from '@/state/reference';
 import { Button } from '@/ui/controls/button';
+import { openTab } from '@/ui/controls/open-tab';
 import { BackBar } from '@/ui/layout/back-bar';
 import { EmptyState } from '@/ui/layout/empty-state';
 import { Screen, ScreenScrollView } from '@/ui/layout/screen';
@@ -22,7 +23,7 @@ function UnavailableTopic({ topicId }: { topicId: string }): ReactElement {
           title="Not learned yet"
           message={`This entry opens when you finish “${lesson.title}”, in chapter ${lesson.chapterNumber}.`}
         >
-          <Button label="Go to Learn" onPress={() => router.dismissTo('/learn')} />
+          <Button label="Go to Learn" onPress={() => openTab('/learn')} />
         </EmptyState>
       ) : (
         <EmptyState
@@ -30,7 +31,7 @@ function UnavailableTopic({ topicId }: { topicId: string }): ReactElement {
           title="No such entry"
           message="That link does not lead to anything in the course."
         >
-          <Button label="Go to Knowledge" onPress={() => router.dismissTo('/knowledge')} />
+          <Button label="Go to Knowledge" onPress={() => openTab('/knowledge')} />
         </EmptyState>
       )}
     </ScreenScrollView>
