@@ -9,7 +9,6 @@ import { PromptInput } from '@/components/terminal/prompt-input';
 import { SymbolRow } from '@/components/terminal/symbol-row';
 import { TextButton } from '@/ui/controls/text-button';
 import { ContentColumn } from '@/ui/layout/screen';
-import { useHasLargeText } from '@/ui/layout/use-has-large-text';
 import { SPACING } from '@/ui/theme/metrics';
 
 import { BankExerciseView } from './bank/bank-exercise-view';
@@ -20,9 +19,8 @@ import { AnswerTerminal } from './outcome/answer-terminal';
 
 export function TypeExerciseView({ step }: { step: ExerciseStep }): ReactElement {
   const { isCompact } = useExerciseMetrics();
-  const hasLargeText = useHasLargeText();
-  // At a large text size, the button below the input would fill the space above the keyboard.
-  const isBankButtonHidden = useKeyboardState(({ isVisible }) => isVisible) && hasLargeText;
+  // Above the keyboard of a short window, there is room only for the prompt and the input.
+  const isSpaceLimited = useKeyboardState(({ isVisible }) => isVisible) && isCompact;
   const [isUsingBank, setIsUsingBank] = useState(false);
   const [field] = useState(() => new CommandField());
   const checkLine = useIsFieldBlank(field)
@@ -40,7 +38,13 @@ export function TypeExerciseView({ step }: { step: ExerciseStep }): ReactElement
     </ContentColumn>
   );
   return (
-    <ExerciseLayout step={step} instruction="Type the command" onCheck={checkLine} inputAccessory={symbolRow}>
+    <ExerciseLayout
+      step={step}
+      instruction="Type the command"
+      onCheck={checkLine}
+      inputAccessory={symbolRow}
+      isPromptBelowDirectory={isSpaceLimited}
+    >
       <AnswerTerminal step={step}>
         <PromptInput
           field={field}
@@ -52,7 +56,7 @@ export function TypeExerciseView({ step }: { step: ExerciseStep }): ReactElement
           onSubmit={() => checkLine?.()}
         />
       </AnswerTerminal>
-      {!step.grade && !isBankButtonHidden && (
+      {!step.grade && !isSpaceLimited && (
         <TextButton label="Tap the words instead" icon={Pointer} onPress={() => setIsUsingBank(true)} />
       )}
     </ExerciseLayout>

@@ -18,7 +18,7 @@ import type { Explainer } from './use-explainer';
 
 /** Leaves room for the buttons between the field and the keyboard. */
 const INPUT_HEIGHT_RATIO = 0.16;
-/** At the default font scale. With less room the buttons stack, and the keyboard may cover the second. */
+/** At the default font scale. With less room the buttons stack, with the primary one above the keyboard. */
 const MIN_BUTTON_WIDTH = 80;
 /** Android's visible-password keyboard has an action key instead of a newline key. */
 const ANDROID_RETURN_KEY_PROPS = { submitBehavior: 'submit', enterKeyHint: 'go' } as const;
@@ -50,7 +50,7 @@ export function PasteForm({ explainer }: { explainer: Explainer }): ReactElement
           </Text>
         </View>
       </TerminalCard>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, { flexWrap: isEmpty ? 'wrap' : 'wrap-reverse' }]}>
         <Button
           label="Paste"
           icon={ClipboardPaste}
@@ -69,5 +69,5 @@ export function PasteForm({ explainer }: { explainer: Explainer }): ReactElement
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   privacyNote: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  buttons: { flexDirection: 'row', gap: SPACING.md },
 });

@@ -28,6 +28,8 @@ interface ExerciseLayoutProps {
   correction?: ReactElement;
   /** Stays above the Check button and the keyboard. */
   inputAccessory?: ReactNode;
+  /** Keeps the prompt in view with the answer area, where the working directory does not fit as well. */
+  isPromptBelowDirectory?: boolean;
   children: ReactNode;
 }
 
@@ -38,6 +40,7 @@ export function ExerciseLayout({
   onCheck,
   correction,
   inputAccessory,
+  isPromptBelowDirectory = false,
   children,
 }: ExerciseLayoutProps): ReactElement {
   const { exercise, setup, grade, isRetry } = step;
@@ -89,25 +92,27 @@ export function ExerciseLayout({
         onContentSizeChange={handleContentResize}
       >
         <SlideIn offsetX={SCREEN_MARGIN} style={[styles.section, !isCompact && styles.topPadding]}>
-          <View style={styles.heading}>
-            <View style={styles.labelRow}>
-              <Text variant="label" color="textMuted" style={styles.instruction}>
-                {instruction}
-              </Text>
-              {isRetry && (
-                <View style={styles.labelRow}>
-                  <Icon icon={Repeat2} color="accentText" size={14} />
-                  <Text variant="label" color="accentText">
-                    Once more
-                  </Text>
-                </View>
-              )}
+          <View style={[styles.task, isPromptBelowDirectory && styles.reversed]}>
+            <View style={styles.heading}>
+              <View style={styles.labelRow}>
+                <Text variant="label" color="textMuted" style={styles.instruction}>
+                  {instruction}
+                </Text>
+                {isRetry && (
+                  <View style={styles.labelRow}>
+                    <Icon icon={Repeat2} color="accentText" size={14} />
+                    <Text variant="label" color="accentText">
+                      Once more
+                    </Text>
+                  </View>
+                )}
+              </View>
+              <Prose variant={isPromptSmall ? 'subheading' : 'heading'} role="heading">
+                {exercise.prompt}
+              </Prose>
             </View>
-            <Prose variant={isPromptSmall ? 'subheading' : 'heading'} role="heading">
-              {exercise.prompt}
-            </Prose>
+            <DirectoryCard setup={setup} isDirectoryHidden={exercise.isDirectoryHidden && !grade} />
           </View>
-          <DirectoryCard setup={setup} isDirectoryHidden={exercise.isDirectoryHidden && !grade} />
           <View
             style={styles.section}
             onLayout={({ nativeEvent }) => {
@@ -137,6 +142,8 @@ const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.md },
   section: { flexGrow: 1, gap: SPACING.md },
   topPadding: { paddingTop: SPACING.sm },
+  task: { gap: SPACING.md },
+  reversed: { flexDirection: 'column-reverse' },
   heading: { gap: SPACING.xs },
   labelRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
   instruction: { flexGrow: 1 },
