@@ -2,9 +2,9 @@ import { FakeDatabase } from '@test/fakes/fake-database';
 
 import type { SqlStatement } from '@/services/database';
 
-const INDEXED_DB_NAME = 'command-line-tutor-preview';
-const OBJECT_STORE_NAME = 'files';
-const FILE_KEY = 'database.sqlite';
+export const INDEXED_DB_NAME = 'command-line-tutor-preview';
+export const OBJECT_STORE_NAME = 'files';
+export const FILE_KEY = 'database.sqlite';
 
 function openIndexedDb(): Promise<IDBDatabase> {
   return new Promise((resolve, reject) => {

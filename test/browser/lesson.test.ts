@@ -6,8 +6,9 @@ import {
   findCurrentExercise,
 } from '../../scripts/browser/lesson-actions';
 import { VIEWPORTS } from '../../scripts/browser/open-page';
-import { tapButton } from '../../scripts/browser/page-actions';
+import { getButton, tapButton } from '../../scripts/browser/page-actions';
 import { findSeriousAccessibilityViolations, openApp } from './browser-session';
+import { waitUntil } from './page-conditions';
 
 const ANIMATION_TIMEOUT_MS = 500;
 
@@ -26,6 +27,12 @@ async function openBankExercise(options = {}) {
 
 function getAnswerTokens(page) {
   return page.getByRole('group', { name: 'Your line' }).getByRole('button');
+}
+
+async function isAboveFeedback(page, text) {
+  const textBox = await page.getByText(text).boundingBox();
+  const viewportBox = await page.getByTestId(/^exercise:/).boundingBox();
+  return textBox.y + textBox.height < viewportBox.y + viewportBox.height;
 }
 
 async function dragTo(page, source, target) {
@@ -84,10 +91,8 @@ it('shows the effect of a wrong line above the feedback on the smallest phone', 
 
   await tapButton(page, 'Check');
 
-  await page.waitForTimeout(2 * ANIMATION_TIMEOUT_MS);
-  const effectBox = await page.getByText('contents replaced').boundingBox();
-  const viewportBox = await page.getByTestId(/^exercise:/).boundingBox();
-  expect(effectBox.y + effectBox.height).toBeLessThan(viewportBox.y + viewportBox.height);
+  await getButton(page, 'Got it').tap({ trial: true });
+  expect(await waitUntil(() => isAboveFeedback(page, 'contents replaced'))).toBe(true);
 });
 
 it.each(['light', 'dark'])('has no serious accessibility violation in the %s theme', async (colorScheme) => {

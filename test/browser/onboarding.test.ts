@@ -1,8 +1,6 @@
 import { tapButton } from '../../scripts/browser/page-actions';
 import { openApp } from './browser-session';
-
-/** Lets the preview write its database to IndexedDB. */
-const SAVE_DELAY_MS = 500;
+import { hasStoredText, waitUntil } from './page-conditions';
 
 it('opens Home with the picked goal after a relaunch', async () => {
   const page = await openApp('/');
@@ -10,7 +8,7 @@ it('opens Home with the picked goal after a relaunch', async () => {
   await page.getByRole('radio', { name: /^5 lessons/ }).tap();
   await tapButton(page, 'Continue');
   await tapButton(page, 'No reminder');
-  await page.waitForTimeout(SAVE_DELAY_MS);
+  await waitUntil(() => hasStoredText(page, '"isOnboardingDone":true'));
 
   await page.reload();
 

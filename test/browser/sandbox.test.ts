@@ -1,24 +1,19 @@
 import { tapButton } from '../../scripts/browser/page-actions';
 import { getCommandLine, runTerminalLine } from '../../scripts/browser/terminal-actions';
 import { findSeriousAccessibilityViolations, openApp } from './browser-session';
+import { hasStoredText, isInView, waitUntil } from './page-conditions';
 
 const SHELL_PATH = '/shell?scenario=first-day';
-/** The preview copies its database to IndexedDB after each write, and does not report when that has finished. */
-const SAVE_DELAY_MS = 1000;
-const SCROLL_DELAY_MS = 1000;
+const AUTO_SCROLL_DELAY_MS = 1000;
 
-async function isCommandLineInView(page) {
-  await page.waitForTimeout(SCROLL_DELAY_MS);
-  return getCommandLine(page).evaluate((input) => {
-    const { x, y, width, height } = input.getBoundingClientRect();
-    return document.elementFromPoint(x + width / 2, y + height / 2) === input;
-  });
+function isCommandLineInView(page) {
+  return isInView(getCommandLine(page));
 }
 
 it('lists a directory that was created before a reload', async () => {
   const page = await openApp(SHELL_PATH);
   await runTerminalLine(page, 'mkdir notes');
-  await page.waitForTimeout(SAVE_DELAY_MS);
+  await waitUntil(() => hasStoredText(page, 'mkdir notes'));
 
   await page.reload();
   await runTerminalLine(page, 'ls');
@@ -62,7 +57,8 @@ it('keeps the prompt in view after long outputs', async () => {
   await runTerminalLine(page, 'seq 5000');
   await runTerminalLine(page, 'seq 5000');
 
-  expect(await isCommandLineInView(page)).toBe(true);
+  await page.waitForTimeout(AUTO_SCROLL_DELAY_MS);
+  expect(await waitUntil(() => isCommandLineInView(page))).toBe(true);
 });
 
 it('keeps the prompt in view when the window shrinks', async () => {
@@ -71,7 +67,8 @@ it('keeps the prompt in view when the window shrinks', async () => {
 
   await page.setViewportSize({ width: 390, height: 500 });
 
-  expect(await isCommandLineInView(page)).toBe(true);
+  await page.waitForTimeout(AUTO_SCROLL_DELAY_MS);
+  expect(await waitUntil(() => isCommandLineInView(page))).toBe(true);
 });
 
 it('stays where the user scrolled back to', async () => {
@@ -81,6 +78,8 @@ it('stays where the user scrolled back to', async () => {
 
   await page.mouse.wheel(0, -3000);
 
+  await waitUntil(async () => !(await isCommandLineInView(page)));
+  await page.waitForTimeout(AUTO_SCROLL_DELAY_MS);
   expect(await isCommandLineInView(page)).toBe(false);
 });
 
