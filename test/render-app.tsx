@@ -10,7 +10,7 @@ import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/controls/use-double-tap-guard';
 import { applyScenario } from '../dev/scenarios';
 import { createFakeServices } from './fakes/fake-services';
 
-const PHONE_WIDTH = 390;
+export const PHONE_WIDTH = 390;
 export const TABLET_WIDTH = 1024;
 
 // Transforming the routes with a cold cache takes longer than a test's timeout, so they are loaded up front.
@@ -20,6 +20,10 @@ routeContext.keys().forEach(routeContext);
 /** Lets pending promises, effects and timers of up to `durationMs` run. */
 export async function flushUpdates(durationMs = 50) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export function setWindowWidth(width) {
+  Dimensions.set({ window: { width, height: 844, scale: 3, fontScale: 1 } });
 }
 
 /**
@@ -36,7 +40,7 @@ export async function renderApp(
     applyScenario(scenario, store, services.clock);
   }
   await arrangeState?.(store, services);
-  Dimensions.set({ window: { width, height: 844, scale: 3, fontScale: 1 } });
+  setWindowWidth(width);
 
   const router = renderRouter('src/app', {
     initialUrl,

@@ -1,5 +1,7 @@
 import { explainPastedText } from '../../scripts/browser/explainer-actions';
+import { VIEWPORTS } from '../../scripts/browser/open-page';
 import { findSeriousAccessibilityViolations, openApp } from './browser-session';
+import { isInView, waitUntil } from './page-conditions';
 
 const READ_PATH = '/read?scenario=first-day';
 const HOMEBREW_INSTALL_LINE =
@@ -26,8 +28,22 @@ it('scrolls to the card of a word that is tapped in a setup block', async () => 
   await page.getByText('pip', { exact: true }).first().tap();
 
   const selection = page.getByTestId('selected-explanation');
+  await waitUntil(() => isInView(selection));
   expect(await selection.innerText()).toMatch(/^pip/);
   expect((await selection.boundingBox()).y).toBeLessThan(page.viewportSize().height / 2);
+});
+
+it('keeps the selected card in view when the window gains a second pane', async () => {
+  const page = await openApp(READ_PATH, { reducedMotion: 'reduce', viewport: { width: 600, height: 768 } });
+  await explainPastedText(page, SETUP_BLOCK);
+  await page.getByText('pip', { exact: true }).first().tap();
+  const selection = page.getByTestId('selected-explanation');
+  await waitUntil(() => isInView(selection));
+
+  await page.setViewportSize(VIEWPORTS.tablet);
+
+  await page.getByLabel('Command to explain').waitFor();
+  expect(await waitUntil(() => isInView(selection))).toBe(true);
 });
 
 it('keeps pasted text out of the URL', async () => {

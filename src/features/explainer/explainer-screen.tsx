@@ -29,25 +29,27 @@ export function ExplainerScreen(): ReactElement {
   const hasTwoPanes = useHasTwoPanes();
   const explainer = useExplainer();
   const { text, result, editText, clearText } = explainer;
-  const explanationView = result && <ExplanationView key={result.source} result={result} />;
   const isFormVisible = hasTwoPanes || !result;
   const showForm = (): void => editText(text);
   useBackButton(!isFormVisible, showForm);
 
   return (
     <Screen hasTabBar>
-      <SplitView detail={explanationView ?? <EmptyExplanation />}>
+      <SplitView
+        isStacked={!isFormVisible}
+        detail={result ? <ExplanationView key={result.source} result={result} /> : <EmptyExplanation />}
+      >
         <ScreenHeader title="Read a Line">
           {!isFormVisible && <TextButton label="Edit" onPress={showForm} />}
           {text !== '' && <TextButton label="Clear" onPress={clearText} />}
         </ScreenHeader>
-        {isFormVisible ? <PasteForm explainer={explainer} /> : explanationView}
-        {!isFormVisible && result.kind === 'parse-failure' && (
-          <ScreenFooter>
-            <Button label="Fix the text" onPress={showForm} />
-          </ScreenFooter>
-        )}
+        {isFormVisible && <PasteForm explainer={explainer} />}
       </SplitView>
+      {!isFormVisible && result.kind === 'parse-failure' && (
+        <ScreenFooter>
+          <Button label="Fix the text" onPress={showForm} />
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

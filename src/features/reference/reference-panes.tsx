@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -44,6 +44,16 @@ export function ReferencePanes(): ReactElement {
       }
     },
     [hasTwoPanes],
+  );
+
+  // The picked topic stays open when the window becomes too narrow for its pane.
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasTwoPanes && pickedEntry?.topic.id === pickedTopicId) {
+        setPickedTopicId(null);
+        openTopic(pickedTopicId);
+      }
+    }, [hasTwoPanes, pickedEntry, pickedTopicId, openTopic]),
   );
 
   useEffect(() => {

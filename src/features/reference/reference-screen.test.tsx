@@ -1,8 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { completeLessonAtom } from '@/state/progress/progress-actions';
 import { getCommandLine } from '@test/drivers/terminal-driver';
-import { flushUpdates, pressButton, renderApp, TABLET_WIDTH } from '@test/render-app';
+import { flushUpdates, PHONE_WIDTH, pressButton, renderApp, setWindowWidth, TABLET_WIDTH } from '@test/render-app';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 function renderMidCourse(options = {}) {
   return renderApp('/knowledge', { scenario: 'mid-course', ...options });
@@ -103,6 +102,36 @@ describe('on a tablet', () => {
     await pressButton(/^rm:/);
 
     expect(screen.getAllByRole('heading', { name: /^(Knowledge|rm)$/ })).toHaveLength(2);
+  });
+
+  it('keeps the picked topic open when the window becomes narrow', async () => {
+    const { router } = await renderMidCourse({ width: TABLET_WIDTH });
+    await pressButton(/^rm:/);
+
+    act(() => setWindowWidth(PHONE_WIDTH));
+    await flushUpdates();
+
+    expect(router.getPathname()).toBe('/topic/rm');
+  });
+
+  it('returns to the list from a topic that a resize opened', async () => {
+    const { router } = await renderMidCourse({ width: TABLET_WIDTH });
+    await pressButton(/^rm:/);
+    act(() => setWindowWidth(PHONE_WIDTH));
+    await flushUpdates();
+
+    await pressButton('Back');
+
+    expect(router.getPathname()).toBe('/knowledge');
+  });
+
+  it('shows the list in a narrow window if no topic was picked', async () => {
+    const { router } = await renderMidCourse({ width: TABLET_WIDTH });
+
+    act(() => setWindowWidth(PHONE_WIDTH));
+    await flushUpdates();
+
+    expect(router.getPathname()).toBe('/knowledge');
   });
 
   it('shows the best match of a search', async () => {

@@ -6,19 +6,34 @@ import { createStylesHook } from '../theme/theme';
 import { useHasTwoPanes } from './use-has-two-panes';
 
 interface SplitViewProps {
-  /** The trailing pane, which is omitted unless `useHasTwoPanes` is true. */
+  /** The trailing pane, which is displayed if `useHasTwoPanes` is true. */
   detail: ReactNode;
   /** The width of `detail`, relative to that of `children`. */
   detailWidthRatio?: number;
+  /** Displays `detail` below `children` at any width. It stays mounted when this changes. */
+  isStacked?: boolean;
   children: ReactNode;
 }
 
-export function SplitView({ detail, detailWidthRatio = 1.2, children }: SplitViewProps): ReactElement {
+export function SplitView({
+  detail,
+  detailWidthRatio = 1.2,
+  isStacked = false,
+  children,
+}: SplitViewProps): ReactElement {
   const styles = useStyles();
   const hasTwoPanes = useHasTwoPanes();
+  if (isStacked) {
+    return (
+      <View style={styles.fill}>
+        <View>{children}</View>
+        <View style={styles.fill}>{detail}</View>
+      </View>
+    );
+  }
   return (
     <View style={styles.panes}>
-      <View style={styles.mainPane}>{children}</View>
+      <View style={styles.fill}>{children}</View>
       {hasTwoPanes && <View style={[styles.detailPane, { flex: detailWidthRatio }]}>{detail}</View>}
     </View>
   );
@@ -26,7 +41,7 @@ export function SplitView({ detail, detailWidthRatio = 1.2, children }: SplitVie
 
 const useStyles = createStylesHook((colors) => ({
   panes: { flex: 1, flexDirection: 'row' },
-  mainPane: { flex: 1 },
+  fill: { flex: 1 },
   detailPane: {
     minWidth: 280,
     paddingTop: SPACING.lg,
