@@ -73,3 +73,9 @@ it('underlines the subcommand if no option is involved', () => {
 
   expect(source.slice(span.start, span.end)).toBe('ufw disable');
 });
+
+it('does not call the group of chown an owner', () => {
+  const risks = runInvocationRule(checkManualRisks, 'chown -R :staff site');
+
+  expect(risks).toMatchObject([{ title: 'Changes many groups' }]);
+});
