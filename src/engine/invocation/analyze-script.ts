@@ -110,11 +110,6 @@ function collectVariableCommand(wrapper: LocatedInvocation, context: AnalysisCon
   }
 }
 
-/** A word that expands to nothing is not an argument. */
-function listArgumentWords(words: Word[]): Word[] {
-  return words.filter(({ parts }, index) => index > 0 && !(parts.length === 1 && parts.every(isCommentSubstitution)));
-}
-
 function collectInvocation(
   words: Word[],
   origin: InvocationOrigin,
@@ -128,7 +123,7 @@ function collectInvocation(
   const { analysis, functionNames } = context;
   const name =
     resolvedName ?? resolveCommandName(nameWord, analysis.manual, functionNames, origin.wrapper?.commandName);
-  const invocation = createLocatedInvocation(name, nameWord, listArgumentWords(words), origin);
+  const invocation = createLocatedInvocation(name, nameWord, words.slice(1), origin);
   analysis.invocations.push(invocation);
   invocation.typedValues.forEach((typedValue) => collectTypedValue(typedValue, invocation, context));
   if (invocation.resolution === 'dynamic') {
@@ -146,8 +141,14 @@ function expandBraceWords(words: Word[], context: AnalysisContext): Word[] {
   });
 }
 
+/** A comment in backticks expands to no word at all. */
+function removeCommentWords(words: Word[]): Word[] {
+  return words.filter(({ parts }) => parts.length !== 1 || !parts.every(isCommentSubstitution));
+}
+
 function collectScript({ script, wrapper, depth: scriptDepth }: AnalyzedScript, context: AnalysisContext): void {
   const { analysis, functionNames, visitedCommandOffsets, visitedSubstitutionOffsets } = context;
+  const hasBacktickComment = analysis.source.includes('`#');
   const visitor: ScriptVisitor = {
     visitedSubstitutionOffsets,
     visitScript: (statementList) => analysis.statementLists.push(statementList),
@@ -159,7 +160,7 @@ function collectScript({ script, wrapper, depth: scriptDepth }: AnalyzedScript, 
       } else if (node.kind === 'simple' && !visitedCommandOffsets.has(node.span.start)) {
         visitedCommandOffsets.add(node.span.start);
         const words = node.words.some(hasBracePart) ? expandBraceWords(node.words, context) : node.words;
-        collectInvocation(words, { node, wrapper, depth }, context);
+        collectInvocation(hasBacktickComment ? removeCommentWords(words) : words, { node, wrapper, depth }, context);
         recordAssignedValues(node, analysis.assignedValues);
       }
     },

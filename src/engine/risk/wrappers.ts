@@ -18,7 +18,6 @@ export const CONTAINER_TOOL_NAMES: ReadonlySet<string> = new Set([
   'nerdctl',
   'kubectl',
 ]);
-const FILE_SUPPLIER_NAMES = new Set(['find', 'fd', 'xargs', 'parallel']);
 
 /** Returns the innermost invocation around `invocation` whose name is in `commandNames`. */
 export function findWrapper(
@@ -46,16 +45,4 @@ export function describeRemoteLocation(wrapper: LocatedInvocation | undefined): 
     return 'This happens inside the container, which includes any folders shared with it.';
   }
   return wrapper && describeRemoteLocation(wrapper.wrapper);
-}
-
-/** Returns the `find`, `xargs` or the like that runs `invocation` for its items. */
-export function findFileSupplier(invocation: LocatedInvocation): LocatedInvocation | undefined {
-  return findWrapper(invocation, FILE_SUPPLIER_NAMES);
-}
-
-/** Returns prose for the operands that `find -exec` or `xargs` supplies, or undefined if there are none. */
-export function describeSuppliedOperands(invocation: LocatedInvocation): string | undefined {
-  const supplierName = findFileSupplier(invocation)?.commandName;
-  const verb = supplierName === 'find' || supplierName === 'fd' ? 'matches' : 'passes on';
-  return supplierName && `everything that \`${supplierName}\` ${verb}`;
 }

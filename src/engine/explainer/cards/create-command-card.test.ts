@@ -117,12 +117,21 @@ describe('argument rows', () => {
     ['docker run [OPTIONS] IMAGE', '[OPTIONS] IMAGE'],
     ['find src -name a b', 'b'],
     ['mkdir logs [-p]', '[-p]'],
+    ['docker run --rm ....', '....'],
   ])('in %j, gives no role to %j', (source, code) => {
     expect(findRow(source, code).description).toBe('Passed to the command. The manual cannot say what for.');
   });
 
   it.each(['find src -name a b', 'find -L src -name a'])('keeps the starting point of %j', (source) => {
     expect(findRow(source, 'src').description).toContain('Where the search starts');
+  });
+
+  it.each([
+    ['psql -p 5432', '-p 5432', 'Connects on this port, as it normally does anyway.'],
+    ['psql -p 5433', '-p 5433', 'Connects on this port instead of 5432.'],
+    ['gzip -S .gz a', '-S .gz', 'Uses this ending, as it normally does anyway.'],
+  ])('compares the value in %j with the default', (source, code, expectedDescription) => {
+    expect(findRow(source, code).description).toBe(expectedDescription);
   });
 
   it('says that a value turns an option off', () => {

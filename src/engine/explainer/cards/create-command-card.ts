@@ -8,7 +8,7 @@ import { describeEffect } from './describe-effect';
 import { describeSummary } from './describe-summary';
 import { listArgumentRows } from './list-argument-rows';
 import { describeOperandAmbiguity } from './operand-ambiguity';
-import { findSuppliedItems, type SuppliedItems } from './supplied-items';
+import { findSuppliedItems, type SuppliedItems } from '../../risk/supplied-items';
 
 const UNKNOWN_COMMAND_SUMMARY = 'Not in the manual — no explanation given';
 
@@ -21,7 +21,7 @@ const SUMMARIES_BY_RESOLUTION: Partial<Record<NameResolution, string>> = {
 function describeSuppliedItems(items: SuppliedItems): string {
   const supplier = formatCode(items.supplierName);
   return items.kind === 'appended'
-    ? `${supplier} adds its items to the end of this command.`
+    ? `${supplier} adds its items to the end of the command that it runs.`
     : `${supplier} puts each item in place of ${formatCode(items.placeholder)}.`;
 }
 

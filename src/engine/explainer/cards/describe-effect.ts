@@ -5,7 +5,7 @@ import { canFillTemplate, fillTemplate } from '../../invocation/template';
 import { getUnquotedText } from '../../syntax/word-value';
 import { formatCode } from '../../text/prose';
 import { describeOperandAmbiguity, listStrayOperands } from './operand-ambiguity';
-import type { SuppliedItems } from './supplied-items';
+import type { SuppliedItems } from '../../risk/supplied-items';
 
 /** A `--version` that takes a value chooses a version, as in `cargo install`. */
 function isVersionRequest({ options }: LocatedInvocation): boolean {

@@ -24,10 +24,19 @@ const UNKNOWN_OPERAND_DESCRIPTION = 'Passed to the command. The manual cannot sa
 const DASH_TEXT_DESCRIPTION = 'Text that starts with a dash, which the command may mistake for a flag.';
 const MISSING_TERMINATOR_DESCRIPTION =
   'Should run this command, but it does not end with `\\;` or `{} +`, so `find` stops with an error.';
+/** Captures the default in a meaning such as "Connects on this port instead of 5432." */
+const DEFAULT_VALUE_PATTERN = / instead of (?:the usual )?(?:(\d+)|`([^`]+)`)(?=\.(?: |$))/;
 const ENVIRONMENT_ASSIGNMENT_SPEC: OperandSpec = {
   name: 'assignment',
   meaning: 'Sets a variable for the command that follows.',
 };
+
+/** "Instead of" is false if `value` is the default that `meaning` names. */
+function adaptToDefaultValue(meaning: string, value: string): string {
+  const [, defaultNumber, defaultText] = DEFAULT_VALUE_PATTERN.exec(meaning) ?? [];
+  const isDefault = value === (defaultNumber ?? defaultText);
+  return isDefault ? meaning.replace(DEFAULT_VALUE_PATTERN, ', as it normally does anyway') : meaning;
+}
 
 function describeValue({ meaning, kind, knownValues }: OptionSpec | OperandSpec, value: string | undefined): string {
   if (value === undefined) {
@@ -37,7 +46,9 @@ function describeValue({ meaning, kind, knownValues }: OptionSpec | OperandSpec,
   if (modeDescription) {
     return `${meaning} ${modeDescription}`;
   }
-  return knownValues?.find(({ pattern }) => matchesPattern(value, pattern))?.meaning ?? meaning;
+  return (
+    knownValues?.find(({ pattern }) => matchesPattern(value, pattern))?.meaning ?? adaptToDefaultValue(meaning, value)
+  );
 }
 
 function describeUnlistedSubcommand(argumentIndex: number, invocation: LocatedInvocation): string {
@@ -144,16 +155,20 @@ function listOperandRows(bindings: OperandBinding[], invocation: LocatedInvocati
   return rows;
 }
 
+function removeRoles(bindings: OperandBinding[], uncertainBindings: ReadonlySet<OperandBinding>): OperandBinding[] {
+  return uncertainBindings.size === 0
+    ? bindings
+    : bindings.map((binding) => (uncertainBindings.has(binding) ? { ...binding, spec: undefined } : binding));
+}
+
 /** Returns the rows in pasted order. Operands get no role unless `hasCertainOperandRoles` is true. */
 export function listArgumentRows(invocation: LocatedInvocation, hasCertainOperandRoles: boolean): ArgumentRow[] {
   const { args, subcommands, options, operandBindings } = invocation;
   if (args.length === 0) {
     return [];
   }
-  const uncertainBindings = new Set(hasCertainOperandRoles ? listStrayOperands(invocation) : operandBindings);
-  const bindings = bindEnvironmentAssignments(
-    operandBindings.map((binding) => (uncertainBindings.has(binding) ? { ...binding, spec: undefined } : binding)),
-  );
+  const uncertainBindings = hasCertainOperandRoles ? listStrayOperands(invocation) : operandBindings;
+  const bindings = bindEnvironmentAssignments(removeRoles(operandBindings, new Set(uncertainBindings)));
   // `-vvv` repeats one option, which needs one row.
   const distinctOptions = options.filter(
     ({ name, argumentIndex }, index) =>

@@ -5,8 +5,8 @@ import { formatCode } from '../../text/prose';
 
 /** Matches a word that stands for options: `$SSH_OPTS`, `${args[@]}`, `[OPTIONS]`, `<flags>` or `...`. */
 const OPTION_LIST_PATTERN = /^(?:(?:\$\{?\w*|[[<][\w-]*)(?:opts|options?|flags|args)[\]>}@[.]*|\.{3})$/i;
-/** Matches the optional flags of a synopsis, such as `[-g]` and `[options]`. */
-const SYNOPSIS_OPTION_PATTERN = /^\[(?:--?[a-z]|(?:options?|flags)\b)/i;
+/** Matches the notation of a synopsis that is not an operand: `[-g]`, `[options]` and an ellipsis. */
+const SYNOPSIS_NOTATION_PATTERN = /^\[(?:--?[a-z](?!-)|(?:options?|flags)\b)|^(?:\.{3,}|…|\[\.{3}\])$/i;
 /** Matches the words that start the expression of `find`. The options before its paths have one letter. */
 const FIND_EXPRESSION_PATTERN = /^(?:-[a-z]{2}|[!(])/;
 
@@ -39,14 +39,14 @@ export function describeOperandAmbiguity(invocation: LocatedInvocation): string 
     : undefined;
 }
 
-/** Returns the words that are operands by position only: flags in a synopsis, and paths after the tests of `find`. */
+/** Returns the words that are operands by position only: synopsis notation, and paths after the tests of `find`. */
 export function listStrayOperands({ commandName, options, operandBindings }: LocatedInvocation): OperandBinding[] {
   const expressionStart =
     commandName === 'find' ? options.find(({ name }) => FIND_EXPRESSION_PATTERN.test(name)) : undefined;
   const endIndex = expressionStart?.argumentIndex ?? Infinity;
   return operandBindings.filter(
     ({ argumentIndex, value, spec }) =>
-      argumentIndex > endIndex || (SYNOPSIS_OPTION_PATTERN.test(value) && spec && !isRemainderOperand(spec)),
+      argumentIndex > endIndex || (spec?.kind !== 'command' && SYNOPSIS_NOTATION_PATTERN.test(value)),
   );
 }
 

@@ -44,7 +44,7 @@ const PUNCTUATION_CHECKS: PunctuationCheck[] = [
       `The shell treats the full-width symbol in ${code} as an ordinary letter. If it was meant as shell syntax, retype it on an English keyboard.`,
   },
   {
-    pattern: /^(\.\.\.|…)$/,
+    pattern: /^(\.{3,}|…)$/,
     title: 'Something was left out',
     describeEffect: (code) =>
       `In a guide, ${code} stands for text that you fill in. The shell would pass it on as it is.`,

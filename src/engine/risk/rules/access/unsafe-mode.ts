@@ -12,7 +12,7 @@ import type { LocatedInvocation } from '../../../invocation/script-analysis';
 import { formatCodeList } from '../../../text/prose';
 import { getFileKind } from '../../paths/file-kind';
 import type { Risk, RiskDescription } from '../../risk';
-import { describeSuppliedOperands } from '../../wrappers';
+import { describeSuppliedOperands } from '../../supplied-items';
 
 const MODE_SETTING_NAMES = new Set(['chmod', 'mkdir', 'install', 'mkfifo', 'mknod']);
 const OWNER_ALL_BITS = 0o700;

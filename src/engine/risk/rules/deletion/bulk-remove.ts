@@ -6,7 +6,7 @@ import { formatCode, formatCodeList } from '../../../text/prose';
 import { findLoopVariable } from '../../context/loop-variables';
 import type { RiskContext } from '../../context/risk-context';
 import type { Risk } from '../../risk';
-import { describeSuppliedOperands } from '../../wrappers';
+import { describeSuppliedOperands } from '../../supplied-items';
 import { REMOVE_DRY_RUN_ADVICE } from '../shared-risks';
 
 function listTextsWithPart(words: Word[], partKind: WordPart['kind']): string[] {

@@ -7,7 +7,7 @@ import { formatCode, formatCodeList } from '../../../text/prose';
 import type { RiskContext } from '../../context/risk-context';
 import { type DirectoryKind, getDirectoryKind } from '../../paths/directory-kind';
 import type { Risk } from '../../risk';
-import { describeSuppliedOperands } from '../../wrappers';
+import { describeSuppliedOperands } from '../../supplied-items';
 import { REFUSAL_ADVICE, REMOVE_DRY_RUN_ADVICE } from '../shared-risks';
 
 type RiskText = Pick<Risk, 'title' | 'reason' | 'saferWay'>;
@@ -152,7 +152,7 @@ function describePaths(paths: string[]): RiskText {
 function describeSuppliedPaths(suppliedOperands: string): RiskText {
   return {
     title: GENERAL_TITLE,
-    reason: `Deletes ${suppliedOperands}, folders included. You do not see the list first, and there is no undo.`,
+    reason: `Deletes ${suppliedOperands}, folders included. That may be more than you expect, and there is no undo.`,
     saferWay: REMOVE_DRY_RUN_ADVICE,
   };
 }

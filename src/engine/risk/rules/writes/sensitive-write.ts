@@ -41,7 +41,7 @@ const ANY_WRITE_WARNINGS: Partial<Record<FileKind, WriteWarning>> = {
   },
   'authorized-keys': {
     severity: 'danger',
-    title: 'Lets someone sign in',
+    title: 'Can let someone sign in',
     describeWrite: (file) =>
       `Whoever owns a key listed in ${file} can sign in to that account from another computer, without a password.`,
     saferWay: 'Add only a key that you made yourself, and use `>>` so that the keys already there stay.',
@@ -133,11 +133,12 @@ function mapCodeWrappers(invocations: LocatedInvocation[]): Map<Command, Located
 
 /** Reports writes to devices and to files that configure the shell, access or the system. */
 export function checkSensitiveWrite({ fileWrites, invocations }: RiskContext): Finding[] {
-  if (fileWrites.length === 0) {
+  const specialWrites = fileWrites.filter(({ fileKind }) => fileKind !== 'ordinary');
+  if (specialWrites.length === 0) {
     return [];
   }
   const codeWrappers = mapCodeWrappers(invocations);
-  return fileWrites.flatMap((write) => {
+  return specialWrites.flatMap((write) => {
     const wrapper = write.invocation ? write.invocation.wrapper : codeWrappers.get(write.command);
     return checkFileWrite(write).map((finding) => appendSentence(finding, describeRemoteLocation(wrapper)));
   });
