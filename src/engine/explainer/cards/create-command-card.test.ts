@@ -135,7 +135,7 @@ describe('argument rows', () => {
   });
 
   it('says that a value turns an option off', () => {
-    expect(findRow('docker run --rm=false alpine', '--rm=false').description).toMatch(/^Turned off here/);
+    expect(findRow('docker run --rm=false alpine', '--rm=false').description).toMatch(/^Turns this off/);
   });
 
   it('says that find rejects a command without a terminator', () => {

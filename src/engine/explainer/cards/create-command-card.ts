@@ -1,4 +1,5 @@
 import type { LocatedInvocation, NameResolution } from '../../invocation/script-analysis';
+import { findSuppliedItems, type SuppliedItems } from '../../risk/supplied-items';
 import { getUnquotedText } from '../../syntax/word-value';
 import { revealBlankText } from '../../text/hidden-characters';
 import { formatCode } from '../../text/prose';
@@ -8,7 +9,6 @@ import { describeEffect } from './describe-effect';
 import { describeSummary } from './describe-summary';
 import { listArgumentRows } from './list-argument-rows';
 import { describeOperandAmbiguity } from './operand-ambiguity';
-import { findSuppliedItems, type SuppliedItems } from '../../risk/supplied-items';
 
 const UNKNOWN_COMMAND_SUMMARY = 'Not in the manual — no explanation given';
 

@@ -2,10 +2,10 @@ import { matchesCondition } from '../../invocation/condition';
 import { getActiveEntry, hasOption, isOptionNamed } from '../../invocation/invocation';
 import type { LocatedInvocation } from '../../invocation/script-analysis';
 import { canFillTemplate, fillTemplate } from '../../invocation/template';
+import type { SuppliedItems } from '../../risk/supplied-items';
 import { getUnquotedText } from '../../syntax/word-value';
 import { formatCode } from '../../text/prose';
 import { describeOperandAmbiguity, listStrayOperands } from './operand-ambiguity';
-import type { SuppliedItems } from '../../risk/supplied-items';
 
 /** A `--version` that takes a value chooses a version, as in `cargo install`. */
 function isVersionRequest({ options }: LocatedInvocation): boolean {

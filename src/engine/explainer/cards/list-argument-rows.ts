@@ -90,7 +90,7 @@ function describeOption(option: ParsedOption, { args, commandName }: LocatedInvo
     return name.includes(' ') ? DASH_TEXT_DESCRIPTION : 'flag not in the manual';
   }
   if (isOptionDisabled(option)) {
-    return `Turned off here. When it is on: ${spec.meaning}`;
+    return `Turns this off, if the command accepts such a value. When it is on: ${spec.meaning}`;
   }
   if (commandName === 'find' && spec.kind === 'terminated-command' && !isCommandTerminator(args, lastArgumentIndex)) {
     return MISSING_TERMINATOR_DESCRIPTION;

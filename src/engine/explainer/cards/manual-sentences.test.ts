@@ -17,9 +17,25 @@ it.each([
   ['date -r 1700000000', '-r 1700000000', 'seconds after 1970'],
   ['kubectl logs deploy/web', 'deploy/web', 'One of its pods'],
   ['kubectl logs web --tail=-1', '--tail=-1', 'every line'],
+  ['apt install nano-', 'nano-', 'A package to remove'],
+  ['git checkout -b fix main', 'main', 'starts from'],
+  ['git push -d origin fix', 'fix', 'to delete'],
+  ['gradle build', 'build', 'Usually'],
+  ['aws eks create-cluster --version 1.29', '--version', 'which version is installed'],
 ])('in %j, describes %j by its role in that line', (source, code, expectedText) => {
   expect(getCard(source).rows.find((row) => row.code === code).description).toContain(expectedText);
 });
+
+it.each(['ProxyJump=none', 'ProxyCommand=none', 'ServerAliveInterval=0'])(
+  'gives only the general meaning for the disabled ssh setting %j',
+  (setting) => {
+    const [generalRow] = getCard('ssh -o Frob=1 example.com').rows;
+
+    const [row] = getCard(`ssh -o ${setting} example.com`).rows;
+
+    expect(row.description).toBe(generalRow.description);
+  },
+);
 
 it.each([
   ['xz -dc dump.xz', 'Prints or passes on the expanded contents of `dump.xz`.'],
@@ -33,6 +49,8 @@ it.each([
 it.each([
   'uv pip install --dry-run httpx',
   'pushd -n logs',
+  'apt install nano-',
+  'tar -xPf backup.tar',
   'journalctl -u web --vacuum-time=1d',
   'man 5 crontab',
   'tail +3 notes.txt',
