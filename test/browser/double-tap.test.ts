@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { getButton, tapButton } from '../../scripts/browser/page-actions';
 import { getCommandLine, runTerminalLine } from '../../scripts/browser/terminal-actions';
 import { openApp } from './browser-session';
@@ -6,14 +8,15 @@ const SHELL_PATH = '/shell?scenario=first-day';
 const TAP_INTERVAL_MS = 60;
 const RENDER_DELAY_MS = 1000;
 
-async function dispatchTap(session, point, timestampMs) {
+async function dispatchTap(session, point, timestampMs, releaseDelayMs = 0) {
   const timestamp = timestampMs / 1000;
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point], timestamp });
+  await sleep(releaseDelayMs);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
 }
 
-/** The taps are timestamped `TAP_INTERVAL_MS` apart. The second is dispatched after `deliveryDelayMs`. */
-async function doubleTapButton(page, name, deliveryDelayMs = TAP_INTERVAL_MS) {
+/** The taps are timestamped `TAP_INTERVAL_MS` apart. The options delay the dispatch of the second tap's events. */
+async function doubleTapButton(page, name, { deliveryDelayMs = TAP_INTERVAL_MS, releaseDelayMs = 0 } = {}) {
   const button = getButton(page, name);
   await button.tap({ trial: true });
   await page.waitForTimeout(RENDER_DELAY_MS);
@@ -23,7 +26,7 @@ async function doubleTapButton(page, name, deliveryDelayMs = TAP_INTERVAL_MS) {
   const firstTimestampMs = Date.now();
   await dispatchTap(session, center, firstTimestampMs);
   await page.waitForTimeout(deliveryDelayMs);
-  await dispatchTap(session, center, firstTimestampMs + TAP_INTERVAL_MS);
+  await dispatchTap(session, center, firstTimestampMs + TAP_INTERVAL_MS, releaseDelayMs);
   await page.waitForTimeout(RENDER_DELAY_MS);
 }
 
@@ -45,9 +48,18 @@ it.each([
 it('ignores a second tap that is delivered after a slow render', async () => {
   const page = await openApp('/topic/pwd?scenario=mid-course');
 
-  await doubleTapButton(page, 'Try it in the Undercroft', RENDER_DELAY_MS);
+  await doubleTapButton(page, 'Try it in the Undercroft', { deliveryDelayMs: RENDER_DELAY_MS });
 
   expect(getPathname(page)).toBe('/shell');
+});
+
+it('accepts the next tap after a second tap that is released late', async () => {
+  const page = await openApp(SHELL_PATH);
+  await doubleTapButton(page, 'Insert cd', { releaseDelayMs: RENDER_DELAY_MS });
+
+  await tapButton(page, 'dash');
+
+  expect(await getCommandLine(page).inputValue()).toBe('cd -');
 });
 
 it('does not press the tab below the pager', async () => {

@@ -1,7 +1,8 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
 import { completeLessonAtom } from '@/state/progress/progress-actions';
 import { getCommandLine } from '@test/drivers/terminal-driver';
 import { flushUpdates, PHONE_WIDTH, pressButton, renderApp, setWindowWidth, TABLET_WIDTH } from '@test/render-app';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 
 function renderMidCourse(options = {}) {
   return renderApp('/knowledge', { scenario: 'mid-course', ...options });

@@ -54,9 +54,11 @@ export function DoubleTapWindow({ children, ...props }: ViewProps): ReactElement
       {...props}
     >
       {children}
-      {coveredTouch && (
-        <View collapsable={false} style={[styles.overlay, { left: coveredTouch.pageX, top: coveredTouch.pageY }]} />
-      )}
+      {/* Stays mounted with no size, because a touch that starts on it could not otherwise be released. */}
+      <View
+        collapsable={false}
+        style={coveredTouch && [styles.overlay, { left: coveredTouch.pageX, top: coveredTouch.pageY }]}
+      />
     </View>
   );
 }
