@@ -2,8 +2,6 @@ import type { Redirection } from './nodes';
 import { getUnquotedText } from './word-value';
 
 export const NULL_DEVICE_PATH = '/dev/null';
-export const STANDARD_OUTPUT = 1;
-export const STANDARD_ERROR = 2;
 
 /** A number, `-` to close the descriptor, a number and `-` to move it, or a variable that holds one of these. */
 const DESCRIPTOR_TARGET_PATTERN = /^(?:\d*-?|\$.*)$/;

@@ -1,11 +1,6 @@
+import { STDERR, STDOUT } from '../../syntax/descriptors';
 import type { HereDocument, Redirection } from '../../syntax/nodes';
-import {
-  isCombinedOutput,
-  isOutputDuplication,
-  NULL_DEVICE_PATH,
-  STANDARD_ERROR,
-  STANDARD_OUTPUT,
-} from '../../syntax/redirection';
+import { isCombinedOutput, isOutputDuplication, NULL_DEVICE_PATH } from '../../syntax/redirection';
 import { getUnquotedText, hasExpansion, isProcessSubstitution } from '../../syntax/word-value';
 import { formatCode } from '../../text/prose';
 
@@ -23,14 +18,14 @@ const DESTINATIONS_BY_TARGET = new Map([
 ]);
 
 function describeStream(redirection: Redirection, commandLabel: string): string {
-  const { descriptor = STANDARD_OUTPUT } = redirection;
+  const { descriptor = STDOUT } = redirection;
   if (isCombinedOutput(redirection)) {
     return `the output and error messages of ${commandLabel}`;
   }
-  if (descriptor === STANDARD_ERROR) {
+  if (descriptor === STDERR) {
     return `the error messages of ${commandLabel}`;
   }
-  return descriptor === STANDARD_OUTPUT
+  return descriptor === STDOUT
     ? `the output of ${commandLabel}`
     : `what ${commandLabel} writes to channel ${descriptor}`;
 }

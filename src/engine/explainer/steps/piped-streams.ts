@@ -1,17 +1,7 @@
+import { DESCRIPTORS_BY_PATH, STDERR, STDOUT } from '../../syntax/descriptors';
 import type { Redirection } from '../../syntax/nodes';
-import {
-  isCombinedOutput,
-  isInputRedirection,
-  isOutputDuplication,
-  STANDARD_ERROR,
-  STANDARD_OUTPUT,
-} from '../../syntax/redirection';
+import { isCombinedOutput, isInputRedirection, isOutputDuplication } from '../../syntax/redirection';
 import { getUnquotedText } from '../../syntax/word-value';
-
-const DESCRIPTORS_BY_PATH = new Map([
-  ['/dev/stdout', STANDARD_OUTPUT],
-  ['/dev/stderr', STANDARD_ERROR],
-]);
 
 /** Returns the descriptor that `redirection` writes to, or undefined for a file. */
 function getTargetDescriptor(redirection: Redirection): number | undefined {
@@ -21,12 +11,10 @@ function getTargetDescriptor(redirection: Redirection): number | undefined {
 
 /** Applies `redirections` in order to a command whose standard output is a pipe. */
 function findPipedDescriptors(redirections: Redirection[]): Set<number | undefined> {
-  const pipedDescriptors = new Set<number | undefined>([STANDARD_OUTPUT]);
+  const pipedDescriptors = new Set<number | undefined>([STDOUT]);
   for (const redirection of redirections.filter((candidate) => !isInputRedirection(candidate))) {
     const isPiped = pipedDescriptors.has(getTargetDescriptor(redirection));
-    const descriptors = isCombinedOutput(redirection)
-      ? [STANDARD_OUTPUT, STANDARD_ERROR]
-      : [redirection.descriptor ?? STANDARD_OUTPUT];
+    const descriptors = isCombinedOutput(redirection) ? [STDOUT, STDERR] : [redirection.descriptor ?? STDOUT];
     descriptors.forEach((descriptor) =>
       isPiped ? pipedDescriptors.add(descriptor) : pipedDescriptors.delete(descriptor),
     );
@@ -40,8 +28,8 @@ export function describePipedStreams(operator: string, redirections: Redirection
     return 'output';
   }
   const pipedDescriptors = findPipedDescriptors(redirections);
-  if (!pipedDescriptors.has(STANDARD_OUTPUT)) {
-    return operator === '|' && pipedDescriptors.has(STANDARD_ERROR) ? 'error messages' : undefined;
+  if (!pipedDescriptors.has(STDOUT)) {
+    return operator === '|' && pipedDescriptors.has(STDERR) ? 'error messages' : undefined;
   }
-  return operator === '|&' || pipedDescriptors.has(STANDARD_ERROR) ? 'output and error messages' : 'output';
+  return operator === '|&' || pipedDescriptors.has(STDERR) ? 'output and error messages' : 'output';
 }

@@ -1,5 +1,6 @@
+import { STDOUT } from '../../syntax/descriptors';
 import type { Redirection, Script } from '../../syntax/nodes';
-import { createOutputBuffer, STDOUT } from '../process/open-files';
+import { createOutputBuffer } from '../process/open-files';
 import type { ShellProcess } from '../process/shell-process';
 import { runWithRedirections } from './redirections';
 import { runUntilExit } from './run-until-exit';

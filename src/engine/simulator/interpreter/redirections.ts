@@ -2,18 +2,11 @@ import { expandParts } from '../../expansion/expand-parts';
 import { expandWords, expandWordToText } from '../../expansion/expand-word';
 import { joinSegments } from '../../expansion/segment';
 import { describeErrno, type FsResult } from '../../filesystem/errno';
+import { DESCRIPTORS_BY_PATH, STDERR, STDIN, STDOUT } from '../../syntax/descriptors';
 import type { Redirection } from '../../syntax/nodes';
 import { isInlineInput, isInputRedirection } from '../../syntax/redirection';
 import { USAGE_EXIT_CODE } from '../process/exit-codes';
-import {
-  type OpenFile,
-  openInputFile,
-  openOutputFile,
-  openReadWriteFile,
-  STDERR,
-  STDIN,
-  STDOUT,
-} from '../process/open-files';
+import { type OpenFile, openInputFile, openOutputFile, openReadWriteFile } from '../process/open-files';
 import type { ShellProcess } from '../process/shell-process';
 import { createTextInput } from '../streams';
 
@@ -25,11 +18,6 @@ const CLOSED_FILE: OpenFile = {};
 const DESCRIPTOR_PATTERN = /^(?:\d+-?|-)$/;
 /** The operators that `set -o noclobber` restricts. */
 const CLOBBERING_OPERATORS: readonly Operator[] = ['>', '&>', '>&'];
-const DESCRIPTORS_BY_PATH = new Map([
-  ['/dev/stdin', STDIN],
-  ['/dev/stdout', STDOUT],
-  ['/dev/stderr', STDERR],
-]);
 
 function expandInlineInput({ operator, target, hereDocument }: Redirection, shell: ShellProcess): string {
   if (!hereDocument) {

@@ -1,8 +1,9 @@
+import { STDERR, STDIN, STDOUT } from '../../syntax/descriptors';
 import type { Command, Pipeline } from '../../syntax/nodes';
 import { NOTES } from '../notes';
 import { LimitStop, ShellExit } from '../process/control-flow';
 import { BROKEN_PIPE_EXIT_CODE } from '../process/exit-codes';
-import { createOutputBuffer, createTruncatedInput, STDERR, STDIN, STDOUT } from '../process/open-files';
+import { createOutputBuffer, createTruncatedInput } from '../process/open-files';
 import type { ShellProcess } from '../process/shell-process';
 import { createTextInput, type InputStream } from '../streams';
 import { runWithRedirections } from './redirections';

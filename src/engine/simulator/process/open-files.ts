@@ -1,5 +1,6 @@
 import { createFailure, createSuccess, type Errno, type FsResult, SUCCESS } from '../../filesystem/errno';
 import type { Filesystem } from '../../filesystem/filesystem';
+import { STDERR, STDIN, STDOUT } from '../../syntax/descriptors';
 import { formatKeyboardNote, NOTES } from '../notes';
 import { createNullInput, createTextInput, type InputStream, type OutputStream } from '../streams';
 import { LimitStop, LineStop } from './control-flow';
@@ -18,10 +19,6 @@ export interface OpenFile {
 }
 
 export type DescriptorTable = ReadonlyMap<number, OpenFile>;
-
-export const STDIN = 0;
-export const STDOUT = 1;
-export const STDERR = 2;
 
 const STEPS_PER_FILE_WRITE = 0.2;
 const STEPS_PER_WRITTEN_CHARACTER = 0.002;

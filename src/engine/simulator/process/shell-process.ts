@@ -1,21 +1,14 @@
 import type { ExpansionContext } from '../../expansion/expansion-context';
 import type { Variable, VariableStore } from '../../expansion/variable-store';
 import type { Filesystem } from '../../filesystem/filesystem';
+import { STDERR, STDIN, STDOUT } from '../../syntax/descriptors';
 import type { FunctionDefinition, Script, Word } from '../../syntax/nodes';
 import { formatNotSimulatedNote, NOTES } from '../notes';
 import { createTextInput, type InputStream } from '../streams';
 import { addPipeFile } from '../system-tree';
 import { CommandAbort, LineStop } from './control-flow';
 import { INTERRUPTED_EXIT_CODE, NOT_FOUND_EXIT_CODE } from './exit-codes';
-import {
-  createClosedOutput,
-  type DescriptorTable,
-  type FallibleOutputStream,
-  type OpenFile,
-  STDERR,
-  STDIN,
-  STDOUT,
-} from './open-files';
+import { createClosedOutput, type DescriptorTable, type FallibleOutputStream, type OpenFile } from './open-files';
 import { computeSpecialParameter } from './special-parameters';
 import type { Terminal } from './terminal';
 

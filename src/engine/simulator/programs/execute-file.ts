@@ -1,12 +1,12 @@
 import { createFailure, createSuccess, describeErrno, type FsResult } from '../../filesystem/errno';
 import { getBaseName } from '../../filesystem/path';
+import { STDIN } from '../../syntax/descriptors';
 import type { BuiltinDefinition } from '../builtins/builtin';
 import { BUILTINS } from '../builtins/builtins';
 import type { ChildProcessOptions, CommandContext } from '../command';
 import { EXTERNAL_COMMANDS } from '../commands/external-commands';
 import { DEFAULT_PATH, findCommandFiles, findExecutables } from '../path-lookup';
 import { NOT_EXECUTABLE_EXIT_CODE } from '../process/exit-codes';
-import { STDIN } from '../process/open-files';
 import type { ShellProcess } from '../process/shell-process';
 import { createProcess } from '../process/start-process';
 import { getProgramName } from '../system-tree';

@@ -3,7 +3,7 @@ import { joinSegments, type Segment } from '../../../expansion/segment';
 import { DEFAULT_SEPARATORS, getFieldSeparators, splitFields } from '../../../expansion/split-fields';
 import { describeErrno } from '../../../filesystem/errno';
 import { getOptionValue, hasOption, type Invocation } from '../../../invocation/invocation';
-import { STDIN } from '../../process/open-files';
+import { STDIN } from '../../../syntax/descriptors';
 import type { ShellProcess } from '../../process/shell-process';
 import type { InputStream } from '../../streams';
 import { checkTargetName, handleOperands } from '../builtin';
